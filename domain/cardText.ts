@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+export const TEXT_FIELDS = ['overline', 'title', 'dateTime', 'location', 'host', 'footer'] as const;
+export type TextField = (typeof TEXT_FIELDS)[number];
+
+/** The text of each slot on a card. A missing or empty field is not drawn. */
+export const cardTextSchema = z.partialRecord(z.enum(TEXT_FIELDS), z.string());
+export type CardText = z.infer<typeof cardTextSchema>;
+
+/** `replyPrompt` starts the `host` slot, as "RSVP to" does in "RSVP to Dana by May 6". */
+export const WORDING_FIELDS = ['overline', 'replyPrompt', 'footer'] as const;
+export type WordingField = (typeof WORDING_FIELDS)[number];
+
+/** Text that a design supplies and the host can replace. */
+export const wordingSchema = z.partialRecord(
+  z.enum(WORDING_FIELDS),
+  z.string().max(LIMITS.wordingLength),
+);
+export type Wording = z.infer<typeof wordingSchema>;

@@ -1,0 +1,159 @@
+import { z } from 'zod';
+import { CARD_FONT_IDS } from './cardFonts';
+import { cardTextSchema, TEXT_FIELDS, wordingSchema } from './cardText';
+
+/** All layer and text coordinates use this 5:7 canvas. */
+export const CARD_SIZE = { width: 1000, height: 1400 } as const;
+
+export const DESIGN_KINDS = ['invitation', 'saveTheDate', 'card'] as const;
+export type DesignKind = (typeof DESIGN_KINDS)[number];
+
+export const DESIGN_CATEGORIES = [
+  'birthday',
+  'babyShower',
+  'wedding',
+  'bridalShower',
+  'graduation',
+  'holiday',
+  'gathering',
+] as const;
+export type DesignCategory = (typeof DESIGN_CATEGORIES)[number];
+
+export const DESIGN_COLLECTIONS = [
+  'characters',
+  'watercolour',
+  'gouache',
+  'paperCut',
+  'linocut',
+  'risograph',
+  'embroidery',
+  'foil',
+  'letterpress',
+  'collage',
+] as const;
+export type DesignCollection = (typeof DESIGN_COLLECTIONS)[number];
+
+export const designIdSchema = z.string().regex(/^[a-z0-9-]{1,80}$/);
+
+const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/);
+
+const boxSchema = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
+export type Box = z.infer<typeof boxSchema>;
+
+const textSlotSchema = z.object({
+  field: z.enum(TEXT_FIELDS),
+  fontId: z.enum(CARD_FONT_IDS),
+  color: colorSchema,
+  /** The largest font size. Longer text wraps, then shrinks. */
+  fontSize: z.number(),
+  /** A multiple of the font size. */
+  lineHeight: z.number(),
+  trackingEm: z.number().optional(),
+  isUppercase: z.boolean().optional(),
+  /** The distance to the previous non-empty slot of the block. */
+  marginTop: z.number().optional(),
+});
+export type TextSlot = z.infer<typeof textSlotSchema>;
+
+/** Slots that are stacked and centred vertically in `box`. An empty slot takes no space. */
+const textBlockSchema = z.object({
+  box: boxSchema,
+  align: z.enum(['left', 'center']),
+  /** Degrees clockwise around the centre of `box`. */
+  rotation: z.number().optional(),
+  slots: z.array(textSlotSchema),
+});
+export type TextBlock = z.infer<typeof textBlockSchema>;
+
+const designColorsSchema = z.object({
+  /** Envelope paper, buttons and links. It has 4.5:1 contrast with white, `liner` and `tint`. */
+  envelope: colorSchema,
+  /** The pale envelope liner, also the ink of the address. */
+  liner: colorSchema,
+  /** The liner's pattern and the seal. */
+  accent: colorSchema,
+  /** The pale background behind the card. */
+  tint: colorSchema,
+});
+export type DesignColors = z.infer<typeof designColorsSchema>;
+
+const designListingSchema = z.object({
+  id: designIdSchema,
+  /** Shared by the colourways of one composition. */
+  compositionId: designIdSchema,
+  kind: z.enum(DESIGN_KINDS),
+  collection: z.enum(DESIGN_COLLECTIONS).nullable(),
+  category: z.enum(DESIGN_CATEGORIES),
+  title: z.string(),
+  tags: z.array(z.string()),
+  /** Null when the composition has a single colourway. */
+  colorway: z.object({ name: z.string(), swatch: z.tuple([colorSchema, colorSchema]) }).nullable(),
+  supportsPhoto: z.boolean(),
+  premium: z.boolean(),
+});
+
+/** One entry of the catalogue index. */
+export const designSchema = designListingSchema.extend({
+  svgTemplateUrl: z.string(),
+  thumbUrl: z.string(),
+});
+export type Design = z.infer<typeof designSchema>;
+
+const designContentSchema = z.object({
+  /** Describes the artwork for screen readers and for emails with images off. */
+  altText: z.string(),
+  colors: designColorsSchema,
+  textBlocks: z.array(textBlockSchema),
+  defaultWording: wordingSchema,
+  /** The text in the thumbnail and the catalogue preview. */
+  sampleText: cardTextSchema,
+});
+
+/** The response of `svgTemplateUrl`: everything that the live preview draws. */
+export const designTemplateSchema = designContentSchema.extend({
+  designId: designIdSchema,
+  /** All layers flattened to one text-free bitmap. */
+  artUrl: z.string(),
+});
+export type DesignTemplate = z.infer<typeof designTemplateSchema>;
+
+export interface BitmapLayer {
+  type: 'bitmap';
+  /** Relative to the layer directory, such as `motifs/lemon-gouache-amalfi.webp`. */
+  file: string;
+  box: Box;
+  /** Degrees clockwise around the centre of `box`, applied after `isFlipped`. */
+  rotation?: number;
+  /** Mirrors the bitmap horizontally. */
+  isFlipped?: boolean;
+  /** SVG path data in canvas coordinates. */
+  clipPath?: string;
+}
+
+export interface ShapeLayer {
+  type: 'shape';
+  /** SVG path data in canvas coordinates. */
+  path: string;
+  fill?: string;
+  stroke?: { color: string; width: number; dashArray?: string };
+  opacity?: number;
+}
+
+export type Layer = BitmapLayer | ShapeLayer;
+
+/** A design as its artist defines it. */
+export interface DesignDefinition
+  extends z.infer<typeof designListingSchema>, z.infer<typeof designContentSchema> {
+  /** Ordered from back to front. */
+  layers: Layer[];
+}
+
+/** A `designs/{id}` document. */
+export interface DesignDocument extends DesignDefinition {
+  /** A hash of the definition and its bitmaps. It is part of every immutable URL. */
+  revision: string;
+  /** The position in the catalogue, lowest first. */
+  sortIndex: number;
+  /** A WebP data URI of a few hundred bytes, shown blurred while the card image loads. */
+  placeholderUri: string;
+}

@@ -1,0 +1,20 @@
+/** Input limits that the app and the server both enforce. Lengths count UTF-16 code units. */
+export const LIMITS = {
+  nameLength: 60,
+  emailLength: 254,
+  titleLength: 80,
+  locationLength: 160,
+  detailsLength: 1000,
+  wordingLength: 60,
+  sendNoteLength: 200,
+  replyNoteLength: 500,
+  guestsPerEvent: 500,
+  /** Applies to adults and to kids separately. */
+  headcountPerReply: 20,
+} as const;
+
+export const SIGN_IN_CODE = {
+  digitCount: 6,
+  lifetimeMinutes: 10,
+  maxWrongAttempts: 5,
+} as const;
