@@ -1,0 +1,52 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import type { BitmapSource, DesignSource } from '@/artwork/engine/designSource';
+import { hashContents } from './hash';
+import { readRecordedHash, writeRecordedHash } from './manifest';
+import { LAYER_DIRECTORY } from './paths';
+
+/** The message that a worker sends after it has written a bitmap. */
+export interface RenderedBitmap {
+  file: string;
+  hash: string;
+}
+
+/** Returns the bitmaps of `sources`, each file once. */
+export function listBitmaps(sources: DesignSource[]): BitmapSource[] {
+  const bitmaps = sources.flatMap((source) => source.bitmaps);
+  return [...new Map(bitmaps.map((bitmap) => [bitmap.file, bitmap])).values()];
+}
+
+export function hashFingerprint(bitmap: BitmapSource): string {
+  return hashContents([bitmap.getFingerprint()]);
+}
+
+export function isBitmapStale(bitmap: BitmapSource): boolean {
+  if (!existsSync(join(LAYER_DIRECTORY, bitmap.file))) return true;
+  return readRecordedHash(bitmap.file) !== hashFingerprint(bitmap);
+}
+
+async function runWorker(files: string[]): Promise<void> {
+  const worker = fork(require.resolve('./renderWorker'), files);
+  worker.on('message', ({ file, hash }: RenderedBitmap) => {
+    writeRecordedHash(file, hash);
+    console.log(`Rendered ${file}`);
+  });
+  await once(worker, 'close');
+  if (worker.exitCode !== 0) {
+    throw new Error(`A render worker exited with ${worker.exitCode ?? worker.signalCode}`);
+  }
+}
+
+/** Renders `bitmaps` into the layer directory, in one process per core. */
+export async function renderBitmaps(bitmaps: BitmapSource[]): Promise<void> {
+  const files = bitmaps.map((bitmap) => bitmap.file);
+  const workerCount = Math.min(availableParallelism(), files.length);
+  const shards = Array.from({ length: workerCount }, (_, shardIndex) =>
+    files.filter((_, index) => index % workerCount === shardIndex),
+  );
+  await Promise.all(shards.map(runWorker));
+}

@@ -1,0 +1,3 @@
+import type { DesignSource } from '@/artwork/engine/designSource';
+
+export const LAYERED_DESIGNS: DesignSource[] = [];
