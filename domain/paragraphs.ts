@@ -1,0 +1,37 @@
+export const NO_BREAK_SPACE = '\u00A0';
+
+/** Further line breaks become spaces, so that they cannot shrink a whole block to nothing. */
+const MAX_PARAGRAPH_COUNT = 6;
+
+const LINE_BREAK = /[\n\r\u2028\u2029]/;
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
+const SPACES = /[\s\p{Cc}]+/gu;
+const SINGLE_NO_BREAK_SPACE = /^[\u00A0\u202F]$/;
+/** Decorative keyboards type these mathematical letters, which no card font has. */
+const STYLED_LETTERS = /[\u{1D400}-\u{1D7FF}]+/gu;
+const TIME_WITH_PERIOD = /(\d) ([ap]m)\b/gi;
+const WORD_WITH_SHORT_NUMBER = /(\p{L}) (\d{1,2})(?=[ ,!]|$)/gu;
+
+/** Collapses spaces, and keeps phrases such as "3 pm", "May 6" and "turns 5" on one line. */
+function normalizeSpaces(paragraph: string): string {
+  return paragraph
+    .replace(SPACES, (spaces) => (SINGLE_NO_BREAK_SPACE.test(spaces) ? NO_BREAK_SPACE : ' '))
+    .trim()
+    .replace(TIME_WITH_PERIOD, `$1${NO_BREAK_SPACE}$2`)
+    .replace(WORD_WITH_SHORT_NUMBER, `$1${NO_BREAK_SPACE}$2`);
+}
+
+/** Splits `text` at its typed line breaks, and omits blank lines. */
+export function splitParagraphs(text: string): string[] {
+  const lines = text
+    .normalize('NFC')
+    .replace(STYLED_LETTERS, (letters) => letters.normalize('NFKC'))
+    .split(LINE_BREAK)
+    .filter((line) => VISIBLE_CHARACTER.test(line));
+  const lastIndex = MAX_PARAGRAPH_COUNT - 1;
+  const paragraphs =
+    lines.length > MAX_PARAGRAPH_COUNT
+      ? [...lines.slice(0, lastIndex), lines.slice(lastIndex).join(' ')]
+      : lines;
+  return paragraphs.map(normalizeSpaces);
+}

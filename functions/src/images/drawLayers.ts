@@ -1,0 +1,57 @@
+import { join } from 'node:path';
+import sharp from 'sharp';
+import type { BitmapLayer, Layer, ShapeLayer } from '@/domain/design';
+import { createPngUri } from './rasterizeSvg';
+
+interface LayerOptions {
+  assetDirectory: string;
+  /** Output pixels per canvas unit. */
+  scale: number;
+}
+
+/** Defines `file` as a unit square around the origin, with the pixels that its largest use needs. */
+async function defineBitmap(
+  file: string,
+  layers: BitmapLayer[],
+  { assetDirectory, scale }: LayerOptions,
+): Promise<string> {
+  const boxes = layers.filter((layer) => layer.file === file).map((layer) => layer.box);
+  const image = sharp(join(assetDirectory, 'layers', file)).resize({
+    width: Math.round(Math.max(1, ...boxes.map((box) => box.width * scale))),
+    height: Math.round(Math.max(1, ...boxes.map((box) => box.height * scale))),
+    fit: 'fill',
+  });
+  return `<image id="${file}" x="-0.5" y="-0.5" width="1" height="1" preserveAspectRatio="none" href="${await createPngUri(image)}"/>`;
+}
+
+function drawBitmap(layer: BitmapLayer, index: number): string {
+  const { file, box, rotation = 0, isFlipped, clipPath } = layer;
+  const transforms = [
+    `translate(${box.x + box.width / 2} ${box.y + box.height / 2})`,
+    `rotate(${rotation})`,
+    `scale(${isFlipped ? -box.width : box.width} ${box.height})`,
+  ];
+  const bitmap = `<use href="#${file}" transform="${transforms.join(' ')}"/>`;
+  if (!clipPath) return bitmap;
+  return `<clipPath id="clip-${index}"><path d="${clipPath}"/></clipPath><g clip-path="url(#clip-${index})">${bitmap}</g>`;
+}
+
+function drawShape({ path, fill = 'none', stroke, opacity = 1 }: ShapeLayer): string {
+  const strokeAttributes = stroke
+    ? `stroke="${stroke.color}" stroke-width="${stroke.width}" stroke-dasharray="${stroke.dashArray ?? 'none'}" stroke-linecap="round"`
+    : '';
+  return `<path d="${path}" fill="${fill}" opacity="${opacity}" ${strokeAttributes}/>`;
+}
+
+/** Returns SVG markup with every bitmap embedded once. */
+export async function drawLayers(layers: Layer[], options: LayerOptions): Promise<string> {
+  const bitmapLayers = layers.filter((layer) => layer.type === 'bitmap');
+  const files = [...new Set(bitmapLayers.map((layer) => layer.file))];
+  const definitions = await Promise.all(
+    files.map((file) => defineBitmap(file, bitmapLayers, options)),
+  );
+  const elements = layers.map((layer, index) =>
+    layer.type === 'bitmap' ? drawBitmap(layer, index) : drawShape(layer),
+  );
+  return `<defs>${definitions.join('')}</defs>${elements.join('')}`;
+}
