@@ -3,7 +3,8 @@ import type { CardFontId } from './cardFonts';
 import type { CardText, TextField } from './cardText';
 import type { Box, TextBlock } from './design';
 import { createLine, wrapParagraph, type Line } from './lineWrapping';
-import { ELLIPSIS, measureSlot, NO_BREAK_SPACE } from './slotMeasuring';
+import { NO_BREAK_SPACE } from './paragraphs';
+import { ELLIPSIS, measureSlot } from './slotMeasuring';
 
 export interface SlotLayout {
   field: TextField;
