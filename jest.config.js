@@ -1,16 +1,23 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['/\\.cache/'];
 
 /** Creates a project that runs on Node without React Native. */
 function createNodeProject(displayName, testMatch) {
   return {
     displayName,
-    testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
+    testMatch: [`<rootDir>/${testMatch}`],
     moduleNameMapper,
-    transform: { '\\.tsx?$': '<rootDir>/tests/support/esbuildTransformer.js' },
+    modulePathIgnorePatterns,
+    transform: { '\\.(js|tsx?)$': '<rootDir>/tests/support/esbuildTransformer.js' },
+    transformIgnorePatterns: ['/node_modules/(?!p-map/)'],
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [createNodeProject('unit', ['{artwork,constants,domain,locales}/**/*.test.ts'])],
+  projects: [
+    createNodeProject('unit', '{artwork,config,constants,domain,locales}/**/*.test.ts'),
+    createNodeProject('server', '{dev,functions/src,scripts}/**/*.test.{ts,tsx}'),
+    createNodeProject('rules', 'tests/rules/*.test.ts'),
+  ],
 };

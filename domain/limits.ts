@@ -1,6 +1,8 @@
 /** Input limits that the app and the server both enforce. Lengths count UTF-16 code units. */
 export const LIMITS = {
   nameLength: 60,
+  /** Longer than `nameLength`, because merging duplicates joins their names. */
+  recipientNameLength: 120,
   emailLength: 254,
   titleLength: 80,
   locationLength: 160,

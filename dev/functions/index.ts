@@ -1,0 +1,4 @@
+import { createFunctions } from '@/functions/src/createFunctions';
+import { createLocalDependencies } from './localDependencies';
+
+export = createFunctions(() => createLocalDependencies());

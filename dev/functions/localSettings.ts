@@ -1,0 +1,20 @@
+import { SMS_GATEWAY_DOMAIN } from '@/dev/inbox/inboxMessage';
+import { getFunctionUrl, LOOPBACK_HOST, type Stack } from '@/dev/stack/stack';
+import { parseSettings, type Settings } from '@/functions/src/settings';
+
+/** Returns settings that send all mail and texts to the inbox of `stack`. */
+export function createLocalSettings(
+  stack: Stack,
+  overrides: Partial<Record<keyof Settings, string>> = {},
+): Settings {
+  return parseSettings({
+    SMTP_URL: `smtp://${LOOPBACK_HOST}:${stack.ports.smtp}`,
+    SIGN_IN_CODE_KEY: 'local-development-key-not-a-secret',
+    MAIL_FROM_ADDRESS: 'invitations@wrenvite.example',
+    GUEST_PAGE_URL: getFunctionUrl(stack, 'guestPage'),
+    CATALOGUE_URL: getFunctionUrl(stack, 'catalogue'),
+    SMS_ADDRESS_TEMPLATE: `{digits}@${SMS_GATEWAY_DOMAIN}`,
+    SMS_COUNTRIES: 'US,CA,GB,IE,AU,NZ',
+    ...overrides,
+  });
+}

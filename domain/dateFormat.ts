@@ -1,0 +1,56 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { translate } from '@/locales/i18n';
+import { toLocalSchedule, type Schedule } from './eventSchedule';
+import { toLocalDateTime, type LocalDate, type LocalTime } from './localDateTime';
+import type { Instant } from './primitives';
+
+/** `long` is "Saturday, June 12", `short` is "Sat, Jun 12" and `monthDay` is "June 12". */
+export type DateStyle = 'long' | 'short' | 'monthDay' | 'shortWithYear';
+
+export function formatDate(date: LocalDate, style: DateStyle): string {
+  return format(parseISO(date), translate(`dates:patterns.${style}`));
+}
+
+export function formatZonedDate(instant: Instant, timeZone: string, style: DateStyle): string {
+  return formatDate(toLocalDateTime(instant, timeZone).date, style);
+}
+
+function splitTime(time: LocalTime): { clock: string; period: string } {
+  const value = parseISO(`2000-01-01T${time}`);
+  return { clock: format(value, time.endsWith(':00') ? 'h' : 'h:mm'), period: format(value, 'a') };
+}
+
+/** Returns "6 PM" or "6:30 PM". */
+export function formatTime(time: LocalTime): string {
+  return translate('dates:time', splitTime(time));
+}
+
+/** Returns "2 PM", "2 to 4 PM" or "11 AM to 1 PM". */
+export function formatTimeRange(schedule: Schedule): string {
+  const { startTime, endTime } = toLocalSchedule(schedule);
+  if (!endTime) return formatTime(startTime);
+  const { clock, period } = splitTime(startTime);
+  const isSamePeriod = startTime < endTime && period === splitTime(endTime).period;
+  return translate('dates:timeRange', {
+    start: isSamePeriod ? clock : formatTime(startTime),
+    end: formatTime(endTime),
+  });
+}
+
+/** Returns "Saturday, June 12 at 6 PM". */
+export function formatDateAtTime(instant: Instant, timeZone: string, style: DateStyle): string {
+  const { date, time } = toLocalDateTime(instant, timeZone);
+  return translate('dates:dateAtTime', { date: formatDate(date, style), time: formatTime(time) });
+}
+
+/** Returns "Saturday, June 12, 6 to 8 PM". */
+export function formatSchedule(
+  schedule: Schedule & { startsAt: Instant },
+  style: DateStyle,
+): string {
+  return translate('dates:schedule', {
+    date: formatZonedDate(schedule.startsAt, schedule.timeZone, style),
+    time: formatTimeRange(schedule),
+  });
+}

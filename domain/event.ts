@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { wordingSchema } from './cardText';
+import { designIdSchema } from './design';
+import { scheduleSchema } from './eventSchedule';
+import { LIMITS } from './limits';
+import { idSchema, instantSchema } from './primitives';
+import { recipientSchema } from './recipient';
+
+/** Everything that a host writes. In a draft, any text may still be empty. */
+export const eventContentSchema = scheduleSchema.extend({
+  designId: designIdSchema,
+  title: z.string().max(LIMITS.titleLength),
+  hostName: z.string().max(LIMITS.nameLength),
+  location: z.string().max(LIMITS.locationLength),
+  details: z.string().max(LIMITS.detailsLength),
+  /** The host's replacements for the design's default wording. */
+  wording: wordingSchema,
+  /** Added to the invitation email and text. */
+  note: z.string().max(LIMITS.sendNoteLength),
+});
+export type EventContent = z.infer<typeof eventContentSchema>;
+
+const storedEventSchema = eventContentSchema.extend({
+  id: idSchema,
+  ownerId: idSchema,
+  /** The users who can read the event. */
+  memberIds: z.array(idSchema),
+  /** Rises by one with every change. */
+  version: z.int(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+
+/** Identifies one state of one phone's copy of a draft. */
+export const draftRevisionSchema = z.object({ copyId: idSchema, editCount: z.int().min(0) });
+
+const draftEventSchema = storedEventSchema.extend({
+  status: z.literal('draft'),
+  /** They become `guests` documents when the event is sent. */
+  draftGuests: z.array(recipientSchema),
+  draftRevision: draftRevisionSchema,
+});
+export type DraftEvent = z.infer<typeof draftEventSchema>;
+
+const publishedEventSchema = storedEventSchema.extend({
+  status: z.enum(['sent', 'cancelled', 'past']),
+  startsAt: instantSchema,
+  sentAt: instantSchema,
+  /** The time at which the scheduler moves the status from `sent` to `past`. */
+  pastAt: instantSchema,
+  /** Where guests' email replies go. */
+  hostEmail: z.string(),
+});
+
+/** An event whose invitations have been sent. */
+export type PublishedEvent = z.infer<typeof publishedEventSchema>;
+
+export const eventSchema = z.discriminatedUnion('status', [draftEventSchema, publishedEventSchema]);
+
+/** An `events/{id}` document. */
+export type EventDocument = z.infer<typeof eventSchema>;

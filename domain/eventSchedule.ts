@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import {
+  addCalendarDays,
+  toInstant,
+  toLocalDateTime,
+  type LocalDate,
+  type LocalTime,
+} from './localDateTime';
+import { addDuration, instantSchema, type Instant } from './primitives';
+import { isKnownTimeZone } from './timeZones';
+
+const DEFAULT_START_TIME: LocalTime = '14:00';
+
+/** An event's times as they are stored. A draft may have no start yet. */
+export const scheduleSchema = z.object({
+  startsAt: instantSchema.nullable(),
+  endsAt: instantSchema.nullable(),
+  timeZone: z.string().refine(isKnownTimeZone),
+  rsvpDeadline: instantSchema.nullable(),
+});
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+/** An event's times as the host enters them and guests read them. */
+export interface LocalSchedule {
+  date: LocalDate | null;
+  startTime: LocalTime;
+  /** An `endTime` that is not after `startTime` is on the next day. */
+  endTime: LocalTime | null;
+  timeZone: string;
+  deadlineDate: LocalDate | null;
+}
+
+export function toLocalSchedule({
+  startsAt,
+  endsAt,
+  timeZone,
+  rsvpDeadline,
+}: Schedule): LocalSchedule {
+  const start = startsAt ? toLocalDateTime(startsAt, timeZone) : null;
+  return {
+    date: start?.date ?? null,
+    startTime: start?.time ?? DEFAULT_START_TIME,
+    endTime: endsAt && toLocalDateTime(endsAt, timeZone).time,
+    timeZone,
+    deadlineDate: rsvpDeadline && toLocalDateTime(rsvpDeadline, timeZone).date,
+  };
+}
+
+function getEndInstant(
+  { date, endTime, timeZone }: LocalSchedule,
+  startsAt: Instant | null,
+): Instant | null {
+  if (!date || !endTime || !startsAt) return null;
+  const sameDayEnd = toInstant({ date, time: endTime }, timeZone);
+  if (sameDayEnd > startsAt) return sameDayEnd;
+  return toInstant({ date: addCalendarDays(date, 1), time: endTime }, timeZone);
+}
+
+/** The deadline is the end of the chosen day, and never later than the start. */
+function getDeadlineInstant(
+  { deadlineDate, timeZone }: LocalSchedule,
+  startsAt: Instant | null,
+): Instant | null {
+  if (!deadlineDate) return null;
+  const nextMidnight = toInstant(
+    { date: addCalendarDays(deadlineDate, 1), time: '00:00' },
+    timeZone,
+  );
+  const endOfDay = addDuration(nextMidnight, -1);
+  return startsAt && startsAt < endOfDay ? startsAt : endOfDay;
+}
+
+/** Applies `changes` and keeps every other local value, also when the time zone changes. */
+export function changeSchedule(schedule: Schedule, changes: Partial<LocalSchedule>): Schedule {
+  const local = { ...toLocalSchedule(schedule), ...changes };
+  const startsAt =
+    local.date && toInstant({ date: local.date, time: local.startTime }, local.timeZone);
+  return {
+    startsAt,
+    endsAt: getEndInstant(local, startsAt),
+    timeZone: local.timeZone,
+    rsvpDeadline: getDeadlineInstant(local, startsAt),
+  };
+}

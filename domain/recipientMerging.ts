@@ -1,0 +1,84 @@
+import { LIMITS } from './limits';
+import type { Recipient } from './recipient';
+import { splitSearchTerms } from './searchText';
+
+export interface MergeResult {
+  recipients: Recipient[];
+  /** The number of entries that were folded into another one. */
+  mergedCount: number;
+}
+
+function isDuplicate(first: Recipient, second: Recipient): boolean {
+  return (
+    (first.email !== null && first.email === second.email) ||
+    (first.phoneE164 !== null && first.phoneE164 === second.phoneE164)
+  );
+}
+
+function containsAllWords(name: string, otherName: string): boolean {
+  const words = splitSearchTerms(name);
+  return splitSearchTerms(otherName).every((word) => words.includes(word));
+}
+
+function mergeNames(first: string, second: string): string {
+  if (containsAllWords(first, second)) return first;
+  if (containsAllWords(second, first)) return second;
+  const combinedName = `${first} & ${second}`;
+  return combinedName.length <= LIMITS.recipientNameLength ? combinedName : first;
+}
+
+/** A recipient who has an email address is texted only if the host switched them to text. */
+function isSwitchedToText({ channel, email }: Recipient): boolean {
+  return channel === 'sms' && email !== null;
+}
+
+/** Where both have a value, the id and addresses of `primary` are kept. */
+function mergePair(primary: Recipient, secondary: Recipient): Recipient {
+  const email = primary.email ?? secondary.email;
+  const isTexted = email === null || isSwitchedToText(primary) || isSwitchedToText(secondary);
+  return {
+    id: primary.id,
+    name: mergeNames(primary.name, secondary.name),
+    email,
+    phoneE164: primary.phoneE164 ?? secondary.phoneE164,
+    channel: isTexted ? 'sms' : 'email',
+  };
+}
+
+/** Replaces the entry that has the id of `primary` by its merge with `duplicates`. */
+function foldDuplicates(
+  recipients: Recipient[],
+  primary: Recipient,
+  duplicates: Recipient[],
+): Recipient[] {
+  const merged = duplicates.reduce(mergePair, primary);
+  return recipients
+    .filter((recipient) => !duplicates.includes(recipient))
+    .map((recipient) => (recipient.id === primary.id ? merged : recipient));
+}
+
+function addRecipient(recipients: Recipient[], addition: Recipient): Recipient[] {
+  const [primary, ...duplicates] = recipients.filter((recipient) =>
+    isDuplicate(recipient, addition),
+  );
+  return primary
+    ? foldDuplicates(recipients, primary, [...duplicates, addition])
+    : [...recipients, addition];
+}
+
+/** Appends `additions`, merging each one that shares an email or a phone number with an entry. */
+export function addRecipients(existing: Recipient[], additions: Recipient[]): MergeResult {
+  const recipients = additions.reduce(addRecipient, existing);
+  return { recipients, mergedCount: existing.length + additions.length - recipients.length };
+}
+
+/** Replaces the entry that has the id of `edited`, and merges the entries it now duplicates. */
+export function replaceRecipient(existing: Recipient[], edited: Recipient): MergeResult {
+  const duplicates = existing.filter(
+    (recipient) => recipient.id !== edited.id && isDuplicate(recipient, edited),
+  );
+  return {
+    recipients: foldDuplicates(existing, edited, duplicates),
+    mergedCount: duplicates.length,
+  };
+}

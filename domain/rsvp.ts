@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+export const RSVP_ANSWERS = ['yes', 'maybe', 'no'] as const;
+export type RsvpAnswer = (typeof RSVP_ANSWERS)[number];
+
+export const RSVP_STATUSES = [...RSVP_ANSWERS, 'pending'] as const;
+export type RsvpStatus = (typeof RSVP_STATUSES)[number];
+
+const headcountSchema = z.int('invalidHeadcount').min(0).max(LIMITS.headcountPerReply);
+const ignoredHeadcountSchema = z.literal(0).catch(0);
+const noteSchema = z.string().trim().max(LIMITS.replyNoteLength, 'replyNoteTooLong');
+
+/** A guest's reply. Each message is a key of the `validation` namespace. */
+export const replySchema = z
+  .discriminatedUnion(
+    'rsvp',
+    [
+      z.object({
+        rsvp: z.enum(['yes', 'maybe']),
+        adults: headcountSchema,
+        kids: headcountSchema,
+        note: noteSchema,
+      }),
+      z.object({
+        rsvp: z.literal('no'),
+        adults: ignoredHeadcountSchema,
+        kids: ignoredHeadcountSchema,
+        note: noteSchema,
+      }),
+    ],
+    'answerRequired',
+  )
+  .refine(({ rsvp, adults, kids }) => rsvp !== 'yes' || adults + kids > 0, {
+    path: ['adults'],
+    error: 'attendeeRequired',
+  });
+export type Reply = z.infer<typeof replySchema>;

@@ -1,0 +1,30 @@
+import type { DeliveryFailureReason } from '@/domain/delivery';
+
+export interface SendFailure {
+  isAccepted: false;
+  /** Only `relayUnavailable` is worth another attempt. */
+  reason: DeliveryFailureReason;
+  /** The relay's reply. It can contain the address, so it is stored and never logged. */
+  diagnostic?: string;
+}
+
+export type SendResult = { isAccepted: true; providerId: string } | SendFailure;
+
+export interface EmailContent {
+  senderName: string;
+  subject: string;
+  text: string;
+  html?: string;
+  replyTo?: string;
+  /** Accepts the one-click POST of RFC 8058. */
+  unsubscribeUrl?: string;
+}
+
+export interface Mailer {
+  sendEmail: (to: { name: string; address: string }, content: EmailContent) => Promise<SendResult>;
+  closeConnections: () => void;
+}
+
+export interface SmsSender {
+  sendText: (phoneE164: string, text: string) => Promise<SendResult>;
+}

@@ -1,0 +1,89 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type CallableRequest as FirebaseRequest,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+import { z } from 'zod';
+import {
+  REQUEST_SCHEMAS,
+  type CallableName,
+  type CallableRequest,
+  type CallableResponse,
+} from '@/domain/callables';
+import { RefusalError, type RefusalReason } from '@/domain/refusal';
+import type { Dependencies } from '@/functions/src/dependencies';
+
+export interface SignedInUser {
+  id: string;
+  email: string;
+}
+
+export interface Caller {
+  user: SignedInUser | null;
+  ipAddress: string;
+}
+
+type Handler<Request, Response, Identity> = (
+  dependencies: Dependencies,
+  request: Request,
+  identity: Identity,
+) => Promise<Response>;
+
+type DefineCallable = <Name extends CallableName>(
+  name: Name,
+  handler: Handler<CallableRequest<Name>, CallableResponse<Name>, Caller>,
+) => CallableFunction<unknown, Promise<CallableResponse<Name>>>;
+
+const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
+  signedOut: 'unauthenticated',
+  invalidRequest: 'invalid-argument',
+  rateLimited: 'resource-exhausted',
+  eventNotFound: 'not-found',
+};
+
+function parseRequest<Name extends CallableName>(name: Name, data: unknown): CallableRequest<Name> {
+  const result = REQUEST_SCHEMAS[name].safeParse(data);
+  if (result.success) return result.data;
+  throw new RefusalError({ reason: 'invalidRequest' }, z.prettifyError(result.error));
+}
+
+function getCaller({ auth, rawRequest }: FirebaseRequest<unknown>): Caller {
+  // Callers control the earlier entries. The platform appends the address that it saw.
+  const forwardedAddresses = String(rawRequest.headers['x-forwarded-for'] ?? '').split(',');
+  return {
+    user:
+      auth?.token.email && auth.token.email_verified
+        ? { id: auth.uid, email: auth.token.email }
+        : null,
+    ipAddress: forwardedAddresses.at(-1)?.trim() ?? '',
+  };
+}
+
+export function requireUser<Request, Response>(
+  handler: Handler<Request, Response, SignedInUser>,
+): Handler<Request, Response, Caller> {
+  return (dependencies, request, { user }) => {
+    if (!user) throw new RefusalError({ reason: 'signedOut' });
+    return handler(dependencies, request, user);
+  };
+}
+
+/** Returns the wrapper that parses a callable's request and turns its refusals into errors. */
+export function createCallableFactory(getDependencies: () => Dependencies): DefineCallable {
+  return (name, handler) =>
+    onCall(async (request: FirebaseRequest<unknown>) => {
+      try {
+        return await handler(
+          getDependencies(),
+          parseRequest(name, request.data),
+          getCaller(request),
+        );
+      } catch (error) {
+        if (!(error instanceof RefusalError)) throw error;
+        const code = ERROR_CODES[error.refusal.reason] ?? 'failed-precondition';
+        throw new HttpsError(code, error.message, error.refusal);
+      }
+    });
+}

@@ -1,0 +1,56 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+import type { CallableName } from '@/domain/callables';
+import { requestCode } from './auth/requestCode';
+import { verifyCode } from './auth/verifyCode';
+import { createCallableFactory, requireUser } from './callables/callable';
+import { createCatalogueApp } from './catalogue/createCatalogueApp';
+import { WORKER_TIMEOUT_SECONDS } from './deliveries/queueSettings';
+import { runDeliveryJob } from './deliveries/worker';
+import type { Dependencies } from './dependencies';
+import { deleteDraft } from './drafts/deleteDraft';
+import { uploadDraft } from './drafts/uploadDraft';
+import { createGuestPageApp } from './guestPages/createGuestPageApp';
+import { defineHttpFunction } from './http/httpFunction';
+import { sendInvitations } from './invitations/sendInvitations';
+import { memoize } from './memoize';
+import { runScheduledTasks } from './scheduler/runScheduledTasks';
+
+const WORKER_OPTIONS = { timeoutSeconds: WORKER_TIMEOUT_SECONDS, memory: '512MiB' } as const;
+
+export interface Functions extends Record<CallableName, unknown> {
+  runScheduledTasks: ScheduleFunction;
+  [name: string]: unknown;
+}
+
+/** `createDependencies` runs at the first request, because secrets are not readable at deploy time. */
+export function createFunctions(createDependencies: () => Dependencies): Functions {
+  const getDependencies = memoize(createDependencies);
+  const defineCallable = createCallableFactory(getDependencies);
+
+  return {
+    requestCode: defineCallable('requestCode', requestCode),
+    verifyCode: defineCallable('verifyCode', verifyCode),
+    uploadDraft: defineCallable('uploadDraft', requireUser(uploadDraft)),
+    deleteDraft: defineCallable('deleteDraft', requireUser(deleteDraft)),
+    sendInvitations: defineCallable('sendInvitations', requireUser(sendInvitations)),
+
+    guestPage: defineHttpFunction('guestPage', () => createGuestPageApp(getDependencies())),
+    catalogue: defineHttpFunction('catalogue', () => {
+      const { database, assetDirectory, settings } = getDependencies();
+      return createCatalogueApp({
+        firestore: database.firestore,
+        assetDirectory,
+        baseUrl: settings.CATALOGUE_URL,
+      });
+    }),
+
+    runDeliveryJob: onDocumentCreated(
+      { document: 'deliveryJobs/{jobId}', ...WORKER_OPTIONS },
+      ({ params }) => runDeliveryJob(getDependencies(), params.jobId),
+    ),
+    runScheduledTasks: onSchedule({ schedule: '* * * * *', ...WORKER_OPTIONS }, () =>
+      runScheduledTasks(getDependencies()),
+    ),
+  };
+}

@@ -1,0 +1,66 @@
+import { createHash } from 'node:crypto';
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+  Firestore,
+} from 'firebase-admin/firestore';
+import type { DesignDocument } from '@/domain/design';
+import type { EventDocument } from '@/domain/event';
+import type { Guest } from '@/domain/guest';
+import type { RsvpSummary } from '@/domain/rsvpSummary';
+import type { User } from '@/domain/user';
+import type {
+  Delivery,
+  DeliveryJob,
+  Link,
+  RateLimitCounter,
+  SignInCode,
+  Suppression,
+} from './documents';
+
+type Collection<Data extends DocumentData> = CollectionReference<Data, Data>;
+type Document<Data extends DocumentData> = DocumentReference<Data, Data>;
+
+/** Every Firestore path, with the type of its documents. */
+export interface Database {
+  firestore: Firestore;
+  users: Collection<User>;
+  designs: Collection<DesignDocument>;
+  events: Collection<EventDocument>;
+  links: Collection<Link>;
+  deliveries: Collection<Delivery>;
+  deliveryJobs: Collection<DeliveryJob>;
+  getGuests: (eventId: string) => Collection<Guest>;
+  getRsvpSummary: (eventId: string) => Document<RsvpSummary>;
+  getSignInCode: (email: string) => Document<SignInCode>;
+  getRateLimitCounter: (key: string) => Document<RateLimitCounter>;
+  getSuppression: (address: string) => Document<Suppression>;
+}
+
+export function createDatabase(firestore: Firestore): Database {
+  function getCollection<Data extends DocumentData>(path: string): Collection<Data> {
+    return firestore.collection(path) as Collection<Data>;
+  }
+
+  /** Hashing keeps addresses out of document paths, which appear in logs. */
+  function getByHashedKey<Data extends DocumentData>(path: string, key: string): Document<Data> {
+    return getCollection<Data>(path).doc(createHash('sha256').update(key).digest('hex'));
+  }
+
+  return {
+    firestore,
+    users: getCollection('users'),
+    designs: getCollection('designs'),
+    events: getCollection('events'),
+    links: getCollection('links'),
+    deliveries: getCollection('deliveries'),
+    deliveryJobs: getCollection('deliveryJobs'),
+    getGuests: (eventId) => getCollection(`events/${eventId}/guests`),
+    getRsvpSummary: (eventId) =>
+      getCollection<RsvpSummary>(`events/${eventId}/summaries`).doc('rsvp'),
+    getSignInCode: (email) => getByHashedKey('signInCodes', email),
+    getRateLimitCounter: (key) => getByHashedKey('rateLimits', key),
+    getSuppression: (address) => getByHashedKey('suppressions', address),
+  };
+}

@@ -1,0 +1,54 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { Channel } from '@/domain/contactChannels';
+import type { DeliveryState } from '@/domain/delivery';
+import type { Instant } from '@/domain/primitives';
+
+/** A `links/{token}` document. */
+export interface Link {
+  targetType: 'guest';
+  eventId: string;
+  guestId: string;
+}
+
+/** A `deliveries/{id}` document: one message to one address. */
+export interface Delivery extends DeliveryState {
+  id: string;
+  jobId: string;
+  kind: 'invitation';
+  targetType: 'guest';
+  targetId: string;
+  eventId: string;
+  channel: Channel;
+  address: string;
+  linkToken: string;
+  /** The earliest time at which a worker may lease the delivery. A lease moves it forward. */
+  availableAt: Instant;
+  attemptCount: number;
+  attemptAt: Instant | null;
+  providerId: string | null;
+  /** The relay's reply to a failed attempt. */
+  error: string | null;
+}
+
+/** A `deliveryJobs/{id}` document. Creating one starts a worker, which deletes it. */
+export interface DeliveryJob {
+  createdAt: Instant;
+}
+
+/** A `signInCodes/{address hash}` document. */
+export interface SignInCode {
+  codeHash: string;
+  wrongAttemptCount: number;
+  expiresAt: Timestamp;
+}
+
+/** A `rateLimits/{id}` document: the usage of one subject in its current window. */
+export interface RateLimitCounter {
+  count: number;
+  expiresAt: Timestamp;
+}
+
+/** A `suppressions/{address hash}` document. It exists while the address is opted out. */
+export interface Suppression {
+  createdAt: Instant;
+}

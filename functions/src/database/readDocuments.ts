@@ -1,0 +1,17 @@
+import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+export type GetData = <Data extends DocumentData>(
+  reference: DocumentReference<Data, Data>,
+) => Data | undefined;
+
+/** Reads `references` in one request and returns a typed lookup of their data. */
+export async function readDocuments(
+  reader: Pick<Firestore, 'getAll'>,
+  references: DocumentReference[],
+): Promise<GetData> {
+  const uniqueReferences = new Map(references.map((reference) => [reference.path, reference]));
+  const snapshots = await reader.getAll(...uniqueReferences.values());
+  const dataByPath = new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
+  return <Data extends DocumentData>(reference: DocumentReference<Data, Data>) =>
+    dataByPath.get(reference.path) as Data | undefined;
+}

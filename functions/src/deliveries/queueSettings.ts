@@ -1,0 +1,18 @@
+import { MINUTE_MS } from '@/domain/primitives';
+
+// The four timeouts ascend, so that a running worker never loses its lease.
+export const SMTP_TIMEOUT_MS = 15_000;
+/** A worker starts no further message after this time. */
+export const WORKER_CUTOFF_MS = 120_000;
+export const WORKER_TIMEOUT_SECONDS = 240;
+export const LEASE_DURATION_MS = 270_000;
+
+export const SMTP_CONNECTION_COUNT = 10;
+export const LEASE_SIZE = 100;
+/** One read checks that this many deliveries are still due. */
+export const GROUP_SIZE = 10;
+/** Keeps the connections busy while another group reads or records. */
+export const CONCURRENT_GROUP_COUNT = 3;
+
+/** The delays before the second and third attempts. */
+export const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS];

@@ -1,0 +1,41 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { getCurrentInstant, type Instant } from '@/domain/primitives';
+import { createGatewaySmsSender } from './adapters/gatewaySmsSender';
+import type { Mailer, SmsSender } from './adapters/messaging';
+import { createSmtpMailer } from './adapters/smtpMailer';
+import { createDatabase, type Database } from './database/database';
+import { createDesignLoader, type LoadDesign } from './database/designLoader';
+import type { Settings } from './settings';
+
+export interface Dependencies {
+  settings: Settings;
+  /** Holds `layers/`, the bitmaps from which designs are composed. */
+  assetDirectory: string;
+  auth: Auth;
+  database: Database;
+  mailer: Mailer;
+  smsSender: SmsSender;
+  loadDesign: LoadDesign;
+  getNow: () => Instant;
+}
+
+export function createDependencies(
+  app: App,
+  settings: Settings,
+  assetDirectory: string,
+): Dependencies {
+  const database = createDatabase(getFirestore(app));
+  const mailer = createSmtpMailer(settings);
+  return {
+    settings,
+    assetDirectory,
+    auth: getAuth(app),
+    database,
+    mailer,
+    smsSender: createGatewaySmsSender(mailer, settings),
+    loadDesign: createDesignLoader(database),
+    getNow: getCurrentInstant,
+  };
+}

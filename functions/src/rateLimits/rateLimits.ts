@@ -1,0 +1,26 @@
+import { DAY_MS, HOUR_MS } from '@/domain/primitives';
+import type { RefusalReason } from '@/domain/refusal';
+
+interface RateLimit {
+  maxCount: number;
+  /** The window starts at the first use. */
+  windowMs: number;
+  reason: RefusalReason;
+}
+
+export const RATE_LIMITS = {
+  codesPerAddress: { maxCount: 10, windowMs: HOUR_MS, reason: 'rateLimited' },
+  /** Mobile carriers put many phones behind one address. */
+  codesPerIpAddress: { maxCount: 300, windowMs: HOUR_MS, reason: 'rateLimited' },
+  /** Counted across codes, so that requesting a new code gives no new guesses. */
+  wrongCodesPerAddress: { maxCount: 15, windowMs: DAY_MS, reason: 'rateLimited' },
+  /** Four full guest lists. */
+  messagesPerOwner: { maxCount: 2000, windowMs: DAY_MS, reason: 'sendLimitReached' },
+  /** Each text costs money. This allows one full guest list. */
+  textsPerOwner: { maxCount: 500, windowMs: DAY_MS, reason: 'textLimitReached' },
+  textsPerNumber: { maxCount: 10, windowMs: DAY_MS, reason: 'textLimitReached' },
+  textsPerDeployment: { maxCount: 20_000, windowMs: DAY_MS, reason: 'textLimitReached' },
+  formsPerLink: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
+} satisfies Record<string, RateLimit>;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -1,0 +1,12 @@
+import { sendAvailableDeliveries } from '@/functions/src/deliveries/worker';
+import type { Dependencies } from '@/functions/src/dependencies';
+import { markPastEvents } from '@/functions/src/events/markPastEvents';
+
+const TASKS = [sendAvailableDeliveries, markPastEvents];
+
+/** Runs every minute. Runs can overlap, and a task that fails does not stop the others. */
+export async function runScheduledTasks(dependencies: Dependencies): Promise<void> {
+  const runs = TASKS.map((runTask) => runTask(dependencies));
+  await Promise.allSettled(runs);
+  await Promise.all(runs);
+}

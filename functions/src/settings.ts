@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+const baseUrlSchema = z.url().transform((url) => url.replace(/\/$/, ''));
+
+const settingsSchema = z.object({
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SIGN_IN_CODE_KEY: z.string().min(32),
+  MAIL_FROM_ADDRESS: z.email(),
+  GUEST_PAGE_URL: baseUrlSchema,
+  CATALOGUE_URL: baseUrlSchema,
+  SMS_ADDRESS_TEMPLATE: z.union([z.literal(''), z.string().includes('{digits}')]).default(''),
+  SMS_SUBJECT: z.string().default(''),
+  SMS_COUNTRIES: z
+    .string()
+    .default('US,CA')
+    .transform((list) => list.toUpperCase().split(/[\s,;]+/)),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** The settings that are kept in Secret Manager instead of `functions/.env`. */
+export const SECRET_NAMES: (keyof Settings)[] = ['SMTP_URL', 'SIGN_IN_CODE_KEY'];
+
+export function parseSettings(variables: Record<string, string | undefined>): Settings {
+  const result = settingsSchema.safeParse(variables);
+  if (!result.success)
+    throw new Error(`Invalid server settings:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

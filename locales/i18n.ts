@@ -1,0 +1,27 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+type Namespace = keyof typeof en;
+const NAMESPACES = Object.keys(en) as [Namespace, ...Namespace[]];
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  // React and Hono escape what they render, and subjects and text messages are plain text.
+  interpolation: { escapeValue: false },
+});
+
+/** Translates a `namespace:key` outside React components. */
+export const translate = i18n.getFixedT(null, NAMESPACES);
