@@ -1,4 +1,4 @@
-import { isEmoji } from './graphemes';
+import { isEmoji, splitGraphemes } from './graphemes';
 
 /** The text between two line break opportunities, with its position in the unwrapped paragraph. */
 export interface Segment {
@@ -24,23 +24,33 @@ const DASH = /[-–—]/;
 const DIGIT = /\d/;
 
 function canBreakBetween(previous: string, next: string): boolean {
-  if (next === ' ') return false;
   if (previous === ' ') return true;
   if (NO_BREAK_BEFORE.test(next) || NO_BREAK_AFTER.test(previous)) return false;
   if (DASH.test(previous)) return !DIGIT.test(next);
   return IDEOGRAPHIC.test(previous + next) || (isEmoji(previous) && isEmoji(next));
 }
 
-function splitWords(graphemes: string[]): string[][] {
-  const words: string[][] = [];
-  let previous = '';
-  for (const grapheme of graphemes) {
-    const word = words.at(-1);
-    if (!word || canBreakBetween(previous, grapheme)) words.push([grapheme]);
-    else word.push(grapheme);
-    previous = grapheme;
+/** Joins each grapheme to the previous segment, unless `canBreak` allows a break before it. */
+function groupGraphemes(
+  graphemes: Segment[],
+  canBreak: (previous: string, next: string) => boolean,
+): Segment[] {
+  const segments: Segment[] = [];
+  let segment: Segment | undefined;
+  let previousText = '';
+  for (const { text, startEm, endEm } of graphemes) {
+    if (segment && text === ' ') {
+      segment.text += text;
+    } else if (segment && !canBreak(previousText, text)) {
+      segment.text += text;
+      segment.endEm = endEm;
+    } else {
+      segment = { text, startEm, endEm };
+      segments.push(segment);
+    }
+    previousText = text;
   }
-  return words;
+  return segments;
 }
 
 /** Splits the graphemes of one paragraph at its line break opportunities. */
@@ -48,22 +58,18 @@ export function splitSegments(
   graphemes: string[],
   { measureAdvance, maxWordWidthEm }: SegmentOptions,
 ): Segment[] {
-  let offsetEm = 0;
-  return splitWords(graphemes).flatMap((word) => {
-    const wordSegment = { text: word.join(''), startEm: offsetEm, endEm: offsetEm };
-    const graphemeSegments: Segment[] = [];
-    for (const grapheme of word) {
-      const startEm = offsetEm;
-      offsetEm += measureAdvance(grapheme);
-      const previous = graphemeSegments.at(-1);
-      if (previous && grapheme === ' ') {
-        previous.text += grapheme;
-      } else {
-        graphemeSegments.push({ text: grapheme, startEm, endEm: offsetEm });
-        wordSegment.endEm = offsetEm;
-      }
-    }
-    const isTooWide = wordSegment.endEm - wordSegment.startEm > maxWordWidthEm;
-    return isTooWide ? graphemeSegments : wordSegment;
-  });
+  const measureGraphemes = (texts: string[], originEm: number): Segment[] => {
+    let endEm = originEm;
+    return texts.map((text) => {
+      const startEm = endEm;
+      endEm += measureAdvance(text);
+      return { text, startEm, endEm };
+    });
+  };
+
+  return groupGraphemes(measureGraphemes(graphemes, 0), canBreakBetween).flatMap((word) =>
+    word.endEm - word.startEm > maxWordWidthEm
+      ? groupGraphemes(measureGraphemes(splitGraphemes(word.text), word.startEm), () => true)
+      : word,
+  );
 }

@@ -5,15 +5,26 @@ export interface Line {
   widthEm: number;
 }
 
-/** Returns the fewest lines of at most `maxWidthEm` that hold `paragraph`. */
-export function countLines(paragraph: Segment[], maxWidthEm: number): number {
+/** Returns the index after the longest line from `startIndex`. A line has at least one segment. */
+function findLineEnd(paragraph: Segment[], startIndex: number, maxWidthEm: number): number {
+  const maxEndEm = (paragraph[startIndex]?.startEm ?? 0) + maxWidthEm;
+  let low = startIndex + 1;
+  let high = paragraph.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((paragraph[middle]?.endEm ?? Infinity) <= maxEndEm) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Returns the fewest lines of at most `maxWidthEm` that hold `paragraph` from `startIndex` on. */
+export function countLines(paragraph: Segment[], maxWidthEm: number, startIndex = 0): number {
   let lineCount = 0;
-  let lineStartEm = -Infinity;
-  for (const segment of paragraph) {
-    if (segment.endEm - lineStartEm > maxWidthEm) {
-      lineCount += 1;
-      lineStartEm = segment.startEm;
-    }
+  let index = startIndex;
+  while (index < paragraph.length) {
+    index = findLineEnd(paragraph, index, maxWidthEm);
+    lineCount += 1;
   }
   return lineCount;
 }
@@ -28,16 +39,18 @@ export function wrapParagraph(paragraph: Segment[], maxWidthEm: number): Line[] 
   const unwrappedLine = createLine(paragraph);
   if (lineCount <= 1) return [unwrappedLine];
 
-  const startEm = paragraph[0]?.startEm ?? 0;
   const meanWidthEm = unwrappedLine.widthEm / lineCount;
-  const bestBreak = paragraph
-    .map(({ endEm }, index) => ({ index: index + 1, widthEm: endEm - startEm }))
-    .filter(({ widthEm }) => widthEm <= maxWidthEm)
-    .sort((a, b) => Math.abs(a.widthEm - meanWidthEm) - Math.abs(b.widthEm - meanWidthEm))
-    .find(({ index }) => countLines(paragraph.slice(index), maxWidthEm) < lineCount);
-  const breakIndex = bestBreak?.index ?? 1;
+  const getDeviation = (endIndex: number): number =>
+    Math.abs(createLine(paragraph.slice(0, endIndex)).widthEm - meanWidthEm);
+  const isTooShort = (endIndex: number): boolean =>
+    countLines(paragraph, maxWidthEm, endIndex) >= lineCount ||
+    getDeviation(endIndex + 1) <= getDeviation(endIndex);
+
+  const maxEndIndex = findLineEnd(paragraph, 0, maxWidthEm);
+  let endIndex = findLineEnd(paragraph, 0, Math.min(meanWidthEm, maxWidthEm));
+  while (endIndex < maxEndIndex && isTooShort(endIndex)) endIndex += 1;
   return [
-    createLine(paragraph.slice(0, breakIndex)),
-    ...wrapParagraph(paragraph.slice(breakIndex), maxWidthEm),
+    createLine(paragraph.slice(0, endIndex)),
+    ...wrapParagraph(paragraph.slice(endIndex), maxWidthEm),
   ];
 }
