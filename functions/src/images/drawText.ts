@@ -47,9 +47,10 @@ async function drawLine(line: SlotLayout['lines'][number], slot: SlotLayout): Pr
     markup += `<g transform="translate(${advanceEm})">${drawing.markup}</g>`;
     advanceEm += drawing.advanceEm;
   }
+  const widthEm = advanceEm - trackingEm;
+  if (widthEm <= 0) return '';
 
   // The layout estimates the widths of fallback glyphs, so a line that exceeds it is condensed.
-  const widthEm = advanceEm - trackingEm;
   const scaleX = Math.min(fontSize, slot.bounds.width / widthEm);
   const left = slot.textAnchor === 'middle' ? line.x - (widthEm * scaleX) / 2 : line.x;
   return `<g transform="translate(${left} ${line.y}) scale(${scaleX} ${fontSize})">${markup}</g>`;
