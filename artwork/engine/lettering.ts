@@ -1,15 +1,19 @@
-import { readFileSync } from 'node:fs';
-import { create, type Font, type Path } from 'fontkit';
-import type { CardFontId } from '@/domain/cardFonts';
+import type { Path } from 'fontkit';
+import { CARD_FONT_PATHS } from '@/functions/src/images/cardFontPaths';
+import { openFont } from '@/functions/src/images/openFont';
 import { samplePath, type Polyline } from './core/geometry';
 import { getItem } from './core/random';
 
-type LetteringFontId = CardFontId | 'Sacramento_400Regular';
+const FONT_PATHS = {
+  ...CARD_FONT_PATHS,
+  Sacramento_400Regular:
+    require.resolve('@expo-google-fonts/sacramento/400Regular/Sacramento_400Regular.ttf'),
+};
 
 /** One line of fixed, decorative text. */
 export interface Lettering {
   text: string;
-  fontId: LetteringFontId;
+  fontId: keyof typeof FONT_PATHS;
   fontSize: number;
   /** The horizontal centre of the line. */
   x: number;
@@ -31,19 +35,10 @@ interface LetteringStyle {
 
 const BASELINE_SHIFT_EM_PER_DEGREE = 0.006;
 
-function loadFont(fontId: LetteringFontId): Font {
-  const [family = '', ...variant] = fontId.split('_');
-  const packageName = family.replace(/(?<=[a-z])(?=[A-Z])|(?<=.)(?=[A-Z][a-z])/g, '-');
-  const file = `@expo-google-fonts/${packageName.toLowerCase()}/${variant.join('_')}/${fontId}.ttf`;
-  const font = create(readFileSync(require.resolve(file)));
-  if (!('layout' in font)) throw new TypeError(`${file} is a font collection, not a single font`);
-  return font;
-}
-
 /** Returns the path of each visible glyph in canvas coordinates. */
 function positionGlyphs(lettering: Lettering): Path[] {
   const { text, fontId, fontSize, x, y, trackingEm = 0, arcRadius = 0, tilt = 0 } = lettering;
-  const font = loadFont(fontId);
+  const font = openFont(FONT_PATHS[fontId]);
   const scale = fontSize / font.unitsPerEm;
   const tracking = trackingEm * fontSize;
   const { glyphs, positions } = font.layout(text, { liga: trackingEm === 0 && tilt === 0 });
