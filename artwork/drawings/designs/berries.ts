@@ -1,0 +1,49 @@
+import { PALETTES } from '@/artwork/drawings/palettes';
+import { STOCKS } from '@/artwork/drawings/stocks';
+import { BERRIES_THEME } from '@/artwork/drawings/themes/berries';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import type { Composition } from '@/artwork/engine/layered/composition';
+
+export const BERRIES_COMPOSITIONS: Composition[] = [
+  {
+    id: 'berry-sweet',
+    title: 'Berry Sweet',
+    altText: 'A painted wreath of strawberries, daisies and leaves',
+    category: 'birthday',
+    tags: ['berry first', 'first birthday', 'wreath', 'kids'],
+    theme: BERRIES_THEME,
+    layout: 'wreath',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.storybook,
+    colorways: [
+      { name: 'Pink', palette: PALETTES.strawberry, stock: STOCKS.blush },
+      { name: 'Sky', palette: PALETTES.strawberry, stock: STOCKS.sky },
+    ],
+    wording: { overline: 'A berry sweet day', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Poppy is One',
+      startsAt: '2027-06-05T11:00',
+      location: '3 Bramble Cottage',
+      host: 'Hannah',
+    },
+  },
+  {
+    id: 'berry-patch',
+    title: 'Berry Patch',
+    altText: 'Embroidered strawberries and daisies in two corners of a linen card',
+    category: 'babyShower',
+    tags: ['sprinkle', 'girl', 'cottage'],
+    theme: BERRIES_THEME,
+    layout: 'cornerSprays',
+    technique: 'embroidery',
+    typePairing: TYPE_PAIRINGS.storybook,
+    colorways: [{ name: 'Linen', palette: PALETTES.strawberry, stock: STOCKS.linen }],
+    wording: { overline: 'Someone sweet is coming', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Yasmin’s Baby Shower',
+      startsAt: '2027-06-27T14:00',
+      location: '8 Fern Hollow',
+      host: 'Dalia',
+    },
+  },
+];

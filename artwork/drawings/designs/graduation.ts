@@ -1,0 +1,111 @@
+import { PALETTES } from '@/artwork/drawings/palettes';
+import { STOCKS } from '@/artwork/drawings/stocks';
+import { laurelCrest } from '@/artwork/drawings/subjects/graduation';
+import { GRADUATION_THEME } from '@/artwork/drawings/themes/graduation';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import type { Composition } from '@/artwork/engine/layered/composition';
+import { SAVE_THE_DATE_WORDING } from './wording';
+
+export const GRADUATION_COMPOSITIONS: Composition[] = [
+  {
+    id: 'hats-off',
+    title: 'Hats Off',
+    altText: 'Painted caps, diplomas and rosettes tossed in the air',
+    category: 'graduation',
+    tags: ['diploma', 'high school', 'open house'],
+    theme: GRADUATION_THEME,
+    layout: 'halfPattern',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [
+      { name: 'Blue', palette: PALETTES.varsity, stock: STOCKS.cream },
+      { name: 'Teal', palette: PALETTES.scholar, stock: STOCKS.cream },
+    ],
+    wording: { overline: 'Hats off', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Daniel’s Graduation',
+      startsAt: '2027-06-04T17:00',
+      location: '14 Chestnut Hill',
+      host: 'Ruth',
+    },
+  },
+  {
+    id: 'golden-laurels',
+    title: 'Golden Laurels',
+    altText: 'A gold foil cap and diploma inside a laurel crest',
+    category: 'graduation',
+    tags: ['laurel', 'college', 'elegant'],
+    theme: { ...GRADUATION_THEME, primarySubject: laurelCrest },
+    layout: 'medallion',
+    technique: 'foil',
+    typePairing: TYPE_PAIRINGS.engraved,
+    colorways: [{ name: 'Navy', palette: PALETTES.scholar, stock: STOCKS.navy }],
+    wording: { overline: 'With great pride', replyPrompt: 'Kindly reply to' },
+    sample: {
+      title: 'Imani Brooks',
+      startsAt: '2027-05-22T18:00',
+      location: 'The Faculty Club',
+      host: 'Denise',
+    },
+  },
+  {
+    id: 'next-chapter',
+    title: 'Next Chapter',
+    altText: 'A cut-paper cap on a stack of books under bunting',
+    category: 'graduation',
+    tags: ['books', 'kindergarten', 'preschool', 'kids'],
+    theme: GRADUATION_THEME,
+    layout: 'stage',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.rounded,
+    colorways: [
+      { name: 'Sky', palette: PALETTES.varsity, stock: STOCKS.sky, bandStock: STOCKS.navy },
+    ],
+    wording: { overline: 'On to the next chapter', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Arjun did it!',
+      startsAt: '2027-06-12T11:00',
+      location: 'Oakfield School Lawn',
+      host: 'Meera',
+    },
+  },
+  {
+    id: 'top-of-the-class',
+    title: 'Top of the Class',
+    altText: 'A block-printed frame of caps, diplomas and laurels',
+    category: 'graduation',
+    tags: ['diploma', 'laurel', 'open house'],
+    theme: GRADUATION_THEME,
+    layout: 'mirrorFrame',
+    technique: 'linocut',
+    typePairing: TYPE_PAIRINGS.retro,
+    colorways: [{ name: 'Cream', palette: PALETTES.varsity, stock: STOCKS.cream }],
+    wording: { overline: 'Come and cheer', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Lucía’s Grad Party',
+      startsAt: '2027-06-19T16:00',
+      location: '70 Mesa Drive',
+      host: 'Carmen',
+    },
+  },
+  {
+    id: 'cap-toss',
+    title: 'Cap Toss',
+    altText: 'Cut-paper caps, diplomas and gold laurels on navy',
+    kind: 'saveTheDate',
+    category: 'graduation',
+    tags: ['diploma', 'pattern', 'save the date'],
+    theme: GRADUATION_THEME,
+    layout: 'notchedLabel',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [{ name: 'Navy', palette: PALETTES.scholar, stock: STOCKS.navy }],
+    wording: SAVE_THE_DATE_WORDING,
+    sample: {
+      title: 'Wei’s Graduation',
+      startsAt: '2027-05-29T14:00',
+      location: 'Madison, Wisconsin',
+      host: 'Jun',
+    },
+  },
+];

@@ -1,0 +1,27 @@
+import { PALETTES } from '@/artwork/drawings/palettes';
+import { STOCKS } from '@/artwork/drawings/stocks';
+import { VEHICLES_THEME } from '@/artwork/drawings/themes/vehicles';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import type { Composition } from '@/artwork/engine/layered/composition';
+
+export const VEHICLES_COMPOSITIONS: Composition[] = [
+  {
+    id: 'beep-beep',
+    title: 'Beep Beep',
+    altText: 'Cut-paper fire trucks, buses, cars and tractors on three roads',
+    category: 'birthday',
+    tags: ['fire truck', 'bus', 'tractor', 'toddler'],
+    theme: VEHICLES_THEME,
+    layout: 'rows',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [{ name: 'Sky', palette: PALETTES.crayon, stock: STOCKS.sky }],
+    wording: { overline: 'Beep beep, coming through', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Malik is turning three!',
+      startsAt: '2027-09-11T10:00',
+      location: 'Station Road Playground',
+      host: 'Tasha',
+    },
+  },
+];

@@ -1,0 +1,88 @@
+import { PALETTES } from '@/artwork/drawings/palettes';
+import { STOCKS } from '@/artwork/drawings/stocks';
+import { anemone, blossom, floret, rose } from '@/artwork/drawings/subjects/flowers';
+import { WINTER_THEME } from '@/artwork/drawings/themes/winter';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import type { Composition } from '@/artwork/engine/layered/composition';
+
+export const WINTER_COMPOSITIONS: Composition[] = [
+  {
+    id: 'trim-the-tree',
+    title: 'Trim the Tree',
+    altText: 'A decorated cut-paper Christmas tree among snowflakes',
+    category: 'holiday',
+    tags: ['tree', 'snow', 'presents'],
+    theme: WINTER_THEME,
+    layout: 'stage',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [
+      { name: 'Navy', palette: PALETTES.frost, stock: STOCKS.navy },
+      { name: 'Mint', palette: PALETTES.festive, stock: STOCKS.mint },
+    ],
+    wording: { overline: 'Cocoa and carols', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Tree Trimming',
+      startsAt: '2027-12-11T16:00',
+      location: '27 Juniper Hollow',
+      host: 'Astrid',
+    },
+  },
+  {
+    id: 'deck-the-halls',
+    title: 'Deck the Halls',
+    altText: 'Painted poinsettias, holly and fir down one side',
+    category: 'holiday',
+    tags: ['poinsettia', 'holly', 'dinner'],
+    theme: WINTER_THEME,
+    layout: 'sideCascade',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.copperplate,
+    colorways: [{ name: 'Cream', palette: PALETTES.festive, stock: STOCKS.cream }],
+    wording: { overline: 'Merry and bright', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Christmas Eve Supper',
+      startsAt: '2027-12-24T18:00',
+      location: '4 Chapel Lane',
+      host: 'Maria',
+    },
+  },
+  {
+    id: 'gilded-holly',
+    title: 'Gilded Holly',
+    altText: 'Gold foil holly, ornaments and fir on deep green',
+    category: 'holiday',
+    tags: ['holly', 'ornaments', 'elegant', 'cocktails'],
+    theme: WINTER_THEME,
+    layout: 'halfPattern',
+    technique: 'foil',
+    typePairing: TYPE_PAIRINGS.handwritten,
+    colorways: [{ name: 'Forest', palette: PALETTES.festive, stock: STOCKS.forest }],
+    wording: { overline: 'Raise a glass', replyPrompt: 'Kindly reply to' },
+    sample: {
+      title: 'Holiday Cocktails',
+      startsAt: '2027-12-18T19:00',
+      location: '60 Beacon Street',
+      host: 'Victor',
+    },
+  },
+  {
+    id: 'evergreen',
+    title: 'Evergreen',
+    altText: 'Cut-paper ivory roses and fir in two corners of a burgundy card',
+    category: 'wedding',
+    tags: ['roses', 'fir', 'elegant'],
+    theme: { ...WINTER_THEME, focalSubjects: [rose, anemone], fillers: [blossom, floret] },
+    layout: 'cornerSprays',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.engraved,
+    colorways: [{ name: 'Plum', palette: PALETTES.ivory, stock: STOCKS.plum }],
+    wording: { overline: 'Please join us', replyPrompt: 'Kindly reply to' },
+    sample: {
+      title: 'Ingrid & Tobias',
+      startsAt: '2027-12-04T16:00',
+      location: 'Pinecrest Lodge',
+      host: 'Ingrid',
+    },
+  },
+];
