@@ -33,7 +33,9 @@ describe('the index', () => {
   test('holds only the fields of a Design, with absolute URLs', async () => {
     const [entry] = await (await app.request('/designs.json')).json();
     expect(entry).toEqual(designSchema.parse(entry));
-    expect(entry.thumbUrl).toBe(`${BASE_URL}/designs/dino-roar/${design.revision}/thumbnail.webp`);
+    expect(entry.thumbUrl).toBe(
+      `${BASE_URL}/designs/dino-roar/${design.revision.slice(0, 6)}/thumbnail.webp`,
+    );
   });
 
   test('is compressed', async () => {

@@ -5,7 +5,7 @@ import { etag, RETAINED_304_HEADERS } from 'hono/etag';
 import { designTemplateSchema, type DesignDocument, type DesignTemplate } from '@/domain/design';
 import { compressResponse } from '@/functions/src/http/compressResponse';
 import { createDesignStore } from './designStore';
-import { getDesignFileUrl, IMAGE_FILES, type ImageFile } from './designUrls';
+import { getDesignFileUrl, getShortRevision, IMAGE_FILES, type ImageFile } from './designUrls';
 import { createImageCache } from './imageCache';
 
 interface CatalogueOptions {
@@ -63,7 +63,7 @@ export function createCatalogueApp({ firestore, assetDirectory, baseUrl }: Catal
       const { designId, revision } = context.req.param();
       const design = await designStore.getDesign(designId, revision);
       if (!design) return context.notFound();
-      if (design.revision !== revision) {
+      if (getShortRevision(design) !== revision) {
         return context.redirect(getDesignFileUrl(baseUrl, design, file));
       }
 

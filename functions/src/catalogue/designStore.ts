@@ -1,13 +1,13 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
 import { designIdSchema, designSchema, type Design, type DesignDocument } from '@/domain/design';
-import { getDesignFileUrl } from './designUrls';
+import { getDesignFileUrl, getShortRevision } from './designUrls';
 
 interface DesignStore {
   /** Returns the JSON of every `Design`, in catalogue order. */
   getIndexJson: () => Promise<string>;
-  /** Reads Firestore again when the cached design does not have `expectedRevision`. */
-  getDesign: (designId: string, expectedRevision?: string) => Promise<DesignDocument | undefined>;
+  /** Reads Firestore again when the cached design does not have `shortRevision`. */
+  getDesign: (designId: string, shortRevision?: string) => Promise<DesignDocument | undefined>;
 }
 
 type IndexedFields = Omit<Design, 'svgTemplateUrl' | 'thumbUrl'> & Pick<DesignDocument, 'revision'>;
@@ -54,11 +54,11 @@ export function createDesignStore(firestore: Firestore, baseUrl: string): Design
 
   return {
     getIndexJson: () => indexCache.forceFetch('index'),
-    getDesign: async (designId, expectedRevision) => {
+    getDesign: async (designId, shortRevision) => {
       if (!designIdSchema.safeParse(designId).success) return undefined;
-      const forceRefresh =
-        expectedRevision !== undefined && designCache.peek(designId)?.revision !== expectedRevision;
-      return designCache.fetch(designId, { forceRefresh });
+      const design = await designCache.fetch(designId);
+      const isMismatch = design && shortRevision && getShortRevision(design) !== shortRevision;
+      return isMismatch ? designCache.fetch(designId, { forceRefresh: true }) : design;
     },
   };
 }
