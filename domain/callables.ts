@@ -1,12 +1,19 @@
 import { z } from 'zod';
-import { emailInputSchema } from './contactChannels';
+import { emailInputSchema, normalizePhone } from './contactChannels';
 import { draftRevisionSchema, eventContentSchema } from './event';
 import { LIMITS, SIGN_IN_CODE } from './limits';
 import { idSchema } from './primitives';
 import { getAddress, recipientSchema } from './recipient';
 
+const guestInputSchema = recipientSchema
+  .refine((guest) => getAddress(guest) !== '', 'channel has no address')
+  .refine(
+    ({ phoneE164 }) => phoneE164 === null || normalizePhone(phoneE164, null) === phoneE164,
+    'phoneE164 is not a valid number',
+  );
+
 const guestListSchema = z
-  .array(recipientSchema.refine((guest) => getAddress(guest) !== '', 'channel has no address'))
+  .array(guestInputSchema)
   .max(LIMITS.guestsPerEvent)
   .refine(
     (guests) => new Set(guests.map(({ id }) => id)).size === guests.length,

@@ -7,7 +7,10 @@ export type Channel = (typeof CHANNELS)[number];
 
 /** Zero-width and direction marks, which address books and chat apps add to copied text. */
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-const NAME_AND_ADDRESS = /^[^<>]*<([^<>]+)>$/;
+/** The name can repeat the address. An `@` before a separator or a further word means a list. */
+const NAME_AND_ADDRESS = /^[^<>@]*(?:@[^<>\s,;]*\s*)?<([^<>]+)>$/;
+const QUOTED_ADDRESS = /^["'“‘([](.+)["'”’)\]]$/;
+const MAILTO_LINK = /^mailto:([^?]*).*$/i;
 const EMAIL_SYNTAX =
   /^[\w!#$%&'*+/=?^{|}~-]+(\.[\w!#$%&'*+/=?^{|}~-]+)*@((?!-)[\p{L}\d-]*[\p{L}\d]\.)+\p{L}[\p{L}\d-]+$/u;
 
@@ -15,6 +18,7 @@ function cleanInput(input: string): string {
   return input
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
     .trim()
     .replace(/[,;.]$/, '');
 }
@@ -23,7 +27,8 @@ function cleanInput(input: string): string {
 export function normalizeEmail(input: string): string | null {
   const address = cleanInput(input)
     .replace(NAME_AND_ADDRESS, '$1')
-    .replace(/^mailto:/i, '')
+    .replace(QUOTED_ADDRESS, '$1')
+    .replace(MAILTO_LINK, '$1')
     .replaceAll('’', "'")
     .trim()
     .toLowerCase();
@@ -49,9 +54,14 @@ export function normalizePhone(input: string, region: string | null): string | n
 export function formatPhone(phoneE164: string, region: string | null): string {
   const phoneNumber = parsePhoneNumberFromString(phoneE164);
   if (!phoneNumber) return phoneE164;
-  return phoneNumber.country === region
+  return region && phoneNumber.country === region.toUpperCase()
     ? phoneNumber.formatNational()
     : phoneNumber.formatInternational();
+}
+
+/** `countryCode` is an upper-case ISO 3166 code. */
+export function isPhoneCountry(countryCode: string): boolean {
+  return isSupportedCountry(countryCode);
 }
 
 export function getPhoneCountry(phoneE164: string): string | null {

@@ -11,12 +11,18 @@ import { isKnownTimeZone } from './timeZones';
 
 const DEFAULT_START_TIME: LocalTime = '14:00';
 
+/** Keeps the year at four digits in every time zone, which date parsing and sorting rely on. */
+const eventInstantSchema = instantSchema.refine(
+  (instant) => instant >= '1900' && instant < '3000',
+  'year must be from 1900 to 2999',
+);
+
 /** An event's times as they are stored. A draft may have no start yet. */
 export const scheduleSchema = z.object({
-  startsAt: instantSchema.nullable(),
-  endsAt: instantSchema.nullable(),
+  startsAt: eventInstantSchema.nullable(),
+  endsAt: eventInstantSchema.nullable(),
   timeZone: z.string().refine(isKnownTimeZone),
-  rsvpDeadline: instantSchema.nullable(),
+  rsvpDeadline: eventInstantSchema.nullable(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
@@ -70,9 +76,28 @@ function getDeadlineInstant(
   return startsAt && startsAt < endOfDay ? startsAt : endOfDay;
 }
 
-/** Applies `changes` and keeps every other local value, also when the time zone changes. */
+function parseTimeMs(time: LocalTime): number {
+  return Date.parse(`1970-01-01T${time}:00Z`);
+}
+
+/** Returns the end time for `newStartTime`. A start that reaches the end keeps the duration. */
+function adjustEndTime(
+  { startTime, endTime }: LocalSchedule,
+  newStartTime: LocalTime,
+): LocalTime | null {
+  if (!endTime || endTime <= startTime || newStartTime < endTime) return endTime;
+  const endMs = parseTimeMs(newStartTime) + parseTimeMs(endTime) - parseTimeMs(startTime);
+  return toLocalDateTime(new Date(endMs).toISOString(), 'UTC').time;
+}
+
+/**
+ * Applies `changes` and keeps the other local values, also when the time zone changes. The end time
+ * moves only if the start time reaches it.
+ */
 export function changeSchedule(schedule: Schedule, changes: Partial<LocalSchedule>): Schedule {
-  const local = { ...toLocalSchedule(schedule), ...changes };
+  const previous = toLocalSchedule(schedule);
+  const endTime = adjustEndTime(previous, changes.startTime ?? previous.startTime);
+  const local = { ...previous, endTime, ...changes };
   const startsAt =
     local.date && toInstant({ date: local.date, time: local.startTime }, local.timeZone);
   return {

@@ -72,8 +72,12 @@ export function addRecipients(existing: Recipient[], additions: Recipient[]): Me
   return { recipients, mergedCount: existing.length + additions.length - recipients.length };
 }
 
-/** Replaces the entry that has the id of `edited`, and merges the entries it now duplicates. */
+/**
+ * Replaces the entry that has the id of `edited`, and merges the entries it now duplicates. If no
+ * entry has that id, `edited` is added.
+ */
 export function replaceRecipient(existing: Recipient[], edited: Recipient): MergeResult {
+  if (!existing.some(({ id }) => id === edited.id)) return addRecipients(existing, [edited]);
   const duplicates = existing.filter(
     (recipient) => recipient.id !== edited.id && isDuplicate(recipient, edited),
   );
