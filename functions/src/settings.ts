@@ -1,6 +1,18 @@
 import { z } from 'zod';
+import { isPhoneCountry } from '@/domain/contactChannels';
 
-const baseUrlSchema = z.url().transform((url) => url.replace(/\/$/, ''));
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
+
+const addressTemplateSchema = z
+  .string()
+  .refine(
+    (template) => template === '' || /^\S*\{digits\}\S*@\S+$/.test(template),
+    'Invalid input: expected an address such as {digits}@sms.example.com',
+  );
+
+const countrySchema = z
+  .string()
+  .refine(isPhoneCountry, 'Invalid input: expected an ISO 3166 code such as US or GB');
 
 const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -8,12 +20,18 @@ const settingsSchema = z.object({
   MAIL_FROM_ADDRESS: z.email(),
   GUEST_PAGE_URL: baseUrlSchema,
   CATALOGUE_URL: baseUrlSchema,
-  SMS_ADDRESS_TEMPLATE: z.union([z.literal(''), z.string().includes('{digits}')]).default(''),
+  SMS_ADDRESS_TEMPLATE: addressTemplateSchema.default(''),
   SMS_SUBJECT: z.string().default(''),
   SMS_COUNTRIES: z
     .string()
     .default('US,CA')
-    .transform((list) => list.toUpperCase().split(/[\s,;]+/)),
+    .transform((list) =>
+      list
+        .toUpperCase()
+        .split(/[\s,;]+/)
+        .filter(Boolean),
+    )
+    .pipe(z.array(countrySchema)),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -43,9 +43,16 @@ const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   eventNotFound: 'not-found',
 };
 
+/** A length limit can cut an emoji in half, and Firestore rejects the lone surrogate that remains. */
+function replaceLoneSurrogates<Data>(data: Data): Data {
+  return JSON.parse(JSON.stringify(data), (_key, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  ) as Data;
+}
+
 function parseRequest<Name extends CallableName>(name: Name, data: unknown): CallableRequest<Name> {
   const result = REQUEST_SCHEMAS[name].safeParse(data);
-  if (result.success) return result.data;
+  if (result.success) return replaceLoneSurrogates(result.data);
   throw new RefusalError({ reason: 'invalidRequest' }, z.prettifyError(result.error));
 }
 

@@ -11,8 +11,10 @@ import type { Guest } from '@/domain/guest';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
 import type { User } from '@/domain/user';
 import type {
+  DeletedEvent,
   Delivery,
   DeliveryJob,
+  EventImage,
   Link,
   RateLimitCounter,
   SignInCode,
@@ -28,10 +30,12 @@ export interface Database {
   users: Collection<User>;
   designs: Collection<DesignDocument>;
   events: Collection<EventDocument>;
+  deletedEvents: Collection<DeletedEvent>;
   links: Collection<Link>;
   deliveries: Collection<Delivery>;
   deliveryJobs: Collection<DeliveryJob>;
   getGuests: (eventId: string) => Collection<Guest>;
+  getEventImages: (eventId: string) => Collection<EventImage>;
   getRsvpSummary: (eventId: string) => Document<RsvpSummary>;
   getSignInCode: (email: string) => Document<SignInCode>;
   getRateLimitCounter: (key: string) => Document<RateLimitCounter>;
@@ -53,10 +57,12 @@ export function createDatabase(firestore: Firestore): Database {
     users: getCollection('users'),
     designs: getCollection('designs'),
     events: getCollection('events'),
+    deletedEvents: getCollection('deletedEvents'),
     links: getCollection('links'),
     deliveries: getCollection('deliveries'),
     deliveryJobs: getCollection('deliveryJobs'),
     getGuests: (eventId) => getCollection(`events/${eventId}/guests`),
+    getEventImages: (eventId) => getCollection(`events/${eventId}/images`),
     getRsvpSummary: (eventId) =>
       getCollection<RsvpSummary>(`events/${eventId}/summaries`).doc('rsvp'),
     getSignInCode: (email) => getByHashedKey('signInCodes', email),

@@ -23,6 +23,7 @@ export interface Delivery extends DeliveryState {
   linkToken: string;
   /** The earliest time at which a worker may lease the delivery. A lease moves it forward. */
   availableAt: Instant;
+  /** Rises when the delivery is leased, so that an attempt counts even if its worker crashes. */
   attemptCount: number;
   attemptAt: Instant | null;
   providerId: string | null;
@@ -33,6 +34,11 @@ export interface Delivery extends DeliveryState {
 /** A `deliveryJobs/{id}` document. Creating one starts a worker, which deletes it. */
 export interface DeliveryJob {
   createdAt: Instant;
+}
+
+/** A `deletedEvents/{eventId}` document. It stops a late upload from creating the event again. */
+export interface DeletedEvent {
+  expiresAt: Timestamp;
 }
 
 /** A `signInCodes/{address hash}` document. */
@@ -51,4 +57,10 @@ export interface RateLimitCounter {
 /** A `suppressions/{address hash}` document. It exists while the address is opted out. */
 export interface Suppression {
   createdAt: Instant;
+}
+
+/** An `events/{eventId}/images/{file}` document: one encoding of the event's card. */
+export interface EventImage {
+  contentHash: string;
+  bytes: Buffer;
 }

@@ -34,6 +34,8 @@ export function uploadDraft(
   return database.firestore.runTransaction(async (transaction) => {
     const event = (await transaction.get(reference)).data();
     if (!event && request.baseVersion === 0) {
+      const deletion = await transaction.get(database.deletedEvents.doc(request.eventId));
+      if (deletion.exists) throw new RefusalError({ reason: 'eventNotFound' });
       transaction.create(reference, {
         ...changes,
         id: request.eventId,
