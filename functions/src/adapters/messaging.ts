@@ -2,8 +2,10 @@ import type { DeliveryFailureReason } from '@/domain/delivery';
 
 export interface SendFailure {
   isAccepted: false;
-  /** Only `relayUnavailable` is worth another attempt. */
+  /** Only `relayUnavailable` is retried, unless `isPermanent` is set. */
   reason: DeliveryFailureReason;
+  /** The relay's reply code says that another attempt would get the same reply. */
+  isPermanent?: boolean;
   /** The relay's reply. It can contain the address, so it is stored and never logged. */
   diagnostic?: string;
 }

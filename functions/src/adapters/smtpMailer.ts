@@ -1,8 +1,23 @@
+import { logger } from 'firebase-functions/logger';
 import { createTransport, type NodemailerError } from 'nodemailer';
-import { SMTP_CONNECTION_COUNT, SMTP_TIMEOUT_MS } from '@/functions/src/deliveries/queueSettings';
+import {
+  SMTP_CONNECTION_COUNT,
+  SMTP_MESSAGE_TIMEOUT_MS,
+  SMTP_TIMEOUT_MS,
+} from '@/functions/src/deliveries/queueSettings';
 import type { Settings } from '@/functions/src/settings';
-import type { Mailer } from './messaging';
+import type { Mailer, SendFailure } from './messaging';
 import { classifySmtpFailure } from './smtpFailure';
+
+/** Logs the codes of a failure that is not the recipient's, which the operator may have to fix. */
+function reportSmtpError(error: NodemailerError): SendFailure {
+  const { code, command, responseCode, permanent = false, message } = error;
+  const reason = classifySmtpFailure(error);
+  if (reason === 'relayUnavailable') {
+    logger.warn('SMTP relay did not accept a message', { code, command, responseCode });
+  }
+  return { isAccepted: false, reason, isPermanent: permanent, diagnostic: message };
+}
 
 export function createSmtpMailer(settings: Settings): Mailer {
   const transport = createTransport({
@@ -24,15 +39,11 @@ export function createSmtpMailer(settings: Settings): Mailer {
           from: { name: senderName, address: settings.MAIL_FROM_ADDRESS },
           to,
           list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl, unsubscribePost: true } : undefined,
+          signal: AbortSignal.timeout(SMTP_MESSAGE_TIMEOUT_MS),
         });
         return { isAccepted: true, providerId: messageId };
       } catch (error) {
-        const smtpError = error as NodemailerError;
-        return {
-          isAccepted: false,
-          reason: classifySmtpFailure(smtpError),
-          diagnostic: smtpError.message,
-        };
+        return reportSmtpError(error as NodemailerError);
       }
     },
     closeConnections: () => transport.close(),

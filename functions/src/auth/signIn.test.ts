@@ -1,9 +1,11 @@
 import { idSchema, DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/primitives';
+import { captureLogs } from '@/tests/support/server/captureLogs';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 
 const EMAIL = 'pat@example.com';
 const server = setUpTestServer();
+captureLogs();
 
 async function requestCode(email = EMAIL) {
   await server.call('requestCode', { email }, null);

@@ -1,7 +1,10 @@
 import { MINUTE_MS } from '@/domain/primitives';
 
-// The four timeouts ascend, so that a running worker never loses its lease.
+// The five timeouts ascend, so that a running worker never loses its lease.
+/** Applies to each step of an SMTP session. */
 export const SMTP_TIMEOUT_MS = 15_000;
+/** Applies to a whole message, including its wait for a pooled connection. */
+export const SMTP_MESSAGE_TIMEOUT_MS = 90_000;
 /** A worker starts no further message after this time. */
 export const WORKER_CUTOFF_MS = 120_000;
 export const WORKER_TIMEOUT_SECONDS = 240;
@@ -16,3 +19,4 @@ export const CONCURRENT_GROUP_COUNT = 3;
 
 /** The delays before the second and third attempts. */
 export const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS];
+export const MAX_ATTEMPT_COUNT = RETRY_DELAYS_MS.length + 1;

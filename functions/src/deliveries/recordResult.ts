@@ -9,11 +9,14 @@ import { RETRY_DELAYS_MS } from './queueSettings';
 function getState(result: SendResult, hasAttemptsLeft: boolean): DeliveryState {
   if (result.isAccepted) return { status: 'sent', failureReason: null };
   if (result.reason === 'badMailbox') return { status: 'bounced', failureReason: result.reason };
-  const willRetry = result.reason === 'relayUnavailable' && hasAttemptsLeft;
+  const willRetry = result.reason === 'relayUnavailable' && !result.isPermanent && hasAttemptsLeft;
   return { status: willRetry ? 'queued' : 'failed', failureReason: result.reason };
 }
 
-/** Writes the outcome of one attempt to the delivery and to its guest. */
+/**
+ * Writes the outcome of one attempt to the delivery and to its guest. `delivery.attemptCount` does
+ * not include that attempt.
+ */
 export async function recordResult(
   { database, getNow }: Dependencies,
   delivery: Delivery,
@@ -26,7 +29,6 @@ export async function recordResult(
   const reference = database.deliveries.doc(delivery.id);
   const changes = {
     ...state,
-    attemptCount: delivery.attemptCount + 1,
     attemptAt: now,
     availableAt: addDuration(now, retryDelayMs ?? 0),
     providerId: result.isAccepted ? result.providerId : null,

@@ -1,10 +1,13 @@
+import { inspect } from 'node:util';
+import { logger } from 'firebase-functions/logger';
+import pMap from 'p-map';
 import { getCurrentStatus } from '@/domain/eventStatus';
 import type { SendResult } from '@/functions/src/adapters/messaging';
 import type { Delivery } from '@/functions/src/database/documents';
 import { readDocuments, type GetData } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { sendInvitation } from '@/functions/src/invitations/sendInvitation';
-import pMap from 'p-map';
+import { MAX_ATTEMPT_COUNT } from './queueSettings';
 import { recordResult } from './recordResult';
 
 async function sendIfDue(
@@ -29,6 +32,31 @@ async function sendIfDue(
   return sendInvitation(dependencies, { delivery, event, guest });
 }
 
+/** An error can quote the message that caused it. A gateway address has no leading `+`. */
+function redactError(error: unknown, { address, linkToken }: Delivery): string {
+  return inspect(error)
+    .replaceAll(address.replace(/^\+/, ''), '[address]')
+    .replaceAll(linkToken, '[linkToken]');
+}
+
+/** Never rejects, so that every attempt has a result and the last one ends the delivery. */
+async function attemptDelivery(
+  dependencies: Dependencies,
+  delivery: Delivery,
+  getData: GetData,
+): Promise<SendResult> {
+  // The worker of the last attempt crashed before it recorded a result.
+  if (delivery.attemptCount >= MAX_ATTEMPT_COUNT) {
+    return { isAccepted: false, reason: 'relayUnavailable' };
+  }
+  try {
+    return await sendIfDue(dependencies, delivery, getData);
+  } catch (error) {
+    logger.error(`Delivery ${delivery.id} threw an error: ${redactError(error, delivery)}`);
+    return { isAccepted: false, reason: 'relayUnavailable' };
+  }
+}
+
 /** Checks in one read that `deliveries` are still due, then sends them and records each result. */
 export async function sendGroup(dependencies: Dependencies, deliveries: Delivery[]): Promise<void> {
   const { database } = dependencies;
@@ -43,7 +71,7 @@ export async function sendGroup(dependencies: Dependencies, deliveries: Delivery
   await pMap(
     deliveries,
     async (delivery) =>
-      recordResult(dependencies, delivery, await sendIfDue(dependencies, delivery, getData)),
+      recordResult(dependencies, delivery, await attemptDelivery(dependencies, delivery, getData)),
     { stopOnError: false },
   );
 }

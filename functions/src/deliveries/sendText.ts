@@ -1,7 +1,11 @@
 import { getRefusalReason } from '@/domain/refusal';
 import type { SendResult } from '@/functions/src/adapters/messaging';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { consumeRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
+import {
+  consumeRateLimits,
+  refundRateLimit,
+  type Usage,
+} from '@/functions/src/rateLimits/checkRateLimits';
 
 /** Sends `text` unless `phoneE164` has had its daily share, counted across all hosts. */
 export async function sendTextWithinLimit(
@@ -9,11 +13,14 @@ export async function sendTextWithinLimit(
   phoneE164: string,
   text: string,
 ): Promise<SendResult> {
+  const usage: Usage = { limitName: 'textsPerNumber', subject: phoneE164 };
   try {
-    await consumeRateLimits(dependencies, [{ limitName: 'textsPerNumber', subject: phoneE164 }]);
+    await consumeRateLimits(dependencies, [usage]);
   } catch (error) {
     if (getRefusalReason(error) !== 'textLimitReached') throw error;
     return { isAccepted: false, reason: 'textLimitReached' };
   }
-  return dependencies.smsSender.sendText(phoneE164, text);
+  const result = await dependencies.smsSender.sendText(phoneE164, text);
+  if (!result.isAccepted) await refundRateLimit(dependencies, usage);
+  return result;
 }

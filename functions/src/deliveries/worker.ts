@@ -1,4 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { addDuration } from '@/domain/primitives';
 import type { Delivery } from '@/functions/src/database/documents';
@@ -8,11 +9,15 @@ import {
   GROUP_SIZE,
   LEASE_DURATION_MS,
   LEASE_SIZE,
+  MAX_ATTEMPT_COUNT,
   WORKER_CUTOFF_MS,
 } from './queueSettings';
 import { sendGroup } from './sendGroup';
 
-/** Moves `availableAt` past this worker's lifetime. If the worker dies, the lease just expires. */
+/**
+ * Counts an attempt and moves `availableAt` past this worker's lifetime. If the worker crashes, the
+ * lease expires. Returns the deliveries as they were before the lease.
+ */
 function leaseDeliveries(
   { database, getNow }: Dependencies,
   scope: Query<Delivery, Delivery>,
@@ -22,23 +27,47 @@ function leaseDeliveries(
     const { docs } = await transaction.get(
       scope.where('status', '==', 'queued').where('availableAt', '<=', now).limit(LEASE_SIZE),
     );
-    for (const { ref } of docs)
-      transaction.update(ref, { availableAt: addDuration(now, LEASE_DURATION_MS) });
+    for (const snapshot of docs) {
+      transaction.update(snapshot.ref, {
+        availableAt: addDuration(now, LEASE_DURATION_MS),
+        attemptCount: Math.min(snapshot.data().attemptCount + 1, MAX_ATTEMPT_COUNT),
+      });
+    }
     return docs.map((snapshot) => snapshot.data());
   });
 }
 
-/** Yields leased deliveries in groups, until none is available or the cut-off has passed. */
+/** Undoes the lease of `deliveries`, which have not been attempted. */
+async function releaseDeliveries(
+  { database }: Dependencies,
+  deliveries: Delivery[],
+): Promise<void> {
+  const batch = database.firestore.batch();
+  for (const { id, availableAt, attemptCount } of deliveries) {
+    batch.update(database.deliveries.doc(id), { availableAt, attemptCount });
+  }
+  await batch.commit();
+}
+
+/**
+ * Yields leased deliveries in groups, until none is available or the cut-off has passed. It never
+ * throws, because that would end the function before the groups in progress are recorded.
+ */
 async function* leaseGroups(
   dependencies: Dependencies,
   scope: Query<Delivery, Delivery>,
 ): AsyncGenerator<Delivery[]> {
   const cutoff = addDuration(dependencies.getNow(), WORKER_CUTOFF_MS);
   let leased: Delivery[] = [];
-  while (dependencies.getNow() < cutoff) {
-    if (leased.length === 0) leased = await leaseDeliveries(dependencies, scope);
-    if (leased.length === 0) return;
-    yield leased.splice(0, GROUP_SIZE);
+  try {
+    while (dependencies.getNow() < cutoff) {
+      if (leased.length === 0) leased = await leaseDeliveries(dependencies, scope);
+      if (leased.length === 0) return;
+      yield leased.splice(0, GROUP_SIZE);
+    }
+    if (leased.length > 0) await releaseDeliveries(dependencies, leased);
+  } catch (error) {
+    logger.error('Leasing or releasing deliveries failed', error);
   }
 }
 
@@ -54,10 +83,9 @@ async function drainQueue(
 
 export async function runDeliveryJob(dependencies: Dependencies, jobId: string): Promise<void> {
   const { deliveries, deliveryJobs } = dependencies.database;
-  await Promise.all([
+  await drainQueue(dependencies, deliveries.where('jobId', '==', jobId)).finally(() =>
     deliveryJobs.doc(jobId).delete(),
-    drainQueue(dependencies, deliveries.where('jobId', '==', jobId)),
-  ]);
+  );
 }
 
 /** Sends the retries that are due and the deliveries whose lease has expired. */

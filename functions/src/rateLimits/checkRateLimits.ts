@@ -1,4 +1,4 @@
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { MINUTE_MS } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
 import type { RateLimitCounter } from '@/functions/src/database/documents';
@@ -10,6 +10,10 @@ export interface Usage {
   /** Whose usage this is: an address, a user id or a link token. */
   subject: string;
   count?: number;
+}
+
+function getCounterKey({ limitName, subject }: Usage): string {
+  return `${limitName}:${subject}`;
 }
 
 function addUsage(
@@ -40,7 +44,7 @@ export async function checkRateLimits(
 ): Promise<() => void> {
   const updates = await Promise.all(
     usages.map(async (usage) => {
-      const reference = database.getRateLimitCounter(`${usage.limitName}:${usage.subject}`);
+      const reference = database.getRateLimitCounter(getCounterKey(usage));
       return { usage, reference, stored: (await transaction.get(reference)).data() };
     }),
   );
@@ -63,4 +67,11 @@ export async function consumeRateLimits(
     const recordUsages = await checkRateLimits(dependencies, transaction, usages);
     recordUsages();
   });
+}
+
+/** Subtracts a consumed `usage` whose action did not take place. */
+export async function refundRateLimit({ database }: Dependencies, usage: Usage): Promise<void> {
+  await database
+    .getRateLimitCounter(getCounterKey(usage))
+    .update({ count: FieldValue.increment(-(usage.count ?? 1)) });
 }
