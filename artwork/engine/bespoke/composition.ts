@@ -1,0 +1,49 @@
+import sharp, { type Sharp } from 'sharp';
+import { formatDocument } from '@/artwork/engine/core/svg';
+import type { DesignSource } from '@/artwork/engine/designSource';
+import {
+  createSingleLayerDesign,
+  type SingleLayerDrawing,
+} from '@/artwork/engine/singleLayerDesign';
+import { CARD_SIZE } from '@/domain/design';
+import { applyFilter, lightNoise } from './filters';
+import { fillCanvas, formatMarkup, WHITE, type Markup } from './markup';
+import { createPaintContext, type PaintContext } from './paintContext';
+
+const PAPER_GRAINS = {
+  coldPress: { frequency: 0.17, depth: 0.085 },
+  cotton: { frequency: 0.3, depth: 0.075 },
+  smooth: { frequency: 0.45, depth: 0.075 },
+};
+
+interface Artwork {
+  /** Selects the random sequence, and with it every hand-made irregularity. */
+  seed: string;
+  paper: keyof typeof PAPER_GRAINS;
+  paint: (context: PaintContext) => Markup;
+}
+
+export interface BespokeComposition extends Omit<SingleLayerDrawing, 'drawArtwork'> {
+  artwork: Artwork;
+}
+
+/** Returns an SVG document of the artwork with the paper's grain over it. */
+export function formatArtwork({ seed, paper, paint }: Artwork): string {
+  const context = createPaintContext(seed);
+  const { frequency, depth } = PAPER_GRAINS[paper];
+  const primitives = lightNoise(depth, { frequency, octaveCount: 3, seed: 4 });
+  const grain = applyFilter(context, { primitives, blendMode: 'hard-light' }, fillCanvas(WHITE));
+  return formatDocument(formatMarkup([paint(context), grain]), CARD_SIZE);
+}
+
+/** The filters are tuned for sharp's SVG renderer. `unlimited` lifts its 10 MB input limit. */
+function rasterizeArtwork(svg: string, width: number): Promise<Sharp> {
+  return Promise.resolve(sharp(Buffer.from(svg), { unlimited: true }).resize({ width }));
+}
+
+export function createBespokeDesign({ artwork, ...drawing }: BespokeComposition): DesignSource {
+  return createSingleLayerDesign(
+    { ...drawing, drawArtwork: () => formatArtwork(artwork) },
+    rasterizeArtwork,
+  );
+}
