@@ -1,4 +1,4 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import type { CallableName } from '@/domain/callables';
 import { requestCode } from './auth/requestCode';
@@ -10,6 +10,7 @@ import { runDeliveryJob } from './deliveries/worker';
 import type { Dependencies } from './dependencies';
 import { deleteDraft } from './drafts/deleteDraft';
 import { uploadDraft } from './drafts/uploadDraft';
+import { prepareEventImages } from './eventImages/prepareEventImages';
 import { createGuestPageApp } from './guestPages/createGuestPageApp';
 import { defineHttpFunction } from './http/httpFunction';
 import { sendInvitations } from './invitations/sendInvitations';
@@ -48,6 +49,10 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
     runDeliveryJob: onDocumentCreated(
       { document: 'deliveryJobs/{jobId}', ...WORKER_OPTIONS },
       ({ params }) => runDeliveryJob(getDependencies(), params.jobId),
+    ),
+    prepareEventImages: onDocumentDeleted(
+      { document: 'deliveryJobs/{jobId}', memory: '1GiB', concurrency: 4 },
+      ({ params }) => prepareEventImages(getDependencies(), params.jobId),
     ),
     runScheduledTasks: onSchedule({ schedule: '* * * * *', ...WORKER_OPTIONS }, () =>
       runScheduledTasks(getDependencies()),

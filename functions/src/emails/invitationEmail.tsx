@@ -1,24 +1,44 @@
+/** @jsxImportSource hono/jsx */
+import { formatSchedule } from '@/domain/dateFormat';
 import type { DesignDocument } from '@/domain/design';
-import type { PublishedEvent } from '@/domain/event';
-import type { Guest } from '@/domain/guest';
 import { formatInvitationSubject, formatSenderName } from '@/domain/invitationText';
 import type { EmailContent } from '@/functions/src/adapters/messaging';
+import { getOptOutUrl } from '@/functions/src/guestPages/guestUrls';
+import { createTheme } from '@/functions/src/guestPages/theme';
+import type { Invitation } from '@/functions/src/rsvp/readInvitation';
+import { EmailLayout, renderEmailHtml } from './EmailLayout';
+import { formatInvitationPlainText } from './invitationPlainText';
+import { AnswerRow, CardRow, DetailsRow, FooterRow, SummaryRow } from './InvitationRows';
 
-interface InvitationEmailProps {
-  event: PublishedEvent;
+interface InvitationEmailProps extends Invitation {
   design: DesignDocument;
-  guest: Guest;
   pageUrl: string;
 }
 
-export function renderInvitationEmail({
-  event,
-  pageUrl,
-}: InvitationEmailProps): Promise<EmailContent> {
-  return Promise.resolve({
+export async function renderInvitationEmail(props: InvitationEmailProps): Promise<EmailContent> {
+  const { event, design, pageUrl } = props;
+  const subject = formatInvitationSubject(event);
+  const theme = createTheme(design.colors);
+  const html = await renderEmailHtml(
+    <EmailLayout
+      title={subject}
+      previewText={formatSchedule(event, 'long')}
+      theme={theme}
+      maxWidth={560}
+    >
+      <SummaryRow {...props} theme={theme} />
+      <AnswerRow {...props} theme={theme} />
+      <CardRow {...props} theme={theme} />
+      <DetailsRow {...props} theme={theme} />
+      <FooterRow {...props} theme={theme} />
+    </EmailLayout>,
+  );
+  return {
     senderName: formatSenderName(event),
-    subject: formatInvitationSubject(event),
+    subject,
     replyTo: event.hostEmail,
-    text: pageUrl,
-  });
+    unsubscribeUrl: getOptOutUrl(pageUrl),
+    text: formatInvitationPlainText(props, pageUrl),
+    html,
+  };
 }

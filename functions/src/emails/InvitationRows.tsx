@@ -1,0 +1,142 @@
+/** @jsxImportSource hono/jsx */
+import type { JSX } from 'hono/jsx/jsx-runtime';
+import { formatSchedule } from '@/domain/dateFormat';
+import type { DesignDocument } from '@/domain/design';
+import {
+  formatHostedBy,
+  formatHostName,
+  formatReplyRequest,
+  getGreetingOptions,
+} from '@/domain/guestText';
+import { joinLines } from '@/domain/invitationText';
+import { RSVP_ANSWERS } from '@/domain/rsvp';
+import { getTimeZoneLabel } from '@/domain/timeZones';
+import { getEventCard } from '@/functions/src/eventImages/eventCard';
+import * as urls from '@/functions/src/guestPages/guestUrls';
+import type { Theme } from '@/functions/src/guestPages/theme';
+import type { Invitation } from '@/functions/src/rsvp/readInvitation';
+import { translate } from '@/locales/i18n';
+import { ButtonCell, Lines, Link, Row, SERIF_FONTS, Table, Text } from './EmailParts';
+
+interface RowProps extends Invitation {
+  design: DesignDocument;
+  pageUrl: string;
+  theme: Theme;
+}
+
+const CARD_WIDTH = 360;
+const ITALIC = { fontFamily: SERIF_FONTS, fontStyle: 'italic' };
+const TITLE = {
+  margin: '4px 0 12px',
+  fontFamily: SERIF_FONTS,
+  fontWeight: 400,
+  lineHeight: '120%',
+};
+
+export function SummaryRow({ event, guest, theme }: RowProps): JSX.Element {
+  return (
+    <Row style={{ padding: '26px 20px 18px', borderTop: `6px solid ${theme.envelope}` }}>
+      <Text size={17} color={theme.muted} style={ITALIC}>
+        {translate('email:invitation.greeting', getGreetingOptions(guest.name))}
+      </Text>
+      <Text tag="h1" size={30} color={theme.text} style={TITLE}>
+        <Lines text={joinLines(event.title)} />
+      </Text>
+      <Text size={16} color={theme.text}>
+        <b>{formatSchedule(event, 'long')}</b>{' '}
+        <span style={{ color: theme.muted, fontSize: '13px', whiteSpace: 'nowrap' }}>
+          {getTimeZoneLabel(event.timeZone)}
+        </span>
+        <br />
+        <Lines text={joinLines(event.location, ', ')} />
+      </Text>
+      <Text size={16} color={theme.muted}>
+        {formatHostedBy(event)}
+      </Text>
+    </Row>
+  );
+}
+
+export function AnswerRow({ event, pageUrl, theme }: RowProps): JSX.Element {
+  const primary = { width: '42%', color: '#ffffff', fillColor: theme.envelope };
+  const secondary = { width: '29%', color: theme.envelope, fillColor: theme.paper };
+  return (
+    <Row style={{ padding: '0 17px 24px' }}>
+      <Table style={{ maxWidth: `${CARD_WIDTH}px` }}>
+        <tr>
+          {RSVP_ANSWERS.map((answer) => (
+            <ButtonCell
+              {...(answer === 'yes' ? primary : secondary)}
+              href={urls.getAnswerUrl(pageUrl, answer)}
+              borderColor={theme.envelope}
+            >
+              {translate(`guestPage:answers.${answer}`)}
+            </ButtonCell>
+          ))}
+        </tr>
+      </Table>
+      <Text size={14} color={theme.muted} style={{ margin: '10px 0 0' }}>
+        {formatReplyRequest(event)} {translate('email:invitation.noAccount')}
+      </Text>
+    </Row>
+  );
+}
+
+/** The image has no height and a styled `alt`, so with images off it collapses to a caption. */
+export function CardRow({ event, design, pageUrl, theme }: RowProps): JSX.Element {
+  return (
+    <Row style={{ backgroundColor: theme.backdrop }}>
+      <a href={pageUrl} style={{ textDecoration: 'none' }}>
+        <img
+          src={urls.getCardImageUrl(pageUrl, getEventCard(event, design), 'card.jpg')}
+          alt={design.altText}
+          width={CARD_WIDTH}
+          style={{ display: 'block', maxWidth: '100%', border: 0, color: theme.text, ...ITALIC }}
+        />
+      </a>
+    </Row>
+  );
+}
+
+export function DetailsRow({ event, pageUrl, theme }: RowProps): JSX.Element {
+  const paragraphStyle = { margin: '0 12px 14px', fontFamily: SERIF_FONTS };
+  return (
+    <Row style={{ padding: '26px 8px 16px' }}>
+      {event.note && (
+        <Text size={18} color={theme.envelope} style={{ ...paragraphStyle, ...ITALIC }}>
+          <Lines text={event.note} />
+        </Text>
+      )}
+      {event.details && (
+        <Text size={18} color={theme.text} style={paragraphStyle}>
+          <Lines text={event.details} />
+        </Text>
+      )}
+      <Text size={14} color={theme.text}>
+        <Link href={pageUrl} color={theme.envelope}>
+          {translate('email:invitation.open')}
+        </Link>{' '}
+        <Link href={urls.getCalendarFileUrl(pageUrl)} color={theme.envelope}>
+          {translate('guestPage:facts.addToCalendar')}
+        </Link>{' '}
+        <Link href={urls.getDirectionsUrl(event)} color={theme.envelope}>
+          {translate('guestPage:facts.directions')}
+        </Link>
+      </Text>
+    </Row>
+  );
+}
+
+export function FooterRow({ event, pageUrl, theme }: RowProps): JSX.Element {
+  return (
+    <Row style={{ padding: '18px 20px 8px', borderTop: `1px solid ${theme.border}` }}>
+      <Text size={13} color={theme.muted}>
+        {translate('email:invitation.footer', { hostName: formatHostName(event) })}
+        <br />
+        <Link href={urls.getOptOutUrl(pageUrl)} color={theme.muted}>
+          {translate('guestPage:optOut.email.link')}
+        </Link>
+      </Text>
+    </Row>
+  );
+}

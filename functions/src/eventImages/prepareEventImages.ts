@@ -1,0 +1,19 @@
+import type { Dependencies } from '@/functions/src/dependencies';
+import { getEventCard } from './eventCard';
+import { EVENT_IMAGE_FILES } from './imageVariants';
+import { loadEventImage } from './loadEventImage';
+
+/**
+ * Stores the images of the event that a delivery job belongs to. It is triggered when the worker
+ * deletes the job, so it never runs for a draft and is never queued ahead of that job's deliveries.
+ */
+export async function prepareEventImages(dependencies: Dependencies, jobId: string): Promise<void> {
+  const { database, loadDesign } = dependencies;
+  const [delivery] = (await database.deliveries.where('jobId', '==', jobId).limit(1).get()).docs;
+  if (!delivery) return;
+  const event = (await database.events.doc(delivery.data().eventId).get()).data();
+  if (event?.status !== 'sent') return;
+
+  const card = getEventCard(event, await loadDesign(event.designId));
+  await Promise.all(EVENT_IMAGE_FILES.map((file) => loadEventImage(dependencies, card, file)));
+}

@@ -1,0 +1,19 @@
+/** @jsxImportSource hono/jsx */
+import type { Context } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import { getRefusalReason } from '@/domain/refusal';
+import { NotFoundPage, ServerErrorPage } from '@/functions/src/guestPages/views/ErrorPages';
+import { logError } from './logError';
+
+export async function renderNotFound(context: Context): Promise<Response> {
+  context.status(404);
+  return context.render(<NotFoundPage />);
+}
+
+export async function renderError(error: Error, context: Context): Promise<Response> {
+  if (error instanceof HTTPException) return error.getResponse();
+  if (getRefusalReason(error) === 'eventNotFound') return renderNotFound(context);
+  logError(error);
+  context.status(500);
+  return context.render(<ServerErrorPage />);
+}

@@ -1,0 +1,41 @@
+/** @jsxImportSource hono/jsx */
+import type { JSX } from 'hono/jsx/jsx-runtime';
+import { getCurrentStatus } from '@/domain/eventStatus';
+import { formatHostName, formatReply } from '@/domain/guestText';
+import { getContactHostUrl } from '@/functions/src/guestPages/guestUrls';
+import { parseReply, type ReplyFormValues } from '@/functions/src/rsvp/replyForm';
+import { translate } from '@/locales/i18n';
+import { FormAlert } from './FormFields';
+import { StatusPanel } from './StatusPanel';
+import type { InvitationView } from './viewModels';
+
+function formatUnsentReply(values: ReplyFormValues): string {
+  const reply = parseReply(values).data;
+  return [reply && formatReply(reply), values.note].filter(Boolean).join('\n');
+}
+
+/** Replaces the form. A reply that came too late is shown, and fills in an email to the host. */
+export function ClosedReplies({ event, guest, now, refusedReply }: InvitationView): JSX.Element {
+  const status = getCurrentStatus(event, now);
+  const reason = status === 'sent' ? 'deadlinePassed' : status;
+  const savedReply = guest.rsvp !== 'pending' && formatReply({ ...guest, rsvp: guest.rsvp });
+  const unsentReply = refusedReply && formatUnsentReply(refusedReply.values);
+  return (
+    <StatusPanel
+      icon={reason === 'cancelled' ? 'cross' : 'clock'}
+      heading={translate(`guestPage:closed.${reason}.heading`)}
+      description={translate(`guestPage:closed.${reason}.body`, {
+        hostName: formatHostName(event),
+      })}
+    >
+      {savedReply && (
+        <p class="quote">{translate('guestPage:confirmation.reply', { reply: savedReply })}</p>
+      )}
+      {refusedReply && <FormAlert message={translate('guestPage:refusal.closed')} />}
+      {unsentReply && <p class="quote">{unsentReply}</p>}
+      <a class="button" href={getContactHostUrl(event, unsentReply)}>
+        {translate('guestPage:host.contact')}
+      </a>
+    </StatusPanel>
+  );
+}

@@ -1,0 +1,69 @@
+/** @jsxImportSource hono/jsx */
+import type { JSX } from 'hono/jsx/jsx-runtime';
+import { isAcceptingReplies } from '@/domain/eventStatus';
+import {
+  formatHostName,
+  formatReply,
+  formatReplyRequest,
+  getGreetingOptions,
+} from '@/domain/guestText';
+import type { RsvpAnswer } from '@/domain/rsvp';
+import { getInitialValues } from '@/functions/src/rsvp/replyForm';
+import { translate } from '@/locales/i18n';
+import { ClosedReplies } from './ClosedReplies';
+import { Icon, type IconName } from './Icon';
+import { ReplyForm } from './ReplyForm';
+import { StatusPanel } from './StatusPanel';
+import type { InvitationView } from './viewModels';
+
+const ANSWER_ICONS: Record<RsvpAnswer, IconName> = { yes: 'check', maybe: 'question', no: 'cross' };
+
+function ReplyState(view: InvitationView): JSX.Element {
+  const { event, guest, pageUrl, now, preselectedAnswer, refusedReply } = view;
+  if (!isAcceptingReplies(event, now)) return <ClosedReplies {...view} />;
+
+  const { rsvp } = guest;
+  const formProps = {
+    pageUrl,
+    guestName: guest.name,
+    hostName: formatHostName(event),
+    values: getInitialValues(guest, preselectedAnswer),
+    ...refusedReply,
+  };
+  if (rsvp === 'pending') {
+    return (
+      <div class="sheet">
+        <ReplyForm {...formProps}>
+          <small class="request">{formatReplyRequest(event)}</small>
+          <a class="close" href={pageUrl} aria-label={translate('guestPage:reply.close')}>
+            <Icon name="cross" />
+          </a>
+        </ReplyForm>
+      </div>
+    );
+  }
+
+  return (
+    <StatusPanel
+      icon={ANSWER_ICONS[rsvp]}
+      heading={translate(`guestPage:confirmation.heading.${rsvp}`, getGreetingOptions(guest.name))}
+      description={translate('guestPage:confirmation.reply', {
+        reply: formatReply({ ...guest, rsvp }),
+      })}
+    >
+      {guest.note && <p class="quote">{guest.note}</p>}
+      <details open={refusedReply !== undefined || formProps.values.rsvp !== rsvp}>
+        <summary>{translate('guestPage:reply.change')}</summary>
+        <ReplyForm {...formProps} />
+      </details>
+    </StatusPanel>
+  );
+}
+
+export function ReplySection(view: InvitationView): JSX.Element {
+  return (
+    <section id="reply" class={view.refusedReply && 'refused'}>
+      <ReplyState {...view} />
+    </section>
+  );
+}
