@@ -62,7 +62,7 @@ export interface TextArea {
   isLeftAligned?: boolean;
 }
 
-export interface Arrangement {
+interface Arrangement {
   /** Ordered from back to front. */
   elements: LayoutElement[];
   textAreas: TextArea[];
