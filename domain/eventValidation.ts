@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { translateValidationMessage } from '@/locales/validationMessage';
 import { eventContentSchema, type EventContent } from './event';
 import type { Instant } from './primitives';
 
@@ -36,4 +37,15 @@ export function createSendableContentSchema(
       path: ['rsvpDeadline'],
       error: 'deadlineAfterStart',
     });
+}
+
+export type ContentErrors = Partial<Record<keyof EventContent, string>>;
+
+/** Returns a message for the host under each invalid field, or null if the event can be sent. */
+export function getContentErrors(content: EventContent, now: Instant): ContentErrors | null {
+  const { error } = createSendableContentSchema(now).safeParse(content);
+  if (!error) return null;
+  return Object.fromEntries(
+    error.issues.map(({ path, message }) => [String(path[0]), translateValidationMessage(message)]),
+  );
 }

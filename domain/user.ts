@@ -1,8 +1,13 @@
 import { z } from 'zod';
+import { emailInputSchema } from './contactChannels';
 import { LIMITS } from './limits';
 import { idSchema, instantSchema } from './primitives';
 
-export const displayNameSchema = z.string().trim().min(1, 'nameRequired').max(LIMITS.nameLength);
+export const signInFormSchema = z.object({ email: emailInputSchema });
+
+export const nameFormSchema = z.object({
+  displayName: z.string().trim().min(1, 'nameRequired').max(LIMITS.nameLength),
+});
 
 export const userSchema = z.object({
   id: idSchema,

@@ -1,0 +1,40 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { INTERFACE_FONT_ASSETS } from '@/constants/typography';
+import { ServicesContext } from '@/hooks/useServices';
+import { i18n } from '@/locales/i18n';
+import type { Services } from '@/services/services';
+import { setIsOnline } from '@/stores/connectivityStore';
+import { CrashScreen } from './CrashScreen';
+import { LaunchScreen } from './LaunchScreen';
+import { RootNavigator } from './navigation/RootNavigator';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(INTERFACE_FONT_ASSETS);
+  useEffect(() => services.connectivity.subscribe(setIsOnline), [services]);
+
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar style="auto" />
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
+                <ToastHost />
+              </ErrorBoundary>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,50 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { EnterNameScreen } from '@/app/auth/EnterNameScreen';
+import { LaunchScreen } from '@/app/LaunchScreen';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useUser } from '@/hooks/useAccount';
+import { useAuthState } from '@/hooks/useAuthState';
+import { useDraftSync } from '@/hooks/useDraftSync';
+import { SessionContext } from '@/hooks/useSession';
+import { useTheme } from '@/hooks/useTheme';
+import { AuthNavigator } from './AuthNavigator';
+import { MainNavigator } from './MainNavigator';
+
+/** A component of its own, so that a keystroke in a draft does not render the navigator. */
+function DraftSync(): null {
+  useDraftSync();
+  return null;
+}
+
+function SignedInNavigator(): ReactElement {
+  const user = useUser();
+  if (user.data?.displayName) return <MainNavigator />;
+  return (
+    <Screen>
+      <QueryView query={user} skeleton={<LaunchScreen />}>
+        {() => <EnterNameScreen />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { isDark } = useTheme();
+  const authState = useAuthState();
+  if (authState.status === 'loading') return <LaunchScreen />;
+
+  return (
+    <NavigationContainer key={authState.status} theme={isDark ? DarkTheme : DefaultTheme}>
+      {authState.status === 'signedOut' ? (
+        <AuthNavigator />
+      ) : (
+        <SessionContext value={authState.session}>
+          <DraftSync />
+          <SignedInNavigator />
+        </SessionContext>
+      )}
+    </NavigationContainer>
+  );
+}

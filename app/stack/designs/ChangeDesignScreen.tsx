@@ -1,0 +1,30 @@
+import XIcon from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MainScreenProps } from '@/app/navigation/routes';
+import { CatalogueBrowser } from '@/components/designs/CatalogueBrowser';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
+
+export function ChangeDesignScreen({
+  navigation,
+  route,
+}: MainScreenProps<'ChangeDesign'>): ReactElement {
+  const { t } = useTranslation();
+  const search = useCatalogueSearch();
+  const bottomInset = useBottomInset();
+  return (
+    <Screen>
+      <CatalogueBrowser
+        search={search}
+        leading={<IconButton label={t('close')} icon={XIcon} onPress={() => navigation.goBack()} />}
+        bottomInset={bottomInset}
+        onSelect={({ id }) =>
+          navigation.navigate('DesignPreview', { designId: id, draftId: route.params.draftId })
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import type { MainNavigation } from '@/app/navigation/routes';
+import { EventUnavailable } from '@/components/events/EventUnavailable';
+import { Screen } from '@/components/ui/Screen';
+import type { Draft } from '@/domain/draft';
+import { useDraft } from '@/hooks/useDrafts';
+import { usePublishedEvent } from '@/hooks/useEvents';
+
+/** Replaces the steps of a draft, so that "back" from the dashboard leads to the Events tab. */
+export function resetToDashboard(navigation: Pick<MainNavigation, 'reset'>, eventId: string): void {
+  navigation.reset({
+    index: 1,
+    routes: [{ name: 'Tabs' }, { name: 'EventDashboard', params: { eventId } }],
+  });
+}
+
+interface DraftGateProps {
+  draftId: string;
+  children: (draft: Draft) => ReactElement;
+}
+
+function MissingDraft({ draftId }: { draftId: string }): ReactElement | null {
+  const navigation = useNavigation<MainNavigation>();
+  const isFocused = useIsFocused();
+  const isSent = !!usePublishedEvent(draftId).data;
+
+  useEffect(() => {
+    if (isSent && isFocused) resetToDashboard(navigation, draftId);
+  }, [isSent, isFocused, navigation, draftId]);
+
+  return isSent ? null : (
+    <EventUnavailable onExit={() => navigation.popTo('Tabs', { screen: 'Events' })} />
+  );
+}
+
+/** The screen around each step of a draft. The draft can be sent or deleted while it is open. */
+export function DraftGate({ draftId, children }: DraftGateProps): ReactElement {
+  const draft = useDraft(draftId);
+  return <Screen>{draft ? children(draft) : <MissingDraft draftId={draftId} />}</Screen>;
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MainNavigation } from '@/app/navigation/routes';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import type { Draft } from '@/domain/draft';
+import { useConflictActions, useHasSaveFailed } from '@/hooks/useDrafts';
+
+/** Reports a draft that the phone could not store or that the server refused. */
+export function DraftProblems({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation('editor');
+  const navigation = useNavigation<MainNavigation>();
+  const hasSaveFailed = useHasSaveFailed();
+  const { keepAsNewDraft, discardLocalChanges } = useConflictActions(draft);
+
+  function openAsNewDraft(): void {
+    const params = { draftId: keepAsNewDraft() };
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Tabs' }, { name: 'InvitationEditor', params }],
+    });
+  }
+
+  return (
+    <>
+      {hasSaveFailed && (
+        <Banner tone="error" title={t('saveFailed.title')} message={t('saveFailed.message')} />
+      )}
+      {draft.conflict && (
+        <Banner
+          tone="error"
+          title={t(`conflict.${draft.conflict}`)}
+          message={t('conflict.message')}
+        >
+          <Button label={t('conflict.keep')} variant="text" size="small" onPress={openAsNewDraft} />
+          <Button
+            label={t('conflict.discard')}
+            variant="text"
+            size="small"
+            onPress={discardLocalChanges}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}

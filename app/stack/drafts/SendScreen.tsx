@@ -1,0 +1,99 @@
+import SendIcon from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MainScreenProps } from '@/app/navigation/routes';
+import { DraftSteps } from '@/components/events/DraftSteps';
+import { ChannelCounts } from '@/components/send/ChannelCounts';
+import { MessagePreview } from '@/components/send/MessagePreview';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Banner, OfflineBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FieldGroup } from '@/components/ui/FieldGroup';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { TextField } from '@/components/ui/TextField';
+import type { Draft } from '@/domain/draft';
+import { createSendableContentSchema } from '@/domain/eventValidation';
+import { LIMITS } from '@/domain/limits';
+import { countByChannel } from '@/domain/recipient';
+import { useDesignTemplate } from '@/hooks/useDesigns';
+import { useDraftActions } from '@/hooks/useDrafts';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+import { useSendInvitations } from '@/hooks/useSendInvitations';
+import { DraftGate, resetToDashboard } from './DraftGate';
+import { DraftProblems } from './DraftProblems';
+
+type ScreenProps = MainScreenProps<'Send'>;
+
+function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactElement {
+  const { t } = useTranslation('send');
+  const { id: draftId, guests } = draft;
+  const isOnline = useIsOnline();
+  const template = useDesignTemplate(draft.content.designId).data;
+  const { changeContent } = useDraftActions();
+  const content = createSendableContentSchema(useNow()).safeParse(draft.content).data;
+  const counts = countByChannel(guests);
+  const send = useSendInvitations(draftId, () => {
+    if (navigation.isFocused()) resetToDashboard(navigation, draftId);
+  });
+
+  return (
+    <>
+      <ScreenHeader title={t('title')} onExit={() => navigation.goBack()} />
+      <DraftSteps currentStep="send" />
+      <ScrollBody>
+        {!isOnline && <OfflineBanner message={t('offline')} />}
+        <DraftProblems draft={draft} />
+        <ChannelCounts counts={counts} />
+        {content ? (
+          <MessagePreview
+            content={content}
+            template={template}
+            initialChannel={counts.email > 0 ? 'email' : 'sms'}
+          />
+        ) : (
+          <Banner tone="error" message={t('incomplete')}>
+            <Button
+              label={t('editDetails')}
+              variant="text"
+              size="small"
+              onPress={() => navigation.popTo('InvitationEditor', { draftId, showsErrors: true })}
+            />
+          </Banner>
+        )}
+      </ScrollBody>
+      <ActionBar>
+        {send.failure && isOnline && <Banner tone="error" message={send.failure.message} />}
+        <FieldGroup>
+          <TextField
+            label={t('note')}
+            placeholder={t('notePlaceholder')}
+            value={draft.content.note}
+            onChangeText={(note) => changeContent(draftId, { note })}
+            maxLength={LIMITS.sendNoteLength}
+            readOnly={send.isPending}
+            multiline
+            enterKeyHint="done"
+            submitBehavior="blurAndSubmit"
+          />
+        </FieldGroup>
+        <Button
+          label={t('send', { count: guests.length })}
+          icon={SendIcon}
+          isDisabled={!isOnline || !content || !!draft.conflict || guests.length === 0}
+          isLoading={send.isPending}
+          onPress={send.run}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+export function SendScreen(props: ScreenProps): ReactElement {
+  return (
+    <DraftGate draftId={props.route.params.draftId}>
+      {(draft) => <Send {...props} draft={draft} />}
+    </DraftGate>
+  );
+}

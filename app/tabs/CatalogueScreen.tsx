@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TabScreenProps } from '@/app/navigation/routes';
+import { CatalogueBrowser } from '@/components/designs/CatalogueBrowser';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useTabBarInset } from '@/hooks/useBottomInset';
+import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
+
+export function CatalogueScreen({ navigation, route }: TabScreenProps<'Catalogue'>): ReactElement {
+  const { t } = useTranslation();
+  const search = useCatalogueSearch();
+  const bottomInset = useTabBarInset();
+  const [appliedParams, setAppliedParams] = useState<typeof route.params>();
+
+  if (route.params && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    search.resetFilter({ category: route.params.category });
+  }
+
+  return (
+    <Screen>
+      <CatalogueBrowser
+        search={search}
+        leading={
+          <Text role="heading" variant="title1">
+            {t('tabs.Catalogue')}
+          </Text>
+        }
+        bottomInset={bottomInset}
+        onSelect={({ id }) => navigation.navigate('DesignPreview', { designId: id })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Confetti } from '@/components/ui/Confetti';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { GUTTER, SPACING } from '@/constants/layout';
+import { formatSchedule } from '@/domain/dateFormat';
+import type { PublishedEvent } from '@/domain/event';
+import { countDaysUntilStart, getCurrentStatus } from '@/domain/eventStatus';
+import type { Instant } from '@/domain/primitives';
+import { useTheme } from '@/hooks/useTheme';
+
+/** How far the content after the cover extends over it. */
+const OVERLAP = 46;
+
+/** Stays above the scrolling cover and continues its colour under the status bar. */
+export function DashboardToolbar({ onExit }: { onExit: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Row
+      style={[
+        styles.toolbar,
+        { backgroundColor: colors.heroStart, paddingTop: insets.top + SPACING.sm },
+      ]}
+    >
+      <IconButton label={t('back')} icon={ChevronLeftIcon} variant="hero" onPress={onExit} />
+    </Row>
+  );
+}
+
+interface DashboardCoverProps {
+  event: PublishedEvent;
+  now: Instant;
+  card: ReactNode;
+}
+
+export function DashboardCover({ event, now, card }: DashboardCoverProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { colors } = useTheme();
+  const status = getCurrentStatus(event, now);
+
+  return (
+    <View style={styles.cover}>
+      <View style={[styles.overscroll, { backgroundColor: colors.heroStart }]} />
+      <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={styles.gradient}>
+        <Confetti arrangement="trailingEdge" />
+        <View style={styles.card}>{card}</View>
+        <Column fill gap="xs">
+          <Text variant="overline" color="heroAccent">
+            {status === 'sent'
+              ? t('daysToGo', { count: countDaysUntilStart(event, now) })
+              : t(`status.${status}`)}
+          </Text>
+          <Text role="heading" variant="title2" color="onHero" style={styles.title}>
+            {event.title}
+          </Text>
+          <IconLabel
+            icon={CalendarIcon}
+            label={formatSchedule(event, 'short')}
+            color="onHero"
+            variant="subhead"
+          />
+          <IconLabel icon={MapPinIcon} label={event.location} color="onHero" variant="subhead" />
+        </Column>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  cover: { marginBottom: -OVERLAP },
+  overscroll: { position: 'absolute', bottom: '100%', width: '100%', height: 600 },
+  gradient: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: OVERLAP + SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+  },
+  card: { width: '33%', transform: [{ rotate: '-3deg' }] },
+  title: { marginBottom: SPACING.xs },
+});

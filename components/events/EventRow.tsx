@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from '@/components/ui/Pressable';
+import { Column, Row } from '@/components/ui/Stack';
+import { Surface } from '@/components/ui/Surface';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import { formatZonedDate } from '@/domain/dateFormat';
+import type { DesignTemplate } from '@/domain/design';
+import type { PublishedEvent } from '@/domain/event';
+import { getCurrentStatus } from '@/domain/eventStatus';
+import { joinLines } from '@/domain/invitationText';
+import type { Instant } from '@/domain/primitives';
+import type { RsvpSummary } from '@/domain/rsvpSummary';
+import { InvitationCard } from './InvitationCard';
+import { CompactRsvpSummary, formatStatusCounts } from './RsvpSummaryView';
+
+export interface EventItemProps {
+  event: PublishedEvent;
+  template: DesignTemplate | undefined;
+  summary: RsvpSummary | undefined;
+  now: Instant;
+  onPress: () => void;
+}
+
+/** The shape that event rows, draft rows and their skeletons share. */
+export function EventRowFrame({
+  card,
+  children,
+}: {
+  card: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Surface style={styles.frame}>
+      <View style={styles.card}>{card}</View>
+      <Column fill gap="sm">
+        {children}
+      </Column>
+    </Surface>
+  );
+}
+
+export function EventRow({ event, template, summary, now, onPress }: EventItemProps): ReactElement {
+  const title = joinLines(event.title);
+  const date = formatZonedDate(
+    event.startsAt,
+    event.timeZone,
+    getCurrentStatus(event, now) === 'sent' ? 'short' : 'shortWithYear',
+  );
+  return (
+    <Pressable
+      aria-label={[title, date, ...formatStatusCounts(summary)].join(', ')}
+      onPress={onPress}
+    >
+      <EventRowFrame
+        card={<InvitationCard content={event} template={template} shadow="thumbnail" />}
+      >
+        <Row gap="sm">
+          <Column fill>
+            <Text variant="headline" numberOfLines={2}>
+              {title}
+            </Text>
+          </Column>
+          <Text variant="footnote" color="textMuted">
+            {date}
+          </Text>
+        </Row>
+        <CompactRsvpSummary summary={summary} />
+      </EventRowFrame>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: 10,
+    paddingLeft: SPACING.md,
+    paddingRight: 14,
+  },
+  card: { width: 50 },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Wren } from '@/components/brand/Wren';
+import { CardArtwork, type CardArtworkProps } from '@/components/designs/CardArtwork';
+import { Paper } from '@/components/designs/Paper';
+import type { DesignTemplate } from '@/domain/design';
+import type { EventContent } from '@/domain/event';
+import { getCardText } from '@/domain/invitationText';
+import { useTheme } from '@/hooks/useTheme';
+
+interface InvitationCardProps extends Omit<CardArtworkProps, 'template' | 'text'> {
+  content: EventContent;
+  /** Undefined until it has loaded. A blank sheet is drawn meanwhile. */
+  template: DesignTemplate | undefined;
+}
+
+export function InvitationCard({ content, template, ...props }: InvitationCardProps): ReactElement {
+  const { colors } = useTheme();
+  if (template)
+    return (
+      <CardArtwork
+        template={template}
+        text={getCardText(content, template.defaultWording)}
+        {...props}
+      />
+    );
+  return (
+    <Paper shadow={props.shadow}>
+      <Wren width="45%" tintColor={colors.disabled} />
+    </Paper>
+  );
+}

@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import CheckIcon from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { formatPhone } from '@/domain/contactChannels';
+import type { Recipient } from '@/domain/recipient';
+import {
+  createRecipientFormSchema,
+  type NewRecipient,
+  type RecipientFormValues,
+} from '@/domain/recipientForm';
+import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+import { RecipientFields } from './RecipientFields';
+
+interface RecipientSheetProps {
+  /** Omitted to add a recipient. */
+  recipient?: Recipient;
+  /** Returns the reason if the recipient was not saved. */
+  onSave: (values: NewRecipient) => string | null;
+  onRemove: (recipient: Recipient) => void;
+  onClose: () => void;
+}
+
+function toFormValues(
+  recipient: Recipient | undefined,
+  region: string | null,
+): RecipientFormValues {
+  return {
+    name: recipient?.name ?? '',
+    email: recipient?.email ?? '',
+    phone: recipient?.phoneE164 ? formatPhone(recipient.phoneE164, region) : '',
+    preferredChannel: recipient?.channel ?? 'email',
+  };
+}
+
+export function RecipientSheet({
+  recipient,
+  onSave,
+  onRemove,
+  onClose,
+}: RecipientSheetProps): ReactElement {
+  const { t } = useTranslation('guests');
+  const { region } = useDeviceLocale();
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const [addedName, setAddedName] = useState('');
+  const { control, formState, handleSubmit, reset } = useForm({
+    resolver: zodResolver(createRecipientFormSchema(region)),
+    defaultValues: toFormValues(recipient, region),
+  });
+
+  function submitForm(onSaved: (values: NewRecipient) => void): void {
+    void handleSubmit((values) => {
+      const reason = onSave(values);
+      setRefusal(reason);
+      if (!reason) onSaved(values);
+    })();
+  }
+
+  function startNextRecipient({ name }: NewRecipient): void {
+    setAddedName(name);
+    reset();
+  }
+
+  const actions = (
+    <ButtonRow>
+      {recipient ? (
+        <Button
+          label={t('remove')}
+          variant="destructive"
+          onPress={() => {
+            onClose();
+            onRemove(recipient);
+          }}
+        />
+      ) : (
+        <Button
+          label={t('form.saveAndAddAnother')}
+          variant="tinted"
+          onPress={() => submitForm(startNextRecipient)}
+        />
+      )}
+      <Button label={t('form.save')} onPress={() => submitForm(onClose)} />
+    </ButtonRow>
+  );
+
+  return (
+    <FormSheet
+      title={t(recipient ? 'form.editTitle' : 'form.addTitle')}
+      hasChanges={formState.isDirty}
+      actions={actions}
+      onClose={onClose}
+    >
+      {!!refusal && <Banner tone="error" message={refusal} />}
+      {!!addedName && !refusal && (
+        <Banner tone="success" icon={CheckIcon} message={t('form.added', { name: addedName })} />
+      )}
+      <RecipientFields
+        key={addedName}
+        control={control}
+        autoFocus={!recipient}
+        onSubmit={() => submitForm(onClose)}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { RADII, SIZES } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+import { Pressable } from './Pressable';
+
+const ICON_COLORS = { surface: 'text', hero: 'onHero', plain: 'textMuted' } as const;
+
+interface IconButtonProps {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+  variant?: keyof typeof ICON_COLORS;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  variant = 'surface',
+  style,
+}: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        variant === 'surface' && {
+          backgroundColor: colors.surface,
+          borderColor: colors.divider,
+          borderWidth: 1,
+        },
+        variant === 'hero' && { backgroundColor: colors.heroFill },
+        style,
+      ]}
+    >
+      <Icon icon={icon} color={ICON_COLORS[variant]} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADII.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

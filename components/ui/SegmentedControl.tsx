@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import { Pressable } from './Pressable';
+import { Row } from './Stack';
+import type { ChoiceProps } from './Tabs';
+import { Text } from './Text';
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value: selectedValue,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  const { colors, shadows } = useTheme();
+  const selectedStyle = { backgroundColor: colors.surfaceRaised, boxShadow: shadows.surface };
+  return (
+    <Row role="radiogroup" style={[styles.track, { backgroundColor: colors.fill }]}>
+      {options.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Pressable
+            key={value}
+            role="radio"
+            aria-label={label}
+            aria-checked={isSelected}
+            onPress={() => onChange(value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
+              <Text
+                variant="label"
+                weight={isSelected ? 'semiBold' : 'medium'}
+                color={isSelected ? 'text' : 'textMuted'}
+              >
+                {label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: RADII.md, paddingHorizontal: SPACING.xs },
+  target: { flexGrow: 1, paddingVertical: SPACING.xs },
+  segment: {
+    minHeight: 36,
+    minWidth: 68,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

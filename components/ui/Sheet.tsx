@@ -1,0 +1,95 @@
+import XIcon from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import { ActionBar } from './ActionBar';
+import { Entrance } from './Entrance';
+import { IconButton } from './IconButton';
+import { ScrollBody } from './ScrollBody';
+import { Column, Row } from './Stack';
+import { BottomPanel } from './Surface';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay visible below the content. */
+  actions?: ReactNode;
+  /** For content that is a list and scrolls by itself. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** A modal panel. It is open for as long as it is rendered. */
+export function Sheet({
+  title,
+  onClose,
+  actions,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.overlay,
+          { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.md },
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Entrance style={heightStyle}>
+          <BottomPanel onAccessibilityEscape={onClose} style={heightStyle}>
+            <Row style={styles.header}>
+              <Column fill>
+                <Text role="heading" variant="title3" numberOfLines={2}>
+                  {title}
+                </Text>
+              </Column>
+              <IconButton label={t('close')} icon={XIcon} variant="plain" onPress={onClose} />
+            </Row>
+            {isFullHeight ? (
+              children
+            ) : (
+              <ScrollBody contentContainerStyle={styles.content}>{children}</ScrollBody>
+            )}
+            {!isFullHeight && <ActionBar>{actions}</ActionBar>}
+          </BottomPanel>
+        </Entrance>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, justifyContent: 'flex-end' },
+  contentHeight: { flexShrink: 1 },
+  fullHeight: { flex: 1 },
+  header: {
+    paddingLeft: GUTTER,
+    paddingRight: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  content: { paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+export interface AppConfig {
+  firebase: { apiKey: string; projectId: string };
+  /** The address of the `catalogue` function, without a trailing slash. */
+  catalogueUrl: string;
+}
+
+const variablesSchema = z.object({
+  EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
+  EXPO_PUBLIC_CATALOGUE_URL: z.url(),
+});
+
+export function readAppConfig(): AppConfig {
+  // Expo inlines a variable only where its full name is written out.
+  const variables: Record<string, unknown> = {
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    EXPO_PUBLIC_CATALOGUE_URL: process.env.EXPO_PUBLIC_CATALOGUE_URL,
+  };
+  const { data, error } = variablesSchema.safeParse(variables);
+  if (error) throw new Error(`Invalid app settings:\n${z.prettifyError(error)}`);
+
+  return {
+    firebase: {
+      apiKey: data.EXPO_PUBLIC_FIREBASE_API_KEY,
+      projectId: data.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    },
+    catalogueUrl: data.EXPO_PUBLIC_CATALOGUE_URL.replace(/\/$/, ''),
+  };
+}

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Linking, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TEST_ACCOUNTS } from '@/dev/seed/testAccounts';
+import { getCurrentStack, getInboxUrl } from '@/dev/stack/stack';
+import { i18n } from '@/locales/i18n';
+import type { AuthService } from '@/services/services';
+import { useFaults } from './faults';
+
+const INSETS = { top: 48, bottom: 24, left: 0, right: 0 };
+
+function FaultControls(): ReactElement {
+  const faults = useFaults();
+  return (
+    <>
+      <Text variant="overline" color="textMuted">
+        Network
+      </Text>
+      <SegmentedControl
+        options={[
+          { value: 'online', label: 'Online' },
+          { value: 'offline', label: 'Offline' },
+          { value: 'callablesFail', label: 'Calls fail' },
+        ]}
+        value={faults.network}
+        onChange={(network) => useFaults.setState({ network })}
+      />
+      {Platform.OS === 'web' && (
+        <>
+          <Text variant="overline" color="textMuted">
+            Contacts
+          </Text>
+          <SegmentedControl
+            options={[
+              { value: 'granted', label: 'Granted' },
+              { value: 'limited', label: 'Limited' },
+              { value: 'denied', label: 'Denied' },
+              { value: 'failing', label: 'Failing' },
+            ]}
+            value={faults.contactsAccess}
+            onChange={(contactsAccess) => useFaults.setState({ contactsAccess })}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+/** A handle on the right edge of the screen that opens test logins and fault switches. */
+export function DevPanel({ auth }: { auth: AuthService }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function signInAs(userId: string): void {
+    setIsOpen(false);
+    // The Auth emulator accepts the claims of a custom token as plain JSON.
+    void auth.signIn(JSON.stringify({ uid: userId }));
+  }
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <Pressable
+        role="button"
+        aria-label="Developer panel"
+        onPress={() => setIsOpen(true)}
+        style={styles.target}
+      >
+        <View style={styles.handle} />
+      </Pressable>
+      {isOpen && (
+        <SafeAreaInsetsContext value={INSETS}>
+          <Sheet title="Developer panel" onClose={() => setIsOpen(false)}>
+            {Object.values(TEST_ACCOUNTS).map(({ id, displayName, description }) => (
+              <Button
+                key={id}
+                label={`Sign in as ${displayName} (${description})`}
+                variant="tinted"
+                size="small"
+                onPress={() => signInAs(id)}
+              />
+            ))}
+            <Button
+              label="Open the inbox"
+              variant="outline"
+              size="small"
+              onPress={() => void Linking.openURL(getInboxUrl(getCurrentStack()))}
+            />
+            <FaultControls />
+          </Sheet>
+        </SafeAreaInsetsContext>
+      )}
+    </I18nextProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', top: '45%', right: 0, paddingLeft: 11, paddingVertical: 8 },
+  handle: {
+    width: 5,
+    height: 44,
+    borderTopLeftRadius: 4,
+    borderBottomLeftRadius: 4,
+    backgroundColor: '#837d9c66',
+  },
+});

@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { ConnectivityService, ContactsAccess, Services } from '@/services/services';
+
+interface Faults {
+  network: 'online' | 'offline' | 'callablesFail';
+  /** Applies to the browser preview's address book. */
+  contactsAccess: ContactsAccess | 'failing';
+}
+
+/** It is stored, so that a restart can be tried while offline. */
+export const useFaults = create(
+  persist((): Faults => ({ network: 'online', contactsAccess: 'granted' }), {
+    name: 'dev/faults',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+function addOfflineSwitch(connectivity: ConnectivityService): ConnectivityService {
+  return {
+    subscribe(listener) {
+      let isConnected = true;
+      const reportState = (): void =>
+        listener(isConnected && useFaults.getState().network !== 'offline');
+      const subscriptions = [
+        useFaults.subscribe(reportState),
+        connectivity.subscribe((isOnline) => {
+          isConnected = isOnline;
+          reportState();
+        }),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
+
+/** Returns `services` under the control of the dev panel's network switch. */
+export function applyFaults(services: Services): Services {
+  return {
+    ...services,
+    connectivity: addOfflineSwitch(services.connectivity),
+    callFunction: (name, request) =>
+      useFaults.getState().network === 'online'
+        ? services.callFunction(name, request)
+        : Promise.reject(new Error(`The dev panel blocked the callable "${name}"`)),
+  };
+}

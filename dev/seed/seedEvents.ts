@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import type { DraftEvent } from '@/domain/event';
+import { changeSchedule } from '@/domain/eventSchedule';
+import { createInvitedGuest, type Guest } from '@/domain/guest';
+import { addCalendarDays, toLocalDateTime } from '@/domain/localDateTime';
+import { addDuration, DAY_MS, HOUR_MS, type Instant } from '@/domain/primitives';
+import { RSVP_STATUSES, type RsvpStatus } from '@/domain/rsvp';
+import { summarizeReplies } from '@/domain/rsvpSummary';
+import type { SignedInUser } from '@/functions/src/callables/callable';
+import type { Dependencies } from '@/functions/src/dependencies';
+import { publishDraft } from '@/functions/src/invitations/publishDraft';
+import { sendInvitations } from '@/functions/src/invitations/sendInvitations';
+import {
+  DRAFT_EVENT,
+  NEXT_EVENT,
+  OTHER_SENT_EVENTS,
+  REPLY_NOTES,
+  type SampleEvent,
+} from './sampleEvents';
+import { SAMPLE_PEOPLE } from './samplePeople';
+
+const EMPTY_SCHEDULE = {
+  startsAt: null,
+  endsAt: null,
+  timeZone: 'America/New_York',
+  rsvpDeadline: null,
+};
+
+type SampleReply = Pick<Guest, 'rsvp' | 'adults' | 'kids' | 'note' | 'respondedAt'>;
+
+function listStatuses({ guestCounts }: SampleEvent): RsvpStatus[] {
+  return RSVP_STATUSES.flatMap((status) => Array<RsvpStatus>(guestCounts[status]).fill(status));
+}
+
+function createReply(rsvp: RsvpStatus, index: number, sentAt: Instant): SampleReply {
+  if (rsvp === 'pending') return { rsvp, adults: 0, kids: 0, note: '', respondedAt: null };
+  const notes = REPLY_NOTES[rsvp];
+  return {
+    rsvp,
+    adults: rsvp === 'no' ? 0 : 2 - (index % 2),
+    kids: rsvp === 'no' ? 0 : 1 + Number(index % 4 === 2),
+    note: notes[index % notes.length] ?? '',
+    respondedAt: addDuration(sentAt, (40 - ((index * 11) % 19)) * HOUR_MS),
+  };
+}
+
+function createDraftEvent(sample: SampleEvent, host: SignedInUser, now: Instant): DraftEvent {
+  const { daysUntilStart, guestCounts, ...content } = sample;
+  const date = addCalendarDays(toLocalDateTime(now, EMPTY_SCHEDULE.timeZone).date, daysUntilStart);
+  const createdAt = addDuration(now, Math.min(-2, daysUntilStart - 14) * DAY_MS);
+  return {
+    ...content,
+    ...changeSchedule(EMPTY_SCHEDULE, {
+      date,
+      startTime: '14:00',
+      endTime: '16:00',
+      deadlineDate: addCalendarDays(date, -7),
+    }),
+    hostName: 'Dana',
+    wording: {},
+    note: '',
+    id: randomUUID(),
+    ownerId: host.id,
+    memberIds: [host.id],
+    status: 'draft',
+    version: 1,
+    createdAt,
+    updatedAt: createdAt,
+    draftGuests: SAMPLE_PEOPLE.slice(0, listStatuses(sample).length).map((person) => ({
+      ...person,
+      id: randomUUID(),
+    })),
+    draftRevision: { copyId: randomUUID(), editCount: 1 },
+  };
+}
+
+async function recordReplies(
+  { database }: Dependencies,
+  draft: DraftEvent,
+  sample: SampleEvent,
+): Promise<void> {
+  const replies = listStatuses(sample).map((status, index) =>
+    createReply(status, index, draft.createdAt),
+  );
+  const batch = database.firestore
+    .batch()
+    .set(database.getRsvpSummary(draft.id), summarizeReplies(replies));
+  draft.draftGuests.forEach(({ id }, index) =>
+    batch.update(database.getGuests(draft.id).doc(id), { ...replies[index] }),
+  );
+  await batch.commit();
+}
+
+async function sendThroughQueue(
+  dependencies: Dependencies,
+  draft: DraftEvent,
+  host: SignedInUser,
+): Promise<void> {
+  await dependencies.database.events.doc(draft.id).set(draft);
+  await sendInvitations(
+    { ...dependencies, getNow: () => draft.createdAt },
+    { eventId: draft.id, version: draft.version },
+    host,
+  );
+}
+
+async function writeAsDelivered(
+  { database }: Dependencies,
+  draft: DraftEvent,
+  host: SignedInUser,
+): Promise<void> {
+  const batch = database.firestore
+    .batch()
+    .set(database.events.doc(draft.id), publishDraft(draft, host.email, draft.createdAt));
+  for (const recipient of draft.draftGuests) {
+    const guest = createInvitedGuest(recipient, draft.id, draft.createdAt);
+    batch.set(database.getGuests(draft.id).doc(guest.id), {
+      ...guest,
+      delivery: { status: 'sent', failureReason: null },
+    });
+  }
+  await batch.commit();
+}
+
+export async function seedEvents(dependencies: Dependencies, host: SignedInUser): Promise<void> {
+  const now = dependencies.getNow();
+  for (const sample of [NEXT_EVENT, ...OTHER_SENT_EVENTS]) {
+    const draft = createDraftEvent(sample, host, now);
+    await (sample === NEXT_EVENT ? sendThroughQueue : writeAsDelivered)(dependencies, draft, host);
+    await recordReplies(dependencies, draft, sample);
+  }
+  const draft = createDraftEvent(DRAFT_EVENT, host, now);
+  await dependencies.database.events.doc(draft.id).set(draft);
+}

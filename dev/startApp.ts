@@ -1,0 +1,51 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { MINUTE_MS } from '@/domain/primitives';
+import { createFunctions } from '@/functions/src/createFunctions';
+import { createLocalDependencies } from './functions/localDependencies';
+import { seedEmulators } from './seed/seed';
+import { runMain } from './stack/prerequisites';
+import { getCurrentStack, getInboxUrl, LOOPBACK_HOST, type Stack } from './stack/stack';
+
+function printAddresses(stack: Stack): void {
+  const { host, ports } = stack;
+  console.log(`
+  Wrenvite is running. Press Ctrl-C to stop it.
+
+  App preview   http://${host}:${ports.expo}
+  Inbox         ${getInboxUrl(stack)}
+  Emulators     Auth ${ports.auth}, Firestore ${ports.firestore}, Functions ${ports.functions}
+`);
+}
+
+/** Runs under the emulators: seeds them, stands in for Cloud Scheduler and starts Expo. */
+runMain(async () => {
+  const stack = getCurrentStack();
+  const dependencies = createLocalDependencies();
+  await seedEmulators(dependencies);
+
+  const { runScheduledTasks } = createFunctions(() => dependencies);
+  setInterval(() => {
+    Promise.resolve(runScheduledTasks.run({ scheduleTime: dependencies.getNow() })).catch(
+      console.error,
+    );
+  }, MINUTE_MS);
+
+  printAddresses(stack);
+  const hostFlag = stack.host === LOOPBACK_HOST ? '--localhost' : '--lan';
+  const expo = spawn(
+    'expo',
+    ['start', 'dev', '--go', hostFlag, '--port', String(stack.ports.expo)],
+    {
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        NODE_OPTIONS: '--dns-result-order=ipv4first',
+      },
+      stdio: 'inherit',
+    },
+  );
+  await once(expo, 'exit');
+  return expo.exitCode ?? 0;
+});

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import type { User } from '@/domain/user';
+import { useAction, type Action } from './useAction';
+import { useQuery, type QueryState } from './useQuery';
+import { useServices } from './useServices';
+import { useSession } from './useSession';
+
+export function useUser(): QueryState<User> {
+  const { database } = useServices();
+  const { userId } = useSession();
+  return useQuery(useMemo(() => database.queryUser(userId), [database, userId]));
+}
+
+export function useUpdateDisplayName(onUpdated?: () => void): Action<[displayName: string]> {
+  const { database } = useServices();
+  const { userId } = useSession();
+  return useAction(async (displayName) => {
+    await database.updateDisplayName(userId, displayName);
+    onUpdated?.();
+  });
+}
+
+/** Also removes the user's drafts and cached data from the phone. */
+export function useSignOut(): Action<[]> {
+  const { auth } = useServices();
+  const { clearStorage } = useSession();
+  return useAction(async () => {
+    await auth.signOut();
+    await clearStorage();
+  });
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { designSchema, designTemplateSchema, type DesignTemplate } from '@/domain/design';
+import type { Query } from '@/services/query';
+import type { CatalogueService } from '@/services/services';
+
+const TIMEOUT_MS = 20_000;
+
+async function fetchJson(url: string): Promise<unknown> {
+  const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
+  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+  return response.json();
+}
+
+/** Subscribers share one request. It is repeated only after it has failed. */
+function createHttpQuery<Data>(
+  baseUrl: string,
+  path: string,
+  schema: z.ZodType<Data>,
+): Query<Data> {
+  let request: Promise<Data> | null = null;
+  return {
+    cacheKey: path,
+    schema,
+    subscribe(observer) {
+      let isSubscribed = true;
+      request ??= fetchJson(`${baseUrl}/${path}`).then((json) => schema.parse(json));
+      request.then(
+        (data) => {
+          if (isSubscribed) observer.onData(data);
+        },
+        (error: unknown) => {
+          request = null;
+          if (isSubscribed) observer.onError(error);
+        },
+      );
+      return () => {
+        isSubscribed = false;
+      };
+    },
+  };
+}
+
+export function createCatalogueService(baseUrl: string): CatalogueService {
+  const designsQuery = createHttpQuery(baseUrl, 'designs.json', z.array(designSchema));
+  const templateQueries = new Map<string, Query<DesignTemplate>>();
+
+  return {
+    queryDesigns: () => designsQuery,
+    queryTemplate(designId) {
+      const query =
+        templateQueries.get(designId) ??
+        createHttpQuery(baseUrl, `designs/${designId}/template.json`, designTemplateSchema);
+      templateQueries.set(designId, query);
+      return query;
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+const FORMAT_VERSION = 1;
+
+/** JSON values in AsyncStorage, each with the format version under which it was written. */
+export interface Storage {
+  /** Resolves to null if the value is missing or unreadable. It never changes what is stored. */
+  read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | null>;
+  listKeys: (keyPrefix: string) => Promise<string[]>;
+  write: (key: string, value: unknown) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+  /** Removes every value of the namespace and ignores later writes. */
+  destroy: () => Promise<void>;
+}
+
+export function createStorage(namespace: string): Storage {
+  const prefix = `${namespace}/`;
+  const unwrittenValues = new Map<string, unknown>();
+  let lastOperation = Promise.resolve();
+  let isDestroyed = false;
+
+  function enqueue(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  /** In a burst of writes to one key, only the latest value is serialised. */
+  async function writeLatestValue(key: string): Promise<void> {
+    if (isDestroyed || !unwrittenValues.has(key)) return;
+    const value = unwrittenValues.get(key);
+    await AsyncStorage.setItem(
+      prefix + key,
+      JSON.stringify({ formatVersion: FORMAT_VERSION, value }),
+    );
+    if (unwrittenValues.get(key) === value) unwrittenValues.delete(key);
+  }
+
+  async function listKeys(keyPrefix: string): Promise<string[]> {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(prefix + keyPrefix))
+      .map((key) => key.slice(prefix.length));
+  }
+
+  return {
+    listKeys,
+
+    async read(key, schema) {
+      const recordSchema = z.object({
+        formatVersion: z.literal(FORMAT_VERSION),
+        value: z.unknown(),
+      });
+      try {
+        const json = await AsyncStorage.getItem(prefix + key);
+        return json === null ? null : schema.parse(recordSchema.parse(JSON.parse(json)).value);
+      } catch (error) {
+        console.warn(`The stored value of key "${key}" is unreadable`, error);
+        return null;
+      }
+    },
+
+    write(key, value) {
+      unwrittenValues.set(key, value);
+      return enqueue(() => writeLatestValue(key));
+    },
+
+    remove: (key) => enqueue(() => AsyncStorage.removeItem(prefix + key)),
+
+    destroy() {
+      isDestroyed = true;
+      return enqueue(async () =>
+        AsyncStorage.multiRemove((await listKeys('')).map((key) => prefix + key)),
+      );
+    },
+  };
+}

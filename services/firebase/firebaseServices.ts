@@ -1,0 +1,23 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import type { FirebaseServices } from '@/services/services';
+import { createCallFunction } from './callFunction';
+import { createDatabaseService } from './databaseService';
+import type { FirebaseClients } from './firebaseClients';
+
+export function createFirebaseServices({
+  auth,
+  firestore,
+  functions,
+}: FirebaseClients): FirebaseServices {
+  return {
+    auth: {
+      subscribe: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
+      signIn: async (customToken) => {
+        await signInWithCustomToken(auth, customToken);
+      },
+      signOut: () => signOut(auth),
+    },
+    callFunction: createCallFunction(functions),
+    database: createDatabaseService(firestore),
+  };
+}

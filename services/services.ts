@@ -1,0 +1,95 @@
+import type { ComponentType } from 'react';
+import type { CallableName, CallableRequest, CallableResponse } from '@/domain/callables';
+import type { DeviceContact } from '@/domain/contacts';
+import type { Design, DesignTemplate } from '@/domain/design';
+import type { EventDocument } from '@/domain/event';
+import type { Guest } from '@/domain/guest';
+import type { LocalDate, LocalDateTime } from '@/domain/localDateTime';
+import type { RsvpSummary } from '@/domain/rsvpSummary';
+import type { User } from '@/domain/user';
+import type { Query, Unsubscribe } from './query';
+
+export interface AuthService {
+  /** Calls `listener` with the signed-in user's id, or with null, once known and on each change. */
+  subscribe: (listener: (userId: string | null) => void) => Unsubscribe;
+  signIn: (customToken: string) => Promise<void>;
+  signOut: () => Promise<void>;
+}
+
+/** Rejects with a `RefusalError` if the server refuses, and with another error if it fails. */
+export type CallFunction = <Name extends CallableName>(
+  name: Name,
+  request: CallableRequest<Name>,
+) => Promise<CallableResponse<Name>>;
+
+export interface DatabaseService {
+  queryUser: (userId: string) => Query<User>;
+  queryEvents: (userId: string) => Query<EventDocument[]>;
+  queryGuests: (eventId: string) => Query<Guest[]>;
+  queryRsvpSummary: (eventId: string) => Query<RsvpSummary>;
+  updateDisplayName: (userId: string, displayName: string) => Promise<void>;
+}
+
+export interface CatalogueService {
+  queryDesigns: () => Query<Design[]>;
+  queryTemplate: (designId: string) => Query<DesignTemplate>;
+}
+
+export interface ConnectivityService {
+  /** Calls `listener` with the current state and on each change. */
+  subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe;
+}
+
+/** With `limited` access, iOS shares only the contacts that the user has chosen. */
+export type ContactsAccess = 'granted' | 'limited' | 'denied';
+
+export interface ContactsService {
+  /** Shows the system prompt if the user has not answered it yet. */
+  requestAccess: () => Promise<ContactsAccess>;
+  getAccess: () => Promise<ContactsAccess>;
+  listContacts: () => Promise<DeviceContact[]>;
+  /** Lets a user who gave limited access share more contacts. */
+  extendAccess: () => Promise<void>;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: LocalDateTime;
+  minimumDate?: LocalDate;
+  maximumDate?: LocalDate;
+  accentColor: string;
+  onChange: (value: LocalDateTime) => void;
+  onDismiss: () => void;
+}
+
+export interface DateTimePickerService {
+  /** A `dialog` has its own buttons and reports one change. An `inline` view reports every change. */
+  presentation: 'dialog' | 'inline';
+  Picker: ComponentType<DateTimePickerProps>;
+}
+
+export interface SystemService {
+  /** Returns an ISO 3166 country code. */
+  getRegion: () => string | null;
+  getTimeZone: () => string;
+  openSettings: () => Promise<void>;
+  playSuccessHaptic: () => void;
+}
+
+export interface FirebaseServices {
+  auth: AuthService;
+  callFunction: CallFunction;
+  database: DatabaseService;
+}
+
+export interface DeviceServices {
+  connectivity: ConnectivityService;
+  contacts: ContactsService;
+  dateTimePicker: DateTimePickerService;
+  system: SystemService;
+}
+
+/** Everything that the app needs from outside. An entry point builds it and passes it to `App`. */
+export interface Services extends FirebaseServices, DeviceServices {
+  catalogue: CatalogueService;
+}

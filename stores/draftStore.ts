@@ -1,0 +1,62 @@
+import { createStore, type StoreApi } from 'zustand';
+import { createEmptyDraft, reconcileDrafts, type Draft, type InitialContent } from '@/domain/draft';
+import type { EventDocument } from '@/domain/event';
+import { getCurrentInstant } from '@/domain/primitives';
+import { createId } from '@/services/device/createId';
+
+type Edit = Partial<Pick<Draft, 'content' | 'guests' | 'isDeleted'>>;
+type UploadResult = Partial<Pick<Draft, 'baseVersion' | 'uploadedEditCount' | 'conflict'>>;
+
+interface DraftState {
+  drafts: Draft[];
+  /** Whether the latest write to the phone's storage failed. */
+  hasSaveFailed: boolean;
+  /** Returns the new draft's id. */
+  createDraft: (initialContent: InitialContent) => string;
+  /** Applies a change that the host made, which then needs an upload. */
+  editDraft: (draftId: string, getEdit: (draft: Draft) => Edit) => void;
+  recordUpload: (draftId: string, result: UploadResult) => void;
+  /** Removes this phone's copy only. */
+  removeDraft: (draftId: string) => void;
+  reconcileWith: (events: EventDocument[]) => void;
+}
+
+export type DraftStore = StoreApi<DraftState>;
+
+export function createDraftStore(initialDrafts: Draft[]): DraftStore {
+  return createStore<DraftState>((set) => {
+    function updateDraft(draftId: string, getChanges: (draft: Draft) => Partial<Draft>): void {
+      set(({ drafts }) => ({
+        drafts: drafts.map((draft) =>
+          draft.id === draftId ? { ...draft, ...getChanges(draft) } : draft,
+        ),
+      }));
+    }
+
+    return {
+      drafts: initialDrafts,
+      hasSaveFailed: false,
+
+      createDraft(initialContent) {
+        const draft = createEmptyDraft(initialContent, getCurrentInstant(), createId);
+        set(({ drafts }) => ({ drafts: [...drafts, draft] }));
+        return draft.id;
+      },
+
+      editDraft: (draftId, getEdit) =>
+        updateDraft(draftId, (draft) => ({
+          ...getEdit(draft),
+          revision: { ...draft.revision, editCount: draft.revision.editCount + 1 },
+          updatedAt: getCurrentInstant(),
+        })),
+
+      recordUpload: (draftId, result) => updateDraft(draftId, () => result),
+
+      removeDraft: (draftId) =>
+        set(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== draftId) })),
+
+      reconcileWith: (events) =>
+        set(({ drafts }) => ({ drafts: reconcileDrafts(drafts, events, createId) })),
+    };
+  });
+}
