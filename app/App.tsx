@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,7 +16,13 @@ import { CrashScreen } from './CrashScreen';
 import { LaunchScreen } from './LaunchScreen';
 import { RootNavigator } from './navigation/RootNavigator';
 
-export function App({ services }: { services: Services }): ReactElement {
+interface AppProps {
+  services: Services;
+  /** Drawn over every screen. */
+  children?: ReactNode;
+}
+
+export function App({ services, children }: AppProps): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(INTERFACE_FONT_ASSETS);
   useEffect(() => services.connectivity.subscribe(setIsOnline), [services]);
 
@@ -31,6 +37,7 @@ export function App({ services }: { services: Services }): ReactElement {
                 {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
                 <ToastHost />
               </ErrorBoundary>
+              {children}
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -13,15 +13,13 @@ const isBrowser = Platform.OS === 'web';
 const clients = connectEmulatorClients(
   isBrowser ? browserLocalPersistence : createReactNativePersistence(),
 );
-const services = {
+const services = applyFaults({
   ...(isBrowser ? previewServices : deviceServices),
   ...createEmulatorServices(clients),
-};
-const faultyServices = applyFaults(services);
+});
 
 registerRootComponent(() => (
-  <>
-    <App services={faultyServices} />
-    <DevPanel auth={services.auth} />
-  </>
+  <App services={services}>
+    <DevPanel />
+  </App>
 ));

@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: RADII.full,
   },
-  fan: { position: 'absolute', left: '12%', width: '76%', top: '27%' },
-  wren: { position: 'absolute', left: '40%', width: '25%', top: '3.5%' },
+  fan: { position: 'absolute', left: '11%', width: '78%', top: '26%' },
+  wren: { position: 'absolute', left: '40%', width: '25.5%', top: '2.5%' },
 });

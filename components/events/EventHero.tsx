@@ -14,6 +14,11 @@ import type { EventItemProps } from './EventRow';
 import { InvitationCard } from './InvitationCard';
 import { formatStatusCounts, RsvpSummaryView } from './RsvpSummaryView';
 
+/** Keeps the "4" of "Theo is turning 4" from wrapping onto a line of its own. */
+function attachShortLastWord(title: string): string {
+  return title.replace(/ (\S{1,3})$/, '\u00a0$1');
+}
+
 function Countdown({ dayCount }: { dayCount: number }): ReactElement {
   const { t } = useTranslation('events');
   if (dayCount === 0)
@@ -66,7 +71,7 @@ export function EventHero({
               {t('hero.overline')}
             </Text>
             <Text variant="title2" color="onHero" numberOfLines={3}>
-              {event.title}
+              {attachShortLastWord(event.title)}
             </Text>
             <Text variant="subhead" weight="medium" color="onHero">
               {start}

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
-import { Pressable } from '@/components/ui/Pressable';
 import { Row } from '@/components/ui/Stack';
 import { SwipeableRow } from '@/components/ui/SwipeableRow';
 import { Text } from '@/components/ui/Text';
@@ -49,25 +48,21 @@ export function RecipientList({ recipients, onEdit, onRemove }: RecipientListPro
             onPress: () => onRemove(recipient),
           },
         ]}
+        label={`${name}, ${address}`}
+        hint={t('editHint')}
+        onPress={() => onEdit(recipient)}
       >
-        <Pressable
-          aria-label={`${name}, ${address}`}
-          accessibilityHint={t('editHint')}
-          shrinksOnPress={false}
-          onPress={() => onEdit(recipient)}
-        >
-          <ListRow
-            leading={<Avatar name={recipient.name} />}
-            title={name}
-            subtitle={recipient.name && address}
-            trailing={
-              <Badge
-                label={t(`common:channels.${recipient.channel}`)}
-                {...CHANNEL_ICONS[recipient.channel]}
-              />
-            }
-          />
-        </Pressable>
+        <ListRow
+          leading={<Avatar name={recipient.name} />}
+          title={name}
+          subtitle={recipient.name && address}
+          trailing={
+            <Badge
+              label={t(`common:channels.${recipient.channel}`)}
+              {...CHANNEL_ICONS[recipient.channel]}
+            />
+          }
+        />
       </SwipeableRow>
     );
   }

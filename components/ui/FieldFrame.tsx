@@ -34,7 +34,7 @@ export function FieldFrame({
 
   return (
     <View style={styles.frame}>
-      {isHighlighted && <View style={[styles.ring, { borderColor: colors[accent] }]} />}
+      {isFocused && <View style={[styles.ring, { borderColor: colors[accent] }]} />}
       <Row gap="xs">
         <Column fill style={styles.value}>
           <Row gap="sm" style={styles.labelRow} aria-hidden>

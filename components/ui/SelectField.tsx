@@ -29,7 +29,11 @@ export function SelectField({
       }}
     >
       <FieldFrame {...fieldProps}>
-        <Text variant="input" color={displayValue ? 'text' : 'placeholder'}>
+        <Text
+          variant="input"
+          weight={displayValue ? 'medium' : 'regular'}
+          color={displayValue ? 'text' : 'placeholder'}
+        >
           {text}
         </Text>
       </FieldFrame>

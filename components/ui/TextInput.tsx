@@ -4,7 +4,7 @@ import {
   StyleSheet,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -19,7 +19,13 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
       cursorColor={colors.primary}
       placeholderTextColor={colors.placeholder}
       maxFontSizeMultiplier={MAX_FONT_SCALE.default}
-      style={[TEXT_STYLES.input, styles.input, { color: colors.text }, style]}
+      style={[
+        TEXT_STYLES.input,
+        styles.input,
+        { color: colors.text },
+        !props.value && styles.empty,
+        style,
+      ]}
       {...props}
     />
   );
@@ -27,4 +33,5 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
 
 const styles = StyleSheet.create({
   input: { padding: 0, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  empty: { fontFamily: FONT_FAMILIES.regular },
 });

@@ -1,18 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Linking, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TEST_ACCOUNTS } from '@/dev/seed/testAccounts';
 import { getCurrentStack, getInboxUrl } from '@/dev/stack/stack';
-import { i18n } from '@/locales/i18n';
-import type { AuthService } from '@/services/services';
+import { useServices } from '@/hooks/useServices';
 import { useFaults } from './faults';
-
-const INSETS = { top: 48, bottom: 24, left: 0, right: 0 };
 
 function FaultControls(): ReactElement {
   const faults = useFaults();
@@ -52,7 +47,8 @@ function FaultControls(): ReactElement {
 }
 
 /** A handle on the right edge of the screen that opens test logins and fault switches. */
-export function DevPanel({ auth }: { auth: AuthService }): ReactElement {
+export function DevPanel(): ReactElement {
+  const { auth } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
   function signInAs(userId: string): void {
@@ -62,7 +58,7 @@ export function DevPanel({ auth }: { auth: AuthService }): ReactElement {
   }
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <>
       <Pressable
         role="button"
         aria-label="Developer panel"
@@ -72,28 +68,26 @@ export function DevPanel({ auth }: { auth: AuthService }): ReactElement {
         <View style={styles.handle} />
       </Pressable>
       {isOpen && (
-        <SafeAreaInsetsContext value={INSETS}>
-          <Sheet title="Developer panel" onClose={() => setIsOpen(false)}>
-            {Object.values(TEST_ACCOUNTS).map(({ id, displayName, description }) => (
-              <Button
-                key={id}
-                label={`Sign in as ${displayName} (${description})`}
-                variant="tinted"
-                size="small"
-                onPress={() => signInAs(id)}
-              />
-            ))}
+        <Sheet title="Developer panel" onClose={() => setIsOpen(false)}>
+          {Object.values(TEST_ACCOUNTS).map(({ id, displayName, description }) => (
             <Button
-              label="Open the inbox"
-              variant="outline"
+              key={id}
+              label={`Sign in as ${displayName} (${description})`}
+              variant="tinted"
               size="small"
-              onPress={() => void Linking.openURL(getInboxUrl(getCurrentStack()))}
+              onPress={() => signInAs(id)}
             />
-            <FaultControls />
-          </Sheet>
-        </SafeAreaInsetsContext>
+          ))}
+          <Button
+            label="Open the inbox"
+            variant="outline"
+            size="small"
+            onPress={() => void Linking.openURL(getInboxUrl(getCurrentStack()))}
+          />
+          <FaultControls />
+        </Sheet>
       )}
-    </I18nextProvider>
+    </>
   );
 }
 
