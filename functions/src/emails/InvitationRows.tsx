@@ -25,8 +25,14 @@ interface RowProps extends Invitation {
 }
 
 const CARD_WIDTH = 360;
-const ITALIC = { fontFamily: SERIF_FONTS, fontStyle: 'italic' };
-const TITLE = {
+const CARD_STYLE = {
+  display: 'block',
+  maxWidth: '100%',
+  border: 0,
+  boxShadow: '0 8px 18px -6px rgba(0, 0, 0, 0.4)',
+};
+const ITALIC_STYLE = { fontFamily: SERIF_FONTS, fontStyle: 'italic' };
+const TITLE_STYLE = {
   margin: '4px 0 12px',
   fontFamily: SERIF_FONTS,
   fontWeight: 400,
@@ -36,10 +42,10 @@ const TITLE = {
 export function SummaryRow({ event, guest, theme }: RowProps): JSX.Element {
   return (
     <Row style={{ padding: '26px 20px 18px', borderTop: `6px solid ${theme.envelope}` }}>
-      <Text size={17} color={theme.muted} style={ITALIC}>
+      <Text size={17} color={theme.muted} style={ITALIC_STYLE}>
         {translate('email:invitation.greeting', getGreetingOptions(guest.name))}
       </Text>
-      <Text tag="h1" size={30} color={theme.text} style={TITLE}>
+      <Text tag="h1" size={30} color={theme.text} style={TITLE_STYLE}>
         <Lines text={joinLines(event.title)} />
       </Text>
       <Text size={16} color={theme.text}>
@@ -76,7 +82,9 @@ export function AnswerRow({ event, pageUrl, theme }: RowProps): JSX.Element {
         </tr>
       </Table>
       <Text size={14} color={theme.muted} style={{ margin: '10px 0 0' }}>
-        {formatReplyRequest(event)} {translate('email:invitation.noAccount')}
+        {formatReplyRequest(event)}
+        <br />
+        {translate('email:invitation.noAccount')}
       </Text>
     </Row>
   );
@@ -91,7 +99,7 @@ export function CardRow({ event, design, pageUrl, theme }: RowProps): JSX.Elemen
           src={urls.getCardImageUrl(pageUrl, getEventCard(event, design), 'card.jpg')}
           alt={design.altText}
           width={CARD_WIDTH}
-          style={{ display: 'block', maxWidth: '100%', border: 0, color: theme.text, ...ITALIC }}
+          style={{ ...CARD_STYLE, ...ITALIC_STYLE, color: theme.text }}
         />
       </a>
     </Row>
@@ -103,7 +111,7 @@ export function DetailsRow({ event, pageUrl, theme }: RowProps): JSX.Element {
   return (
     <Row style={{ padding: '26px 8px 16px' }}>
       {event.note && (
-        <Text size={18} color={theme.envelope} style={{ ...paragraphStyle, ...ITALIC }}>
+        <Text size={18} color={theme.envelope} style={{ ...paragraphStyle, ...ITALIC_STYLE }}>
           <Lines text={event.note} />
         </Text>
       )}

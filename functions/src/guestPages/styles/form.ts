@@ -28,6 +28,7 @@ export const FORM_STYLES = css`
     width: 100%;
     font-size: 1.1875rem;
     text-align: center;
+    text-wrap: balance;
   }
   .choices {
     display: grid;
