@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from '@/dev/stack/prerequisites';
+import { findChromium } from './dev/stack/prerequisites';
 
 export default defineConfig({
   testDir: 'tests/browser',

@@ -18,10 +18,10 @@ describe('the output of npm run artwork:build', () => {
     expect(documents.map((document) => document.id)).toEqual(sourceIds);
   });
 
-  it('has the current definition of every design', async () => {
+  it('has the current definition of every design', () => {
     const staleIds: string[] = [];
     for (const { id, createDefinition } of DESIGN_SOURCES) {
-      const revision = computeRevision(await createDefinition(LAYER_DIRECTORY));
+      const revision = computeRevision(createDefinition());
       if (documents.find((document) => document.id === id)?.revision !== revision)
         staleIds.push(id);
     }

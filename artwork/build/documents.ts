@@ -49,7 +49,7 @@ async function renderPlaceholderUri(design: DesignDefinition): Promise<string> {
 /** Writes the document of `source`. Its bitmaps must be up to date. */
 export async function writeDesignDocument(source: DesignSource, sortIndex: number): Promise<void> {
   const path = join(DESIGN_DIRECTORY, `${source.id}.json`);
-  const definition = await source.createDefinition(LAYER_DIRECTORY);
+  const definition = source.createDefinition();
   const revision = computeRevision(definition);
   const previous = existsSync(path) ? readDocument(path) : undefined;
   const placeholderUri =

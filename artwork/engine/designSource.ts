@@ -17,6 +17,5 @@ export interface BitmapSource {
 export interface DesignSource {
   id: string;
   bitmaps: BitmapSource[];
-  /** Runs after every item of `bitmaps` exists in `layerDirectory`, so it can measure them. */
-  createDefinition: (layerDirectory: string) => Promise<DesignDefinition>;
+  createDefinition: () => DesignDefinition;
 }

@@ -37,6 +37,6 @@ export function createSingleLayerDesign(
   return {
     id: drawing.id,
     bitmaps: [{ file, getFingerprint: drawArtwork, render }],
-    createDefinition: () => Promise.resolve(definition),
+    createDefinition: () => definition,
   };
 }

@@ -49,7 +49,7 @@ export const DIG_IT: Scene = {
       { field: 'overline', color: '#c23f2a', fontSize: 30, trackingEm: 0.12, isUppercase: true },
     ),
     createDetailsBlock({
-      box: { x: 220, y: 456, width: 640, height: 230 },
+      box: { x: 212, y: 454, width: 656, height: 236 },
       title: { fontId: 'LilitaOne_400Regular', fontSize: 70, color: slate },
       detailColor: slate,
     }),

@@ -34,17 +34,17 @@ it('appends the colourway name to every id but the first', () => {
   expect(sources.map((source) => source.id)).toEqual(['cake', 'cake-deep-blue']);
 });
 
-it('arranges all colourways alike', async () => {
-  const definitions = await Promise.all(sources.map((source) => source.createDefinition('')));
+it('arranges all colourways alike', () => {
+  const definitions = sources.map((source) => source.createDefinition());
   const [first, second] = definitions.map((definition) =>
     listBitmapLayers(definition).map((layer) => layer.box),
   );
   expect(second).toEqual(first);
 });
 
-it('lists exactly the bitmaps that its layers use', async () => {
+it('lists exactly the bitmaps that its layers use', () => {
   const { bitmaps, createDefinition } = sources[0]!;
-  const layers = listBitmapLayers(await createDefinition(''));
+  const layers = listBitmapLayers(createDefinition());
   expect(new Set(bitmaps.map(({ file }) => file))).toEqual(new Set(layers.map(({ file }) => file)));
 });
 

@@ -71,6 +71,6 @@ export function createLayeredDesigns(composition: Composition): DesignSource[] {
         technique: composition.technique,
       });
     },
-    createDefinition: () => Promise.resolve(createDefinition(composition, colorway)),
+    createDefinition: () => createDefinition(composition, colorway),
   }));
 }
