@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { AD_REPORT_REASONS, adSchema } from './ad';
 import { emailInputSchema, normalizePhone } from './contactChannels';
 import { draftRevisionSchema, eventContentSchema } from './event';
 import { LIMITS, SIGN_IN_CODE } from './limits';
 import { idSchema } from './primitives';
+import { receiptSchema } from './receipt';
 import { getAddress, recipientSchema } from './recipient';
 
 const guestInputSchema = recipientSchema
@@ -40,6 +42,8 @@ const requestSchemas = {
     /** The draft version that the host reviewed. */
     version: z.int(),
   }),
+  verifyReceipt: receiptSchema,
+  reportAd: z.object({ adId: adSchema.shape.id, reason: z.enum(AD_REPORT_REASONS) }),
 };
 
 interface CallableResponses {
@@ -48,6 +52,8 @@ interface CallableResponses {
   uploadDraft: { version: number };
   deleteDraft: null;
   sendInvitations: null;
+  verifyReceipt: { productId: string };
+  reportAd: null;
 }
 
 export type CallableName = keyof typeof requestSchemas;

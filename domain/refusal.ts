@@ -17,6 +17,12 @@ const REFUSAL_REASONS = [
   'noGuests',
   'sendLimitReached',
   'textLimitReached',
+  'subscriptionRequired',
+  'recipientLimitReached',
+  'receiptInvalid',
+  'subscriptionInactive',
+  'subscriptionOfAnotherUser',
+  'storeUnavailable',
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { emailInputSchema } from './contactChannels';
 import { LIMITS } from './limits';
 import { idSchema, instantSchema } from './primitives';
+import { storeIdSchema } from './receipt';
 
 export const signInFormSchema = z.object({ email: emailInputSchema });
 
@@ -16,7 +17,13 @@ export const userSchema = z.object({
   displayName: z.string(),
   tier: z.enum(['free', 'paid']),
   tierProductId: z.string().nullable(),
+  /** Includes a grace period. After a lapse, it is the time at which access ended. */
   tierExpiresAt: instantSchema.nullable(),
+  tierStore: storeIdSchema.nullable(),
+  /** What happens at `tierExpiresAt`. `paymentFailed` is a grace period. */
+  tierRenewal: z.enum(['renews', 'ends', 'paymentFailed']).nullable(),
+  /** The new recipients of the latest month in which the user sent anything. */
+  recipientUsage: z.object({ month: z.string(), count: z.int() }).nullable(),
   createdAt: instantSchema,
 });
 

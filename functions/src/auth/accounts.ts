@@ -19,6 +19,9 @@ export async function findOrCreateUser(
       tier: 'free',
       tierProductId: null,
       tierExpiresAt: null,
+      tierStore: null,
+      tierRenewal: null,
+      recipientUsage: null,
       createdAt: getNow(),
     });
   }
