@@ -1,15 +1,23 @@
 import { resolve } from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
 import { getCurrentStack } from '@/dev/stack/stack';
+import { getCurrentInstant } from '@/domain/primitives';
 import { createDependencies, type Dependencies } from '@/functions/src/dependencies';
 import type { Settings } from '@/functions/src/settings';
+import { createFakeReceiptVerifier } from './fakeReceiptVerifier';
 import { createLocalSettings } from './localSettings';
 
-/** Returns the production dependencies, pointed at the emulators and the inbox. */
+/** Returns the production dependencies, pointed at the emulators, the inbox and a fake store. */
 export function createLocalDependencies(
   projectId: string = getCurrentStack().projectId,
   settings: Settings = createLocalSettings(getCurrentStack()),
+  getNow = getCurrentInstant,
 ): Dependencies {
   const assetDirectory = resolve(process.env.PROJECT_ROOT ?? '.', 'artwork/generated');
-  return createDependencies(initializeApp({ projectId }, projectId), settings, assetDirectory);
+  const app = initializeApp({ projectId }, projectId);
+  const dependencies = { ...createDependencies(app, settings, assetDirectory), getNow };
+  return {
+    ...dependencies,
+    loadReceiptVerifier: (store) => Promise.resolve(createFakeReceiptVerifier(dependencies, store)),
+  };
 }

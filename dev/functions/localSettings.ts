@@ -15,6 +15,10 @@ export function createLocalSettings(
     CATALOGUE_URL: getFunctionUrl(stack, 'catalogue'),
     SMS_ADDRESS_TEMPLATE: `{digits}@${SMS_GATEWAY_DOMAIN}`,
     SMS_COUNTRIES: 'US,CA,GB,IE,AU,NZ',
+    OPERATOR_NAME: 'Example Paper Co.',
+    OPERATOR_ADDRESS: '1 Example Street, Albany, NY 12207',
+    OPERATOR_JURISDICTION: 'the State of New York',
+    SUPPORT_EMAIL: 'support@wrenvite.example',
     ...overrides,
   });
 }

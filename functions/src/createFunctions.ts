@@ -1,6 +1,7 @@
 import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import type { CallableName } from '@/domain/callables';
+import { reportAd } from './ads/reportAd';
 import { requestCode } from './auth/requestCode';
 import { verifyCode } from './auth/verifyCode';
 import { createCallableFactory, requireUser } from './callables/callable';
@@ -16,6 +17,7 @@ import { defineHttpFunction } from './http/httpFunction';
 import { sendInvitations } from './invitations/sendInvitations';
 import { memoize } from './memoize';
 import { runScheduledTasks } from './scheduler/runScheduledTasks';
+import { verifyReceipt } from './subscriptions/verifyReceipt';
 
 const WORKER_OPTIONS = { timeoutSeconds: WORKER_TIMEOUT_SECONDS, memory: '512MiB' } as const;
 
@@ -35,6 +37,8 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
     uploadDraft: defineCallable('uploadDraft', requireUser(uploadDraft)),
     deleteDraft: defineCallable('deleteDraft', requireUser(deleteDraft)),
     sendInvitations: defineCallable('sendInvitations', requireUser(sendInvitations)),
+    verifyReceipt: defineCallable('verifyReceipt', requireUser(verifyReceipt)),
+    reportAd: defineCallable('reportAd', requireUser(reportAd)),
 
     guestPage: defineHttpFunction('guestPage', () => createGuestPageApp(getDependencies())),
     catalogue: defineHttpFunction('catalogue', () => {

@@ -4,6 +4,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { getCurrentInstant, type Instant } from '@/domain/primitives';
 import { createGatewaySmsSender } from './adapters/gatewaySmsSender';
 import type { Mailer, SmsSender } from './adapters/messaging';
+import type { LoadReceiptVerifier } from './adapters/receiptVerifier';
+import { createReceiptVerifierLoader } from './adapters/receiptVerifierLoader';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { createDatabase, type Database } from './database/database';
 import { createDesignLoader, type LoadDesign } from './database/designLoader';
@@ -18,6 +20,7 @@ export interface Dependencies {
   mailer: Mailer;
   smsSender: SmsSender;
   loadDesign: LoadDesign;
+  loadReceiptVerifier: LoadReceiptVerifier;
   getNow: () => Instant;
 }
 
@@ -36,6 +39,7 @@ export function createDependencies(
     mailer,
     smsSender: createGatewaySmsSender(mailer, settings),
     loadDesign: createDesignLoader(database),
+    loadReceiptVerifier: createReceiptVerifierLoader(settings),
     getNow: getCurrentInstant,
   };
 }

@@ -32,12 +32,26 @@ const settingsSchema = z.object({
         .filter(Boolean),
     )
     .pipe(z.array(countrySchema)),
+  APP_STORE_BUNDLE_ID: z.string().default(''),
+  APP_STORE_APP_ID: z.string().regex(/^\d*$/).default(''),
+  APP_STORE_ISSUER_ID: z.string().default(''),
+  APP_STORE_KEY_ID: z.string().default(''),
+  APP_STORE_PRIVATE_KEY: z.string().default(''),
+  GOOGLE_PLAY_PACKAGE_NAME: z.string().default(''),
+  OPERATOR_NAME: z.string().min(1),
+  OPERATOR_ADDRESS: z.string().min(1),
+  OPERATOR_JURISDICTION: z.string().min(1),
+  SUPPORT_EMAIL: z.email(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** The settings that are kept in Secret Manager instead of `functions/.env`. */
-export const SECRET_NAMES: (keyof Settings)[] = ['SMTP_URL', 'SIGN_IN_CODE_KEY'];
+export const SECRET_NAMES: (keyof Settings)[] = [
+  'SMTP_URL',
+  'SIGN_IN_CODE_KEY',
+  'APP_STORE_PRIVATE_KEY',
+];
 
 export function parseSettings(variables: Record<string, string | undefined>): Settings {
   const result = settingsSchema.safeParse(variables);

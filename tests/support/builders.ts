@@ -4,9 +4,23 @@ import type { DraftEvent, EventContent, PublishedEvent } from '@/domain/event';
 import { getPastAt } from '@/domain/eventStatus';
 import { createInvitedGuest, type Guest } from '@/domain/guest';
 import type { Recipient } from '@/domain/recipient';
+import type { User } from '@/domain/user';
+import { FREE_TIER } from '@/functions/src/subscriptions/deriveTier';
 
 /** The time at which a test server's clock starts. */
 export const TEST_NOW = '2027-05-01T16:00:00.000Z';
+
+export function buildUser(overrides: Partial<User> = {}): User {
+  return {
+    id: randomUUID(),
+    email: 'dana@example.com',
+    displayName: 'Dana Whitlock',
+    ...FREE_TIER,
+    recipientUsage: null,
+    createdAt: TEST_NOW,
+    ...overrides,
+  };
+}
 
 /** Saturday, May 15, 2027, 2 to 4 PM in New York. */
 export function buildContent(overrides: Partial<EventContent> = {}) {
@@ -21,6 +35,7 @@ export function buildContent(overrides: Partial<EventContent> = {}) {
     details: 'Dino dig in the garden, then cake.',
     rsvpDeadline: null,
     wording: {},
+    photo: null,
     note: '',
     ...overrides,
   } as EventContent & { startsAt: string };

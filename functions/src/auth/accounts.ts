@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { FREE_TIER } from '@/functions/src/subscriptions/deriveTier';
 
 /** Returns the id of the user who owns `email`, creating the sign-in and the document if needed. */
 export async function findOrCreateUser(
@@ -16,11 +17,7 @@ export async function findOrCreateUser(
       id: uid,
       email,
       displayName: '',
-      tier: 'free',
-      tierProductId: null,
-      tierExpiresAt: null,
-      tierStore: null,
-      tierRenewal: null,
+      ...FREE_TIER,
       recipientUsage: null,
       createdAt: getNow(),
     });

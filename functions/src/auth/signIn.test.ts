@@ -1,5 +1,6 @@
 import { idSchema, DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/primitives';
 import { captureLogs } from '@/tests/support/server/captureLogs';
+import { HOST } from '@/tests/support/server/createTestServer';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 
@@ -29,7 +30,8 @@ async function submitWrongCodesInTurn(code: string, count: number) {
 }
 
 async function listUsers() {
-  return (await server.database.users.get()).docs.map((snapshot) => snapshot.data());
+  const { docs } = await server.database.users.where('id', '!=', HOST.id).get();
+  return docs.map((snapshot) => snapshot.data());
 }
 
 describe('requestCode', () => {

@@ -5,6 +5,7 @@ import type {
   DocumentReference,
   Firestore,
 } from 'firebase-admin/firestore';
+import type { Ad } from '@/domain/ad';
 import type { DesignDocument } from '@/domain/design';
 import type { EventDocument } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
@@ -17,7 +18,9 @@ import type {
   EventImage,
   Link,
   RateLimitCounter,
+  Report,
   SignInCode,
+  Subscription,
   Suppression,
 } from './documents';
 
@@ -34,12 +37,16 @@ export interface Database {
   links: Collection<Link>;
   deliveries: Collection<Delivery>;
   deliveryJobs: Collection<DeliveryJob>;
+  subscriptions: Collection<Subscription>;
+  ads: Collection<Ad>;
+  reports: Collection<Report>;
   getGuests: (eventId: string) => Collection<Guest>;
   getEventImages: (eventId: string) => Collection<EventImage>;
   getRsvpSummary: (eventId: string) => Document<RsvpSummary>;
   getSignInCode: (email: string) => Document<SignInCode>;
   getRateLimitCounter: (key: string) => Document<RateLimitCounter>;
   getSuppression: (address: string) => Document<Suppression>;
+  getSubscription: (key: Pick<Subscription, 'store' | 'purchaseId'>) => Document<Subscription>;
 }
 
 export function createDatabase(firestore: Firestore): Database {
@@ -61,6 +68,9 @@ export function createDatabase(firestore: Firestore): Database {
     links: getCollection('links'),
     deliveries: getCollection('deliveries'),
     deliveryJobs: getCollection('deliveryJobs'),
+    subscriptions: getCollection('subscriptions'),
+    ads: getCollection('ads'),
+    reports: getCollection('reports'),
     getGuests: (eventId) => getCollection(`events/${eventId}/guests`),
     getEventImages: (eventId) => getCollection(`events/${eventId}/images`),
     getRsvpSummary: (eventId) =>
@@ -68,5 +78,7 @@ export function createDatabase(firestore: Firestore): Database {
     getSignInCode: (email) => getByHashedKey('signInCodes', email),
     getRateLimitCounter: (key) => getByHashedKey('rateLimits', key),
     getSuppression: (address) => getByHashedKey('suppressions', address),
+    getSubscription: ({ store, purchaseId }) =>
+      getByHashedKey('subscriptions', `${store}:${purchaseId}`),
   };
 }

@@ -1,7 +1,9 @@
 import type { Timestamp } from 'firebase-admin/firestore';
+import type { Ad, AdReportReason } from '@/domain/ad';
 import type { Channel } from '@/domain/contactChannels';
 import type { DeliveryState } from '@/domain/delivery';
 import type { Instant } from '@/domain/primitives';
+import type { StoreSubscription } from '@/functions/src/adapters/receiptVerifier';
 
 /** A `links/{token}` document. */
 export interface Link {
@@ -63,4 +65,25 @@ export interface Suppression {
 export interface EventImage {
   contentHash: string;
   bytes: Buffer;
+}
+
+/** A `subscriptions/{purchase hash}` document. It grants access until `expiresAt`. */
+export interface Subscription extends StoreSubscription {
+  userId: string;
+  /** A later purchase took over, so this one never grants access again. */
+  isReplaced: boolean;
+  /** When the stored status was requested. A response to an earlier request is discarded. */
+  checkedAt: Instant;
+  /** Null once the subscription is no longer checked. */
+  nextCheckAt: Instant | null;
+}
+
+/** A `reports/ad:{adId}:{userId}` document. */
+export interface Report {
+  targetType: 'ad';
+  /** A copy, because publishing can change or remove the ad. */
+  ad: Ad;
+  reason: AdReportReason;
+  userId: string;
+  createdAt: Instant;
 }

@@ -5,6 +5,8 @@ import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
+import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
+import { assertDesignAllowed } from '@/functions/src/subscriptions/assertDesignAllowed';
 
 type Request = CallableRequest<'uploadDraft'>;
 
@@ -18,11 +20,18 @@ function isAlreadyApplied({ revision }: Request, { draftRevision }: DraftEvent):
 }
 
 /** Creates or replaces a draft with all its guests. */
-export function uploadDraft(
-  { database, getNow }: Dependencies,
+export async function uploadDraft(
+  dependencies: Dependencies,
   request: Request,
   user: SignedInUser,
 ): Promise<CallableResponse<'uploadDraft'>> {
+  await assertDesignAllowed(dependencies, {
+    designId: request.content.designId,
+    eventId: request.eventId,
+    userId: user.id,
+  });
+
+  const { database, getNow } = dependencies;
   const reference = database.events.doc(request.eventId);
   const changes = {
     ...request.content,
@@ -36,6 +45,10 @@ export function uploadDraft(
     if (!event && request.baseVersion === 0) {
       const deletion = await transaction.get(database.deletedEvents.doc(request.eventId));
       if (deletion.exists) throw new RefusalError({ reason: 'eventNotFound' });
+      const recordUsages = await checkRateLimits(dependencies, transaction, [
+        { limitName: 'newEventsPerUser', subject: user.id },
+      ]);
+      recordUsages();
       transaction.create(reference, {
         ...changes,
         id: request.eventId,

@@ -15,6 +15,7 @@ import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
 import { createLinkToken } from '@/functions/src/links/links';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
+import { checkRecipientAllowance } from '@/functions/src/subscriptions/checkRecipientAllowance';
 import { publishDraft } from './publishDraft';
 
 /** Writes `guest` and their link, and returns the invitation to queue for them. */
@@ -59,12 +60,19 @@ export function sendInvitations(
     );
     const design = await database.designs.doc(event.designId).get();
     if (!design.exists) throw new RefusalError({ reason: 'designNotFound' });
+    const recordRecipients = await checkRecipientAllowance(
+      dependencies,
+      transaction,
+      event.ownerId,
+      guests.length,
+    );
     const recordUsages = await checkRateLimits(
       dependencies,
       transaction,
       listSendUsages(event.ownerId, guests),
     );
 
+    recordRecipients();
     recordUsages();
     transaction.set(reference, event);
     transaction.create(database.getRsvpSummary(eventId), summarizeReplies(guests));

@@ -21,6 +21,10 @@ export const RATE_LIMITS = {
   textsPerNumber: { maxCount: 10, windowMs: DAY_MS, reason: 'textLimitReached' },
   textsPerDeployment: { maxCount: 20_000, windowMs: DAY_MS, reason: 'textLimitReached' },
   formsPerLink: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
+  newEventsPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
+  /** Each receipt costs a request to a store. */
+  receiptsPerUser: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
+  reportsPerUser: { maxCount: 30, windowMs: DAY_MS, reason: 'rateLimited' },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -10,7 +10,7 @@ import type { CallableName, CallableResponse } from '@/domain/callables';
 import { addDuration } from '@/domain/primitives';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import { createFunctions } from '@/functions/src/createFunctions';
-import { TEST_NOW } from '@/tests/support/builders';
+import { buildUser, TEST_NOW } from '@/tests/support/builders';
 import { startTestRelay } from './testRelay';
 
 export const HOST = { id: '7d0c1f0e-5b1a-4c63-9d55-0a4f3c2b1e01', email: 'dana@example.com' };
@@ -29,8 +29,8 @@ function createClock() {
 }
 
 /**
- * Runs the functions in this process, with an empty emulator project, an SMTP relay and a clock of
- * their own. Triggers and the scheduler run only when a test runs them.
+ * Runs the functions in this process, with an emulator project, an SMTP relay and a clock of their
+ * own. `HOST` exists as a free user. Triggers and the scheduler run only when a test runs them.
  */
 export async function createTestServer(settingOverrides: Record<string, string> = {}) {
   const relay = await startTestRelay();
@@ -48,12 +48,10 @@ export async function createTestServer(settingOverrides: Record<string, string> 
     CATALOGUE_URL: `${origin}/catalogue`,
     ...settingOverrides,
   });
-  const dependencies = {
-    ...createLocalDependencies(`demo-${randomUUID()}`, settings),
-    getNow: () => clock.now,
-  };
+  const dependencies = createLocalDependencies(`demo-${randomUUID()}`, settings, () => clock.now);
   const { database } = dependencies;
   const functions = createFunctions(() => dependencies);
+  await database.users.doc(HOST.id).create(buildUser(HOST));
 
   return {
     dependencies,

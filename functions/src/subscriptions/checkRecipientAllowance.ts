@@ -1,0 +1,26 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { addRecipientUsage, getEntitlement } from '@/domain/entitlement';
+import { RefusalError } from '@/domain/refusal';
+import type { Dependencies } from '@/functions/src/dependencies';
+
+/**
+ * Throws a refusal if `recipientCount` exceeds what the user's plan has left this month. A
+ * transaction must read before it writes, so the usage is recorded by the returned function.
+ */
+export async function checkRecipientAllowance(
+  { database, getNow }: Dependencies,
+  transaction: Transaction,
+  userId: string,
+  recipientCount: number,
+): Promise<() => void> {
+  const reference = database.users.doc(userId);
+  const user = (await transaction.get(reference)).data();
+  if (!user) throw new RefusalError({ reason: 'signedOut' }, `${reference.path} does not exist`);
+
+  const now = getNow();
+  if (recipientCount > getEntitlement(user, now).remainingRecipientCount)
+    throw new RefusalError({ reason: 'recipientLimitReached' });
+  return () => {
+    transaction.update(reference, { recipientUsage: addRecipientUsage(user, recipientCount, now) });
+  };
+}
