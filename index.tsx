@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import { readAppConfig } from '@/config/appConfig';
+import { storeBillingService } from '@/services/billing/storeBillingService';
 import { createCatalogueService } from '@/services/catalogue/catalogueService';
 import { deviceServices } from '@/services/device/deviceServices';
 import { createFirebaseClients } from '@/services/firebase/firebaseClients';
@@ -13,7 +14,9 @@ const config = readAppConfig();
 const services: Services = {
   ...deviceServices,
   ...createFirebaseServices(createFirebaseClients(config.firebase, createReactNativePersistence())),
+  billing: storeBillingService,
   catalogue: createCatalogueService(config.catalogueUrl),
+  siteUrl: config.siteUrl,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -8,7 +8,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { INTERFACE_FONT_ASSETS } from '@/constants/typography';
+import { useLoadedPreferences } from '@/hooks/usePreferences';
 import { ServicesContext } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
 import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/services';
 import { setIsOnline } from '@/stores/connectivityStore';
@@ -24,6 +26,9 @@ interface AppProps {
 
 export function App({ services, children }: AppProps): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(INTERFACE_FONT_ASSETS);
+  const arePreferencesLoaded = useLoadedPreferences(services.system);
+  const isReady = arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+  const { isDark } = useTheme();
   useEffect(() => services.connectivity.subscribe(setIsOnline), [services]);
 
   return (
@@ -32,9 +37,9 @@ export function App({ services, children }: AppProps): ReactElement {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <StatusBar style="auto" />
+              <StatusBar style={isDark ? 'light' : 'dark'} />
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
+                {isReady ? <RootNavigator /> : <LaunchScreen />}
                 <ToastHost />
               </ErrorBoundary>
               {children}

@@ -28,6 +28,8 @@ export interface ContactAddress extends LabelledValue {
 
 const MOBILE_LABEL = /mobi|móvil|cell|celular|iphone|portable|handy/i;
 const FAX_OR_PAGER_LABEL = /fax|pager/i;
+/** A national number starts with it, and the same number in E.164 form does not. */
+const TRUNK_PREFIX = /^0+(?=\d{4})/;
 const PHONE_QUERY = /^[\d\s()+.-]+$/;
 
 function extractDigits(text: string): string {
@@ -60,7 +62,10 @@ export function searchContacts<Item extends { searchText: string }>(
   contacts: Item[],
   query: string,
 ): Item[] {
-  return filterBySearchText(contacts, PHONE_QUERY.test(query) ? extractDigits(query) : query);
+  return filterBySearchText(
+    contacts,
+    PHONE_QUERY.test(query) ? extractDigits(query).replace(TRUNK_PREFIX, '') : query,
+  );
 }
 
 /** Returns the valid addresses in order of preference: emails, mobile numbers, other numbers. */
@@ -91,13 +96,19 @@ export function listContactAddresses(
     );
 }
 
-/** Keeps the preferred address of the other channel too, so that the host can switch later. */
+/**
+ * Keeps an address for the other channel too, so that the host can switch later. A landline is kept
+ * only if it was chosen, because it would merge everyone in the household into one guest.
+ */
 export function convertContact(
   contact: DeviceContact,
   chosenAddress: ContactAddress,
   region: string | null,
 ): Omit<Recipient, 'id'> {
-  const addresses = [chosenAddress, ...listContactAddresses(contact, region)];
+  const personalAddresses = listContactAddresses(contact, region).filter(
+    ({ channel, label }) => channel === 'email' || MOBILE_LABEL.test(label),
+  );
+  const addresses = [chosenAddress, ...personalAddresses];
   return {
     name: contact.name.slice(0, LIMITS.recipientNameLength),
     email: addresses.find(({ channel }) => channel === 'email')?.value ?? null,

@@ -3,10 +3,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { translate } from '@/locales/i18n';
 import { toLocalSchedule, type Schedule } from './eventSchedule';
 import { toLocalDateTime, type LocalDate, type LocalTime } from './localDateTime';
-import type { Instant } from './primitives';
+import { addDuration, DAY_MS, getCurrentInstant, type Instant } from './primitives';
+
+const MAX_YEARLESS_LEAD_MS = 300 * DAY_MS;
 
 /** `long` is "Saturday, June 12", `short` is "Sat, Jun 12" and `monthDay` is "June 12". */
-export type DateStyle = 'long' | 'short' | 'monthDay' | 'shortWithYear';
+export type DateStyle = 'long' | 'longWithYear' | 'short' | 'monthDay' | 'shortWithYear';
 
 export function formatDate(date: LocalDate, style: DateStyle): string {
   return format(parseISO(date), translate(`dates:patterns.${style}`));
@@ -53,4 +55,15 @@ export function formatSchedule(
     date: formatZonedDate(schedule.startsAt, schedule.timeZone, style),
     time: formatTimeRange(schedule),
   });
+}
+
+/**
+ * Returns the style in which guests read the date. It has the year if the event is so far from its
+ * sending that the date alone is ambiguous. A draft counts as sent now.
+ */
+export function getGuestDateStyle({
+  startsAt,
+  sentAt = getCurrentInstant(),
+}: Pick<Schedule, 'startsAt'> & { sentAt?: Instant }): DateStyle {
+  return startsAt && startsAt > addDuration(sentAt, MAX_YEARLESS_LEAD_MS) ? 'longWithYear' : 'long';
 }

@@ -21,6 +21,8 @@ export const draftSchema = z.object({
   baseVersion: z.int(),
   revision: draftRevisionSchema,
   uploadedEditCount: z.int(),
+  /** Whether the events listener has reported the draft. Until then, its absence means nothing. */
+  isListed: z.boolean(),
   conflict: draftConflictSchema.nullable(),
   /** A deleted draft is kept until the server has deleted it too. */
   isDeleted: z.boolean(),
@@ -47,6 +49,7 @@ export function createEmptyDraft(
       details: '',
       rsvpDeadline: null,
       wording: {},
+      photo: null,
       note: '',
       ...initialContent,
     },
@@ -54,6 +57,7 @@ export function createEmptyDraft(
     baseVersion: 0,
     revision: { copyId: createId(), editCount: 0 },
     uploadedEditCount: 0,
+    isListed: false,
     conflict: null,
     isDeleted: false,
     updatedAt: now,
@@ -66,6 +70,7 @@ function copyDraftEvent(event: DraftEvent, createId: () => string): Draft {
     id: event.id,
     guests: event.draftGuests,
     baseVersion: event.version,
+    isListed: true,
   };
 }
 
@@ -95,9 +100,12 @@ export function reconcileDrafts(
   const isCurrent = (draft: Draft): boolean =>
     draftEvents.some((event) => event.id === draft.id && event.version <= draft.baseVersion);
 
-  const keptDrafts = drafts.filter(
-    (draft) => hasLocalChanges(draft) || isUnedited(draft) || isCurrent(draft),
-  );
+  const isNewlyListed = (draft: Draft): boolean =>
+    !draft.isListed && events.some(({ id }) => id === draft.id);
+
+  const keptDrafts = drafts
+    .map((draft) => (isNewlyListed(draft) ? { ...draft, isListed: true } : draft))
+    .filter((draft) => hasLocalChanges(draft) || !draft.isListed || isCurrent(draft));
   const copiedDrafts = draftEvents
     .filter((event) => !keptDrafts.some((draft) => draft.id === event.id))
     .map((event) => copyDraftEvent(event, createId));

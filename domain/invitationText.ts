@@ -1,6 +1,6 @@
 import { translate } from '@/locales/i18n';
 import type { CardText, Wording } from './cardText';
-import { formatDateAtTime, formatSchedule, formatZonedDate } from './dateFormat';
+import { formatDateAtTime, formatSchedule, formatZonedDate, getGuestDateStyle } from './dateFormat';
 import type { EventContent } from './event';
 import type { SendableContent } from './eventValidation';
 
@@ -30,7 +30,9 @@ export function getCardText(content: EventContent, defaultWording: Wording): Car
   return {
     overline,
     title: content.title,
-    dateTime: content.startsAt ? formatDateAtTime(content.startsAt, content.timeZone, 'long') : '',
+    dateTime: content.startsAt
+      ? formatDateAtTime(content.startsAt, content.timeZone, getGuestDateStyle(content))
+      : '',
     location: content.location,
     host: formatHostLine(content, replyPrompt),
     footer,
@@ -50,7 +52,7 @@ export function formatInvitationSms(content: SendableContent): string {
   const summary = translate('invitation:sms.summary', {
     hostName: joinLines(content.hostName),
     title: joinLines(content.title),
-    schedule: formatSchedule(content, 'long'),
+    schedule: formatSchedule(content, getGuestDateStyle(content)),
     location: joinLines(content.location, ', '),
   });
   const note = content.note && translate('invitation:sms.note', { note: joinLines(content.note) });

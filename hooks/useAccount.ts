@@ -11,13 +11,11 @@ export function useUser(): QueryState<User> {
   return useQuery(useMemo(() => database.queryUser(userId), [database, userId]));
 }
 
-export function useUpdateDisplayName(onUpdated?: () => void): Action<[displayName: string]> {
-  const { database } = useServices();
-  const { userId } = useSession();
-  return useAction(async (displayName) => {
-    await database.updateDisplayName(userId, displayName);
-    onUpdated?.();
-  });
+/** For the screens that the root navigator shows once the user has loaded. */
+export function useSignedInUser(): User {
+  const user = useUser().data;
+  if (!user) throw new Error('useSignedInUser was called before the user had loaded');
+  return user;
 }
 
 /** Also removes the user's drafts and cached data from the phone. */

@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { idSchema } from '@/domain/primitives';
-import { createStorage } from '@/services/device/storage';
+import { deviceStorage } from '@/services/device/storage';
 import { loadSession, type Session } from '@/stores/session';
 import { useServices } from './useServices';
 
 type AuthState =
   { status: 'loading' } | { status: 'signedOut' } | { status: 'signedIn'; session: Session };
 
-const deviceStorage = createStorage('device');
 const USER_ID_KEY = 'userId';
 
 /**
@@ -34,15 +33,22 @@ function useUserId(): string | null | undefined {
 }
 
 export function useAuthState(): AuthState {
-  const { callFunction } = useServices();
+  const services = useServices();
   const { showBoundary } = useErrorBoundary();
   const userId = useUserId();
   const [session, setSession] = useState<Session | null>(null);
 
   useEffect(() => {
-    if (userId) loadSession(userId, callFunction).then(setSession, showBoundary);
-    return () => setSession(null);
-  }, [userId, callFunction, showBoundary]);
+    if (!userId) return;
+    const controller = new AbortController();
+    loadSession(userId, services, controller.signal).then((loadedSession) => {
+      if (!controller.signal.aborted) setSession(loadedSession);
+    }, showBoundary);
+    return () => {
+      controller.abort();
+      setSession(null);
+    };
+  }, [userId, services, showBoundary]);
 
   if (userId === null) return { status: 'signedOut' };
   return session && session.userId === userId

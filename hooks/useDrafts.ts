@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/shallow';
 import { listVisibleDrafts, type Draft } from '@/domain/draft';
 import type { EventContent } from '@/domain/event';
 import { getFirstName } from '@/domain/personNames';
-import { useUser } from './useAccount';
+import { useSignedInUser } from './useAccount';
 import { useDeviceLocale } from './useDeviceLocale';
 import { useEvents } from './useEvents';
 import { useSession } from './useSession';
@@ -29,7 +29,7 @@ export function useHasSaveFailed(): boolean {
 export function useCreateDraft(): (designId: string) => string {
   const { createDraft } = useSession().draftStore.getState();
   const { timeZone } = useDeviceLocale();
-  const hostName = getFirstName(useUser().data?.displayName ?? '');
+  const hostName = getFirstName(useSignedInUser().displayName);
   return (designId) => createDraft({ designId, hostName, timeZone });
 }
 

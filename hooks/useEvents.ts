@@ -11,13 +11,15 @@ export function useEvents(): QueryState<EventDocument[]> {
   return useQuery(useMemo(() => database.queryEvents(userId), [database, userId]));
 }
 
-/** `data` is null if the user's events hold no sent event with `eventId`. */
+/**
+ * `data` is null once the server has confirmed that the user has no such event. It is undefined
+ * while the event is a draft, as it is between the response to Send and the next snapshot.
+ */
 export function usePublishedEvent(eventId: string): QueryState<PublishedEvent | null> {
   const events = useEvents();
-  const event = events.data
-    ?.filter((item) => item.status !== 'draft')
-    .find(({ id }) => id === eventId);
-  return { ...events, data: events.data && (event ?? null) };
+  const event = events.data?.find(({ id }) => id === eventId);
+  if (!event && events.isLive) return { ...events, data: null };
+  return { ...events, data: event?.status === 'draft' ? undefined : event };
 }
 
 export function useRsvpSummary(eventId: string): QueryState<RsvpSummary> {

@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Instant } from '@/domain/primitives';
 import type { Query } from '@/services/query';
-import type { Snapshot } from '@/stores/queryCache';
+import type { QueryEntry } from '@/stores/queryCache';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
-
-export type QueryProblem = 'offline' | 'failed';
 
 export interface QueryState<Data> {
   /** Live or cached. Undefined while nothing has arrived. */
@@ -16,42 +14,23 @@ export interface QueryState<Data> {
   /** Whether the server has confirmed that `data` is current. */
   isLive: boolean;
   /** Why `data` is missing or may be out of date. */
-  problem: QueryProblem | null;
+  problem: 'offline' | 'failed' | null;
   retry: () => void;
 }
-
-type Connection = 'connecting' | 'live' | QueryProblem;
 
 /** Subscribes to `query` while `isActive`, and keeps its latest result for offline use. */
 export function useQuery<Data>(query: Query<Data>, isActive = true): QueryState<Data> {
   const { queryCache } = useSession();
   const isOnline = useIsOnline();
-  const [attemptCount, retry] = useReducer((count: number) => count + 1, 0);
-  const [reportedConnection, setConnection] = useState<Connection>('connecting');
-  const snapshot = useStore(queryCache.store, (snapshots) => snapshots[query.cacheKey]) as
-    Snapshot<Data> | null | undefined;
+  const entry = useStore(queryCache.store, (entries) => entries[query.cacheKey]);
 
   useEffect(() => {
     void queryCache.restoreSnapshot(query);
-  }, [queryCache, query]);
+    if (isActive && isOnline) return queryCache.watchQuery(query);
+  }, [queryCache, query, isActive, isOnline]);
 
-  useEffect(() => {
-    if (!isActive || !isOnline) return;
-    const unsubscribe = query.subscribe({
-      onData: (data) => {
-        queryCache.saveSnapshot(query, data);
-        setConnection('live');
-      },
-      onDisconnect: () => setConnection('offline'),
-      onError: () => setConnection('failed'),
-    });
-    return () => {
-      unsubscribe();
-      setConnection('connecting');
-    };
-  }, [queryCache, query, isActive, isOnline, attemptCount]);
-
-  const connection = isOnline ? reportedConnection : 'offline';
+  const snapshot = entry?.snapshot as QueryEntry<Data>['snapshot'];
+  const connection = isOnline ? entry?.connection : 'offline';
   const hasProblem = connection === 'offline' || connection === 'failed';
   const hasReadStorage = snapshot !== undefined;
   return {
@@ -59,7 +38,7 @@ export function useQuery<Data>(query: Query<Data>, isActive = true): QueryState<
     receivedAt: snapshot?.receivedAt,
     isLive: connection === 'live',
     problem: hasProblem && hasReadStorage ? connection : null,
-    retry,
+    retry: () => queryCache.retryQuery(query),
   };
 }
 

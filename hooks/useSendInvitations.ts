@@ -5,7 +5,7 @@ import { useSession } from './useSession';
 /** Uploads the draft and then sends that version. A conflict is recorded on the draft instead. */
 export function useSendInvitations(draftId: string, onSent: () => void): Action<[]> {
   const { callFunction, system } = useServices();
-  const { uploadDraft } = useSession();
+  const { draftStore, uploadDraft } = useSession();
 
   return useAction(async () => {
     const draft = await uploadDraft(draftId);
@@ -13,5 +13,6 @@ export function useSendInvitations(draftId: string, onSent: () => void): Action<
     await callFunction('sendInvitations', { eventId: draft.id, version: draft.baseVersion });
     system.playSuccessHaptic();
     onSent();
+    draftStore.getState().removeDraft(draft.id);
   });
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Ad } from '@/domain/ad';
 import type { CallableName, CallableRequest, CallableResponse } from '@/domain/callables';
 import type { DeviceContact } from '@/domain/contacts';
 import type { Design, DesignTemplate } from '@/domain/design';
@@ -7,6 +8,7 @@ import type { Guest } from '@/domain/guest';
 import type { LocalDate, LocalDateTime } from '@/domain/localDateTime';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
 import type { User } from '@/domain/user';
+import type { BillingService } from './billing/billingService';
 import type { Query, Unsubscribe } from './query';
 
 export interface AuthService {
@@ -28,6 +30,10 @@ export interface DatabaseService {
   queryGuests: (eventId: string) => Query<Guest[]>;
   queryRsvpSummary: (eventId: string) => Query<RsvpSummary>;
   updateDisplayName: (userId: string, displayName: string) => Promise<void>;
+}
+
+export interface AdService {
+  queryAds: () => Query<Ad[]>;
 }
 
 export interface CatalogueService {
@@ -72,11 +78,16 @@ export interface SystemService {
   /** Returns an ISO 3166 country code. */
   getRegion: () => string | null;
   getTimeZone: () => string;
+  appVersion: string;
   openSettings: () => Promise<void>;
+  openUrl: (url: string) => Promise<void>;
+  /** Sets the scheme of native views, such as the keyboard and the pickers. */
+  setColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
   playSuccessHaptic: () => void;
 }
 
 export interface FirebaseServices {
+  ads: AdService;
   auth: AuthService;
   callFunction: CallFunction;
   database: DatabaseService;
@@ -91,5 +102,8 @@ export interface DeviceServices {
 
 /** Everything that the app needs from outside. An entry point builds it and passes it to `App`. */
 export interface Services extends FirebaseServices, DeviceServices {
+  billing: BillingService;
   catalogue: CatalogueService;
+  /** The address of the help and legal pages, without a trailing slash. */
+  siteUrl: string;
 }

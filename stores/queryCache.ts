@@ -2,45 +2,88 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { getCurrentInstant, instantSchema, type Instant } from '@/domain/primitives';
 import type { Storage } from '@/services/device/storage';
-import type { Query } from '@/services/query';
+import type { Query, Unsubscribe } from '@/services/query';
+import { SNAPSHOT_KEY_PREFIX } from './snapshotEviction';
 
-export interface Snapshot<Data> {
-  data: Data;
-  receivedAt: Instant;
+export interface QueryEntry<Data> {
+  /** Absent until storage has been read, and null if nothing was stored. */
+  snapshot?: { data: Data; receivedAt: Instant } | null;
+  connection?: 'connecting' | 'live' | 'offline' | 'failed';
 }
 
-/** By cache key. A key is absent until storage has been read, and null if nothing was stored. */
-type Snapshots = Record<string, Snapshot<unknown> | null>;
-
-/** The latest result of each query, in memory and in storage. */
+/** The latest result of each query, in memory and in storage, by cache key. */
 export interface QueryCache {
-  store: StoreApi<Snapshots>;
+  store: StoreApi<Record<string, QueryEntry<unknown>>>;
   restoreSnapshot: (query: Query<unknown>) => Promise<void>;
-  saveSnapshot: <Data>(query: Query<Data>, data: Data) => void;
+  /** All watchers of a cache key share one subscription. */
+  watchQuery: (query: Query<unknown>) => Unsubscribe;
+  retryQuery: (query: Query<unknown>) => void;
 }
 
 export function createQueryCache(storage: Storage): QueryCache {
-  const store = createStore<Snapshots>(() => ({}));
+  const store: QueryCache['store'] = createStore(() => ({}));
+  const subscriptions = new Map<string, { watcherCount: number; unsubscribe: Unsubscribe }>();
+
+  function updateEntry(cacheKey: string, changes: QueryEntry<unknown>): void {
+    store.setState((entries) => ({ [cacheKey]: { ...entries[cacheKey], ...changes } }));
+  }
+
+  function saveSnapshot(cacheKey: string, data: unknown): void {
+    const snapshot = { data, receivedAt: getCurrentInstant() };
+    const isChanged = store.getState()[cacheKey]?.snapshot?.data !== data;
+    updateEntry(cacheKey, { snapshot, connection: 'live' });
+    if (!isChanged) return;
+    storage.write(SNAPSHOT_KEY_PREFIX + cacheKey, snapshot).catch((error: unknown) => {
+      console.warn(`The snapshot of cacheKey "${cacheKey}" was not stored`, error);
+    });
+  }
+
+  function subscribeToQuery({ cacheKey, subscribe }: Query<unknown>): Unsubscribe {
+    const unsubscribe = subscribe({
+      onData: (data) => saveSnapshot(cacheKey, data),
+      onDisconnect: () => updateEntry(cacheKey, { connection: 'offline' }),
+      onError: () => updateEntry(cacheKey, { connection: 'failed' }),
+    });
+    return () => {
+      unsubscribe();
+      updateEntry(cacheKey, { connection: 'connecting' });
+    };
+  }
 
   return {
     store,
 
     async restoreSnapshot({ cacheKey, schema }) {
-      if (cacheKey in store.getState()) return;
-      const stored = await storage.read(
-        `cache/${cacheKey}`,
+      const isUnread = (): boolean => store.getState()[cacheKey]?.snapshot === undefined;
+      if (!isUnread()) return;
+      const snapshot = await storage.read(
+        SNAPSHOT_KEY_PREFIX + cacheKey,
         z.object({ data: schema, receivedAt: instantSchema }),
       );
-      store.setState((snapshots) => ({ [cacheKey]: snapshots[cacheKey] ?? stored }));
+      if (isUnread()) updateEntry(cacheKey, { snapshot });
     },
 
-    saveSnapshot({ cacheKey }, data) {
-      if (store.getState()[cacheKey]?.data === data) return;
-      const snapshot = { data, receivedAt: getCurrentInstant() };
-      store.setState({ [cacheKey]: snapshot });
-      storage.write(`cache/${cacheKey}`, snapshot).catch((error: unknown) => {
-        console.warn(`The snapshot of cacheKey "${cacheKey}" was not stored`, error);
-      });
+    watchQuery(query) {
+      const subscription = subscriptions.get(query.cacheKey) ?? {
+        watcherCount: 0,
+        unsubscribe: subscribeToQuery(query),
+      };
+      subscription.watcherCount += 1;
+      subscriptions.set(query.cacheKey, subscription);
+
+      return () => {
+        subscription.watcherCount -= 1;
+        if (subscription.watcherCount > 0) return;
+        subscription.unsubscribe();
+        subscriptions.delete(query.cacheKey);
+      };
+    },
+
+    retryQuery(query) {
+      const subscription = subscriptions.get(query.cacheKey);
+      if (!subscription) return;
+      subscription.unsubscribe();
+      subscription.unsubscribe = subscribeToQuery(query);
     },
   };
 }

@@ -1,26 +1,44 @@
 import { createStorage } from '@/services/device/storage';
-import type { CallFunction } from '@/services/services';
+import type { CallFunction, Services } from '@/services/services';
 import { loadDraftStore } from './draftPersistence';
 import type { DraftStore } from './draftStore';
 import { createDraftUploader, type UploadDraft } from './draftUploader';
+import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
 import { createQueryCache, type QueryCache } from './queryCache';
+import { evictOldSnapshots } from './snapshotEviction';
 
 /** The state that belongs to one signed-in user. */
 export interface Session {
   userId: string;
   draftStore: DraftStore;
   uploadDraft: UploadDraft;
+  purchaseStore: PurchaseStore;
   queryCache: QueryCache;
   clearStorage: () => Promise<void>;
 }
 
-export async function loadSession(userId: string, callFunction: CallFunction): Promise<Session> {
+/** After `signal` aborts, the session starts no request, which would be made as the next user. */
+export async function loadSession(
+  userId: string,
+  services: Services,
+  signal: AbortSignal,
+): Promise<Session> {
+  const callFunction: CallFunction = (name, request) =>
+    signal.aborted
+      ? Promise.reject(new Error(`The session ended before the call to "${name}"`))
+      : services.callFunction(name, request);
+
   const storage = createStorage(`users/${userId}`);
   const draftStore = await loadDraftStore(storage);
+  evictOldSnapshots(storage).catch((error: unknown) =>
+    console.warn('Snapshots were not evicted', error),
+  );
+
   return {
     userId,
     draftStore,
     uploadDraft: createDraftUploader(draftStore, callFunction),
+    purchaseStore: createPurchaseStore(userId, services.billing, callFunction),
     queryCache: createQueryCache(storage),
     clearStorage: storage.destroy,
   };

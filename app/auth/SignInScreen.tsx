@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AuthScreenProps } from '@/app/navigation/routes';
+import { LegalNotice } from '@/components/auth/LegalNotice';
 import { WelcomeHero } from '@/components/auth/WelcomeHero';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
@@ -11,12 +12,13 @@ import { Button } from '@/components/ui/Button';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { signInFormSchema } from '@/domain/user';
+import { useLinks } from '@/hooks/useLinks';
 import { useRequestCode } from '@/hooks/useSignIn';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
+  const { openSitePage } = useLinks();
   const form = useForm({ resolver: zodResolver(signInFormSchema), defaultValues: { email: '' } });
   const requestCode = useRequestCode((email) => navigation.navigate('EnterCode', { email }));
   const submitForm = (): void => void form.handleSubmit(({ email }) => requestCode.run(email))();
@@ -46,9 +48,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           isLoading={requestCode.isPending}
           onPress={submitForm}
         />
-        <Text variant="footnote" color="textMuted" align="center">
-          {t('signIn.footnote')}
-        </Text>
+        <LegalNotice onOpenPage={openSitePage} />
       </ActionBar>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { InvitationEditorScreen } from '@/app/stack/drafts/InvitationEditorScree
 import { SendScreen } from '@/app/stack/drafts/SendScreen';
 import { EventDashboardScreen } from '@/app/stack/events/EventDashboardScreen';
 import { GuestListScreen } from '@/app/stack/events/GuestListScreen';
+import { PaywallScreen } from '@/app/stack/PaywallScreen';
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,6 +27,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="DesignPreview" component={DesignPreviewScreen} />
         <Stack.Screen name="ChangeDesign" component={ChangeDesignScreen} />
         <Stack.Screen name="ImportContacts" component={ImportContactsScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -7,14 +7,16 @@ import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/hooks/useAccount';
 import { useAuthState } from '@/hooks/useAuthState';
 import { useDraftSync } from '@/hooks/useDraftSync';
+import { usePurchaseSync } from '@/hooks/usePurchases';
 import { SessionContext } from '@/hooks/useSession';
 import { useTheme } from '@/hooks/useTheme';
 import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
 
 /** A component of its own, so that a keystroke in a draft does not render the navigator. */
-function DraftSync(): null {
+function BackgroundSync(): null {
   useDraftSync();
+  usePurchaseSync();
   return null;
 }
 
@@ -41,7 +43,7 @@ export function RootNavigator(): ReactElement {
         <AuthNavigator />
       ) : (
         <SessionContext value={authState.session}>
-          <DraftSync />
+          <BackgroundSync />
           <SignedInNavigator />
         </SessionContext>
       )}

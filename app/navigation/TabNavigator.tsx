@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { AccountScreen } from '@/app/tabs/AccountScreen';
+import { AccountScreen } from '@/app/tabs/account/AccountScreen';
 import { CardsScreen } from '@/app/tabs/CardsScreen';
 import { CatalogueScreen } from '@/app/tabs/CatalogueScreen';
 import { EventsScreen } from '@/app/tabs/events/EventsScreen';

@@ -5,6 +5,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { DesignCategory } from '@/domain/design';
+import type { PaidFeature } from '@/domain/plans';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -29,6 +30,7 @@ export type MainRoutes = {
   Send: { draftId: string };
   EventDashboard: { eventId: string };
   GuestList: { eventId: string };
+  Paywall: { feature: PaidFeature } | undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<

@@ -7,14 +7,16 @@ import { EmptyStateIllustration } from '@/components/designs/EmptyStateIllustrat
 import { Button } from '@/components/ui/Button';
 import { MessageText } from '@/components/ui/Message';
 import { Column } from '@/components/ui/Stack';
-import { TabScreen } from './TabScreen';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { TabLayout } from './TabLayout';
 
 const DESIGN_IDS = { left: 'rose-wreath', center: 'folk-garden', right: 'winter-village' };
 
 export function CardsScreen({ navigation }: TabScreenProps<'Cards'>): ReactElement {
   const { t } = useTranslation(['cards', 'common']);
+  const { isSubscribed } = useEntitlement();
   return (
-    <TabScreen title={t('common:tabs.Cards')}>
+    <TabLayout title={t('common:tabs.Cards')} showsAd={!isSubscribed}>
       <Column gap="xxl" style={styles.content}>
         <EmptyStateIllustration designIds={DESIGN_IDS} />
         <MessageText title={t('empty.title')} message={t('empty.message')} />
@@ -24,7 +26,7 @@ export function CardsScreen({ navigation }: TabScreenProps<'Cards'>): ReactEleme
           onPress={() => navigation.navigate('Catalogue')}
         />
       </Column>
-    </TabScreen>
+    </TabLayout>
   );
 }
 

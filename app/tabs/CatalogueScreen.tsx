@@ -6,11 +6,14 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useTabBarInset } from '@/hooks/useBottomInset';
 import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { AdSlot } from './AdSlot';
 
 export function CatalogueScreen({ navigation, route }: TabScreenProps<'Catalogue'>): ReactElement {
   const { t } = useTranslation();
   const search = useCatalogueSearch();
-  const bottomInset = useTabBarInset();
+  const { isSubscribed } = useEntitlement();
+  const tabBarInset = useTabBarInset();
   const [appliedParams, setAppliedParams] = useState<typeof route.params>();
 
   if (route.params && route.params !== appliedParams) {
@@ -27,9 +30,11 @@ export function CatalogueScreen({ navigation, route }: TabScreenProps<'Catalogue
             {t('tabs.Catalogue')}
           </Text>
         }
-        bottomInset={bottomInset}
+        isSubscribed={isSubscribed}
+        bottomInset={isSubscribed ? tabBarInset : 0}
         onSelect={({ id }) => navigation.navigate('DesignPreview', { designId: id })}
       />
+      {!isSubscribed && <AdSlot />}
     </Screen>
   );
 }

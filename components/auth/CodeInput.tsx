@@ -51,7 +51,7 @@ export function CodeInput({ ref, code, hasError, onChange }: CodeInputProps): Re
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        caretHidden
+        cursorColor="transparent"
         style={styles.input}
       />
     </View>

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CHANNEL_ICONS } from '@/components/guests/channelIcons';
-import { CheckMark } from '@/components/ui/CheckMark';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListCell } from '@/components/ui/ListCell';
-import { ListRow } from '@/components/ui/ListRow';
-import { Pressable } from '@/components/ui/Pressable';
+import { RadioList } from '@/components/ui/RadioList';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatContactAddress, listContactAddresses, type ContactAddress } from '@/domain/contacts';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
@@ -14,7 +10,7 @@ import type { ContactSelection } from './SelectionChips';
 
 interface AddressSheetProps {
   selection: ContactSelection;
-  onSelect: (address: ContactAddress) => void;
+  onSelect: (address: ContactAddress | undefined) => void;
   onClose: () => void;
 }
 
@@ -26,33 +22,18 @@ export function AddressSheet({ selection, onSelect, onClose }: AddressSheetProps
 
   return (
     <Sheet title={t('chooseAddress')} onClose={onClose}>
-      <View role="radiogroup">
-        {addresses.map((address, index) => {
-          const title = formatContactAddress(address, region);
-          const subtitle = [t(`common:channels.${address.channel}`), address.label]
+      <RadioList
+        options={addresses.map((address) => ({
+          value: address.value,
+          title: formatContactAddress(address, region),
+          subtitle: [t(`common:channels.${address.channel}`), address.label]
             .filter(Boolean)
-            .join(' · ');
-          const isSelected = address.value === selection.address.value;
-          return (
-            <ListCell key={address.value} index={index} itemCount={addresses.length}>
-              <Pressable
-                role="radio"
-                aria-label={`${title}, ${subtitle}`}
-                aria-checked={isSelected}
-                shrinksOnPress={false}
-                onPress={() => onSelect(address)}
-              >
-                <ListRow
-                  leading={<IconTile {...CHANNEL_ICONS[address.channel]} />}
-                  title={title}
-                  subtitle={subtitle}
-                  trailing={<CheckMark isChecked={isSelected} />}
-                />
-              </Pressable>
-            </ListCell>
-          );
-        })}
-      </View>
+            .join(' · '),
+          leading: <IconTile {...CHANNEL_ICONS[address.channel]} />,
+        }))}
+        value={selection.address.value}
+        onChange={(value) => onSelect(addresses.find((address) => address.value === value))}
+      />
     </Sheet>
   );
 }

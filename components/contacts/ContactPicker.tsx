@@ -24,6 +24,8 @@ import { SelectionChips, type ContactSelection } from './SelectionChips';
 
 interface ContactPickerProps {
   contacts: SearchableContact[];
+  selections: ContactSelection[];
+  onChangeSelections: (selections: ContactSelection[]) => void;
   /** Given when the user has shared only some of their contacts. */
   onExtendAccess?: () => void;
   onImport: (recipients: NewRecipient[]) => void;
@@ -32,17 +34,18 @@ interface ContactPickerProps {
 /** The App Store's guidelines forbid a "select all" control and a preselection here. */
 export function ContactPicker({
   contacts,
+  selections,
+  onChangeSelections,
   onExtendAccess,
   onImport,
 }: ContactPickerProps): ReactElement {
   const { t } = useTranslation('contacts');
   const { region } = useDeviceLocale();
-  const [selections, setSelections] = useState<ContactSelection[]>([]);
   const [editedSelection, setEditedSelection] = useState<ContactSelection>();
 
   function setAddress(contact: SearchableContact, address: ContactAddress | undefined): void {
     const otherSelections = selections.filter((selection) => selection.contact.id !== contact.id);
-    setSelections(address ? [...otherSelections, { contact, address }] : otherSelections);
+    onChangeSelections(address ? [...otherSelections, { contact, address }] : otherSelections);
     setEditedSelection(undefined);
   }
 

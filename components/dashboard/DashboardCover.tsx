@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { Confetti } from '@/components/ui/Confetti';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLabel } from '@/components/ui/IconLabel';
@@ -62,11 +63,11 @@ export function DashboardCover({ event, now, card }: DashboardCoverProps): React
               : t(`status.${status}`)}
           </Text>
           <Text role="heading" variant="title2" color="onHero" style={styles.title}>
-            {event.title}
+            {attachShortLastWord(event.title)}
           </Text>
           <IconLabel
             icon={CalendarIcon}
-            label={formatSchedule(event, 'short')}
+            label={attachShortLastWord(formatSchedule(event, 'short'))}
             color="onHero"
             variant="subhead"
           />

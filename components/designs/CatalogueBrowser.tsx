@@ -20,6 +20,7 @@ interface CatalogueBrowserProps {
   search: CatalogueSearch;
   /** Placed before the search field. */
   leading: ReactNode;
+  isSubscribed: boolean;
   bottomInset: number;
   onSelect: (design: Design) => void;
 }
@@ -27,6 +28,7 @@ interface CatalogueBrowserProps {
 export function CatalogueBrowser({
   search,
   leading,
+  isSubscribed,
   bottomInset,
   onSelect,
 }: CatalogueBrowserProps): ReactElement {
@@ -62,7 +64,12 @@ export function CatalogueBrowser({
       <Row gap="lg" style={styles.header}>
         {leading}
         <Column fill>
-          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+          <SearchField
+            label={t('search')}
+            placeholder={t('searchPlaceholder')}
+            value={query}
+            onChangeText={setQuery}
+          />
         </Column>
       </Row>
       <QueryView query={catalogue} skeleton={<DesignGridSkeleton />}>
@@ -75,6 +82,7 @@ export function CatalogueBrowser({
               resultKey={[query, filter.kind, filter.category].join()}
               header={header}
               emptyState={noResults}
+              isSubscribed={isSubscribed}
               bottomInset={bottomInset}
               onSelect={onSelect}
             />

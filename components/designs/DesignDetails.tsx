@@ -1,4 +1,6 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import MailOpenIcon from 'lucide-react-native/icons/mail-open';
+import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import TypeIcon from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +41,11 @@ export function DesignDetails({
               {design.title}
             </Text>
           </Column>
-          <Badge label={t('free')} tone="success" />
+          {design.premium ? (
+            <Badge label={t('premium')} tone="primary" icon={SparklesIcon} />
+          ) : (
+            <Badge label={t('free')} tone="success" />
+          )}
         </Row>
         <Text variant="subhead" color="textMuted">
           {design.collection ? `${t(`collections.${design.collection}`)} · ${occasion}` : occasion}
@@ -52,7 +58,11 @@ export function DesignDetails({
       )}
       <Row style={[sectionStyle, styles.features]}>
         <IconLabel icon={TypeIcon} label={t('preview.ownWording')} />
-        <IconLabel icon={MailOpenIcon} label={t('preview.matchingEnvelope')} />
+        {design.supportsPhoto ? (
+          <IconLabel icon={ImageIcon} label={t('preview.ownPhoto')} />
+        ) : (
+          <IconLabel icon={MailOpenIcon} label={t('preview.matchingEnvelope')} />
+        )}
       </Row>
     </Column>
   );

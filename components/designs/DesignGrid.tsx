@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { CARD_ASPECT_RATIO, GUTTER, RADII, SPACING } from '@/constants/layout';
 import type { Design } from '@/domain/design';
 import { DesignThumbnail } from './DesignThumbnail';
+import { LockBadge } from './LockBadge';
 
 const SKELETON_TILE_COUNT = 6;
 
@@ -18,6 +19,7 @@ interface DesignGridProps {
   resultKey: string;
   header: ReactElement;
   emptyState: ReactElement;
+  isSubscribed: boolean;
   bottomInset: number;
   onSelect: (design: Design) => void;
 }
@@ -27,10 +29,12 @@ export function DesignGrid({
   resultKey,
   header,
   emptyState,
+  isSubscribed,
   bottomInset,
   onSelect,
 }: DesignGridProps): ReactElement {
   const { t } = useTranslation('catalogue');
+  const isLocked = (design: Design): boolean => design.premium && !isSubscribed;
 
   return (
     <List
@@ -43,16 +47,21 @@ export function DesignGrid({
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       renderItem={({ item: design }) => (
-        <Pressable aria-label={design.title} onPress={() => onSelect(design)} style={styles.tile}>
+        <Pressable
+          aria-label={isLocked(design) ? t('lockedDesign', { title: design.title }) : design.title}
+          onPress={() => onSelect(design)}
+          style={styles.tile}
+        >
           <DesignThumbnail design={design} />
+          {isLocked(design) && <LockBadge />}
           <Row gap="xs">
             <Column fill>
               <Text variant="label" numberOfLines={1}>
                 {design.title}
               </Text>
             </Column>
-            <Text variant="caption" color="textMuted">
-              {t('free')}
+            <Text variant="caption" color={design.premium ? 'primary' : 'textMuted'}>
+              {t(design.premium ? 'premium' : 'free')}
             </Text>
           </Row>
         </Pressable>

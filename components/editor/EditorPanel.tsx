@@ -21,8 +21,8 @@ import { GUTTER, SPACING } from '@/constants/layout';
 import { useIsKeyboardVisible } from '@/hooks/useBottomInset';
 
 const FORM_HEIGHT = 346;
-/** Enough for one field, so that the card keeps the rest of the space above the keyboard. */
-const FOCUSED_FORM_HEIGHT = 88;
+/** Enough for one multiline field, so that the card keeps the rest of the space above the keyboard. */
+const FOCUSED_FORM_HEIGHT = 106;
 /** The distance from the top of the visible form to a focused input, which its label fills. */
 const INPUT_OFFSET = 34;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { Confetti } from '@/components/ui/Confetti';
 import { HeroGradient } from '@/components/ui/Gradients';
 import { Pressable } from '@/components/ui/Pressable';
@@ -13,11 +14,6 @@ import { useTheme } from '@/hooks/useTheme';
 import type { EventItemProps } from './EventRow';
 import { InvitationCard } from './InvitationCard';
 import { formatStatusCounts, RsvpSummaryView } from './RsvpSummaryView';
-
-/** Keeps the "4" of "Theo is turning 4" from wrapping onto a line of its own. */
-function attachShortLastWord(title: string): string {
-  return title.replace(/ (\S{1,3})$/, '\u00a0$1');
-}
 
 function Countdown({ dayCount }: { dayCount: number }): ReactElement {
   const { t } = useTranslation('events');
@@ -74,7 +70,7 @@ export function EventHero({
               {attachShortLastWord(event.title)}
             </Text>
             <Text variant="subhead" weight="medium" color="onHero">
-              {start}
+              {attachShortLastWord(start)}
             </Text>
           </Column>
           <Countdown dayCount={countDaysUntilStart(event, now)} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { Pressable } from '@/components/ui/Pressable';
 import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
@@ -59,7 +60,7 @@ export function EventRow({ event, template, summary, now, onPress }: EventItemPr
         <Row gap="sm">
           <Column fill>
             <Text variant="headline" numberOfLines={2}>
-              {title}
+              {attachShortLastWord(title)}
             </Text>
           </Column>
           <Text variant="footnote" color="textMuted">

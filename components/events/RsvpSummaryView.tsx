@@ -76,7 +76,7 @@ export function CompactRsvpSummary({ summary }: RsvpSummaryProps): ReactElement 
         <Span color="text" weight="semiBold">
           {yesCount}
         </Span>
-        {otherCounts.map((count) => ` · ${count}`)}{' '}
+        {otherCounts.map((count) => ` · ${count.replace(' ', '\u00a0')}`)}{' '}
       </Text>
     </Column>
   );

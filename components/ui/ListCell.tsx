@@ -6,11 +6,18 @@ import { useTheme } from '@/hooks/useTheme';
 interface ListCellProps {
   index: number;
   itemCount: number;
+  /** The divider starts after a row's leading avatar or icon. */
+  hasLeading?: boolean;
   children: ReactNode;
 }
 
 /** One row's share of a rounded list surface, so that a virtualised list looks like one panel. */
-export function ListCell({ index, itemCount, children }: ListCellProps): ReactElement {
+export function ListCell({
+  index,
+  itemCount,
+  hasLeading = true,
+  children,
+}: ListCellProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -22,7 +29,15 @@ export function ListCell({ index, itemCount, children }: ListCellProps): ReactEl
       ]}
     >
       {children}
-      {index > 0 && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
+      {index > 0 && (
+        <View
+          style={[
+            styles.divider,
+            hasLeading && styles.afterLeading,
+            { backgroundColor: colors.divider },
+          ]}
+        />
+      )}
     </View>
   );
 }
@@ -35,5 +50,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.md,
     borderBottomRightRadius: RADII.md,
   },
-  divider: { position: 'absolute', top: 0, left: 66, right: 0, height: 1 },
+  divider: { position: 'absolute', top: 0, left: 14, right: 0, height: 1 },
+  afterLeading: { left: 64 },
 });

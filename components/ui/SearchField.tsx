@@ -16,14 +16,14 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (value: string) => void;
-  autoFocus?: boolean;
+  placeholder?: string;
 }
 
 export function SearchField({
   label,
   value,
   onChangeText,
-  autoFocus,
+  placeholder = label,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -42,12 +42,12 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        autoFocus={autoFocus}
+
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -56,5 +56,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1 },
-  multiline: { minHeight: 40, maxHeight: 80, textAlignVertical: 'top' },
+  multiline: { minHeight: 40, maxHeight: 62, textAlignVertical: 'top' },
 });

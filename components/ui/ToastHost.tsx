@@ -11,10 +11,10 @@ import { Entrance } from './Entrance';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-/** Draws the toast that `showToast` set, above the tab bar or a screen's main button. */
+/** Draws the toast that `showToast` set, above a screen's last two rows of controls. */
 export function ToastHost(): ReactElement | null {
   const { colors, shadows } = useTheme();
-  const bottom = useTabBarInset();
+  const bottom = useTabBarInset() + SIZES.touchTarget + SPACING.sm;
   const toast = useToastStore((state) => state.toast);
   useAnnouncement(toast?.message);
 

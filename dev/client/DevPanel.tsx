@@ -8,6 +8,7 @@ import { TEST_ACCOUNTS } from '@/dev/seed/testAccounts';
 import { getCurrentStack, getInboxUrl } from '@/dev/stack/stack';
 import { useServices } from '@/hooks/useServices';
 import { useFaults } from './faults';
+import { MediaFaultControl } from './MediaFaultControl';
 
 function FaultControls(): ReactElement {
   const faults = useFaults();
@@ -25,6 +26,18 @@ function FaultControls(): ReactElement {
         value={faults.network}
         onChange={(network) => useFaults.setState({ network })}
       />
+      <Text variant="overline" color="textMuted">
+        Store
+      </Text>
+      <SegmentedControl
+        options={[
+          { value: 'available', label: 'Available' },
+          { value: 'unavailable', label: 'Unavailable' },
+        ]}
+        value={faults.store}
+        onChange={(store) => useFaults.setState({ store })}
+      />
+      <MediaFaultControl />
       {Platform.OS === 'web' && (
         <>
           <Text variant="overline" color="textMuted">
@@ -39,6 +52,17 @@ function FaultControls(): ReactElement {
             ]}
             value={faults.contactsAccess}
             onChange={(contactsAccess) => useFaults.setState({ contactsAccess })}
+          />
+          <Text variant="overline" color="textMuted">
+            Photo library
+          </Text>
+          <SegmentedControl
+            options={[
+              { value: 'granted', label: 'Allowed' },
+              { value: 'denied', label: 'Not allowed' },
+            ]}
+            value={faults.photoAccess}
+            onChange={(photoAccess) => useFaults.setState({ photoAccess })}
           />
         </>
       )}

@@ -19,9 +19,10 @@ export function connectEmulatorClients(persistence: Persistence): FirebaseClient
 /** Returns the production services that talk to the server, pointed at the emulators. */
 export function createEmulatorServices(
   clients: FirebaseClients,
-): Omit<Services, keyof DeviceServices> {
+): Omit<Services, keyof DeviceServices | 'billing'> {
   return {
     ...createFirebaseServices(clients),
     catalogue: createCatalogueService(getFunctionUrl(getCurrentStack(), 'catalogue')),
+    siteUrl: getFunctionUrl(getCurrentStack(), 'site'),
   };
 }

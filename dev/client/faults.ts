@@ -5,13 +5,16 @@ import type { ConnectivityService, ContactsAccess, Services } from '@/services/s
 
 interface Faults {
   network: 'online' | 'offline' | 'callablesFail';
+  store: 'available' | 'unavailable';
   /** Applies to the browser preview's address book. */
   contactsAccess: ContactsAccess | 'failing';
+  /** Applies to the browser preview's photo picker. */
+  photoAccess: 'granted' | 'denied';
 }
 
 /** It is stored, so that a restart can be tried while offline. */
 export const useFaults = create(
-  persist((): Faults => ({ network: 'online', contactsAccess: 'granted' }), {
+  persist((): Faults => ({ network: 'online', store: 'available', contactsAccess: 'granted', photoAccess: 'granted' }), {
     name: 'dev/faults',
     storage: createJSONStorage(() => AsyncStorage),
   }),

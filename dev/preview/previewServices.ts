@@ -27,5 +27,5 @@ export const previewServices: DeviceServices = {
   connectivity: browserConnectivity,
   contacts: previewContacts,
   dateTimePicker: { presentation: 'inline', Picker: PreviewDateTimePicker },
-  system: { ...systemService, openSettings },
+  system: { ...systemService, openSettings, setColorScheme: () => undefined },
 };

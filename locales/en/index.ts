@@ -1,4 +1,5 @@
 import account from './account.json';
+import ads from './ads.json';
 import auth from './auth.json';
 import cards from './cards.json';
 import catalogue from './catalogue.json';
@@ -13,11 +14,13 @@ import events from './events.json';
 import guestPage from './guestPage.json';
 import guests from './guests.json';
 import invitation from './invitation.json';
+import paywall from './paywall.json';
 import send from './send.json';
 import validation from './validation.json';
 
 export const en = {
   account,
+  ads,
   auth,
   cards,
   catalogue,
@@ -32,6 +35,7 @@ export const en = {
   guestPage,
   guests,
   invitation,
+  paywall,
   send,
   validation,
 };

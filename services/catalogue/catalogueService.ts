@@ -5,6 +5,11 @@ import type { CatalogueService } from '@/services/services';
 
 const TIMEOUT_MS = 20_000;
 
+/** A design of a category or a collection that this release does not know is left out. */
+const indexSchema = z
+  .array(designSchema.nullable().catch(null))
+  .transform((designs) => designs.filter((design) => design !== null));
+
 async function fetchJson(url: string): Promise<unknown> {
   const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
   if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
@@ -41,7 +46,7 @@ function createHttpQuery<Data>(
 }
 
 export function createCatalogueService(baseUrl: string): CatalogueService {
-  const designsQuery = createHttpQuery(baseUrl, 'designs.json', z.array(designSchema));
+  const designsQuery = createHttpQuery(baseUrl, 'designs.json', indexSchema);
   const templateQueries = new Map<string, Query<DesignTemplate>>();
 
   return {

@@ -8,6 +8,8 @@ export interface Storage {
   /** Resolves to null if the value is missing or unreadable. It never changes what is stored. */
   read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | null>;
   listKeys: (keyPrefix: string) => Promise<string[]>;
+  /** Returns the length of each serialised value. */
+  measureValues: (keyPrefix: string) => Promise<{ key: string; length: number }[]>;
   write: (key: string, value: unknown) => Promise<void>;
   remove: (key: string) => Promise<void>;
   /** Removes every value of the namespace and ignores later writes. */
@@ -46,6 +48,16 @@ export function createStorage(namespace: string): Storage {
   return {
     listKeys,
 
+    async measureValues(keyPrefix) {
+      const pairs = await AsyncStorage.multiGet(
+        (await listKeys(keyPrefix)).map((key) => prefix + key),
+      );
+      return pairs.map(([key, json]) => ({
+        key: key.slice(prefix.length),
+        length: json?.length ?? 0,
+      }));
+    },
+
     async read(key, schema) {
       const recordSchema = z.object({
         formatVersion: z.literal(FORMAT_VERSION),
@@ -75,3 +87,6 @@ export function createStorage(namespace: string): Storage {
     },
   };
 }
+
+/** Holds what belongs to the phone and outlives a sign-out. */
+export const deviceStorage = createStorage('device');

@@ -4,7 +4,7 @@ import type { CallableName, CallableRequest, CallableResponse } from '@/domain/c
 import { RefusalError, refusalSchema } from '@/domain/refusal';
 import type { CallFunction } from '@/services/services';
 
-/** Allows for a cold start. Every callable is safe to repeat after a timeout. */
+/** Allows for a cold start. */
 const TIMEOUT_MS = 25_000;
 
 const refusedCallSchema = z.object({ details: refusalSchema });

@@ -1,8 +1,11 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { collection } from 'firebase/firestore';
+import { adSchema } from '@/domain/ad';
 import type { FirebaseServices } from '@/services/services';
 import { createCallFunction } from './callFunction';
 import { createDatabaseService } from './databaseService';
 import type { FirebaseClients } from './firebaseClients';
+import { createCollectionQuery } from './firestoreQueries';
 
 export function createFirebaseServices({
   auth,
@@ -10,6 +13,7 @@ export function createFirebaseServices({
   functions,
 }: FirebaseClients): FirebaseServices {
   return {
+    ads: { queryAds: () => createCollectionQuery('ads', collection(firestore, 'ads'), adSchema) },
     auth: {
       subscribe: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
       signIn: async (customToken) => {

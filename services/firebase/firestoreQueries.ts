@@ -19,7 +19,7 @@ function reportSnapshot<Data>(
 ): void {
   try {
     if (snapshot.metadata.fromCache) observer.onDisconnect();
-    else observer.onData(parseData());
+    else if (!snapshot.metadata.hasPendingWrites) observer.onData(parseData());
   } catch (error) {
     observer.onError(error);
   }

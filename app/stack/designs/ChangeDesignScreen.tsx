@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
+import { useEntitlement } from '@/hooks/useEntitlement';
 
 export function ChangeDesignScreen({
   navigation,
@@ -14,12 +15,14 @@ export function ChangeDesignScreen({
 }: MainScreenProps<'ChangeDesign'>): ReactElement {
   const { t } = useTranslation();
   const search = useCatalogueSearch();
+  const { isSubscribed } = useEntitlement();
   const bottomInset = useBottomInset();
   return (
     <Screen>
       <CatalogueBrowser
         search={search}
         leading={<IconButton label={t('close')} icon={XIcon} onPress={() => navigation.goBack()} />}
+        isSubscribed={isSubscribed}
         bottomInset={bottomInset}
         onSelect={({ id }) =>
           navigation.navigate('DesignPreview', { designId: id, draftId: route.params.draftId })

@@ -1,3 +1,4 @@
+import LockIcon from 'lucide-react-native/icons/lock';
 import MaximizeIcon from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ import { BottomPanel } from '@/components/ui/Surface';
 import { CARD_ASPECT_RATIO, SPACING } from '@/constants/layout';
 import { useDesigns, useDesignTemplate } from '@/hooks/useDesigns';
 import { useCreateDraft, useDraftActions } from '@/hooks/useDrafts';
+import { useEntitlement } from '@/hooks/useEntitlement';
 
 export function DesignPreviewScreen({
   navigation,
@@ -30,11 +32,13 @@ export function DesignPreviewScreen({
   const { designId, draftId } = route.params;
   const designs = useDesigns().data ?? [];
   const template = useDesignTemplate(designId);
+  const { isSubscribed } = useEntitlement();
   const createDraft = useCreateDraft();
   const { changeContent } = useDraftActions();
   const [isEnlarged, setIsEnlarged] = useState(false);
 
   const design = designs.find(({ id }) => id === designId);
+  const isLocked = design?.premium && !isSubscribed;
   const card = template.data && (
     <CardArtwork template={template.data} text={template.data.sampleText} />
   );
@@ -47,7 +51,9 @@ export function DesignPreviewScreen({
   );
 
   function applyDesign(): void {
-    if (draftId) {
+    if (isLocked) {
+      navigation.navigate('Paywall', { feature: 'premiumDesigns' });
+    } else if (draftId) {
       changeContent(draftId, { designId });
       navigation.popTo('InvitationEditor', { draftId });
     } else {
@@ -87,7 +93,12 @@ export function DesignPreviewScreen({
           />
         )}
         <ActionBar>
-          <Button label={t('preview.use')} isDisabled={!card} onPress={applyDesign} />
+          <Button
+            label={t('preview.use')}
+            icon={isLocked ? LockIcon : undefined}
+            isDisabled={!card}
+            onPress={applyDesign}
+          />
         </ActionBar>
       </BottomPanel>
       {isEnlarged && <CardViewer onClose={() => setIsEnlarged(false)}>{card}</CardViewer>}

@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MainScreenProps } from '@/app/navigation/routes';
+import { WrenMessage } from '@/components/brand/WrenMessage';
 import { DraftSteps } from '@/components/events/DraftSteps';
-import { GuestsEmptyState } from '@/components/guests/GuestsEmptyState';
 import { RecipientList } from '@/components/guests/RecipientList';
 import { RecipientSheet } from '@/components/guests/RecipientSheet';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -19,6 +19,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Recipient } from '@/domain/recipient';
 import type { NewRecipient } from '@/domain/recipientForm';
 import { useDraftGuests } from '@/hooks/useDraftGuests';
+import { AllowanceBanner } from './AllowanceBanner';
 import { DraftGate } from './DraftGate';
 
 type ScreenProps = MainScreenProps<'DraftGuests'>;
@@ -54,9 +55,10 @@ function DraftGuests({ navigation, draft }: ScreenProps & { draft: Draft }): Rea
           onRemove={removeGuest}
         />
       ) : (
-        <GuestsEmptyState />
+        <WrenMessage title={t('empty.title')} message={t('empty.message')} />
       )}
       <ActionBar hasSurface={hasGuests}>
+        <AllowanceBanner guestCount={guests.length} />
         {guests.length < LIMITS.guestsPerEvent ? (
           <View style={[styles.addButtons, hasGuests && styles.addButtonRow]}>
             <Button

@@ -1,8 +1,10 @@
 import BookUserIcon from 'lucide-react-native/icons/book-user';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LeaveConfirmation } from '@/app/navigation/LeaveConfirmation';
 import type { MainScreenProps } from '@/app/navigation/routes';
 import { ContactPicker } from '@/components/contacts/ContactPicker';
+import type { ContactSelection } from '@/components/contacts/SelectionChips';
 import { PeopleSkeleton } from '@/components/guests/PeopleSkeleton';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
@@ -22,11 +24,18 @@ function ImportContacts({ navigation, route }: ScreenProps): ReactElement {
   const { system } = useServices();
   const { state, retry, extendAccess } = useContacts();
   const { addGuests } = useDraftGuests(route.params.draftId);
+  const [selections, setSelections] = useState<ContactSelection[]>([]);
+  const [isImported, setIsImported] = useState(false);
+
+  // It closes after a render, by which time leaving needs no confirmation.
+  useEffect(() => {
+    if (isImported) navigation.goBack();
+  }, [isImported, navigation]);
 
   function importGuests(guests: NewRecipient[]): void {
     const refusal = addGuests(guests);
     if (refusal) showToast({ message: refusal });
-    else navigation.goBack();
+    else setIsImported(true);
   }
 
   switch (state.status) {
@@ -56,11 +65,19 @@ function ImportContacts({ navigation, route }: ScreenProps): ReactElement {
       );
     default:
       return (
-        <ContactPicker
-          contacts={state.contacts}
-          onExtendAccess={state.status === 'limited' ? extendAccess : undefined}
-          onImport={importGuests}
-        />
+        <>
+          <ContactPicker
+            selections={selections}
+            onChangeSelections={setSelections}
+            contacts={state.contacts}
+            onExtendAccess={state.status === 'limited' ? extendAccess : undefined}
+            onImport={importGuests}
+          />
+          <LeaveConfirmation
+            isRequired={selections.length > 0 && !isImported}
+            {...t('leave', { returnObjects: true })}
+          />
+        </>
       );
   }
 }

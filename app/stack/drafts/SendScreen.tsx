@@ -21,6 +21,7 @@ import { useDraftActions } from '@/hooks/useDrafts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { useSendInvitations } from '@/hooks/useSendInvitations';
+import { AllowanceBanner } from './AllowanceBanner';
 import { DraftGate, resetToDashboard } from './DraftGate';
 import { DraftProblems } from './DraftProblems';
 
@@ -38,6 +39,11 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
     if (navigation.isFocused()) resetToDashboard(navigation, draftId);
   });
 
+  function openPaywall(): void {
+    send.clearFailure();
+    navigation.navigate('Paywall');
+  }
+
   return (
     <>
       <ScreenHeader title={t('title')} onExit={() => navigation.goBack()} />
@@ -45,6 +51,7 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
       <ScrollBody>
         {!isOnline && <OfflineBanner message={t('offline')} />}
         <DraftProblems draft={draft} />
+        {!send.isPending && <AllowanceBanner guestCount={guests.length} />}
         <ChannelCounts counts={counts} />
         {content ? (
           <MessagePreview
@@ -64,7 +71,13 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
         )}
       </ScrollBody>
       <ActionBar>
-        {send.failure && isOnline && <Banner tone="error" message={send.failure.message} />}
+        {send.failure && isOnline && (
+          <Banner tone="error" message={send.failure.message}>
+            {send.failure.reason === 'subscriptionRequired' && (
+              <Button label={t('seePlans')} variant="text" size="small" onPress={openPaywall} />
+            )}
+          </Banner>
+        )}
         <FieldGroup>
           <TextField
             label={t('note')}

@@ -22,7 +22,6 @@ import { GUTTER } from '@/constants/layout';
 import type { PublishedEvent } from '@/domain/event';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useDesignTemplate } from '@/hooks/useDesigns';
-import { useDraft } from '@/hooks/useDrafts';
 import { usePublishedEvent, useRsvpSummary } from '@/hooks/useEvents';
 import { useGuests } from '@/hooks/useGuests';
 import { useNow } from '@/hooks/useNow';
@@ -78,18 +77,13 @@ function EventDashboard({
 export function EventDashboardScreen(props: ScreenProps): ReactElement {
   const { navigation, route } = props;
   const event = usePublishedEvent(route.params.eventId);
-  // The response to Send can arrive before the listener reports the event as sent.
-  const isStillDraft = useDraft(route.params.eventId) !== undefined;
   if (event.data) return <EventDashboard {...props} event={event.data} />;
 
   return (
     <Screen>
       <ScreenHeader onExit={() => navigation.goBack()} />
       <ScrollBody>
-        <QueryView
-          query={isStillDraft ? { ...event, data: undefined } : event}
-          skeleton={<EventsSkeleton />}
-        >
+        <QueryView query={event} skeleton={<EventsSkeleton />}>
           {() => <EventUnavailable onExit={() => navigation.goBack()} />}
         </QueryView>
       </ScrollBody>

@@ -15,7 +15,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
-import { useUser } from '@/hooks/useAccount';
+import { useSignedInUser } from '@/hooks/useAccount';
 import { useTabBarInset } from '@/hooks/useBottomInset';
 import { useVisibleDrafts } from '@/hooks/useDrafts';
 import { useEvents } from '@/hooks/useEvents';
@@ -25,7 +25,7 @@ import { listEventItems, type EventListItem } from './eventListItems';
 
 export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactElement {
   const { t } = useTranslation('events');
-  const displayName = useUser().data?.displayName ?? '';
+  const { displayName } = useSignedInUser();
   const events = useEvents();
   const drafts = useVisibleDrafts();
   const now = useNow();

@@ -6,7 +6,7 @@ import type { Delivery } from '@/functions/src/database/documents';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { RETRY_DELAYS_MS } from './queueSettings';
 
-function getState(result: SendResult, hasAttemptsLeft: boolean): DeliveryState {
+function getDeliveryState(result: SendResult, hasAttemptsLeft: boolean): DeliveryState {
   if (result.isAccepted) return { status: 'sent', failureReason: null };
   if (result.reason === 'badMailbox') return { status: 'bounced', failureReason: result.reason };
   const willRetry = result.reason === 'relayUnavailable' && !result.isPermanent && hasAttemptsLeft;
@@ -24,7 +24,7 @@ export async function recordResult(
 ): Promise<void> {
   const now = getNow();
   const retryDelayMs = RETRY_DELAYS_MS[delivery.attemptCount];
-  const state = getState(result, retryDelayMs !== undefined);
+  const state = getDeliveryState(result, retryDelayMs !== undefined);
 
   const reference = database.deliveries.doc(delivery.id);
   const changes = {

@@ -6,7 +6,7 @@ import type { SendResult } from '@/functions/src/adapters/messaging';
 import type { Delivery } from '@/functions/src/database/documents';
 import { readDocuments, type GetData } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { sendInvitation } from '@/functions/src/invitations/sendInvitation';
+import { deliverInvitation } from '@/functions/src/invitations/deliverInvitation';
 import { MAX_ATTEMPT_COUNT } from './queueSettings';
 import { recordResult } from './recordResult';
 
@@ -29,7 +29,7 @@ async function sendIfDue(
   }
   if (getData(database.getSuppression(delivery.address)))
     return { isAccepted: false, reason: 'optedOut' };
-  return sendInvitation(dependencies, { delivery, event, guest });
+  return deliverInvitation(dependencies, { delivery, event, guest });
 }
 
 /** An error can quote the message that caused it. A gateway address has no leading `+`. */

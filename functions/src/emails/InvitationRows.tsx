@@ -1,6 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { formatSchedule } from '@/domain/dateFormat';
+import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
 import type { DesignDocument } from '@/domain/design';
 import {
   formatHostedBy,
@@ -49,7 +49,7 @@ export function SummaryRow({ event, guest, theme }: RowProps): JSX.Element {
         <Lines text={joinLines(event.title)} />
       </Text>
       <Text size={16} color={theme.text}>
-        <b>{formatSchedule(event, 'long')}</b>{' '}
+        <b>{formatSchedule(event, getGuestDateStyle(event))}</b>{' '}
         <span style={{ color: theme.muted, fontSize: '13px', whiteSpace: 'nowrap' }}>
           {getTimeZoneLabel(event.timeZone)}
         </span>

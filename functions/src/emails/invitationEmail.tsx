@@ -1,5 +1,5 @@
 /** @jsxImportSource hono/jsx */
-import { formatSchedule } from '@/domain/dateFormat';
+import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
 import type { DesignDocument } from '@/domain/design';
 import { formatInvitationSubject, formatSenderName } from '@/domain/invitationText';
 import type { EmailContent } from '@/functions/src/adapters/messaging';
@@ -22,7 +22,7 @@ export async function renderInvitationEmail(props: InvitationEmailProps): Promis
   const html = await renderEmailHtml(
     <EmailLayout
       title={subject}
-      previewText={formatSchedule(event, 'long')}
+      previewText={formatSchedule(event, getGuestDateStyle(event))}
       theme={theme}
       maxWidth={560}
     >

@@ -1,4 +1,4 @@
-import { formatSchedule } from '@/domain/dateFormat';
+import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
 import {
   formatHostedBy,
   formatHostName,
@@ -22,7 +22,7 @@ export function formatInvitationPlainText({ event, guest }: Invitation, pageUrl:
     [
       joinLines(event.title),
       translate('email:invitation.scheduleInZone', {
-        schedule: formatSchedule(event, 'long'),
+        schedule: formatSchedule(event, getGuestDateStyle(event)),
         zone: getTimeZoneLabel(event.timeZone),
       }),
       joinLines(event.location, ', '),

@@ -1,6 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { formatTimeRange, formatZonedDate } from '@/domain/dateFormat';
+import { formatTimeRange, formatZonedDate, getGuestDateStyle } from '@/domain/dateFormat';
 import { getCurrentStatus } from '@/domain/eventStatus';
 import { joinLines } from '@/domain/invitationText';
 import { getTimeZoneLabel } from '@/domain/timeZones';
@@ -47,7 +47,7 @@ function LocationText({ location }: { location: string }): JSX.Element {
 export function EventFacts(view: InvitationView): JSX.Element {
   const { event, now } = view;
   const status = getCurrentStatus(event, now);
-  const date = formatZonedDate(event.startsAt, event.timeZone, 'long');
+  const date = formatZonedDate(event.startsAt, event.timeZone, getGuestDateStyle(event));
   const time = formatTimeRange(event);
   const zone = getTimeZoneLabel(event.timeZone);
   return (

@@ -1,6 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { formatSchedule } from '@/domain/dateFormat';
+import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
 import { joinLines } from '@/domain/invitationText';
 import { getLinkPreviewUrl } from '@/functions/src/catalogue/designUrls';
 import { LINK_PREVIEW_SIZE } from '@/functions/src/images/drawLinkPreview';
@@ -19,7 +19,7 @@ export function LinkPreviewTags({
       <meta property="og:type" content="website" />
       <meta property="og:site_name" content={translate('guestPage:brandName')} />
       <meta property="og:title" content={joinLines(event.title)} />
-      <meta property="og:description" content={formatSchedule(event, 'long')} />
+      <meta property="og:description" content={formatSchedule(event, getGuestDateStyle(event))} />
       <meta property="og:url" content={pageUrl} />
       <meta property="og:image" content={getLinkPreviewUrl(catalogueUrl, design)} />
       <meta property="og:image:width" content={String(LINK_PREVIEW_SIZE.width)} />

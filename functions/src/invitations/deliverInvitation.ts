@@ -14,7 +14,7 @@ interface Invitation {
   guest: Guest;
 }
 
-export async function sendInvitation(
+export async function deliverInvitation(
   dependencies: Dependencies,
   { delivery, event, guest }: Invitation,
 ): Promise<SendResult> {

@@ -1,0 +1,102 @@
+import CreditCardIcon from 'lucide-react-native/icons/credit-card';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import SparklesIcon from 'lucide-react-native/icons/sparkles';
+import SunMoonIcon from 'lucide-react-native/icons/sun-moon';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TabScreenProps } from '@/app/navigation/routes';
+import { TabLayout } from '@/app/tabs/TabLayout';
+import { PlanCard } from '@/components/account/PlanCard';
+import { ProfileRow } from '@/components/account/ProfileRow';
+import { SettingsList, type Setting } from '@/components/account/SettingsList';
+import { Text } from '@/components/ui/Text';
+import { useSignedInUser } from '@/hooks/useAccount';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useLinks } from '@/hooks/useLinks';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import { usePreferenceStore } from '@/stores/preferenceStore';
+import { showToast } from '@/stores/toastStore';
+import { AppearanceSheet, NameSheet } from './AccountSheets';
+import { SignOutRow } from './SignOutRow';
+
+export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
+  const { t } = useTranslation(['account', 'common', 'paywall']);
+  const { billing, system } = useServices();
+  const user = useSignedInUser();
+  const { isSubscribed } = useEntitlement();
+  const now = useNow();
+  const { openSitePage } = useLinks();
+  const appearance = usePreferenceStore((preferences) => preferences.appearance);
+  const [openSheet, setOpenSheet] = useState<'name' | 'appearance' | null>(null);
+
+  function manageSubscription(): void {
+    if (user.tierStore && user.tierStore !== billing.storeId) {
+      showToast({ message: t(`paywall:otherStore.${user.tierStore}`) });
+    } else {
+      billing
+        .openManagement(user.tierProductId)
+        .catch(() => showToast({ message: t('common:linkFailed') }));
+    }
+  }
+
+  const management: Setting = {
+    title: t('manageSubscription'),
+    icon: CreditCardIcon,
+    tone: 'lilac',
+    onPress: manageSubscription,
+  };
+  const settings: Setting[] = [
+    {
+      title: t(isSubscribed ? 'changePlan' : 'seePlans'),
+      icon: SparklesIcon,
+      tone: 'coral',
+      onPress: () => navigation.navigate('Paywall'),
+    },
+    ...(user.tierStore ? [management] : []),
+    {
+      title: t('appearance.title'),
+      value: t(`appearance.${appearance}`),
+      icon: SunMoonIcon,
+      tone: 'yellow',
+      onPress: () => setOpenSheet('appearance'),
+    },
+  ];
+  const pages: Setting[] = [
+    {
+      title: t('common:sitePages.help'),
+      icon: LifeBuoyIcon,
+      tone: 'turquoise',
+      onPress: () => openSitePage('help'),
+    },
+    {
+      title: t('common:sitePages.privacy'),
+      icon: ShieldCheckIcon,
+      tone: 'lilac',
+      onPress: () => openSitePage('privacy'),
+    },
+    {
+      title: t('common:sitePages.terms'),
+      icon: FileTextIcon,
+      tone: 'orange',
+      onPress: () => openSitePage('terms'),
+    },
+  ];
+
+  return (
+    <TabLayout title={t('common:tabs.Account')}>
+      <ProfileRow user={user} onEdit={() => setOpenSheet('name')} />
+      <PlanCard user={user} now={now} />
+      <SettingsList settings={settings} />
+      <SettingsList settings={pages} />
+      <SignOutRow />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('version', { version: system.appVersion })}
+      </Text>
+      {openSheet === 'name' && <NameSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'appearance' && <AppearanceSheet onClose={() => setOpenSheet(null)} />}
+    </TabLayout>
+  );
+}

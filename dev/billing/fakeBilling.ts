@@ -1,0 +1,95 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { useFaults } from '@/dev/client/faults';
+import { PRODUCTS } from '@/domain/plans';
+import type { Receipt } from '@/domain/receipt';
+import type { StorePrice } from '@/domain/storePrices';
+import type {
+  BillingService,
+  PurchaseEvent,
+  StorePurchase,
+} from '@/services/billing/billingService';
+import { createFakeReceipt } from './fakeReceipt';
+
+const APPROVAL_DELAY_MS = 10_000;
+
+const AMOUNTS = {
+  plus: { monthly: 4.99, yearly: 39.99 },
+  family: { monthly: 8.99, yearly: 71.99 },
+  pro: { monthly: 19.99, yearly: 159.99 },
+};
+
+export const FAKE_PRICES: StorePrice[] = PRODUCTS.map(({ id, planId, period }) => ({
+  productId: id,
+  amount: AMOUNTS[planId][period],
+  displayPrice: `$${AMOUNTS[planId][period]}`,
+  currency: 'USD',
+}));
+
+interface Order {
+  productId: string;
+  userId: string;
+}
+
+/** The order that `FakeStoreSheet` is showing. */
+export const useOpenOrder = create<{ order: Order | null }>(() => ({ order: null }));
+
+/** Like a real store account, it keeps its purchase across restarts. */
+const useStoreAccount = create(
+  persist((): { receipt: Receipt | null } => ({ receipt: null }), {
+    name: 'dev/storeAccount',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+const listeners = new Set<(event: PurchaseEvent) => void>();
+
+function emitEvent(event: PurchaseEvent): void {
+  for (const listener of listeners) listener(event);
+}
+
+function createPurchase(receipt: Receipt): StorePurchase {
+  return { receipt, finish: () => Promise.resolve() };
+}
+
+function resolveIfAvailable<Value>(value: Value): Promise<Value> {
+  return useFaults.getState().store === 'available'
+    ? Promise.resolve(value)
+    : Promise.reject(new Error('The dev panel made the store unavailable'));
+}
+
+function listPurchases(): Promise<StorePurchase[]> {
+  const { receipt } = useStoreAccount.getState();
+  return resolveIfAvailable(receipt ? [createPurchase(receipt)] : []);
+}
+
+function completeOrder(order: Order): void {
+  const receipt = createFakeReceipt({ ...order, state: 'paid' });
+  useStoreAccount.setState({ receipt });
+  emitEvent({ type: 'purchased', purchase: createPurchase(receipt) });
+}
+
+export function closeOrder(
+  order: Order,
+  outcome: 'purchased' | 'pending' | 'failed' | 'cancelled',
+): void {
+  useOpenOrder.setState({ order: null });
+  if (outcome === 'purchased') return completeOrder(order);
+  emitEvent({ type: outcome });
+  if (outcome === 'pending') setTimeout(() => completeOrder(order), APPROVAL_DELAY_MS);
+}
+
+export const fakeBilling: BillingService = {
+  storeId: 'appStore',
+  listPrices: () => resolveIfAvailable(FAKE_PRICES),
+  listPurchases,
+  restorePurchases: listPurchases,
+  requestPurchase: async (productId, userId) =>
+    useOpenOrder.setState({ order: await resolveIfAvailable({ productId, userId }) }),
+  openManagement: () => Promise.reject(new Error('The fake store has no management page')),
+  subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};
