@@ -11,7 +11,7 @@ function createNodeProject(displayName, testMatch) {
     transform: { '\\.(js|tsx?)$': '<rootDir>/tests/support/esbuildTransformer.js' },
     // These packages are published as ES modules only.
     transformIgnorePatterns: [
-      '/node_modules/(?!(p-map|fontkit|brotli|dfa|unicode-properties|unicode-trie)/)',
+      '/node_modules/(?!(@peculiar|asn1js|p-map|fontkit|brotli|dfa|unicode-properties|unicode-trie)/)',
     ],
   };
 }

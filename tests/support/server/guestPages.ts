@@ -1,8 +1,7 @@
 import { parse, type HTMLElement } from 'node-html-parser';
-import { consumeRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
-import { RATE_LIMITS } from '@/functions/src/rateLimits/rateLimits';
 import type { TestServer } from './createTestServer';
 import { createQueuedEvent } from './events';
+import { exhaustRateLimit } from './rateLimits';
 
 /** Creates a sent event and adds the URL of its first guest's page. */
 export async function createInvitation(...parameters: Parameters<typeof createQueuedEvent>) {
@@ -42,11 +41,5 @@ export function postReply(pageUrl: string, fields: Record<string, string> = {}) 
 }
 
 export function exhaustFormLimit(server: TestServer, pageUrl: string) {
-  return consumeRateLimits(server.dependencies, [
-    {
-      limitName: 'formsPerLink',
-      subject: getToken(pageUrl),
-      count: RATE_LIMITS.formsPerLink.maxCount,
-    },
-  ]);
+  return exhaustRateLimit(server, 'formsPerLink', getToken(pageUrl));
 }

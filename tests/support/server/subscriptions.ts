@@ -1,6 +1,8 @@
 import { addDuration, DAY_MS } from '@/domain/primitives';
+import type { RefusalReason } from '@/domain/refusal';
 import { FREE_TIER } from '@/functions/src/subscriptions/deriveTier';
 import { HOST, type TestServer } from './createTestServer';
+import { expectRefusal } from './expectRefusal';
 
 /** Sets the tier of `user` directly: Plus for another year, or Plus until a week ago. */
 export async function setSubscription(
@@ -24,4 +26,14 @@ export async function setSubscription(
 
 export async function readUser({ database }: TestServer, user = HOST) {
   return (await database.users.doc(user.id).get()).data()!;
+}
+
+/** Submits `receipt` as `HOST`, and expects a refusal that grants nothing. */
+export async function expectReceiptRefused(
+  server: TestServer,
+  receipt: object,
+  reason: RefusalReason,
+) {
+  await expectRefusal(server.call('verifyReceipt', receipt), { reason });
+  expect(await readUser(server)).toMatchObject(FREE_TIER);
 }
