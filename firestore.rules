@@ -30,6 +30,10 @@ service cloud.firestore {
         && isDisplayName(request.resource.data.displayName);
     }
 
+    match /ads/{adId} {
+      allow read: if request.auth != null;
+    }
+
     match /events/{eventId} {
       allow read: if isMember(resource);
 

@@ -8,19 +8,20 @@ export interface SampleEvent extends Pick<
   /** Negative for a past event. */
   daysUntilStart: number;
   guestCounts: Record<RsvpStatus, number>;
+  /** `queued` invitations reach the inbox. By default they are only recorded as sent. */
+  state?: 'draft' | 'queued';
 }
 
-/** Its invitations go through the delivery queue, so they are in the inbox. */
-export const NEXT_EVENT: SampleEvent = {
-  designId: 'dino-roar',
-  title: 'Theo is turning 4',
-  location: '48 Fernhollow Lane',
-  details: 'Dino dig in the garden, then cake. Brothers and sisters are welcome.',
-  daysUntilStart: 12,
-  guestCounts: { yes: 14, maybe: 2, no: 3, pending: 5 },
-};
-
-export const OTHER_SENT_EVENTS: SampleEvent[] = [
+export const FREE_HOST_EVENTS: SampleEvent[] = [
+  {
+    designId: 'dino-roar',
+    title: 'Theo is turning 4',
+    location: '48 Fernhollow Lane',
+    details: 'Dino dig in the garden, then cake. Brothers and sisters are welcome.',
+    daysUntilStart: 12,
+    guestCounts: { yes: 14, maybe: 2, no: 3, pending: 5 },
+    state: 'queued',
+  },
   {
     designId: 'over-the-moon',
     title: 'Priya’s baby shower',
@@ -38,23 +39,71 @@ export const OTHER_SENT_EVENTS: SampleEvent[] = [
     guestCounts: { yes: 4, maybe: 1, no: 1, pending: 10 },
   },
   {
-    designId: 'give-thanks',
+    designId: 'harvest-wreath',
     title: 'Harvest supper',
     location: '48 Fernhollow Lane',
     details: '',
     daysUntilStart: -44,
     guestCounts: { yes: 9, maybe: 0, no: 2, pending: 1 },
   },
+  {
+    designId: 'folk-garden',
+    title: 'Street picnic',
+    location: 'Elm Park',
+    details: '',
+    daysUntilStart: 80,
+    guestCounts: { yes: 0, maybe: 0, no: 0, pending: 9 },
+    state: 'draft',
+  },
 ];
 
-export const DRAFT_EVENT: SampleEvent = {
-  designId: 'folk-garden',
-  title: 'Street picnic',
-  location: 'Elm Park',
-  details: '',
-  daysUntilStart: 80,
-  guestCounts: { yes: 0, maybe: 0, no: 0, pending: 9 },
-};
+export const SUBSCRIBED_HOST_EVENTS: SampleEvent[] = [
+  {
+    designId: 'make-a-wish',
+    title: 'Amara is turning 6',
+    location: 'Maple Hall, 12 Orchard Road',
+    details: 'A magic show at three, then candles and cake.',
+    daysUntilStart: 9,
+    guestCounts: { yes: 12, maybe: 2, no: 2, pending: 4 },
+  },
+  {
+    designId: 'rose-arbor',
+    title: 'Nana and Pop’s 40th',
+    location: 'Larkspur Gardens',
+    details: 'Tea and toasts under the roses. No gifts, please.',
+    daysUntilStart: 47,
+    guestCounts: { yes: 8, maybe: 1, no: 1, pending: 12 },
+  },
+  {
+    designId: 'give-thanks',
+    title: 'Friendsgiving',
+    location: '7 Alder Court',
+    details: '',
+    daysUntilStart: -51,
+    guestCounts: { yes: 11, maybe: 0, no: 3, pending: 0 },
+  },
+];
+
+/** Their premium designs were chosen before the plan ended. */
+export const LAPSED_HOST_EVENTS: SampleEvent[] = [
+  {
+    designId: 'ships-ahoy',
+    title: 'Mateo is turning 5',
+    location: 'The Boathouse, Heron Lake',
+    details: 'A treasure hunt by the water. Bring boots!',
+    daysUntilStart: 16,
+    guestCounts: { yes: 7, maybe: 2, no: 1, pending: 5 },
+  },
+  {
+    designId: 'al-fresco',
+    title: 'Class potluck lunch',
+    location: '23 Juniper Street',
+    details: '',
+    daysUntilStart: 40,
+    guestCounts: { yes: 0, maybe: 0, no: 0, pending: 6 },
+    state: 'draft',
+  },
+];
 
 export const REPLY_NOTES = {
   yes: ['Yay! No peanuts for Zara.', '', 'We can’t wait!', '', ''],

@@ -3,21 +3,16 @@ import type { DraftEvent } from '@/domain/event';
 import { changeSchedule } from '@/domain/eventSchedule';
 import { createInvitedGuest, type Guest } from '@/domain/guest';
 import { addCalendarDays, toLocalDateTime } from '@/domain/localDateTime';
+import { getFirstName } from '@/domain/personNames';
 import { addDuration, DAY_MS, HOUR_MS, type Instant } from '@/domain/primitives';
 import { RSVP_STATUSES, type RsvpStatus } from '@/domain/rsvp';
 import { summarizeReplies } from '@/domain/rsvpSummary';
-import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { publishDraft } from '@/functions/src/invitations/publishDraft';
 import { sendInvitations } from '@/functions/src/invitations/sendInvitations';
-import {
-  DRAFT_EVENT,
-  NEXT_EVENT,
-  OTHER_SENT_EVENTS,
-  REPLY_NOTES,
-  type SampleEvent,
-} from './sampleEvents';
+import { REPLY_NOTES, type SampleEvent } from './sampleEvents';
 import { SAMPLE_PEOPLE } from './samplePeople';
+import type { TestAccount } from './testAccounts';
 
 const EMPTY_SCHEDULE = {
   startsAt: null,
@@ -44,8 +39,8 @@ function createReply(rsvp: RsvpStatus, index: number, sentAt: Instant): SampleRe
   };
 }
 
-function createDraftEvent(sample: SampleEvent, host: SignedInUser, now: Instant): DraftEvent {
-  const { daysUntilStart, guestCounts, ...content } = sample;
+function createDraftEvent(sample: SampleEvent, host: TestAccount, now: Instant): DraftEvent {
+  const { daysUntilStart, guestCounts, state, ...content } = sample;
   const date = addCalendarDays(toLocalDateTime(now, EMPTY_SCHEDULE.timeZone).date, daysUntilStart);
   const createdAt = addDuration(now, Math.min(-2, daysUntilStart - 14) * DAY_MS);
   return {
@@ -56,8 +51,9 @@ function createDraftEvent(sample: SampleEvent, host: SignedInUser, now: Instant)
       endTime: '16:00',
       deadlineDate: addCalendarDays(date, -7),
     }),
-    hostName: 'Dana',
+    hostName: getFirstName(host.displayName),
     wording: {},
+    photo: null,
     note: '',
     id: randomUUID(),
     ownerId: host.id,
@@ -94,7 +90,7 @@ async function recordReplies(
 async function sendThroughQueue(
   dependencies: Dependencies,
   draft: DraftEvent,
-  host: SignedInUser,
+  host: TestAccount,
 ): Promise<void> {
   await dependencies.database.events.doc(draft.id).set(draft);
   await sendInvitations(
@@ -107,7 +103,7 @@ async function sendThroughQueue(
 async function writeAsDelivered(
   { database }: Dependencies,
   draft: DraftEvent,
-  host: SignedInUser,
+  host: TestAccount,
 ): Promise<void> {
   const batch = database.firestore
     .batch()
@@ -122,13 +118,19 @@ async function writeAsDelivered(
   await batch.commit();
 }
 
-export async function seedEvents(dependencies: Dependencies, host: SignedInUser): Promise<void> {
-  const now = dependencies.getNow();
-  for (const sample of [NEXT_EVENT, ...OTHER_SENT_EVENTS]) {
-    const draft = createDraftEvent(sample, host, now);
-    await (sample === NEXT_EVENT ? sendThroughQueue : writeAsDelivered)(dependencies, draft, host);
-    await recordReplies(dependencies, draft, sample);
+export async function seedEvents(
+  dependencies: Dependencies,
+  host: TestAccount,
+  samples: SampleEvent[],
+): Promise<void> {
+  for (const sample of samples) {
+    const draft = createDraftEvent(sample, host, dependencies.getNow());
+    if (sample.state === 'draft') {
+      await dependencies.database.events.doc(draft.id).set(draft);
+    } else {
+      const sendDraft = sample.state === 'queued' ? sendThroughQueue : writeAsDelivered;
+      await sendDraft(dependencies, draft, host);
+      await recordReplies(dependencies, draft, sample);
+    }
   }
-  const draft = createDraftEvent(DRAFT_EVENT, host, now);
-  await dependencies.database.events.doc(draft.id).set(draft);
 }

@@ -8,15 +8,24 @@ const COLLECTION_PATHS = [
   'designs',
   'events/party/images',
   'links',
+  'media',
+  'photos',
   'rateLimits',
+  'reports',
   'signInCodes',
+  'subscriptions',
   'suppressions',
   'unknown',
   'events/party/unknown',
 ];
 
 /** Names the owner in every field by which a rule could grant access. */
-const OWNED_DATA = { ownerId: USER_IDS.owner, memberIds: [USER_IDS.owner], eventId: 'party' };
+const OWNED_DATA = {
+  userId: USER_IDS.owner,
+  ownerId: USER_IDS.owner,
+  memberIds: [USER_IDS.owner],
+  eventId: 'party',
+};
 
 const clients = setUpRulesTest({
   'events/party': OWNED_DATA,
