@@ -16,7 +16,9 @@ import { createGuestPageApp } from './guestPages/createGuestPageApp';
 import { defineHttpFunction } from './http/httpFunction';
 import { sendInvitations } from './invitations/sendInvitations';
 import { memoize } from './memoize';
+import { createPhotoApp } from './photos/createPhotoApp';
 import { runScheduledTasks } from './scheduler/runScheduledTasks';
+import { createSiteApp } from './site/createSiteApp';
 import { verifyReceipt } from './subscriptions/verifyReceipt';
 
 const WORKER_OPTIONS = { timeoutSeconds: WORKER_TIMEOUT_SECONDS, memory: '512MiB' } as const;
@@ -41,6 +43,8 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
     reportAd: defineCallable('reportAd', requireUser(reportAd)),
 
     guestPage: defineHttpFunction('guestPage', () => createGuestPageApp(getDependencies())),
+    photos: defineHttpFunction('photos', () => createPhotoApp(getDependencies())),
+    site: defineHttpFunction('site', () => createSiteApp(getDependencies().settings)),
     catalogue: defineHttpFunction('catalogue', () => {
       const { database, assetDirectory, settings } = getDependencies();
       return createCatalogueApp({

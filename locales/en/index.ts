@@ -15,7 +15,9 @@ import guestPage from './guestPage.json';
 import guests from './guests.json';
 import invitation from './invitation.json';
 import paywall from './paywall.json';
+import photos from './photos.json';
 import send from './send.json';
+import site from './site.json';
 import validation from './validation.json';
 
 export const en = {
@@ -36,6 +38,8 @@ export const en = {
   guests,
   invitation,
   paywall,
+  photos,
   send,
+  site,
   validation,
 };

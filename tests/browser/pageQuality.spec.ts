@@ -1,39 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { LIMITS } from '@/domain/limits';
 import { createInvitation, postReply } from '@/tests/support/server/guestPages';
 import { CARD_IMAGE_URLS, test } from './fixtures';
 import { buildLongestText } from './longestText';
+import { listAxeViolations, listOverflowingElements, recordCspViolations } from './pageChecks';
 import { PAGE_STATES } from './pageStates';
-
-/** Returns an array that receives the directive of each CSP violation. */
-async function recordCspViolations(page: Page) {
-  const directives: string[] = [];
-  await page.exposeFunction('reportViolation', (directive: string) => directives.push(directive));
-  await page.addInitScript(
-    "addEventListener('securitypolicyviolation', (event) => reportViolation(event.violatedDirective))",
-  );
-  return directives;
-}
-
-async function listAxeViolations(page: Page) {
-  // The legacy mode does not open a second page, which only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page })
-    .options({ preload: false })
-    .setLegacyMode()
-    .analyze();
-  return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ target }) => target).join()}`);
-}
-
-function listOverflowingElements(page: Page) {
-  return page
-    .locator('html, form, .panel, .address')
-    .evaluateAll((elements) =>
-      elements
-        .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth)
-        .map(({ tagName }) => tagName),
-    );
-}
 
 test.describe('a visit on a phone', () => {
   test('downloads only the page and the small card image', async ({ page, invitation }) => {

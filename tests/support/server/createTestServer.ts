@@ -8,6 +8,7 @@ import { createLocalSettings } from '@/dev/functions/localSettings';
 import { getCurrentStack, LOOPBACK_HOST } from '@/dev/stack/stack';
 import type { CallableName, CallableResponse } from '@/domain/callables';
 import { addDuration } from '@/domain/primitives';
+import { createFirestoreMediaStore } from '@/functions/src/adapters/firestoreMediaStore';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { buildUser, TEST_NOW } from '@/tests/support/builders';
@@ -46,10 +47,12 @@ export async function createTestServer(settingOverrides: Record<string, string> 
     SMTP_URL: `smtp://${LOOPBACK_HOST}:${relay.port}`,
     GUEST_PAGE_URL: `${origin}/guestPage`,
     CATALOGUE_URL: `${origin}/catalogue`,
+    PHOTOS_URL: `${origin}/photos`,
     ...settingOverrides,
   });
   const dependencies = createLocalDependencies(`demo-${randomUUID()}`, settings, () => clock.now);
   const { database } = dependencies;
+  dependencies.mediaStore = createFirestoreMediaStore(database, settings.PHOTOS_URL);
   const functions = createFunctions(() => dependencies);
   await database.users.doc(HOST.id).create(buildUser(HOST));
 
@@ -59,6 +62,7 @@ export async function createTestServer(settingOverrides: Record<string, string> 
     database,
     firestore: database.firestore,
     settings,
+    origin,
     relay,
     clock,
 

@@ -1,0 +1,80 @@
+/** @jsxImportSource hono/jsx */
+import type { JSX } from 'hono/jsx/jsx-runtime';
+import { SITE_PAGES, type SitePage } from '@/domain/sitePages';
+import { BRAND_THEME } from '@/functions/src/guestPages/theme';
+import { BaseDocument } from '@/functions/src/guestPages/views/BaseDocument';
+import { Logo } from '@/functions/src/guestPages/views/Logo';
+import type { Settings } from '@/functions/src/settings';
+import { translate } from '@/locales/i18n';
+import { ARTICLE_STYLES } from './articleStyles';
+
+const EMOJI_LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
+
+/** `backdrop` tints the browser's toolbar, which adjoins the header. */
+const THEME = { ...BRAND_THEME, backdrop: BRAND_THEME.envelope };
+
+interface ArticlePageProps {
+  page: SitePage;
+  settings: Settings;
+}
+
+function Navigation({ currentPage }: { currentPage: SitePage }): JSX.Element {
+  return (
+    <nav>
+      {SITE_PAGES.map((page) => (
+        <a href={page} aria-current={page === currentPage ? 'page' : undefined}>
+          {translate(`site:pages.${page}.title`)}
+        </a>
+      ))}
+    </nav>
+  );
+}
+
+export function ArticlePage({ page, settings }: ArticlePageProps): JSX.Element {
+  const operator = {
+    operatorName: settings.OPERATOR_NAME,
+    operatorAddress: settings.OPERATOR_ADDRESS,
+    jurisdiction: settings.OPERATOR_JURISDICTION,
+    supportEmail: settings.SUPPORT_EMAIL,
+  };
+  const article = translate(`site:pages.${page}`, { ...operator, returnObjects: true });
+  const title = translate('site:documentTitle', { title: article.title });
+
+  return (
+    <BaseDocument title={title} theme={THEME} styles={ARTICLE_STYLES}>
+      <header>
+        <p class="brand">
+          <Logo size={30} color="var(--liner)" />
+          {translate('guestPage:brandName')}
+        </p>
+        <h1>{article.heading}</h1>
+        <p class="summary">{article.summary}</p>
+        <Navigation currentPage={page} />
+      </header>
+      <main>
+        <article>
+          {article.sections.map(({ heading, paragraphs }) => (
+            <section>
+              <h2>{heading}</h2>
+              {paragraphs.map((paragraph) => (
+                <p>{paragraph}</p>
+              ))}
+            </section>
+          ))}
+        </article>
+        <section class="contact">
+          <h2>{translate('site:contact.heading')}</h2>
+          <p>{translate('site:contact.body')}</p>
+          <a href={`mailto:${operator.supportEmail}`}>{operator.supportEmail}</a>
+        </section>
+      </main>
+      <footer>
+        <small>{translate('site:operator', operator)}</small>
+        <small>
+          {translate('site:emojiCredit')}{' '}
+          <a href={EMOJI_LICENCE_URL}>{translate('site:emojiLicence')}</a>.
+        </small>
+      </footer>
+    </BaseDocument>
+  );
+}

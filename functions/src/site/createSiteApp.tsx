@@ -1,0 +1,32 @@
+/** @jsxImportSource hono/jsx */
+import { Hono } from 'hono';
+import { jsxRenderer } from 'hono/jsx-renderer';
+import { SITE_PAGES } from '@/domain/sitePages';
+import { createSecurityHeaders } from '@/functions/src/guestPages/responseHeaders';
+import { MessagePage } from '@/functions/src/guestPages/views/MessagePage';
+import { compressResponse } from '@/functions/src/http/compressResponse';
+import type { Settings } from '@/functions/src/settings';
+import { translate } from '@/locales/i18n';
+import { ArticlePage } from './ArticlePage';
+
+/** Serves the public help, privacy and terms pages. */
+export function createSiteApp(settings: Settings): Hono {
+  const app = new Hono();
+  app.use(compressResponse, createSecurityHeaders(settings), jsxRenderer());
+  for (const page of SITE_PAGES) {
+    app.get(`/${page}`, (context) =>
+      context.render(<ArticlePage page={page} settings={settings} />),
+    );
+    // The pages link to each other relatively, which a trailing slash would break.
+    app.get(`/${page}/`, (context) => context.redirect(`../${page}`, 301));
+  }
+  app.notFound((context) => {
+    context.status(404);
+    return context.render(
+      <MessagePage heading={translate('site:notFound.heading')}>
+        <p class="description">{translate('site:notFound.body')}</p>
+      </MessagePage>,
+    );
+  });
+  return app;
+}
