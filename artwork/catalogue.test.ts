@@ -50,6 +50,13 @@ describe.each(designs)('$id', (design) => {
     ).toEqual([]);
   });
 
+  it('has one photo layer and the tag "photo" exactly if it supports a photo', () => {
+    expect({
+      layerCount: design.layers.filter((layer) => layer.type === 'photo').length,
+      isTagged: design.tags.includes('photo'),
+    }).toEqual({ layerCount: design.supportsPhoto ? 1 : 0, isTagged: design.supportsPhoto });
+  });
+
   it('has slots for the title, date and time, location and host', () => {
     expect(fields).toEqual(expect.arrayContaining(['title', 'dateTime', 'location', 'host']));
   });

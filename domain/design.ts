@@ -65,6 +65,16 @@ const textBlockSchema = z.object({
 });
 export type TextBlock = z.infer<typeof textBlockSchema>;
 
+const photoSlotSchema = z.object({
+  /** The photo covers this box. */
+  box: boxSchema,
+  /** The visible part of `box`, as SVG path data in canvas coordinates. */
+  clipPath: z.string(),
+  /** Degrees clockwise around the centre of `box`. It also turns `clipPath`. */
+  rotation: z.number(),
+});
+export type PhotoSlot = z.infer<typeof photoSlotSchema>;
+
 const designColorsSchema = z.object({
   /** Envelope paper, buttons and links. It has 4.5:1 contrast with white, `liner` and `tint`. */
   envelope: colorSchema,
@@ -112,8 +122,10 @@ const designContentSchema = z.object({
 /** The response of `svgTemplateUrl`: everything that the live preview draws. */
 export const designTemplateSchema = designContentSchema.extend({
   designId: designIdSchema,
-  /** All layers flattened to one text-free bitmap. */
+  /** The layers below the photo slot, or all layers, flattened to one text-free bitmap. */
   artUrl: z.string(),
+  /** `overlayUrl` is the bitmap above the photo. It also hides the photo outside `clipPath`. */
+  photoSlot: photoSlotSchema.extend({ overlayUrl: z.string() }).optional(),
 });
 export type DesignTemplate = z.infer<typeof designTemplateSchema>;
 
@@ -139,7 +151,16 @@ export interface ShapeLayer {
   opacity?: number;
 }
 
-export type Layer = BitmapLayer | ShapeLayer;
+/** A design has at most one. Without a photo it draws nothing, and the layers below show. */
+export interface PhotoLayer extends PhotoSlot {
+  type: 'photo';
+}
+
+export type Layer = BitmapLayer | ShapeLayer | PhotoLayer;
+
+export function findPhotoLayer(layers: Layer[]): PhotoLayer | undefined {
+  return layers.find((layer) => layer.type === 'photo');
+}
 
 /** A design as its artist defines it. */
 export interface DesignDefinition

@@ -1,6 +1,6 @@
 import type { Sharp } from 'sharp';
-import { CARD_SIZE, type DesignDefinition } from '@/domain/design';
-import type { DesignSource } from './designSource';
+import { CARD_SIZE, type DesignDefinition, type Layer, type PhotoSlot } from '@/domain/design';
+import type { BitmapSource, DesignSource } from './designSource';
 
 /** Smaller bitmaps exaggerate the paper grain. */
 const BITMAP_WIDTH = 1080;
@@ -13,30 +13,52 @@ export interface SingleLayerDrawing
     Partial<Pick<DesignDefinition, 'compositionId' | 'colorway'>> {
   /** Returns the text-free artwork as SVG. It must be deterministic. */
   drawArtwork: () => string;
+  /** Adds a photo slot above the artwork, and a transparent bitmap above the slot. */
+  photo?: { slot: PhotoSlot; drawOverlay: () => string };
 }
 
 export type Rasterize = (svg: string, width: number) => Promise<Sharp>;
 
+function createBitmap(name: string, drawSvg: () => string, rasterize: Rasterize): BitmapSource {
+  return {
+    file: `compositions/${name}.webp`,
+    getFingerprint: drawSvg,
+    async render() {
+      const image = await rasterize(drawSvg(), BITMAP_WIDTH);
+      return image.webp({ quality: WEBP_QUALITY, smartSubsample: true }).toBuffer();
+    },
+  };
+}
+
+function createFullSizeLayer({ file }: BitmapSource): Layer {
+  return { type: 'bitmap', file, box: { x: 0, y: 0, ...CARD_SIZE } };
+}
+
 export function createSingleLayerDesign(
-  { drawArtwork, ...drawing }: SingleLayerDrawing,
+  { drawArtwork, photo, ...drawing }: SingleLayerDrawing,
   rasterize: Rasterize,
 ): DesignSource {
-  const file = `compositions/${drawing.id}.webp`;
-  const render = async (): Promise<Buffer> => {
-    const image = await rasterize(drawArtwork(), BITMAP_WIDTH);
-    return image.removeAlpha().webp({ quality: WEBP_QUALITY, smartSubsample: true }).toBuffer();
-  };
+  const rasterizeOpaque: Rasterize = async (svg, width) =>
+    (await rasterize(svg, width)).removeAlpha();
+  const artwork = createBitmap(drawing.id, drawArtwork, rasterizeOpaque);
+  const bitmaps = [artwork];
+  const layers = [createFullSizeLayer(artwork)];
+  if (photo) {
+    const overlay = createBitmap(`${drawing.id}-overlay`, photo.drawOverlay, rasterize);
+    bitmaps.push(overlay);
+    layers.push({ type: 'photo', ...photo.slot }, createFullSizeLayer(overlay));
+  }
   const definition: DesignDefinition = {
     compositionId: drawing.id,
     colorway: null,
-    supportsPhoto: false,
+    supportsPhoto: photo !== undefined,
     premium: false,
     ...drawing,
-    layers: [{ type: 'bitmap', file, box: { x: 0, y: 0, ...CARD_SIZE } }],
+    layers,
   };
   return {
     id: drawing.id,
-    bitmaps: [{ file, getFingerprint: drawArtwork, render }],
+    bitmaps,
     createDefinition: () => definition,
   };
 }

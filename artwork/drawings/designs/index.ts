@@ -14,6 +14,7 @@ import { MARIGOLDS_COMPOSITIONS } from './marigolds';
 import { MEADOW_COMPOSITIONS } from './meadow';
 import { NURSERY_COMPOSITIONS } from './nursery';
 import { PARTY_COMPOSITIONS } from './party';
+import { PHOTO_COMPOSITIONS } from './photos';
 import { PIZZA_COMPOSITIONS } from './pizza';
 import { SEASIDE_COMPOSITIONS } from './seaside';
 import { SKY_COMPOSITIONS } from './sky';
@@ -46,3 +47,5 @@ export const LAYERED_DESIGNS: DesignSource[] = mixCompositions([
   MARIGOLDS_COMPOSITIONS,
   HANUKKAH_COMPOSITIONS,
 ]).flatMap(createLayeredDesigns);
+
+export const PHOTO_DESIGNS: DesignSource[] = PHOTO_COMPOSITIONS.flatMap(createLayeredDesigns);

@@ -36,6 +36,11 @@ export function formatArtwork({ seed, paper, paint }: Artwork): string {
   return formatDocument(formatMarkup([paint(context), grain]), CARD_SIZE);
 }
 
+/** Returns an SVG document with a transparent background, and therefore no grain. */
+export function formatOverlay({ seed, paint }: Omit<Artwork, 'paper'>): string {
+  return formatDocument(formatMarkup(paint(createPaintContext(seed))), CARD_SIZE);
+}
+
 /** The filters are tuned for sharp's SVG renderer. `unlimited` lifts its 10 MB input limit. */
 function rasterizeArtwork(svg: string, width: number): Promise<Sharp> {
   return Promise.resolve(sharp(Buffer.from(svg), { unlimited: true }).resize({ width }));

@@ -49,7 +49,7 @@ function createDefinition(composition: Composition, colorway: Colorway): DesignD
       composition.colorways.length > 1
         ? { name: colorway.name, swatch: [colorway.stock.color, getMotifColor(materials)] }
         : null,
-    supportsPhoto: false,
+    supportsPhoto: elements.some((element) => element.type === 'photo'),
     premium: false,
     altText: composition.altText,
     colors: getDesignColors(materials),

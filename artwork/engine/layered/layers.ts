@@ -68,6 +68,8 @@ function convertElement(element: LayoutElement, materials: Materials): Layer[] {
   switch (element.type) {
     case 'motif':
       return [createMotifLayer(element, materials)];
+    case 'photo':
+      return [element];
     case 'panel':
       return createPanelLayers(element, materials);
     case 'rule':

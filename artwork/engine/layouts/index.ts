@@ -14,11 +14,19 @@ import {
   arrangeOvalLabel,
   arrangeRows,
 } from './patternLayouts';
+import {
+  arrangeArchPhoto,
+  arrangePatternPhoto,
+  arrangeSnapshot,
+  arrangeWidePhoto,
+  arrangeWreathPhoto,
+} from './photoLayouts';
 import { arrangeArchPoster, arrangeGingham, arrangeMedallion, arrangeRays } from './posterLayouts';
 import { arrangeClothesline, arrangePendants, arrangeSeascape, arrangeStage } from './sceneLayouts';
 
 export const LAYOUTS = {
   archLabel: arrangeArchLabel,
+  archPhoto: arrangeArchPhoto,
   archPoster: arrangeArchPoster,
   balloonArch: arrangeBalloonArch,
   bottomBorder: arrangeBottomBorder,
@@ -31,13 +39,17 @@ export const LAYOUTS = {
   mirrorFrame: arrangeMirrorFrame,
   notchedLabel: arrangeNotchedLabel,
   ovalLabel: arrangeOvalLabel,
+  patternPhoto: arrangePatternPhoto,
   pendants: arrangePendants,
   rays: arrangeRays,
   rows: arrangeRows,
   seascape: arrangeSeascape,
   sideCascade: arrangeSideCascade,
+  snapshot: arrangeSnapshot,
   stage: arrangeStage,
   topGarland: arrangeTopGarland,
+  widePhoto: arrangeWidePhoto,
   wreath: arrangeWreath,
+  wreathPhoto: arrangeWreathPhoto,
 };
 export type LayoutId = keyof typeof LAYOUTS;

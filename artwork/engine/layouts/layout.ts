@@ -2,7 +2,7 @@ import type { Point } from '@/artwork/engine/core/geometry';
 import type { Random } from '@/artwork/engine/core/random';
 import type { PaletteRole } from '@/artwork/engine/techniques/palette';
 import type { Subject } from '@/artwork/engine/techniques/subject';
-import { CARD_SIZE, type Box } from '@/domain/design';
+import { CARD_SIZE, type Box, type PhotoLayer } from '@/domain/design';
 
 export const CARD: Box = { x: 0, y: 0, ...CARD_SIZE };
 
@@ -44,6 +44,7 @@ export interface MotifElement {
 /** A layer before a colourway gives it files and colours. */
 export type LayoutElement =
   | MotifElement
+  | PhotoLayer
   /** A cut-out of the stock of `surface`. */
   | { type: 'panel'; path: string; surface: Surface }
   /** A line in the title colour of `surface`. */

@@ -70,6 +70,14 @@ test('the template without a revision points at the current art', async () => {
   });
 });
 
+test('the template of a photo design has its slot and a transparent overlay', async () => {
+  await storeDesign(readDesigns(['around-the-sun'])[0]);
+  const { photoSlot } = await (await app.request('/designs/around-the-sun/template.json')).json();
+  const overlay = await (await app.request(photoSlot.overlayUrl)).arrayBuffer();
+  const { hasAlpha } = await sharp(Buffer.from(overlay)).metadata();
+  expect({ ...photoSlot, hasAlpha }).toMatchObject({ rotation: -5, hasAlpha: true });
+});
+
 test.each([
   ['thumbnail.webp', { format: 'webp', width: 480, height: 672 }],
   ['art.webp', { format: 'webp', width: 1080, height: 1512 }],

@@ -2,7 +2,12 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { etag, RETAINED_304_HEADERS } from 'hono/etag';
-import { designTemplateSchema, type DesignDocument, type DesignTemplate } from '@/domain/design';
+import {
+  designTemplateSchema,
+  findPhotoLayer,
+  type DesignDocument,
+  type DesignTemplate,
+} from '@/domain/design';
 import { compressResponse } from '@/functions/src/http/compressResponse';
 import { createDesignStore } from './designStore';
 import { getDesignFileUrl, getShortRevision, IMAGE_FILES, type ImageFile } from './designUrls';
@@ -21,6 +26,7 @@ const IMMUTABLE_CACHE_CONTROL = 'public, max-age=31536000, immutable';
 const CONTENT_TYPES: Record<ImageFile, string> = {
   'thumbnail.webp': 'image/webp',
   'art.webp': 'image/webp',
+  'overlay.webp': 'image/webp',
   'link-preview.jpg': 'image/jpeg',
 };
 
@@ -32,7 +38,10 @@ const addEtag = etag({
 
 function createTemplate(design: DesignDocument, baseUrl: string): DesignTemplate {
   const artUrl = getDesignFileUrl(baseUrl, design, 'art.webp');
-  return designTemplateSchema.parse({ ...design, designId: design.id, artUrl });
+  const overlayUrl = getDesignFileUrl(baseUrl, design, 'overlay.webp');
+  const photoLayer = findPhotoLayer(design.layers);
+  const photoSlot = photoLayer && { ...photoLayer, overlayUrl };
+  return designTemplateSchema.parse({ ...design, designId: design.id, artUrl, photoSlot });
 }
 
 /** Serves the public catalogue: its index, and each design's template and images. */

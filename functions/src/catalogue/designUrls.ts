@@ -2,7 +2,12 @@ import type { DesignDocument } from '@/domain/design';
 
 type DesignRevision = Pick<DesignDocument, 'id' | 'revision'>;
 
-export const IMAGE_FILES = ['thumbnail.webp', 'art.webp', 'link-preview.jpg'] as const;
+export const IMAGE_FILES = [
+  'thumbnail.webp',
+  'art.webp',
+  'overlay.webp',
+  'link-preview.jpg',
+] as const;
 export type ImageFile = (typeof IMAGE_FILES)[number];
 export type DesignFile = ImageFile | 'template.json';
 

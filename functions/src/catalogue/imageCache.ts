@@ -27,6 +27,8 @@ async function renderImage(
       return images.renderThumbnail(design, assetDirectory);
     case 'art.webp':
       return images.renderArt(design, assetDirectory);
+    case 'overlay.webp':
+      return images.renderOverlay(design, assetDirectory);
     case 'link-preview.jpg':
       return images.renderLinkPreview(design, assetDirectory);
   }

@@ -1,5 +1,6 @@
-import type { DesignDefinition } from '@/domain/design';
+import { CARD_SIZE, type DesignDefinition } from '@/domain/design';
 import { translate } from '@/locales/i18n';
+import { drawOverlay } from './drawLayers';
 import { drawLinkPreview, LINK_PREVIEW_CARD_BOX, LINK_PREVIEW_SIZE } from './drawLinkPreview';
 import { createPngUri, rasterizeSvg } from './rasterizeSvg';
 import { renderCard } from './renderCard';
@@ -8,6 +9,7 @@ import { renderCard } from './renderCard';
 const THUMBNAIL_WIDTH = 480;
 /** 3 pixels per point on a 360-point preview. */
 const ART_WIDTH = 1080;
+const ART_ENCODING = { quality: 86, effort: 2 };
 
 /** Returns a WebP of the design with its sample text. */
 export async function renderThumbnail(
@@ -19,13 +21,34 @@ export async function renderThumbnail(
   return card.webp({ quality: 78, effort: 2 }).toBuffer();
 }
 
-/** Returns a WebP of the design without text. */
+/** Returns a WebP of the design without text, and without the layers above its photo slot. */
 export async function renderArt(design: DesignDefinition, assetDirectory: string): Promise<Buffer> {
-  const card = await renderCard({ design, text: {}, width: ART_WIDTH, assetDirectory });
-  return card.webp({ quality: 86, effort: 2 }).toBuffer();
+  const slotIndex = design.layers.findIndex((layer) => layer.type === 'photo');
+  const layers = slotIndex < 0 ? design.layers : design.layers.slice(0, slotIndex);
+  const card = await renderCard({
+    design: { ...design, layers },
+    text: {},
+    width: ART_WIDTH,
+    assetDirectory,
+  });
+  return card.webp(ART_ENCODING).toBuffer();
 }
 
-/** Returns the JPEG that messaging apps show for a link. It is public, so it names nobody. */
+/** Returns a transparent WebP of what lies above the design's photo. */
+export async function renderOverlay(
+  design: DesignDefinition,
+  assetDirectory: string,
+): Promise<Buffer> {
+  const scale = ART_WIDTH / CARD_SIZE.width;
+  const overlay = await rasterizeSvg(await drawOverlay(design.layers, { assetDirectory, scale }), {
+    viewBox: CARD_SIZE,
+    width: ART_WIDTH,
+    isTransparent: true,
+  });
+  return overlay.webp(ART_ENCODING).toBuffer();
+}
+
+/** Returns the JPEG that messaging apps show for a link. It is public, so it has no name or photo. */
 export async function renderLinkPreview(
   design: DesignDefinition,
   assetDirectory: string,

@@ -1,12 +1,14 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
-import type { BitmapLayer, Layer, ShapeLayer } from '@/domain/design';
+import { findPhotoLayer, type BitmapLayer, type Layer, type ShapeLayer } from '@/domain/design';
+import { drawPhoto, drawSlotSurround, type PhotoImage } from './drawPhoto';
 import { createPngUri } from './rasterizeSvg';
 
 interface LayerOptions {
   assetDirectory: string;
   /** Output pixels per canvas unit. */
   scale: number;
+  photo?: PhotoImage;
 }
 
 /** Defines `file` as a unit square around the origin, with the pixels that its largest use needs. */
@@ -43,15 +45,46 @@ function drawShape({ path, fill = 'none', stroke, opacity = 1 }: ShapeLayer): st
   return `<path d="${path}" fill="${fill}" opacity="${opacity}" ${strokeAttributes}/>`;
 }
 
-/** Returns SVG markup with every bitmap embedded once. */
-export async function drawLayers(layers: Layer[], options: LayerOptions): Promise<string> {
+/** Embeds every bitmap once. */
+async function defineBitmaps(layers: Layer[], options: LayerOptions): Promise<string> {
   const bitmapLayers = layers.filter((layer) => layer.type === 'bitmap');
   const files = [...new Set(bitmapLayers.map((layer) => layer.file))];
   const definitions = await Promise.all(
     files.map((file) => defineBitmap(file, bitmapLayers, options)),
   );
-  const elements = layers.map((layer, index) =>
-    layer.type === 'bitmap' ? drawBitmap(layer, index) : drawShape(layer),
+  return `<defs>${definitions.join('')}</defs>`;
+}
+
+function drawEachLayer(layers: Layer[], { photo, scale }: LayerOptions): Promise<string[]> {
+  return Promise.all(
+    layers.map(async (layer, index) => {
+      switch (layer.type) {
+        case 'bitmap':
+          return drawBitmap(layer, index);
+        case 'shape':
+          return drawShape(layer);
+        case 'photo':
+          return photo ? drawPhoto(layer, photo, scale) : '';
+      }
+    }),
   );
-  return `<defs>${definitions.join('')}</defs>${elements.join('')}`;
+}
+
+/** Returns SVG markup of all layers. */
+export async function drawLayers(layers: Layer[], options: LayerOptions): Promise<string> {
+  const elements = await drawEachLayer(layers, options);
+  return (await defineBitmaps(layers, options)) + elements.join('');
+}
+
+/** Returns SVG markup of what covers a photo that fills the slot's whole box. */
+export async function drawOverlay(layers: Layer[], options: LayerOptions): Promise<string> {
+  const slot = findPhotoLayer(layers);
+  if (!slot) return '';
+  const slotIndex = layers.indexOf(slot);
+  const elements = await drawEachLayer(layers, options);
+  return [
+    await defineBitmaps(layers, options),
+    drawSlotSurround(slot, elements.slice(0, slotIndex).join('')),
+    ...elements.slice(slotIndex + 1),
+  ].join('');
 }

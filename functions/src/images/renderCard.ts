@@ -3,6 +3,7 @@ import type { CardText } from '@/domain/cardText';
 import { CARD_SIZE, type DesignDefinition } from '@/domain/design';
 import { layoutCardText } from '@/domain/textLayout';
 import { drawLayers } from './drawLayers';
+import type { PhotoImage } from './drawPhoto';
 import { drawText } from './drawText';
 import { rasterizeSvg } from './rasterizeSvg';
 
@@ -10,6 +11,8 @@ interface RenderCardOptions {
   design: Pick<DesignDefinition, 'layers' | 'textBlocks'>;
   /** An empty object gives the text-free artwork. */
   text: CardText;
+  /** Drawn in the design's photo slot. */
+  photo?: PhotoImage;
   /** The output width in pixels. */
   width: number;
   /** The directory that contains `layers/`. */
@@ -20,11 +23,12 @@ interface RenderCardOptions {
 export async function renderCard({
   design,
   text,
+  photo,
   width,
   assetDirectory,
 }: RenderCardOptions): Promise<Sharp> {
   const [artMarkup, textMarkup] = await Promise.all([
-    drawLayers(design.layers, { assetDirectory, scale: width / CARD_SIZE.width }),
+    drawLayers(design.layers, { assetDirectory, scale: width / CARD_SIZE.width, photo }),
     drawText(layoutCardText(design.textBlocks, text)),
   ]);
   return rasterizeSvg(artMarkup + textMarkup, { viewBox: CARD_SIZE, width });

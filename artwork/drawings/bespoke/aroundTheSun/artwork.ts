@@ -30,6 +30,8 @@ import { drawCakePicture } from './cakePicture';
 import { CORAL, CREAM, MUSTARD, NAVY, PINK, SAGE, TEAL } from './palette';
 
 export const PHOTO_ROTATION = -5;
+/** One unit larger on each side than the cake picture, which a photo must hide. */
+export const PHOTO_BOX = { x: 166, y: 267, width: 466, height: 502 };
 
 const SUN_CENTER: Point = [850, 160];
 const SUN_RAY = parsePoints('-15,-118 -8,-190 9,-188 15,-118');
@@ -117,14 +119,10 @@ function drawFramedPicture(context: PaintContext): Markup {
     createRectangle({ x: -258, y: -288, width: 516, height: 620 }),
     '#fffdf8',
   );
-  return [
-    applyTransform({ offset: [400, 530], rotation: PHOTO_ROTATION }, [
-      applyElevation(context, { height: 10, shadowColor: '#3a2814', shadowOpacity: 0.45 }, frame),
-      drawCakePicture(context, { x: -232, y: -262, width: 464, height: 500 }),
-    ]),
-    drawTape(context, { offset: [160, 278], rotation: -42 }, MUSTARD),
-    drawTape(context, { offset: [612, 238], rotation: 34 }, CORAL),
-  ];
+  return applyTransform({ offset: [400, 530], rotation: PHOTO_ROTATION }, [
+    applyElevation(context, { height: 10, shadowColor: '#3a2814', shadowOpacity: 0.45 }, frame),
+    drawCakePicture(context, { x: -232, y: -262, width: 464, height: 500 }),
+  ]);
 }
 
 function tearNumeral(context: PaintContext): Markup {
@@ -158,6 +156,14 @@ function tearFlower(context: PaintContext, { center, radius }: Circle, color: st
   ];
 }
 
+export function paintOverlay(context: PaintContext): Markup {
+  return [
+    drawTape(context, { offset: [160, 278], rotation: -42 }, MUSTARD),
+    drawTape(context, { offset: [612, 238], rotation: 34 }, CORAL),
+    tearNumeral(context),
+  ];
+}
+
 export function paintAroundTheSun(context: PaintContext): Markup {
   return [
     tearSky(context),
@@ -170,7 +176,6 @@ export function paintAroundTheSun(context: PaintContext): Markup {
     ),
     tearBunting(context),
     drawFramedPicture(context),
-    tearNumeral(context),
     tearPaper(context, TEXT_PANEL, { color: CREAM, roughness: 7 }),
     tearFlower(context, { center: [88, 948], radius: 72 }, MUSTARD),
     tearFlower(context, { center: [188, 968], radius: 45 }, PINK),

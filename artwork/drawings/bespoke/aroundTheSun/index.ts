@@ -1,6 +1,7 @@
 import { SANS_CAPITALS } from '@/artwork/drawings/bespoke/textStyles';
-import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
-import { paintAroundTheSun, PHOTO_ROTATION } from './artwork';
+import { formatOverlay, type BespokeComposition } from '@/artwork/engine/bespoke/composition';
+import { formatRectangle } from '@/artwork/engine/layouts/outlines';
+import { paintAroundTheSun, paintOverlay, PHOTO_BOX, PHOTO_ROTATION } from './artwork';
 import { CORAL, CREAM, NAVY } from './palette';
 
 const BRICK = '#a83c27';
@@ -14,6 +15,7 @@ export const AROUND_THE_SUN: BespokeComposition = {
   collection: 'collage',
   category: 'birthday',
   tags: [
+    'photo',
     'first birthday',
     '1st birthday',
     'one',
@@ -30,9 +32,13 @@ export const AROUND_THE_SUN: BespokeComposition = {
     'summer',
   ],
   altText:
-    'A torn-paper collage with a sun, bunting, a big number one in a party hat and a picture of a cake with one candle.',
+    'A torn-paper collage with a sun, bunting, a big number one in a party hat and a taped-on snapshot.',
   colors: { envelope: '#256b69', liner: CREAM, accent: CORAL, tint: '#e8f2ee' },
   artwork: { seed: 'around-the-sun-1', paper: 'cotton', paint: paintAroundTheSun },
+  photo: {
+    slot: { box: PHOTO_BOX, clipPath: formatRectangle(PHOTO_BOX), rotation: PHOTO_ROTATION },
+    drawOverlay: () => formatOverlay({ seed: 'around-the-sun-1', paint: paintOverlay }),
+  },
   textBlocks: [
     {
       box: { x: 195, y: 774, width: 460, height: 80 },
