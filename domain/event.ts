@@ -3,6 +3,7 @@ import { wordingSchema } from './cardText';
 import { designIdSchema } from './design';
 import { scheduleSchema } from './eventSchedule';
 import { LIMITS } from './limits';
+import { photoSchema } from './photo';
 import { idSchema, instantSchema } from './primitives';
 import { recipientSchema } from './recipient';
 
@@ -15,6 +16,8 @@ export const eventContentSchema = scheduleSchema.extend({
   details: z.string().max(LIMITS.detailsLength),
   /** The host's replacements for the design's default wording. */
   wording: wordingSchema,
+  /** It is kept, but not shown, while the design has no photo slot. */
+  photo: photoSchema.nullable(),
   /** Added to the invitation email and text. */
   note: z.string().max(LIMITS.sendNoteLength),
 });

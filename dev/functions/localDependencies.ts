@@ -1,13 +1,14 @@
 import { resolve } from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
-import { getCurrentStack } from '@/dev/stack/stack';
+import { createFakeMediaStore } from '@/dev/media/fakeMediaStore';
+import { getCurrentStack, getMediaServerUrl } from '@/dev/stack/stack';
 import { getCurrentInstant } from '@/domain/primitives';
 import { createDependencies, type Dependencies } from '@/functions/src/dependencies';
 import type { Settings } from '@/functions/src/settings';
 import { createFakeReceiptVerifier } from './fakeReceiptVerifier';
 import { createLocalSettings } from './localSettings';
 
-/** Returns the production dependencies, pointed at the emulators, the inbox and a fake store. */
+/** Returns the production dependencies, pointed at the emulators, the inbox and the fakes. */
 export function createLocalDependencies(
   projectId: string = getCurrentStack().projectId,
   settings: Settings = createLocalSettings(getCurrentStack()),
@@ -18,6 +19,10 @@ export function createLocalDependencies(
   const dependencies = { ...createDependencies(app, settings, assetDirectory), getNow };
   return {
     ...dependencies,
+    mediaStore: createFakeMediaStore({
+      serverUrl: getMediaServerUrl(getCurrentStack()),
+      photosUrl: settings.PHOTOS_URL,
+    }),
     loadReceiptVerifier: (store) => Promise.resolve(createFakeReceiptVerifier(dependencies, store)),
   };
 }

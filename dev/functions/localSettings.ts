@@ -13,6 +13,7 @@ export function createLocalSettings(
     MAIL_FROM_ADDRESS: 'invitations@wrenvite.example',
     GUEST_PAGE_URL: getFunctionUrl(stack, 'guestPage'),
     CATALOGUE_URL: getFunctionUrl(stack, 'catalogue'),
+    PHOTOS_URL: getFunctionUrl(stack, 'photos'),
     SMS_ADDRESS_TEMPLATE: `{digits}@${SMS_GATEWAY_DOMAIN}`,
     SMS_COUNTRIES: 'US,CA,GB,IE,AU,NZ',
     OPERATOR_NAME: 'Example Paper Co.',

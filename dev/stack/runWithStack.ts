@@ -2,6 +2,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import getPort from 'get-port';
 import { startInboxPage } from '@/dev/inbox/inboxPage';
 import { startSmtpInbox } from '@/dev/inbox/smtpInbox';
+import { startMediaServer } from '@/dev/media/mediaServer';
 import { bundleFunctions } from '@/scripts/functions/bundleFunctions';
 import { getBindAddress, runUnderEmulators, type EmulatorName } from './emulators';
 import { assertProgramsInstalled } from './prerequisites';
@@ -36,6 +37,7 @@ export async function runWithStack(
     });
     const inbox = await startSmtpInbox({ port: stack.ports.smtp });
     startInboxPage(inbox.messages, { hostname: getBindAddress(stack), port: stack.ports.inbox });
+    await startMediaServer({ hostname: getBindAddress(stack), port: stack.ports.media });
   }
   return runUnderEmulators({ stack, emulators, workingDirectory, command });
 }

@@ -14,6 +14,7 @@ export const DEV_PORTS = {
   functions: 5001,
   inbox: 8025,
   smtp: 2525,
+  media: 8026,
   expo: 8081,
   // The Firebase CLI opens these for itself.
   firestoreWebSocket: 9150,
@@ -31,6 +32,10 @@ export function getFunctionUrl({ host, ports, projectId }: Stack, functionName: 
 
 export function getInboxUrl({ host, ports }: Stack): string {
   return `http://${host}:${ports.inbox}`;
+}
+
+export function getMediaServerUrl({ host, ports }: Stack): string {
+  return `http://${host}:${ports.media}`;
 }
 
 /** Returns the stack under which this process runs. Expo inlines the variable in the dev app. */

@@ -2,7 +2,9 @@ import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getCurrentInstant, type Instant } from '@/domain/primitives';
+import { createFirestoreMediaStore } from './adapters/firestoreMediaStore';
 import { createGatewaySmsSender } from './adapters/gatewaySmsSender';
+import type { MediaStore } from './adapters/mediaStore';
 import type { Mailer, SmsSender } from './adapters/messaging';
 import type { LoadReceiptVerifier } from './adapters/receiptVerifier';
 import { createReceiptVerifierLoader } from './adapters/receiptVerifierLoader';
@@ -19,6 +21,7 @@ export interface Dependencies {
   database: Database;
   mailer: Mailer;
   smsSender: SmsSender;
+  mediaStore: MediaStore;
   loadDesign: LoadDesign;
   loadReceiptVerifier: LoadReceiptVerifier;
   getNow: () => Instant;
@@ -38,6 +41,7 @@ export function createDependencies(
     database,
     mailer,
     smsSender: createGatewaySmsSender(mailer, settings),
+    mediaStore: createFirestoreMediaStore(database, settings.PHOTOS_URL),
     loadDesign: createDesignLoader(database),
     loadReceiptVerifier: createReceiptVerifierLoader(settings),
     getNow: getCurrentInstant,

@@ -6,6 +6,7 @@ const REQUIRED_VARIABLES = {
   MAIL_FROM_ADDRESS: 'invitations@example.com',
   GUEST_PAGE_URL: 'https://example.com/guestPage',
   CATALOGUE_URL: 'https://example.com/catalogue',
+  PHOTOS_URL: 'https://example.com/photos',
   OPERATOR_NAME: 'Example Paper Co.',
   OPERATOR_ADDRESS: '1 Example Street, Albany, NY 12207',
   OPERATOR_JURISDICTION: 'the State of New York',

@@ -20,6 +20,7 @@ const settingsSchema = z.object({
   MAIL_FROM_ADDRESS: z.email(),
   GUEST_PAGE_URL: baseUrlSchema,
   CATALOGUE_URL: baseUrlSchema,
+  PHOTOS_URL: baseUrlSchema,
   SMS_ADDRESS_TEMPLATE: addressTemplateSchema.default(''),
   SMS_SUBJECT: z.string().default(''),
   SMS_COUNTRIES: z

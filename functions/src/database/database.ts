@@ -17,6 +17,8 @@ import type {
   DeliveryJob,
   EventImage,
   Link,
+  MediaChunk,
+  PhotoRecord,
   RateLimitCounter,
   Report,
   SignInCode,
@@ -35,6 +37,8 @@ export interface Database {
   events: Collection<EventDocument>;
   deletedEvents: Collection<DeletedEvent>;
   links: Collection<Link>;
+  photos: Collection<PhotoRecord>;
+  media: Collection<MediaChunk>;
   deliveries: Collection<Delivery>;
   deliveryJobs: Collection<DeliveryJob>;
   subscriptions: Collection<Subscription>;
@@ -66,6 +70,8 @@ export function createDatabase(firestore: Firestore): Database {
     events: getCollection('events'),
     deletedEvents: getCollection('deletedEvents'),
     links: getCollection('links'),
+    photos: getCollection('photos'),
+    media: getCollection('media'),
     deliveries: getCollection('deliveries'),
     deliveryJobs: getCollection('deliveryJobs'),
     subscriptions: getCollection('subscriptions'),

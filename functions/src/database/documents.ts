@@ -87,3 +87,18 @@ export interface Report {
   userId: string;
   createdAt: Instant;
 }
+
+/** A `photos/{key}` document. The bytes are in the `MediaStore`. */
+export interface PhotoRecord {
+  uploaderId: string;
+  status: 'uploading' | 'stored' | 'deleting';
+  /** When the scheduler deletes the photo if no event uses it. Null while one is known to. */
+  usageCheckAt: Instant | null;
+}
+
+/** A `media/{key}-{index}` document: one part of a photo's bytes. */
+export interface MediaChunk {
+  key: string;
+  index: number;
+  bytes: Buffer;
+}

@@ -5,8 +5,10 @@ import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
+import { checkPhotoChange } from '@/functions/src/photos/photoUsage';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
 import { assertDesignAllowed } from '@/functions/src/subscriptions/assertDesignAllowed';
+import { assertPhotoAllowed } from './assertPhotoAllowed';
 
 type Request = CallableRequest<'uploadDraft'>;
 
@@ -30,6 +32,8 @@ export async function uploadDraft(
     eventId: request.eventId,
     userId: user.id,
   });
+  const { photo } = request.content;
+  await assertPhotoAllowed(dependencies, { photo, eventId: request.eventId, userId: user.id });
 
   const { database, getNow } = dependencies;
   const reference = database.events.doc(request.eventId);
@@ -42,12 +46,15 @@ export async function uploadDraft(
 
   return database.firestore.runTransaction(async (transaction) => {
     const event = (await transaction.get(reference)).data();
+    const photoChange = { previousKey: event?.photo?.key, nextKey: photo?.key, userId: user.id };
     if (!event && request.baseVersion === 0) {
       const deletion = await transaction.get(database.deletedEvents.doc(request.eventId));
       if (deletion.exists) throw new RefusalError({ reason: 'eventNotFound' });
       const recordUsages = await checkRateLimits(dependencies, transaction, [
         { limitName: 'newEventsPerUser', subject: user.id },
       ]);
+      const recordPhotoChange = await checkPhotoChange(dependencies, transaction, photoChange);
+      recordPhotoChange();
       recordUsages();
       transaction.create(reference, {
         ...changes,
@@ -67,6 +74,8 @@ export async function uploadDraft(
     if (!isBasedOnCurrentVersion(request, event))
       throw new RefusalError({ reason: 'versionConflict' });
 
+    const recordPhotoChange = await checkPhotoChange(dependencies, transaction, photoChange);
+    recordPhotoChange();
     const version = event.version + 1;
     transaction.set(reference, { ...event, ...changes, version });
     return { version };

@@ -20,6 +20,7 @@ export const RATE_LIMITS = {
   textsPerOwner: { maxCount: 500, windowMs: DAY_MS, reason: 'textLimitReached' },
   textsPerNumber: { maxCount: 10, windowMs: DAY_MS, reason: 'textLimitReached' },
   textsPerDeployment: { maxCount: 20_000, windowMs: DAY_MS, reason: 'textLimitReached' },
+  photosPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
   formsPerLink: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
   newEventsPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
   /** Each receipt costs a request to a store. */

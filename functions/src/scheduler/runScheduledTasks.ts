@@ -1,9 +1,15 @@
 import { sendAvailableDeliveries } from '@/functions/src/deliveries/worker';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { markPastEvents } from '@/functions/src/events/markPastEvents';
+import { deleteUnusedPhotos } from '@/functions/src/photos/deleteUnusedPhotos';
 import { recheckDueSubscriptions } from '@/functions/src/subscriptions/recheckDueSubscriptions';
 
-const TASKS = [sendAvailableDeliveries, markPastEvents, recheckDueSubscriptions];
+const TASKS = [
+  sendAvailableDeliveries,
+  markPastEvents,
+  recheckDueSubscriptions,
+  deleteUnusedPhotos,
+];
 
 /** Runs every minute. Runs can overlap, and a task that fails does not stop the others. */
 export async function runScheduledTasks(dependencies: Dependencies): Promise<void> {

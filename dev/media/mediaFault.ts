@@ -1,0 +1,18 @@
+export const MEDIA_FAULTS = ['none', 'refusal', 'timeout'] as const;
+export type MediaFault = (typeof MEDIA_FAULTS)[number];
+
+export const ALL_KEYS = 'all';
+
+/** Makes the media server at `serverUrl` fail for `key`, or for every key. */
+export async function setMediaFault(
+  serverUrl: string,
+  fault: MediaFault,
+  key = ALL_KEYS,
+): Promise<void> {
+  await fetch(`${serverUrl}/faults/${key}`, { method: 'PUT', body: fault });
+}
+
+export async function getMediaFault(serverUrl: string): Promise<MediaFault> {
+  const response = await fetch(`${serverUrl}/faults/${ALL_KEYS}`);
+  return (await response.text()) as MediaFault;
+}
