@@ -9,6 +9,7 @@ import type { LocalDate, LocalDateTime } from '@/domain/localDateTime';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
 import type { User } from '@/domain/user';
 import type { BillingService } from './billing/billingService';
+import type { CreatePhotoRequest, PhotoFiles, PhotoLibraryService } from './photos/photoServices';
 import type { Query, Unsubscribe } from './query';
 
 export interface AuthService {
@@ -97,6 +98,8 @@ export interface DeviceServices {
   connectivity: ConnectivityService;
   contacts: ContactsService;
   dateTimePicker: DateTimePickerService;
+  photoLibrary: PhotoLibraryService;
+  openPhotoFiles: (userId: string) => PhotoFiles;
   system: SystemService;
 }
 
@@ -104,6 +107,7 @@ export interface DeviceServices {
 export interface Services extends FirebaseServices, DeviceServices {
   billing: BillingService;
   catalogue: CatalogueService;
+  createPhotoRequest: CreatePhotoRequest;
   /** The address of the help and legal pages, without a trailing slash. */
   siteUrl: string;
 }

@@ -1,20 +1,40 @@
+import type { CallableRequest, CallableResponse } from '@/domain/callables';
 import { draftConflictSchema, hasLocalChanges, type Draft } from '@/domain/draft';
 import { getRefusalReason } from '@/domain/refusal';
 import type { CallFunction } from '@/services/services';
 import type { DraftStore } from './draftStore';
 
 /**
- * Sends a draft's local changes, if it has any, after every earlier upload has settled. Resolves to
+ * Sends a draft's local changes, if it has any, after its earlier upload has settled. Resolves to
  * the draft as it then is.
  */
 export type UploadDraft = (draftId: string) => Promise<Draft | undefined>;
 
-export function createDraftUploader(store: DraftStore, callFunction: CallFunction): UploadDraft {
+export function createDraftUploader(
+  store: DraftStore,
+  callFunction: CallFunction,
+  uploadPhoto: (key: string) => Promise<void>,
+): UploadDraft {
   const { recordUpload, removeDraft } = store.getState();
-  let lastUpload: Promise<unknown> = Promise.resolve();
+  const lastUploads = new Map<string, Promise<unknown>>();
+  const waitingUploads = new Map<string, Promise<Draft | undefined>>();
 
   function findDraft(draftId: string): Draft | undefined {
     return store.getState().drafts.find(({ id }) => id === draftId);
+  }
+
+  /** Only the server knows whether it has a photo, because it deletes those that stay unused. */
+  async function sendWithPhoto(
+    request: CallableRequest<'uploadDraft'>,
+  ): Promise<CallableResponse<'uploadDraft'>> {
+    const { photo } = request.content;
+    try {
+      return await callFunction('uploadDraft', request);
+    } catch (error) {
+      if (!photo || getRefusalReason(error) !== 'photoNotFound') throw error;
+      await uploadPhoto(photo.key);
+      return callFunction('uploadDraft', request);
+    }
   }
 
   async function sendChanges({
@@ -29,7 +49,7 @@ export function createDraftUploader(store: DraftStore, callFunction: CallFunctio
       await callFunction('deleteDraft', { eventId: id });
       removeDraft(id);
     } else {
-      const { version } = await callFunction('uploadDraft', {
+      const { version } = await sendWithPhoto({
         eventId: id,
         baseVersion,
         revision,
@@ -54,9 +74,16 @@ export function createDraftUploader(store: DraftStore, callFunction: CallFunctio
     return findDraft(draftId);
   }
 
-  return (draftId) => {
-    const upload = lastUpload.then(() => uploadDraft(draftId));
-    lastUpload = Promise.allSettled([upload]);
+  function enqueueUpload(draftId: string): Promise<Draft | undefined> {
+    const upload = Promise.allSettled([lastUploads.get(draftId)]).then(() => {
+      waitingUploads.delete(draftId);
+      return uploadDraft(draftId);
+    });
+    lastUploads.set(draftId, upload);
+    waitingUploads.set(draftId, upload);
     return upload;
-  };
+  }
+
+  // Callers share an upload that has not started, so retries do not accumulate behind a slow photo.
+  return (draftId) => waitingUploads.get(draftId) ?? enqueueUpload(draftId);
 }

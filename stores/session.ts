@@ -1,8 +1,10 @@
 import { createStorage } from '@/services/device/storage';
+import { createPhotoClient } from '@/services/photos/photoClient';
 import type { CallFunction, Services } from '@/services/services';
 import { loadDraftStore } from './draftPersistence';
 import type { DraftStore } from './draftStore';
 import { createDraftUploader, type UploadDraft } from './draftUploader';
+import { createPhotoStore, type PhotoStore } from './photoStore';
 import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
 import { createQueryCache, type QueryCache } from './queryCache';
 import { evictOldSnapshots } from './snapshotEviction';
@@ -12,6 +14,7 @@ export interface Session {
   userId: string;
   draftStore: DraftStore;
   uploadDraft: UploadDraft;
+  photoStore: PhotoStore;
   purchaseStore: PurchaseStore;
   queryCache: QueryCache;
   clearStorage: () => Promise<void>;
@@ -34,12 +37,19 @@ export async function loadSession(
     console.warn('Snapshots were not evicted', error),
   );
 
+  const photoFiles = services.openPhotoFiles(userId);
+  const photoClient = createPhotoClient(photoFiles, services.createPhotoRequest, signal);
+  const photoStore = createPhotoStore(photoFiles, photoClient);
+
   return {
     userId,
     draftStore,
-    uploadDraft: createDraftUploader(draftStore, callFunction),
+    uploadDraft: createDraftUploader(draftStore, callFunction, photoStore.getState().uploadPhoto),
+    photoStore,
     purchaseStore: createPurchaseStore(userId, services.billing, callFunction),
     queryCache: createQueryCache(storage),
-    clearStorage: storage.destroy,
+    async clearStorage() {
+      await Promise.all([storage.destroy(), photoFiles.removeAll()]);
+    },
   };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Wren } from '@/components/brand/Wren';
 import { CardArtwork, type CardArtworkProps } from '@/components/designs/CardArtwork';
 import { Paper } from '@/components/designs/Paper';
+import { CroppedPhoto } from '@/components/photos/CroppedPhoto';
 import type { DesignTemplate } from '@/domain/design';
 import type { EventContent } from '@/domain/event';
 import { getCardText } from '@/domain/invitationText';
@@ -20,6 +21,10 @@ export function InvitationCard({ content, template, ...props }: InvitationCardPr
       <CardArtwork
         template={template}
         text={getCardText(content, template.defaultWording)}
+        photoView={
+          content.photo &&
+          template.photoSlot && <CroppedPhoto photo={content.photo} slot={template.photoSlot.box} />
+        }
         {...props}
       />
     );

@@ -5,6 +5,7 @@ import { getCurrentStack, getFunctionUrl } from '@/dev/stack/stack';
 import { createCatalogueService } from '@/services/catalogue/catalogueService';
 import { createFirebaseClients, type FirebaseClients } from '@/services/firebase/firebaseClients';
 import { createFirebaseServices } from '@/services/firebase/firebaseServices';
+import { createPhotoRequestFactory } from '@/services/firebase/photoRequests';
 import type { DeviceServices, Services } from '@/services/services';
 
 export function connectEmulatorClients(persistence: Persistence): FirebaseClients {
@@ -23,6 +24,10 @@ export function createEmulatorServices(
   return {
     ...createFirebaseServices(clients),
     catalogue: createCatalogueService(getFunctionUrl(getCurrentStack(), 'catalogue')),
+    createPhotoRequest: createPhotoRequestFactory(
+      clients.auth,
+      getFunctionUrl(getCurrentStack(), 'photos'),
+    ),
     siteUrl: getFunctionUrl(getCurrentStack(), 'site'),
   };
 }

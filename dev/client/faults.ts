@@ -14,10 +14,18 @@ interface Faults {
 
 /** It is stored, so that a restart can be tried while offline. */
 export const useFaults = create(
-  persist((): Faults => ({ network: 'online', store: 'available', contactsAccess: 'granted', photoAccess: 'granted' }), {
-    name: 'dev/faults',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): Faults => ({
+      network: 'online',
+      store: 'available',
+      contactsAccess: 'granted',
+      photoAccess: 'granted',
+    }),
+    {
+      name: 'dev/faults',
+      storage: createJSONStorage(() => AsyncStorage),
+    },
+  ),
 );
 
 function addOfflineSwitch(connectivity: ConnectivityService): ConnectivityService {

@@ -3,6 +3,8 @@ import { systemService } from '@/services/device/systemService';
 import type { ConnectivityService, DeviceServices } from '@/services/services';
 import { previewContacts } from './previewContacts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { openPreviewPhotoFiles } from './previewPhotoFiles';
+import { previewPhotoLibrary } from './previewPhotoLibrary';
 
 const browserConnectivity: ConnectivityService = {
   subscribe(listener) {
@@ -17,7 +19,7 @@ const browserConnectivity: ConnectivityService = {
 
 /** Acts like a visit to the system settings in which the user allows access and comes back. */
 function openSettings(): Promise<void> {
-  useFaults.setState({ contactsAccess: 'granted' });
+  useFaults.setState({ contactsAccess: 'granted', photoAccess: 'granted' });
   document.dispatchEvent(new Event('visibilitychange'));
   return Promise.resolve();
 }
@@ -27,5 +29,7 @@ export const previewServices: DeviceServices = {
   connectivity: browserConnectivity,
   contacts: previewContacts,
   dateTimePicker: { presentation: 'inline', Picker: PreviewDateTimePicker },
+  photoLibrary: previewPhotoLibrary,
+  openPhotoFiles: openPreviewPhotoFiles,
   system: { ...systemService, openSettings, setColorScheme: () => undefined },
 };

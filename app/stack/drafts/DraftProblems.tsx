@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { Draft } from '@/domain/draft';
 import { useConflictActions, useHasSaveFailed } from '@/hooks/useDrafts';
+import { DraftPhotoProblem } from './DraftPhotoProblem';
 
 /** Reports a draft that the phone could not store or that the server refused. */
 export function DraftProblems({ draft }: { draft: Draft }): ReactElement {
@@ -27,6 +28,7 @@ export function DraftProblems({ draft }: { draft: Draft }): ReactElement {
       {hasSaveFailed && (
         <Banner tone="error" title={t('saveFailed.title')} message={t('saveFailed.message')} />
       )}
+      <DraftPhotoProblem draft={draft} />
       {draft.conflict && (
         <Banner
           tone="error"

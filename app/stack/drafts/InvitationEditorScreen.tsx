@@ -21,6 +21,7 @@ import { useDesignTemplate } from '@/hooks/useDesigns';
 import { useDraftActions, useHasSaveFailed } from '@/hooks/useDrafts';
 import { useNow } from '@/hooks/useNow';
 import { DraftGate } from './DraftGate';
+import { DraftPhotoField } from './DraftPhotoField';
 import { DraftProblems } from './DraftProblems';
 
 type ScreenProps = MainScreenProps<'InvitationEditor'>;
@@ -73,6 +74,7 @@ function InvitationEditor({
         }
       >
         <DraftProblems draft={draft} />
+        {template && <DraftPhotoField draft={draft} template={template} />}
         <InvitationForm
           content={content}
           errors={(showsErrors && errors) || {}}
