@@ -1,5 +1,6 @@
 import { mkdir, rm } from 'node:fs/promises';
 import getPort from 'get-port';
+import type { SMTPServerOptions } from 'smtp-server';
 import { startInboxPage } from '@/dev/inbox/inboxPage';
 import { startSmtpInbox } from '@/dev/inbox/smtpInbox';
 import { bundleFunctions } from '@/scripts/functions/bundleFunctions';
@@ -12,6 +13,7 @@ interface StackOptions {
   command: string;
   emulators?: EmulatorName[];
   isWatching?: boolean;
+  inboxHooks?: Pick<SMTPServerOptions, 'onRcptTo'>;
 }
 
 /** It is inside the workspace, so that the bundle resolves the workspace's dependencies. */
@@ -22,7 +24,12 @@ function getWorkingDirectory({ projectId }: Stack): string {
 /** Starts the inbox and the emulators, runs the command and returns its exit code. */
 export async function runWithStack(
   stack: Stack,
-  { command, emulators = ['auth', 'firestore', 'functions'], isWatching = false }: StackOptions,
+  {
+    command,
+    emulators = ['auth', 'firestore', 'functions'],
+    isWatching = false,
+    inboxHooks,
+  }: StackOptions,
 ): Promise<number> {
   assertProgramsInstalled();
   const workingDirectory = getWorkingDirectory(stack);
@@ -34,7 +41,7 @@ export async function runWithStack(
       packageDirectory: `${workingDirectory}/bundle`,
       isWatching,
     });
-    const inbox = await startSmtpInbox({ port: stack.ports.smtp });
+    const inbox = await startSmtpInbox({ port: stack.ports.smtp, ...inboxHooks });
     startInboxPage(inbox.messages, { hostname: getBindAddress(stack), port: stack.ports.inbox });
   }
   return runUnderEmulators({ stack, emulators, workingDirectory, command });
