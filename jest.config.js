@@ -1,5 +1,8 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['/\\.cache/'];
+const ESBUILD_TRANSFORMER = '<rootDir>/tests/support/esbuildTransformer.js';
 
 /** Creates a project that runs on Node without React Native. */
 function createNodeProject(displayName, testMatch) {
@@ -8,7 +11,7 @@ function createNodeProject(displayName, testMatch) {
     testMatch: [`<rootDir>/${testMatch}`],
     moduleNameMapper,
     modulePathIgnorePatterns,
-    transform: { '\\.(js|tsx?)$': '<rootDir>/tests/support/esbuildTransformer.js' },
+    transform: { '\\.(js|tsx?)$': ESBUILD_TRANSFORMER },
     // These packages are published as ES modules only.
     transformIgnorePatterns: [
       '/node_modules/(?!(p-map|fontkit|brotli|dfa|unicode-properties|unicode-trie)/)',
@@ -16,11 +19,74 @@ function createNodeProject(displayName, testMatch) {
   };
 }
 
+/** Name prefixes of the packages that are published as Flow, TypeScript or ES modules. */
+const UNCOMPILED_PACKAGES = [
+  '@?expo',
+  '@?firebase',
+  '@?react-native',
+  '@react-navigation',
+  '@shopify',
+  'lucide',
+  'standard-navigation',
+  'uuid',
+];
+
+/** Creates a project that runs the code of one phone platform over mocked native modules. */
+function createAppProject(platform) {
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [, ...babelPluginPatterns] = transformIgnorePatterns;
+  return {
+    displayName: `app-${platform}`,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{app,components,hooks,services,stores}/**/*.test.{ts,tsx}'],
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Jest ignores the `react-native` field through which Metro finds this source.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    modulePathIgnorePatterns,
+    transform: {
+      // These are large, plain ES modules, which esbuild compiles much faster than Babel does.
+      '/node_modules/@?firebase/.+\\.js$': ESBUILD_TRANSFORMER,
+      '\\.mjs$': 'babel-jest',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      ...babelPluginPatterns,
+    ],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/app/setup/nativeModules.ts',
+      '<rootDir>/tests/support/app/setup/consoleGuard.ts',
+    ],
+  };
+}
+
+/** Like `createAppProject`, with a network connection to the emulators. */
+function createAcceptanceProject(platform) {
+  const project = createAppProject(platform);
+  return {
+    ...project,
+    displayName: `acceptance-${platform}`,
+    testMatch: ['<rootDir>/tests/acceptance/*.test.tsx'],
+    globalSetup: '<rootDir>/tests/support/app/setup/publishCatalogue.js',
+    testEnvironment: '<rootDir>/tests/support/app/setup/acceptanceEnvironment.js',
+    setupFilesAfterEnv: [
+      ...project.setupFilesAfterEnv,
+      '<rootDir>/tests/support/app/setup/acceptanceHooks.ts',
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
+  // Tests often wait for the emulators, so two workers pay off even on two cores.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   projects: [
     createNodeProject('unit', '{artwork,config,constants,domain,locales}/**/*.test.ts'),
     createNodeProject('server', '{dev,functions/src,scripts}/**/*.test.{ts,tsx}'),
     createNodeProject('rules', 'tests/rules/*.test.ts'),
+    ...['ios', 'android'].map(createAppProject),
+    ...['ios', 'android'].map(createAcceptanceProject),
   ],
 };

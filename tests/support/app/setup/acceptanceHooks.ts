@@ -1,0 +1,20 @@
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+import { closeApp } from '@/tests/support/app/app';
+import { closeDatabase } from '@/tests/support/app/database';
+import { fetchFromPhone } from '@/tests/support/app/network';
+
+// These allow for cold starts of the functions on a busy machine.
+jest.setTimeout(180_000);
+configure({ asyncUtilTimeout: Number(process.env.H_TIMEOUT ?? 60_000) });
+
+// The SDK logs an error whenever a connection is slow.
+setLogLevel('silent');
+globalThis.fetch = fetchFromPhone;
+
+beforeEach(() => {
+  // Server data arrives at any time, so React schedules its own work as it does on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+afterEach(closeApp);
+afterAll(closeDatabase);

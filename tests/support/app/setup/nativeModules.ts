@@ -1,0 +1,77 @@
+import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import {
+  APP_STATE_EVENT,
+  getNetworkState,
+  phone as mockPhone,
+  resetPhone,
+  type PickerDialog,
+} from '@/tests/support/app/phone';
+import { contactsModule } from './contactsModule';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+// FlashList's own `jestSetup` refers to an export that the package does not have.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 100 }),
+}));
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: mockPhone.region }],
+  getCalendars: () => [{ timeZone: mockPhone.timeZone }],
+}));
+
+globalThis.expo.modules.ExpoContactsNext = contactsModule;
+
+function createPickerModule(mode: PickerDialog['mode']) {
+  return {
+    open: (options: PickerDialog['options']) =>
+      new Promise((resolve) => {
+        mockPhone.pickerDialog = { mode, options, resolve };
+      }),
+    dismiss: async () => {
+      mockPhone.pickerDialog = null;
+    },
+  };
+}
+
+const nativeModules = {
+  RNCDatePicker: createPickerModule('date'),
+  RNCTimePicker: createPickerModule('time'),
+  RNCMaterialDatePicker: createPickerModule('date'),
+  RNCMaterialTimePicker: createPickerModule('time'),
+  RNCNetInfo: {
+    configure: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+    getCurrentState: async () => getNetworkState(),
+  },
+};
+for (const [name, value] of Object.entries(nativeModules))
+  Object.defineProperty(NativeModules, name, { value });
+
+jest
+  .mocked(AppState.addEventListener)
+  .mockImplementation((_type, listener) =>
+    DeviceEventEmitter.addListener(APP_STATE_EVENT, listener),
+  );
+
+beforeEach(async () => {
+  resetPhone();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+});
