@@ -9,7 +9,7 @@ export interface AppConfig {
 const variablesSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
-  EXPO_PUBLIC_CATALOGUE_URL: z.url(),
+  EXPO_PUBLIC_CATALOGUE_URL: z.url({ protocol: /^https?$/ }),
 });
 
 export function readAppConfig(): AppConfig {

@@ -29,6 +29,9 @@ export interface ContactAddress extends LabelledValue {
 const MOBILE_LABEL = /mobi|móvil|cell|celular|iphone|portable|handy/i;
 const FAX_OR_PAGER_LABEL = /fax|pager/i;
 const PHONE_QUERY = /^[\d\s()+.-]+$/;
+/** A national number such as "07400 123456" loses this digit in its international form. */
+const TRUNK_PREFIX = /^0(?=\d)/;
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 function extractDigits(text: string): string {
   return text.replace(/\D/g, '');
@@ -60,7 +63,8 @@ export function searchContacts<Item extends { searchText: string }>(
   contacts: Item[],
   query: string,
 ): Item[] {
-  return filterBySearchText(contacts, PHONE_QUERY.test(query) ? extractDigits(query) : query);
+  if (!PHONE_QUERY.test(query)) return filterBySearchText(contacts, query);
+  return filterBySearchText(contacts, extractDigits(query).replace(TRUNK_PREFIX, ''));
 }
 
 /** Returns the valid addresses in order of preference: emails, mobile numbers, other numbers. */
@@ -99,7 +103,7 @@ export function convertContact(
 ): Omit<Recipient, 'id'> {
   const addresses = [chosenAddress, ...listContactAddresses(contact, region)];
   return {
-    name: contact.name.slice(0, LIMITS.recipientNameLength),
+    name: contact.name.slice(0, LIMITS.recipientNameLength).replace(TRAILING_HIGH_SURROGATE, ''),
     email: addresses.find(({ channel }) => channel === 'email')?.value ?? null,
     phoneE164: addresses.find(({ channel }) => channel === 'sms')?.value ?? null,
     channel: chosenAddress.channel,

@@ -11,7 +11,6 @@ import { recipientSchema } from './recipient';
 
 /** The refusals which mean that the event has changed, been sent or been deleted elsewhere. */
 export const draftConflictSchema = z.enum(['versionConflict', 'alreadySent', 'eventNotFound']);
-export type DraftConflict = z.infer<typeof draftConflictSchema>;
 
 export const draftSchema = z.object({
   id: idSchema,

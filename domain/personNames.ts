@@ -1,7 +1,7 @@
 const FIRST_LETTER = /^\p{L}/u;
 
 export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? '';
+  return name.trim().split(/[\s,]+/)[0] ?? '';
 }
 
 /** Returns the first letters of the first and last words that start with a letter. */

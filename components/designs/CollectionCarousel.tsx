@@ -54,9 +54,7 @@ export function CollectionCarousel({ designs, filter, onChange }: FilterProps): 
                 </View>
               </Row>
               <Column>
-                <Text variant="label" color={isSelected ? 'primary' : 'text'}>
-                  {title}
-                </Text>
+                <Text variant="label">{title}</Text>
                 <Text variant="caption" color="textMuted">
                   {caption}
                 </Text>

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 const FORMAT_VERSION = 1;
+/** The unwritten value of a key whose latest change is a removal. */
+const REMOVED = Symbol('removed');
 
 /** JSON values in AsyncStorage, each with the format version under which it was written. */
 export interface Storage {
@@ -29,11 +31,18 @@ export function createStorage(namespace: string): Storage {
   async function writeLatestValue(key: string): Promise<void> {
     if (isDestroyed || !unwrittenValues.has(key)) return;
     const value = unwrittenValues.get(key);
-    await AsyncStorage.setItem(
-      prefix + key,
-      JSON.stringify({ formatVersion: FORMAT_VERSION, value }),
-    );
+    if (value === REMOVED) {
+      await AsyncStorage.removeItem(prefix + key);
+    } else {
+      const json = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
+      await AsyncStorage.setItem(prefix + key, json);
+    }
     if (unwrittenValues.get(key) === value) unwrittenValues.delete(key);
+  }
+
+  function writeValue(key: string, value: unknown): Promise<void> {
+    unwrittenValues.set(key, value);
+    return enqueue(() => writeLatestValue(key));
   }
 
   async function listKeys(keyPrefix: string): Promise<string[]> {
@@ -45,6 +54,8 @@ export function createStorage(namespace: string): Storage {
 
   return {
     listKeys,
+    write: writeValue,
+    remove: (key) => writeValue(key, REMOVED),
 
     async read(key, schema) {
       const recordSchema = z.object({
@@ -59,13 +70,6 @@ export function createStorage(namespace: string): Storage {
         return null;
       }
     },
-
-    write(key, value) {
-      unwrittenValues.set(key, value);
-      return enqueue(() => writeLatestValue(key));
-    },
-
-    remove: (key) => enqueue(() => AsyncStorage.removeItem(prefix + key)),
 
     destroy() {
       isDestroyed = true;
