@@ -13,6 +13,7 @@ import { ScrollBody } from './ScrollBody';
 import { Column, Row } from './Stack';
 import { BottomPanel } from './Surface';
 import { Text } from './Text';
+import { ToastView } from './ToastHost';
 
 export interface SheetProps {
   title: string;
@@ -77,6 +78,8 @@ export function Sheet({
           </BottomPanel>
         </Entrance>
       </KeyboardAvoidingView>
+      {/* A native modal covers the toast that `ToastHost` draws. */}
+      <ToastView />
     </Modal>
   );
 }

@@ -12,18 +12,10 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 /** Draws the toast that `showToast` set, above the tab bar or a screen's main button. */
-export function ToastHost(): ReactElement | null {
+export function ToastView(): ReactElement | null {
   const { colors, shadows } = useTheme();
   const bottom = useTabBarInset();
   const toast = useToastStore((state) => state.toast);
-  useAnnouncement(toast?.message);
-
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(dismissToast, DURATIONS_MS.toast);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   if (!toast) return null;
   const { message, action } = toast;
 
@@ -51,6 +43,20 @@ export function ToastHost(): ReactElement | null {
       </Entrance>
     </KeyboardStickyView>
   );
+}
+
+/** Draws, announces and dismisses each toast. The app has one of these. */
+export function ToastHost(): ReactElement {
+  const toast = useToastStore((state) => state.toast);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(dismissToast, DURATIONS_MS.toast);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return <ToastView />;
 }
 
 const styles = StyleSheet.create({
