@@ -9,9 +9,6 @@ declare module 'i18next' {
   }
 }
 
-type Namespace = keyof typeof en;
-const NAMESPACES = Object.keys(en) as [Namespace, ...Namespace[]];
-
 export const i18n = createInstance();
 
 void i18n.init({
@@ -24,4 +21,4 @@ void i18n.init({
 });
 
 /** Translates a `namespace:key` outside React components. */
-export const translate = i18n.getFixedT(null, NAMESPACES);
+export const translate = i18n.t;

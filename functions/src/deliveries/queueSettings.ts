@@ -14,8 +14,8 @@ export const SMTP_CONNECTION_COUNT = 10;
 export const LEASE_SIZE = 100;
 /** One read checks that this many deliveries are still due. */
 export const GROUP_SIZE = 10;
-/** Keeps the connections busy while another group reads or records. */
-export const CONCURRENT_GROUP_COUNT = 3;
+/** Keeps the connections busy while other groups read or record, and during the next lease. */
+export const CONCURRENT_GROUP_COUNT = 5;
 
 /** The delays before the second and third attempts. */
 export const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS];

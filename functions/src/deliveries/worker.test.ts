@@ -9,6 +9,8 @@ import {
 import { createDeliveredEvent, createQueuedEvent } from '@/tests/support/server/events';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 import {
+  CONCURRENT_GROUP_COUNT,
+  GROUP_SIZE,
   LEASE_DURATION_MS,
   LEASE_SIZE,
   WORKER_CUTOFF_MS,
@@ -106,8 +108,10 @@ describe('a delivery whose worker has crashed', () => {
 });
 
 describe('a worker that reaches its cut-off with deliveries still leased', () => {
+  const guestCount = (CONCURRENT_GROUP_COUNT + 1) * GROUP_SIZE;
+
   beforeEach(async () => {
-    await createQueuedEvent(server, { guests: buildRecipients(40) });
+    await createQueuedEvent(server, { guests: buildRecipients(guestCount) });
     const { mailer } = server.dependencies;
     const { sendEmail } = mailer;
     jest.spyOn(mailer, 'sendEmail').mockImplementationOnce((to, content) => {
@@ -126,7 +130,7 @@ describe('a worker that reaches its cut-off with deliveries still leased', () =>
   it('releases them to the next scheduler run', async () => {
     await server.runScheduledTasks();
 
-    expect(server.relay.messages).toHaveLength(40);
+    expect(server.relay.messages).toHaveLength(guestCount);
   });
 });
 
