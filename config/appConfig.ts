@@ -10,7 +10,7 @@ export interface AppConfig {
   siteUrl: string;
 }
 
-const baseUrlSchema = z.url().transform((url) => url.replace(/\/$/, ''));
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 
 const variablesSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),

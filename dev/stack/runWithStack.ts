@@ -1,5 +1,6 @@
 import { mkdir, rm } from 'node:fs/promises';
 import getPort from 'get-port';
+import type { SMTPServerOptions } from 'smtp-server';
 import { startInboxPage } from '@/dev/inbox/inboxPage';
 import { startSmtpInbox } from '@/dev/inbox/smtpInbox';
 import { startMediaServer } from '@/dev/media/mediaServer';
@@ -13,6 +14,7 @@ interface StackOptions {
   command: string;
   emulators?: EmulatorName[];
   isWatching?: boolean;
+  inboxHooks?: Pick<SMTPServerOptions, 'onRcptTo'>;
 }
 
 /** It is inside the workspace, so that the bundle resolves the workspace's dependencies. */
@@ -23,7 +25,12 @@ function getWorkingDirectory({ projectId }: Stack): string {
 /** Starts the inbox and the emulators, runs the command and returns its exit code. */
 export async function runWithStack(
   stack: Stack,
-  { command, emulators = ['auth', 'firestore', 'functions'], isWatching = false }: StackOptions,
+  {
+    command,
+    emulators = ['auth', 'firestore', 'functions'],
+    isWatching = false,
+    inboxHooks,
+  }: StackOptions,
 ): Promise<number> {
   assertProgramsInstalled();
   const workingDirectory = getWorkingDirectory(stack);
@@ -35,7 +42,7 @@ export async function runWithStack(
       packageDirectory: `${workingDirectory}/bundle`,
       isWatching,
     });
-    const inbox = await startSmtpInbox({ port: stack.ports.smtp });
+    const inbox = await startSmtpInbox({ port: stack.ports.smtp, ...inboxHooks });
     startInboxPage(inbox.messages, { hostname: getBindAddress(stack), port: stack.ports.inbox });
     await startMediaServer({ hostname: getBindAddress(stack), port: stack.ports.media });
   }
