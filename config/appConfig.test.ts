@@ -4,6 +4,7 @@ const VARIABLES = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'wrenvite',
   EXPO_PUBLIC_CATALOGUE_URL: 'https://wrenvite.example/catalogue/',
+  EXPO_PUBLIC_PHOTOS_URL: 'https://wrenvite.example/photos',
 };
 
 afterEach(() => jest.restoreAllMocks());
@@ -15,6 +16,7 @@ describe('readAppConfig', () => {
     expect(readAppConfig()).toEqual({
       firebase: { apiKey: 'key', projectId: 'wrenvite' },
       catalogueUrl: 'https://wrenvite.example/catalogue',
+      photosUrl: 'https://wrenvite.example/photos',
     });
   });
 

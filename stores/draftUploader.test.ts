@@ -8,7 +8,7 @@ function createUploader(overrides: Partial<Draft> = {}) {
   const draft = buildDraft({ editCount: 1, ...overrides });
   const store = createDraftStore([draft]);
   const callFunction = jest.fn().mockResolvedValue({ version: 2 });
-  const uploadDraft = createDraftUploader(store, callFunction);
+  const uploadDraft = createDraftUploader(store, callFunction, jest.fn());
   return {
     callFunction,
     uploadDraft: () => uploadDraft(draft.id),
@@ -40,6 +40,15 @@ describe('uploading an edited draft', () => {
     });
 
     expect(hasLocalChanges(await uploadDraft())).toBe(true);
+  });
+
+  it('makes one attempt for all the uploads that are waiting when it fails', async () => {
+    const { uploadDraft, callFunction } = createUploader();
+    callFunction.mockRejectedValue(new Error('Timeout'));
+
+    await Promise.allSettled([uploadDraft(), uploadDraft(), uploadDraft()]);
+
+    expect(callFunction).toHaveBeenCalledTimes(1);
   });
 
   it('repeats the same request after a failure', async () => {

@@ -3,13 +3,9 @@ export type MediaFault = (typeof MEDIA_FAULTS)[number];
 
 export const ALL_KEYS = 'all';
 
-/** Makes the media server at `serverUrl` fail for `key`, or for every key. */
-export async function setMediaFault(
-  serverUrl: string,
-  fault: MediaFault,
-  key = ALL_KEYS,
-): Promise<void> {
-  await fetch(`${serverUrl}/faults/${key}`, { method: 'PUT', body: fault });
+/** Makes the media server at `serverUrl` fail for every key. */
+export async function setMediaFault(serverUrl: string, fault: MediaFault): Promise<void> {
+  await fetch(`${serverUrl}/faults/${ALL_KEYS}`, { method: 'PUT', body: fault });
 }
 
 export async function getMediaFault(serverUrl: string): Promise<MediaFault> {

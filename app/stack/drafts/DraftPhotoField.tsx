@@ -26,7 +26,7 @@ export function DraftPhotoField({ draft, template }: DraftPhotoFieldProps): Reac
       photo={draft.content.photo}
       slot={template.photoSlot}
       isLocked={!isSubscribed}
-      isWaitingForNetwork={isNew && !isOnline}
+      isWaitingForNetwork={isNew && isSubscribed && !isOnline}
       renderCard={(photoView) => (
         <InvitationCard content={draft.content} template={template} photoView={photoView} />
       )}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DeviceEventEmitter } from 'react-native';
+import type { Size } from '@/domain/photo';
 import type { ContactsAccess } from '@/services/services';
 
 export const APP_STATE_EVENT = 'appStateChange';
@@ -36,6 +37,11 @@ function createPhone() {
     contacts: [] as NativeContact[],
     /** The contacts that the user adds in iOS's picker for limited access. */
     unsharedContacts: [] as NativeContact[],
+    photoAccess: 'granted' as 'granted' | 'denied',
+    /** What the user chooses in the photo picker. Null cancels it. */
+    pickedPhoto: { width: 3000, height: 4000 } as Size | 'unreadable' | null,
+    /** A file upload waits for this halfway. */
+    uploadDelay: Promise.resolve(),
     /** The open date or time dialog on Android. */
     pickerDialog: null as PickerDialog | null,
   };

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { deleteFiles } from '@/tests/support/app/files';
 import {
   APP_STATE_EVENT,
   getNetworkState,
@@ -9,6 +10,7 @@ import {
   type PickerDialog,
 } from '@/tests/support/app/phone';
 import { contactsModule } from './contactsModule';
+import { connectFileTransfers, imageManipulatorModule, imagePickerModule } from './photoModules';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -36,6 +38,9 @@ jest.mock('expo-localization', () => ({
 }));
 
 globalThis.expo.modules.ExpoContactsNext = contactsModule;
+globalThis.expo.modules.ExponentImagePicker = imagePickerModule;
+globalThis.expo.modules.ExpoImageManipulator = imageManipulatorModule;
+connectFileTransfers();
 
 function createPickerModule(mode: PickerDialog['mode']) {
   return {
@@ -72,6 +77,7 @@ jest
 
 beforeEach(async () => {
   resetPhone();
+  deleteFiles();
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });
