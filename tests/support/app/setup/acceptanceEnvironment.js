@@ -27,12 +27,12 @@ module.exports = class AcceptanceEnvironment extends ReactNativeEnvironment {
     this.global.setTimeout = (callback, delayMs = 0, ...parameters) => {
       const timer = setTimeout(callback, Math.min(delayMs, MAX_DELAY_MS), ...parameters);
       this.timers.push(timer);
-      return timer;
+      // Closing a Firestore connection starts a timer of 45 s, which would keep Jest running.
+      return timer.unref();
     };
   }
 
   async teardown() {
-    // Closing a Firestore connection starts a timer of 45 s, which would keep Jest running.
     this.timers.forEach(clearTimeout);
     await super.teardown();
   }

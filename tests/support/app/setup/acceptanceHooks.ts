@@ -6,7 +6,7 @@ import { fetchFromPhone } from '@/tests/support/app/network';
 
 // These allow for cold starts of the functions on a busy machine.
 jest.setTimeout(180_000);
-configure({ asyncUtilTimeout: Number(process.env.H_TIMEOUT ?? 60_000) });
+configure({ asyncUtilTimeout: 60_000 });
 
 // The SDK logs an error whenever a connection is slow.
 setLogLevel('silent');
