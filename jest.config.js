@@ -25,7 +25,6 @@ const UNCOMPILED_PACKAGES = [
   '@?firebase',
   '@?react-native',
   '@react-navigation',
-  '@shopify',
   'lucide',
   'standard-navigation',
   'uuid',
@@ -57,6 +56,7 @@ function createAppProject(platform) {
     ],
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/app/setup/nativeModules.ts',
+      '<rootDir>/tests/support/app/setup/storeModule.ts',
       '<rootDir>/tests/support/app/setup/consoleGuard.ts',
     ],
   };

@@ -5,6 +5,7 @@ const VARIABLES = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'wrenvite',
   EXPO_PUBLIC_CATALOGUE_URL: 'https://wrenvite.example/catalogue/',
   EXPO_PUBLIC_PHOTOS_URL: 'https://wrenvite.example/photos',
+  EXPO_PUBLIC_SITE_URL: 'https://wrenvite.example/site',
 };
 
 afterEach(() => jest.restoreAllMocks());
@@ -17,6 +18,7 @@ describe('readAppConfig', () => {
       firebase: { apiKey: 'key', projectId: 'wrenvite' },
       catalogueUrl: 'https://wrenvite.example/catalogue',
       photosUrl: 'https://wrenvite.example/photos',
+      siteUrl: 'https://wrenvite.example/site',
     });
   });
 

@@ -79,6 +79,12 @@ describe('convertContact', () => {
     });
   });
 
+  it('leaves out a landline that was not chosen, since a household shares it', () => {
+    const email = { channel: 'email', label: 'home', value: 'zo@example.com' } as const;
+
+    expect(convertContact({ ...ZOE, phones: [landline] }, email, 'US').phoneE164).toBeNull();
+  });
+
   it('shortens a long name without leaving half of an emoji', () => {
     const letters = 'a'.repeat(LIMITS.recipientNameLength - 1);
 

@@ -124,6 +124,8 @@ export const designTemplateSchema = designContentSchema.extend({
   designId: designIdSchema,
   /** The layers below the photo slot, or all layers, flattened to one text-free bitmap. */
   artUrl: z.string(),
+  /** Shown while `artUrl` loads. */
+  placeholderUri: z.string(),
   /** `overlayUrl` is the bitmap above the photo. It also hides the photo outside `clipPath`. */
   photoSlot: photoSlotSchema.extend({ overlayUrl: z.string() }).optional(),
 });

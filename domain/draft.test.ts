@@ -64,8 +64,11 @@ describe('reconcileDrafts', () => {
     expect(reconcileDrafts([draft], [newerEvent], randomUUID)).toEqual([draft]);
   });
 
-  it('keeps a new draft that has not been edited yet', () => {
-    const draft = buildDraft({ baseVersion: 0 });
+  it.each([
+    ['has not been edited yet', 0],
+    ['was uploaded after the snapshot was taken', 1],
+  ])('keeps a new draft that %s', (_, baseVersion) => {
+    const draft = buildDraft({ baseVersion, isListed: false });
 
     expect(reconcileDrafts([draft], [], randomUUID)).toEqual([draft]);
   });

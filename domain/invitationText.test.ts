@@ -1,4 +1,4 @@
-import { buildContent } from '@/tests/support/builders';
+import { buildContent, buildPublishedEvent } from '@/tests/support/builders';
 import { evaluateInTimeZone } from '@/tests/support/evaluateInTimeZone';
 import {
   formatInvitationSms,
@@ -111,5 +111,16 @@ describe('formatInvitationSms', () => {
       '"No gifts, please"',
       'RSVP or opt out:',
     ]);
+  });
+});
+
+describe('a wedding on June 10, 2028', () => {
+  it.each([
+    ['2028-03-01T12:00:00.000Z', 'Saturday, June 10 at 4 PM'],
+    ['2027-01-09T12:00:00.000Z', 'Saturday, June 10, 2028 at 4 PM'],
+  ])('that was sent at %s reads "%s"', (sentAt, expectedText) => {
+    const event = buildPublishedEvent({ startsAt: '2028-06-10T20:00:00.000Z', sentAt });
+
+    expect(getCardText(event, {}).dateTime).toBe(expectedText);
   });
 });

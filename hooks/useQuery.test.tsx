@@ -1,5 +1,6 @@
 import { act, renderHookAsync } from '@testing-library/react-native';
 import { z } from 'zod';
+import { deviceServices } from '@/services/device/deviceServices';
 import type { Query, QueryObserver } from '@/services/query';
 import { setIsOnline } from '@/stores/connectivityStore';
 import { loadSession } from '@/stores/session';
@@ -17,7 +18,7 @@ async function renderQuery(userId = 'dana') {
       return () => observers.delete(observer);
     },
   };
-  const session = await loadSession(userId, jest.fn());
+  const session = await loadSession(userId, deviceServices, new AbortController().signal);
   const hook = await renderHookAsync((isActive) => useQuery(query, isActive), {
     initialProps: true,
     wrapper: ({ children }) => <SessionContext value={session}>{children}</SessionContext>,

@@ -66,7 +66,7 @@ export function AdSlot(): ReactElement {
     <View
       style={[
         styles.slot,
-        { backgroundColor: colors.surface, borderColor: colors.divider, paddingBottom },
+        { borderColor: colors.divider, paddingBottom },
         isKeyboardVisible && styles.hidden,
       ]}
     >

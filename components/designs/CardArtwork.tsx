@@ -13,11 +13,13 @@ export interface CardArtworkProps extends CardTextLayerProps, Pick<PaperProps, '
 
 /** A design's bitmap with live text over it. It takes the width of its parent. */
 export function CardArtwork({ shadow, photoView, ...textProps }: CardArtworkProps): ReactElement {
-  const { designId, artUrl, altText, photoSlot } = textProps.template;
+  const { designId, artUrl, placeholderUri, altText, photoSlot } = textProps.template;
   return (
     <Paper shadow={shadow}>
       <Image
         source={artUrl}
+        placeholder={{ uri: placeholderUri }}
+        placeholderContentFit="fill"
         alt={altText}
         recyclingKey={designId}
         cachePolicy="memory-disk"

@@ -41,6 +41,7 @@ export function DesignGrid({
       scrollResetKey={resultKey}
       data={designs}
       numColumns={2}
+      initialNumToRender={3}
       horizontalInset={GUTTER / 2}
       bottomInset={bottomInset}
       ListHeaderComponent={header}
@@ -78,7 +79,7 @@ export function DesignGridSkeleton(): ReactElement {
         <SkeletonBlock height={66} radius={RADII.md} />
       </Column>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-        <View key={index} style={[styles.tile, styles.skeletonTile]}>
+        <View key={index} style={styles.tile}>
           <SkeletonBlock height="auto" radius={RADII.artwork} style={styles.skeletonCard} />
           <SkeletonBlock width="60%" height={14} />
         </View>
@@ -89,9 +90,8 @@ export function DesignGridSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { marginHorizontal: -GUTTER / 2 },
-  tile: { gap: 10, paddingHorizontal: GUTTER / 2, paddingBottom: SPACING.xl },
+  tile: { width: '50%', gap: 10, paddingHorizontal: GUTTER / 2, paddingBottom: SPACING.xl },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: GUTTER / 2 },
   skeletonFilters: { width: '100%', paddingHorizontal: GUTTER / 2, paddingVertical: SPACING.lg },
-  skeletonTile: { width: '50%' },
   skeletonCard: { aspectRatio: CARD_ASPECT_RATIO },
 });

@@ -31,9 +31,7 @@ export function RecipientList({ recipients, onEdit, onRemove }: RecipientListPro
     const name = getDisplayName(recipient, region);
     const address = formatAddress(recipient, region);
     return (
-      // Without the key, the list would recycle an open row onto another recipient.
       <SwipeableRow
-        key={recipient.id}
         actions={[
           {
             label: t('edit'),

@@ -1,8 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
 import { GUTTER, SPACING } from '@/constants/layout';
 
-interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
+/** Fills the tallest phone with the shortest rows. */
+const INITIAL_ROW_COUNT = 14;
+/** In screen heights. A mounted row can hold a listener or download an image. */
+const WINDOW_SIZE = 5;
+
+interface ListProps<Item> extends Omit<FlatListProps<Item>, 'contentContainerStyle'> {
   /** The list scrolls to its top when this changes. */
   scrollResetKey?: string;
   bottomInset?: number;
@@ -16,19 +21,19 @@ export function List<Item extends { id: string }>({
   horizontalInset = GUTTER,
   ...props
 }: ListProps<Item>): ReactElement {
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlatList<Item>>(null);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
-      keyExtractor={(item) => item.id}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: horizontalInset, paddingBottom: bottomInset }}
       {...props}
     />

@@ -2,30 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useFaults } from '@/dev/client/faults';
-import { PRODUCTS } from '@/domain/plans';
 import type { Receipt } from '@/domain/receipt';
-import type { StorePrice } from '@/domain/storePrices';
 import type {
   BillingService,
   PurchaseEvent,
   StorePurchase,
 } from '@/services/billing/billingService';
+import { FAKE_PRICES } from './fakePrices';
 import { createFakeReceipt } from './fakeReceipt';
 
 const APPROVAL_DELAY_MS = 10_000;
-
-const AMOUNTS = {
-  plus: { monthly: 4.99, yearly: 39.99 },
-  family: { monthly: 8.99, yearly: 71.99 },
-  pro: { monthly: 19.99, yearly: 159.99 },
-};
-
-export const FAKE_PRICES: StorePrice[] = PRODUCTS.map(({ id, planId, period }) => ({
-  productId: id,
-  amount: AMOUNTS[planId][period],
-  displayPrice: `$${AMOUNTS[planId][period]}`,
-  currency: 'USD',
-}));
 
 interface Order {
   productId: string;

@@ -1,3 +1,4 @@
+import './silenceDebugLogs';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { createLocalDependencies } from './localDependencies';
 

@@ -6,17 +6,19 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { toInstant, toLocalDateTime, type LocalDateTime } from '@/domain/localDateTime';
 import type { DateTimePickerProps, DateTimePickerService } from '@/services/services';
+import { systemService } from './systemService';
 
 type NativeProps = Pick<
   AndroidNativeProps,
   'mode' | 'timeZoneName' | 'value' | 'minimumDate' | 'maximumDate' | 'onValueChange' | 'onDismiss'
 >;
 
-/** The picker edits a value that has no zone. In UTC, no hour is skipped and no name is unknown. */
-const PICKER_TIME_ZONE = 'UTC';
-
-function toPickerDate(value: LocalDateTime): Date {
-  return new Date(toInstant(value, PICKER_TIME_ZONE));
+/**
+ * The picker edits a value that has no zone, and UTC skips no hour. Android's calendar reads its
+ * bounds in the phone's zone, whatever zone it is given.
+ */
+function getPickerTimeZone(mode: DateTimePickerProps['mode']): string {
+  return Platform.OS === 'android' && mode === 'date' ? systemService.getTimeZone() : 'UTC';
 }
 
 function toNativeProps({
@@ -27,14 +29,15 @@ function toNativeProps({
   onChange,
   onDismiss,
 }: DateTimePickerProps): NativeProps {
+  const timeZone = getPickerTimeZone(mode);
+  const toPickerDate = (local: LocalDateTime): Date => new Date(toInstant(local, timeZone));
   return {
     mode,
-    timeZoneName: PICKER_TIME_ZONE,
+    timeZoneName: timeZone,
     value: toPickerDate(value),
     minimumDate: minimumDate ? toPickerDate({ date: minimumDate, time: '00:00' }) : undefined,
     maximumDate: maximumDate ? toPickerDate({ date: maximumDate, time: '23:59' }) : undefined,
-    onValueChange: (_event, date) =>
-      onChange(toLocalDateTime(date.toISOString(), PICKER_TIME_ZONE)),
+    onValueChange: (_event, date) => onChange(toLocalDateTime(date.toISOString(), timeZone)),
     onDismiss,
   };
 }

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { Draft } from '@/domain/draft';
 import { createSendableContentSchema } from '@/domain/eventValidation';
@@ -20,6 +21,7 @@ import { useDesignTemplate } from '@/hooks/useDesigns';
 import { useDraftActions } from '@/hooks/useDrafts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
+import { usePhotoUpload } from '@/hooks/usePhotos';
 import { useSendInvitations } from '@/hooks/useSendInvitations';
 import { AllowanceBanner } from './AllowanceBanner';
 import { DraftGate, resetToDashboard } from './DraftGate';
@@ -34,6 +36,7 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
   const template = useDesignTemplate(draft.content.designId).data;
   const { changeContent } = useDraftActions();
   const content = createSendableContentSchema(useNow()).safeParse(draft.content).data;
+  const photoUpload = usePhotoUpload(draft.content.photo?.key);
   const counts = countByChannel(guests);
   const send = useSendInvitations(draftId, () => {
     if (navigation.isFocused()) resetToDashboard(navigation, draftId);
@@ -71,7 +74,12 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
         )}
       </ScrollBody>
       <ActionBar>
-        {send.failure && isOnline && (
+        {photoUpload?.status === 'uploading' && (
+          <Text variant="footnote" color="textMuted" align="center">
+            {t('uploadingPhoto', { percent: Math.round(100 * photoUpload.fraction) })}
+          </Text>
+        )}
+        {send.failure && isOnline && photoUpload?.status !== 'failed' && (
           <Banner tone="error" message={send.failure.message}>
             {send.failure.reason === 'subscriptionRequired' && (
               <Button label={t('seePlans')} variant="text" size="small" onPress={openPaywall} />

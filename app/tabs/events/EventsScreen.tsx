@@ -88,7 +88,7 @@ export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactEle
         <List
           data={items}
           renderItem={renderItem}
-          getItemType={({ type }) => type}
+
           ListHeaderComponent={header}
           ListHeaderComponentStyle={styles.listHeader}
           bottomInset={bottomInset}

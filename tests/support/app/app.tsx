@@ -3,6 +3,7 @@ import { deleteApp } from 'firebase/app';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { App } from '@/app/App';
 import { connectEmulatorClients, createEmulatorServices } from '@/dev/client/emulatorServices';
+import { storeBillingService } from '@/services/billing/storeBillingService';
 import { deviceServices } from '@/services/device/deviceServices';
 import type { FirebaseClients } from '@/services/firebase/firebaseClients';
 import { createReactNativePersistence } from '@/services/firebase/reactNativePersistence';
@@ -18,7 +19,11 @@ let clients: FirebaseClients | null = null;
 export async function launchApp(host?: Host) {
   clients = connectEmulatorClients(createReactNativePersistence());
   if (!phone.isServerReachable) await disableNetwork(clients.firestore);
-  const services = { ...deviceServices, ...createEmulatorServices(clients) };
+  const services = {
+    ...deviceServices,
+    ...createEmulatorServices(clients),
+    billing: storeBillingService,
+  };
 
   if (host) await services.auth.signIn(host.customToken);
   render(<App services={services} />);

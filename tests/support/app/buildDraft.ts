@@ -14,6 +14,7 @@ export function buildDraft({
     baseVersion: 1,
     revision: { copyId: randomUUID(), editCount },
     uploadedEditCount: 0,
+    isListed: true,
     conflict: null,
     isDeleted: false,
     updatedAt: TEST_NOW,

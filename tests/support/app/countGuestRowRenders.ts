@@ -7,7 +7,7 @@ import { replyAsGuest } from './guestPage';
 import { expectNoText, findRole, pressButton } from './interactions';
 import { launchAtDashboard } from './screens';
 
-/** The rows that fill the mocked viewport. The list mounts them over several frames. */
+/** The rows that fill a phone's screen. */
 const VISIBLE_ROW_COUNT = 9;
 
 /** Each render of a row creates a new props object for its root element. */

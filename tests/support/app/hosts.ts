@@ -23,6 +23,9 @@ export async function createHost(overrides: Partial<User> = {}): Promise<Host> {
     tier: 'free',
     tierProductId: null,
     tierExpiresAt: null,
+    tierStore: null,
+    tierRenewal: null,
+    recipientUsage: null,
     createdAt: new Date().toISOString(),
     ...overrides,
   };

@@ -15,6 +15,11 @@ class XMLHttpRequest extends NodeXMLHttpRequest {
   }
 }
 
+/** The emulator can close an idle connection just as a request reuses it. */
+function fetchOnNewConnection(url, options = {}) {
+  return fetch(url, { ...options, headers: { ...options.headers, Connection: 'close' } });
+}
+
 /** React Native's environment, with the network APIs that the Firebase SDK uses on a phone. */
 module.exports = class AcceptanceEnvironment extends ReactNativeEnvironment {
   timers = [];
@@ -23,7 +28,7 @@ module.exports = class AcceptanceEnvironment extends ReactNativeEnvironment {
     await super.setup();
     this.global.XMLHttpRequest = XMLHttpRequest;
     // Expo replaces the global `fetch` with one that needs a native module.
-    this.global.nodeFetch = fetch;
+    this.global.nodeFetch = fetchOnNewConnection;
     this.global.setTimeout = (callback, delayMs = 0, ...parameters) => {
       const timer = setTimeout(callback, Math.min(delayMs, MAX_DELAY_MS), ...parameters);
       this.timers.push(timer);

@@ -24,14 +24,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-// FlashList's own `jestSetup` refers to an export that the package does not have.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 100 }),
-}));
-
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: mockPhone.region }],
   getCalendars: () => [{ timeZone: mockPhone.timeZone }],
