@@ -79,7 +79,8 @@ function createAcceptanceProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also compiles the modules that it loads lazily.
+  testTimeout: 180_000,
   // Tests often wait for the emulators, so two workers pay off even on two cores.
   maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   projects: [

@@ -2,12 +2,15 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { hasLocalChanges, type Draft } from '@/domain/draft';
+import { MINUTE_MS } from '@/domain/primitives';
 import { useEvents } from './useEvents';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
 
 const DEBOUNCE_MS = 1500;
-const RETRY_INTERVAL_MS = 30_000;
+/** A retry can include a photo of several megabytes, so the delay grows quickly. */
+const BACKOFF_FACTOR = 4;
+const MAX_DELAY_MS = 30 * MINUTE_MS;
 
 function needsUpload(draft: Draft): boolean {
   return hasLocalChanges(draft) && (draft.isDeleted || !draft.conflict);
@@ -35,14 +38,17 @@ export function useDraftSync(): void {
 
   useEffect(() => {
     if (!isOnline || changedDrafts.length === 0) return;
-    // A draft whose upload fails stays in `changedDrafts`, so the interval retries it.
-    const uploadAll = (): void =>
-      void Promise.allSettled(changedDrafts.map(({ id }) => uploadDraft(id)));
-    const debounceTimer = setTimeout(uploadAll, DEBOUNCE_MS);
-    const retryTimer = setInterval(uploadAll, RETRY_INTERVAL_MS);
-    return () => {
-      clearTimeout(debounceTimer);
-      clearInterval(retryTimer);
-    };
+    let timer: ReturnType<typeof setTimeout>;
+
+    // A successful upload changes `changedDrafts`, which cancels the retry.
+    function scheduleUploads(delayMs: number): void {
+      timer = setTimeout(() => {
+        void Promise.allSettled(changedDrafts.map(({ id }) => uploadDraft(id)));
+        scheduleUploads(Math.min(delayMs * BACKOFF_FACTOR, MAX_DELAY_MS));
+      }, delayMs);
+    }
+
+    scheduleUploads(DEBOUNCE_MS);
+    return () => clearTimeout(timer);
   }, [uploadDraft, isOnline, changedDrafts]);
 }

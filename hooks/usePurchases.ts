@@ -1,4 +1,6 @@
 import { useEffect, useReducer, useState } from 'react';
+import { useStore } from 'zustand';
+import { MINUTE_MS } from '@/domain/primitives';
 import type { StorePrice } from '@/domain/storePrices';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
@@ -7,7 +9,7 @@ import { useSession } from './useSession';
 /** Listens to the store for the whole session, and completes purchases that were interrupted. */
 export function usePurchaseSync(): void {
   const { billing } = useServices();
-  const { handleEvent, syncPurchases } = useSession().purchaseStore.getState();
+  const { needsSync, handleEvent, syncPurchases } = useStore(useSession().purchaseStore);
   const isOnline = useIsOnline();
 
   useEffect(() => billing.subscribe((event) => void handleEvent(event)), [billing, handleEvent]);
@@ -15,6 +17,12 @@ export function usePurchaseSync(): void {
   useEffect(() => {
     if (isOnline) void syncPurchases();
   }, [isOnline, syncPurchases]);
+
+  useEffect(() => {
+    if (!isOnline || !needsSync) return;
+    const timer = setInterval(() => void syncPurchases(), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [isOnline, needsSync, syncPurchases]);
 }
 
 interface StorePrices {

@@ -5,12 +5,13 @@ const productId = 'wrenvite.plus.yearly';
 
 function setUpStore() {
   const purchase = {
+    productId,
     receipt: { store: 'appStore', token: 'token' },
     finish: jest.fn(async () => undefined),
   };
   const billing = {
     requestPurchase: jest.fn(async () => undefined),
-    listPurchases: async () => [purchase],
+    listPurchases: jest.fn(async () => []),
   };
   const callFunction = jest.fn(async () => ({ productId }));
   const store = createPurchaseStore('user-id', billing, callFunction);
@@ -53,6 +54,34 @@ describe('purchaseStore', () => {
     expect(purchase.finish).toHaveBeenCalled();
   });
 
+  it('does not replace the subscription of another account', async () => {
+    const { buyProduct, billing, purchase, callFunction } = setUpStore();
+    billing.listPurchases.mockResolvedValue([purchase]);
+    callFunction.mockRejectedValue(new RefusalError({ reason: 'subscriptionOfAnotherUser' }));
+
+    await buyProduct('wrenvite.pro.yearly');
+
+    expect(billing.requestPurchase).not.toHaveBeenCalled();
+  });
+
+  it('keeps waiting when the store replays the purchase of another product', async () => {
+    const { buyProduct, handleEvent, purchase, getStatus } = setUpStore();
+    await buyProduct('wrenvite.pro.yearly');
+
+    await handleEvent({ type: 'purchased', purchase });
+
+    expect(getStatus()).toBe('purchasing');
+  });
+
+  it('completes a change that the store answers with the current purchase', async () => {
+    const { buyProduct, billing, purchase, getStatus } = setUpStore();
+    billing.requestPurchase.mockResolvedValue(purchase);
+
+    await buyProduct('wrenvite.plus.monthly');
+
+    expect(getStatus()).toBe('succeeded');
+  });
+
   it('reports no progress for a renewal', async () => {
     const { handleEvent, purchase, getStatus } = setUpStore();
 
@@ -72,8 +101,9 @@ describe('purchaseStore', () => {
   });
 
   it('verifies the existing purchase when the product is already owned', async () => {
-    const { buyProduct, handleEvent, getStatus } = setUpStore();
+    const { buyProduct, handleEvent, billing, purchase, getStatus } = setUpStore();
     await buyProduct(productId);
+    billing.listPurchases.mockResolvedValue([purchase]);
 
     await handleEvent({ type: 'alreadyOwned' });
 

@@ -1,31 +1,22 @@
 import { createStore, type StoreApi } from 'zustand';
-import { getErrorMessage } from '@/domain/errorMessage';
-import { getRefusalReason } from '@/domain/refusal';
 import type {
   BillingService,
   PurchaseEvent,
   StorePurchase,
 } from '@/services/billing/billingService';
 import type { CallFunction } from '@/services/services';
+import { isWorthRetrying, verifyPurchases, type Verification } from './purchaseVerification';
 
 export type PurchaseProgress =
-  | {
-      status:
-        | 'idle'
-        | 'purchasing'
-        | 'restoring'
-        | 'verifying'
-        | 'pending'
-        | 'cancelled'
-        | 'failed'
-        | 'nothingToRestore';
-    }
-  /** The store has the purchase, but the server has not granted it. */
-  | { status: 'unverified'; message: string }
-  | { status: 'succeeded'; productId: string };
+  | { status: 'idle' | 'purchasing' | 'restoring' | 'verifying' }
+  | { status: 'pending' | 'cancelled' | 'failed' }
+  | Verification;
 
 interface PurchaseState {
   progress: PurchaseProgress;
+  requestedProductId: string | null;
+  /** Whether the latest verification failed for a reason that can pass. */
+  needsSync: boolean;
   buyProduct: (productId: string) => Promise<void>;
   restorePurchases: () => Promise<void>;
   /** Verifies the purchases that the store already holds, and reports the outcome. */
@@ -43,76 +34,71 @@ export function createPurchaseStore(
   billing: BillingService,
   callFunction: CallFunction,
 ): PurchaseStore {
-  /** Finishes `purchase` only once the server has an answer for it. Until then the store keeps it. */
-  async function verifyPurchase(purchase: StorePurchase): Promise<PurchaseProgress> {
-    let outcome: PurchaseProgress;
-    try {
-      outcome = { status: 'succeeded', ...(await callFunction('verifyReceipt', purchase.receipt)) };
-    } catch (error) {
-      if (getRefusalReason(error) !== 'subscriptionInactive')
-        return { status: 'unverified', message: getErrorMessage(error) };
-      outcome = { status: 'nothingToRestore' };
-    }
-    // If finishing fails, the store delivers the purchase again at the next start.
-    await Promise.allSettled([purchase.finish()]);
-    return outcome;
-  }
-
-  async function verifyPurchases(
-    pendingPurchases: Promise<StorePurchase[]>,
-  ): Promise<PurchaseProgress> {
-    try {
-      const outcomes = await Promise.all((await pendingPurchases).map(verifyPurchase));
-      return (
-        outcomes.find(({ status }) => status === 'succeeded') ??
-        outcomes.find(({ status }) => status === 'unverified') ?? { status: 'nothingToRestore' }
-      );
-    } catch {
-      return { status: 'failed' };
-    }
-  }
-
   return createStore<PurchaseState>((set, get) => {
+    async function verifyAll(purchases: StorePurchase[]): Promise<Verification> {
+      const verification = await verifyPurchases(callFunction, purchases);
+      set({ needsSync: isWorthRetrying(verification) });
+      return verification;
+    }
+
     async function trackProgress(
       status: 'restoring' | 'verifying',
-      outcome: Promise<PurchaseProgress>,
+      verification: Promise<Verification>,
     ): Promise<void> {
       set({ progress: { status } });
-      set({ progress: await outcome });
+      set({ progress: await verification.catch(() => ({ status: 'failed' }) as const) });
+    }
+
+    async function requestPurchase(productId: string): Promise<void> {
+      // A purchase replaces the store account's subscription, which may be another user's.
+      const existing = await verifyAll(await billing.listPurchases());
+      if (existing.status === 'unverified') return set({ progress: existing });
+
+      const purchase = await billing.requestPurchase(productId, userId);
+      if (purchase && get().progress.status === 'purchasing')
+        await trackProgress('verifying', verifyAll([purchase]));
     }
 
     return {
       progress: { status: 'idle' },
+      requestedProductId: null,
+      needsSync: false,
 
       async buyProduct(productId) {
         if (get().progress.status === 'purchasing') return;
-        set({ progress: { status: 'purchasing' } });
-        await billing
-          .requestPurchase(productId, userId)
-          .catch(() => get().handleEvent({ type: 'failed' }));
+        set({ progress: { status: 'purchasing' }, requestedProductId: productId });
+        await requestPurchase(productId).catch(() => get().handleEvent({ type: 'failed' }));
       },
 
-      restorePurchases: () =>
-        trackProgress('restoring', verifyPurchases(billing.restorePurchases())),
-      retryVerification: () => trackProgress('verifying', verifyPurchases(billing.listPurchases())),
+      restorePurchases() {
+        set({ requestedProductId: null });
+        return trackProgress('restoring', billing.restorePurchases().then(verifyAll));
+      },
+
+      retryVerification() {
+        set({ requestedProductId: null });
+        return trackProgress('verifying', billing.listPurchases().then(verifyAll));
+      },
 
       async syncPurchases() {
-        await verifyPurchases(billing.listPurchases());
+        await Promise.allSettled([billing.listPurchases().then(verifyAll)]);
       },
 
       async handleEvent(event) {
-        // The stores also report renewals and replay unfinished purchases, which no one waits for.
-        const isAwaited = ['purchasing', 'pending'].includes(get().progress.status);
+        const { progress, requestedProductId, retryVerification } = get();
+        const isBuying = progress.status === 'purchasing' || progress.status === 'pending';
         if (event.type === 'purchased') {
-          const outcome = verifyPurchase(event.purchase);
-          await (isAwaited ? trackProgress('verifying', outcome) : outcome);
-        } else if (isAwaited) {
-          if (event.type === 'alreadyOwned') await get().retryVerification();
+          // The stores also report renewals and replay old purchases, which no one waits for.
+          const isAwaited = isBuying && event.purchase.productId === requestedProductId;
+          const verification = verifyAll([event.purchase]);
+          await (isAwaited ? trackProgress('verifying', verification) : verification);
+        } else if (isBuying) {
+          if (event.type === 'alreadyOwned') await retryVerification();
           else set({ progress: { status: event.type } });
         }
       },
 
-      resetProgress: () => set({ progress: { status: 'idle' } }),
+      resetProgress: () => set({ progress: { status: 'idle' }, requestedProductId: null }),
     };
   });
 }

@@ -15,7 +15,7 @@ export interface QueryEntry<Data> {
 export interface QueryCache {
   store: StoreApi<Record<string, QueryEntry<unknown>>>;
   restoreSnapshot: (query: Query<unknown>) => Promise<void>;
-  /** All watchers of a cache key share one subscription. */
+  /** All watchers of a cache key share one subscription. A new watcher restarts a failed one. */
   watchQuery: (query: Query<unknown>) => Unsubscribe;
   retryQuery: (query: Query<unknown>) => void;
 }
@@ -50,8 +50,16 @@ export function createQueryCache(storage: Storage): QueryCache {
     };
   }
 
+  function retryQuery(query: Query<unknown>): void {
+    const subscription = subscriptions.get(query.cacheKey);
+    if (!subscription) return;
+    subscription.unsubscribe();
+    subscription.unsubscribe = subscribeToQuery(query);
+  }
+
   return {
     store,
+    retryQuery,
 
     async restoreSnapshot({ cacheKey, schema }) {
       const isUnread = (): boolean => store.getState()[cacheKey]?.snapshot === undefined;
@@ -64,6 +72,7 @@ export function createQueryCache(storage: Storage): QueryCache {
     },
 
     watchQuery(query) {
+      if (store.getState()[query.cacheKey]?.connection === 'failed') retryQuery(query);
       const subscription = subscriptions.get(query.cacheKey) ?? {
         watcherCount: 0,
         unsubscribe: subscribeToQuery(query),
@@ -77,13 +86,6 @@ export function createQueryCache(storage: Storage): QueryCache {
         subscription.unsubscribe();
         subscriptions.delete(query.cacheKey);
       };
-    },
-
-    retryQuery(query) {
-      const subscription = subscriptions.get(query.cacheKey);
-      if (!subscription) return;
-      subscription.unsubscribe();
-      subscription.unsubscribe = subscribeToQuery(query);
     },
   };
 }

@@ -33,9 +33,14 @@ export function PaywallScreen({ navigation, route }: MainScreenProps<'Paywall'>)
   const isOnline = useIsOnline();
   const { openSitePage } = useLinks();
   const { prices, retry } = useStorePrices();
-  const { progress, buyProduct, restorePurchases, retryVerification, resetProgress } = useStore(
-    useSession().purchaseStore,
-  );
+  const {
+    progress,
+    requestedProductId,
+    buyProduct,
+    restorePurchases,
+    retryVerification,
+    resetProgress,
+  } = useStore(useSession().purchaseStore);
 
   const currentProduct = isSubscribed ? findProduct(user.tierProductId) : undefined;
   const [selection, setSelection] = useState(currentProduct ?? DEFAULT_SELECTION);
@@ -65,7 +70,11 @@ export function PaywallScreen({ navigation, route }: MainScreenProps<'Paywall'>)
   if (progress.status === 'succeeded') {
     return (
       <Screen>
-        <PurchaseSuccess productId={progress.productId} onContinue={() => navigation.goBack()} />
+        <PurchaseSuccess
+          productId={progress.productId}
+          requestedProductId={requestedProductId}
+          onContinue={() => navigation.goBack()}
+        />
       </Screen>
     );
   }
@@ -87,6 +96,7 @@ export function PaywallScreen({ navigation, route }: MainScreenProps<'Paywall'>)
           selection={selection}
           price={findPrice(prices ?? [], selection.planId, selection.period)}
           status={progress.status}
+          isSubscribed={isSubscribed}
           isCurrentPlan={productId === currentProduct?.id}
           isDisabled={!isOnline || otherStoreId !== null}
           onBuy={() => void buyProduct(productId)}

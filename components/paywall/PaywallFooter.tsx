@@ -14,6 +14,7 @@ interface PaywallFooterProps {
   selection: Omit<Product, 'id'>;
   price: StorePrice | undefined;
   status: PurchaseProgress['status'];
+  isSubscribed: boolean;
   isCurrentPlan: boolean;
   isDisabled: boolean;
   onBuy: () => void;
@@ -25,6 +26,7 @@ export function PaywallFooter({
   selection: { planId, period },
   price,
   status,
+  isSubscribed,
   isCurrentPlan,
   isDisabled,
   onBuy,
@@ -50,7 +52,7 @@ export function PaywallFooter({
         onPress={onBuy}
       />
       <Text variant="caption" weight="regular" color="textMuted" align="center">
-        {t(`renewalTerms.${period}`)}
+        {t(`renewalTerms.${isSubscribed ? 'change' : period}`)}
       </Text>
       <Row style={styles.links}>
         <Button

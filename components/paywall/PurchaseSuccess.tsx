@@ -9,12 +9,19 @@ import { BenefitList } from './BenefitList';
 
 interface PurchaseSuccessProps {
   productId: string;
+  /** It differs from `productId` when the store makes the change at the next renewal. */
+  requestedProductId: string | null;
   onContinue: () => void;
 }
 
-export function PurchaseSuccess({ productId, onContinue }: PurchaseSuccessProps): ReactElement {
+export function PurchaseSuccess({
+  productId,
+  requestedProductId,
+  onContinue,
+}: PurchaseSuccessProps): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);
   const { system } = useServices();
+  const isDeferred = requestedProductId !== null && requestedProductId !== productId;
   useEffect(() => system.playSuccessHaptic(), [system]);
 
   return (
@@ -23,7 +30,7 @@ export function PurchaseSuccess({ productId, onContinue }: PurchaseSuccessProps)
         title={t('success.title', {
           plan: t(`common:plans.${findProduct(productId)?.planId ?? 'plus'}`),
         })}
-        message={t('success.message')}
+        message={t(isDeferred ? 'success.deferred' : 'success.message')}
       >
         <BenefitList />
       </WrenMessage>

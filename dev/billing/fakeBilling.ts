@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useFaults } from '@/dev/client/faults';
-import type { Receipt } from '@/domain/receipt';
 import type {
   BillingService,
   PurchaseEvent,
   StorePurchase,
 } from '@/services/billing/billingService';
+import { showToast } from '@/stores/toastStore';
 import { FAKE_PRICES } from './fakePrices';
 import { createFakeReceipt } from './fakeReceipt';
 
@@ -23,7 +23,7 @@ export const useOpenOrder = create<{ order: Order | null }>(() => ({ order: null
 
 /** Like a real store account, it keeps its purchase across restarts. */
 const useStoreAccount = create(
-  persist((): { receipt: Receipt | null } => ({ receipt: null }), {
+  persist((): { order: Order | null } => ({ order: null }), {
     name: 'dev/storeAccount',
     storage: createJSONStorage(() => AsyncStorage),
   }),
@@ -35,8 +35,9 @@ function emitEvent(event: PurchaseEvent): void {
   for (const listener of listeners) listener(event);
 }
 
-function createPurchase(receipt: Receipt): StorePurchase {
-  return { receipt, finish: () => Promise.resolve() };
+function createPurchase(order: Order): StorePurchase {
+  const receipt = createFakeReceipt({ ...order, state: 'paid' });
+  return { productId: order.productId, receipt, finish: () => Promise.resolve() };
 }
 
 function resolveIfAvailable<Value>(value: Value): Promise<Value> {
@@ -46,14 +47,18 @@ function resolveIfAvailable<Value>(value: Value): Promise<Value> {
 }
 
 function listPurchases(): Promise<StorePurchase[]> {
-  const { receipt } = useStoreAccount.getState();
-  return resolveIfAvailable(receipt ? [createPurchase(receipt)] : []);
+  const { order } = useStoreAccount.getState();
+  return resolveIfAvailable(order ? [createPurchase(order)] : []);
+}
+
+/** Lets another test account buy on this device. */
+export function clearStoreAccount(): void {
+  useStoreAccount.setState({ order: null });
 }
 
 function completeOrder(order: Order): void {
-  const receipt = createFakeReceipt({ ...order, state: 'paid' });
-  useStoreAccount.setState({ receipt });
-  emitEvent({ type: 'purchased', purchase: createPurchase(receipt) });
+  useStoreAccount.setState({ order });
+  emitEvent({ type: 'purchased', purchase: createPurchase(order) });
 }
 
 export function closeOrder(
@@ -71,9 +76,14 @@ export const fakeBilling: BillingService = {
   listPrices: () => resolveIfAvailable(FAKE_PRICES),
   listPurchases,
   restorePurchases: listPurchases,
-  requestPurchase: async (productId, userId) =>
-    useOpenOrder.setState({ order: await resolveIfAvailable({ productId, userId }) }),
-  openManagement: () => Promise.reject(new Error('The fake store has no management page')),
+  async requestPurchase(productId, userId) {
+    useOpenOrder.setState({ order: await resolveIfAvailable({ productId, userId }) });
+    return null;
+  },
+  openManagement: async () =>
+    showToast({
+      message: await resolveIfAvailable('Test store: a real one opens its subscription page here.'),
+    }),
   subscribe(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { clearStoreAccount } from '@/dev/billing/fakeBilling';
 import { TEST_ACCOUNTS } from '@/dev/seed/testAccounts';
 import { getCurrentStack, getInboxUrl } from '@/dev/stack/stack';
 import { useServices } from '@/hooks/useServices';
@@ -36,6 +37,12 @@ function FaultControls(): ReactElement {
         ]}
         value={faults.store}
         onChange={(store) => useFaults.setState({ store })}
+      />
+      <Button
+        label="Clear the store’s purchases"
+        variant="text"
+        size="small"
+        onPress={clearStoreAccount}
       />
       <MediaFaultControl />
       {Platform.OS === 'web' && (

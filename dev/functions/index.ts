@@ -1,4 +1,3 @@
-import './silenceDebugLogs';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { createLocalDependencies } from './localDependencies';
 

@@ -17,6 +17,7 @@ const ERROR_EVENTS = new Map<unknown, PurchaseEvent>([
 function toStorePurchase(purchase: Iap.Purchase): StorePurchase | null {
   if (purchase.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
   return {
+    productId: purchase.productId,
     receipt: { store: STORE_ID, token: purchase.purchaseToken },
     finish: () => Iap.finishTransaction({ purchase, isConsumable: false }),
   };
@@ -33,7 +34,7 @@ async function listPurchases(): Promise<StorePurchase[]> {
   return (await Iap.getAvailablePurchases()).flatMap((purchase) => toStorePurchase(purchase) ?? []);
 }
 
-/** `initConnection` returns at once when connected, so each call also repairs a lost connection. */
+/** `initConnection` can be repeated, so each call also repairs a lost connection. */
 export const storeBillingService: BillingService = {
   storeId: STORE_ID,
   listPurchases,
@@ -63,10 +64,12 @@ export const storeBillingService: BillingService = {
         ? { apple: { sku: productId, appAccountToken: userId } }
         : { google: await createGooglePlayRequest(productId, userId) };
     try {
-      await Iap.requestPurchase({ type: 'subs', request });
+      const [purchase] = [await Iap.requestPurchase({ type: 'subs', request })].flat();
+      return purchase ? toStorePurchase(purchase) : null;
     } catch (error) {
       // The error listener reports these outcomes too.
       if (!ERROR_EVENTS.has((error as { code?: unknown }).code)) throw error;
+      return null;
     }
   },
 

@@ -22,7 +22,7 @@ import { BottomPanel } from '@/components/ui/Surface';
 import { CARD_ASPECT_RATIO, SPACING } from '@/constants/layout';
 import { useDesigns, useDesignTemplate } from '@/hooks/useDesigns';
 import { useCreateDraft, useDraftActions } from '@/hooks/useDrafts';
-import { useEntitlement } from '@/hooks/useEntitlement';
+import { useIsDesignLocked } from '@/hooks/useIsDesignLocked';
 
 export function DesignPreviewScreen({
   navigation,
@@ -32,13 +32,12 @@ export function DesignPreviewScreen({
   const { designId, draftId } = route.params;
   const designs = useDesigns().data ?? [];
   const template = useDesignTemplate(designId);
-  const { isSubscribed } = useEntitlement();
+  const isLocked = useIsDesignLocked(designId, draftId);
   const createDraft = useCreateDraft();
   const { changeContent } = useDraftActions();
   const [isEnlarged, setIsEnlarged] = useState(false);
 
   const design = designs.find(({ id }) => id === designId);
-  const isLocked = design?.premium && !isSubscribed;
   const card = template.data && (
     <CardArtwork template={template.data} text={template.data.sampleText} />
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainNavigation } from '@/app/navigation/routes';
@@ -6,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { Draft } from '@/domain/draft';
 import { useConflictActions, useHasSaveFailed } from '@/hooks/useDrafts';
+import { useIsDesignLocked } from '@/hooks/useIsDesignLocked';
 import { DraftPhotoProblem } from './DraftPhotoProblem';
 
 /** Reports a draft that the phone could not store or that the server refused. */
@@ -13,6 +15,7 @@ export function DraftProblems({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useNavigation<MainNavigation>();
   const hasSaveFailed = useHasSaveFailed();
+  const isDesignLocked = useIsDesignLocked(draft.content.designId, draft.id);
   const { keepAsNewDraft, discardLocalChanges } = useConflictActions(draft);
 
   function openAsNewDraft(): void {
@@ -27,6 +30,21 @@ export function DraftProblems({ draft }: { draft: Draft }): ReactElement {
     <>
       {hasSaveFailed && (
         <Banner tone="error" title={t('saveFailed.title')} message={t('saveFailed.message')} />
+      )}
+      {isDesignLocked && (
+        <Banner
+          tone="warning"
+          icon={LockIcon}
+          title={t('lockedDesign.title')}
+          message={t('lockedDesign.message')}
+        >
+          <Button
+            label={t('lockedDesign.seePlans')}
+            variant="text"
+            size="small"
+            onPress={() => navigation.navigate('Paywall', { feature: 'premiumDesigns' })}
+          />
+        </Banner>
       )}
       <DraftPhotoProblem draft={draft} />
       {draft.conflict && (

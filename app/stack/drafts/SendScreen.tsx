@@ -18,6 +18,7 @@ import { createSendableContentSchema } from '@/domain/eventValidation';
 import { LIMITS } from '@/domain/limits';
 import { countByChannel } from '@/domain/recipient';
 import { useDesignTemplate } from '@/hooks/useDesigns';
+import { useDraftPhoto } from '@/hooks/useDraftPhoto';
 import { useDraftActions } from '@/hooks/useDrafts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
@@ -36,16 +37,12 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
   const template = useDesignTemplate(draft.content.designId).data;
   const { changeContent } = useDraftActions();
   const content = createSendableContentSchema(useNow()).safeParse(draft.content).data;
-  const photoUpload = usePhotoUpload(draft.content.photo?.key);
+  const isPhotoNew = useDraftPhoto(draft).isNew;
+  const photoUpload = usePhotoUpload(isPhotoNew ? draft.content.photo?.key : undefined);
   const counts = countByChannel(guests);
   const send = useSendInvitations(draftId, () => {
     if (navigation.isFocused()) resetToDashboard(navigation, draftId);
   });
-
-  function openPaywall(): void {
-    send.clearFailure();
-    navigation.navigate('Paywall');
-  }
 
   return (
     <>
@@ -80,11 +77,7 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
           </Text>
         )}
         {send.failure && isOnline && photoUpload?.status !== 'failed' && (
-          <Banner tone="error" message={send.failure.message}>
-            {send.failure.reason === 'subscriptionRequired' && (
-              <Button label={t('seePlans')} variant="text" size="small" onPress={openPaywall} />
-            )}
-          </Banner>
+          <Banner tone="error" message={send.failure.message} />
         )}
         <FieldGroup>
           <TextField

@@ -7,8 +7,7 @@ import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
 import { checkPhotoChange } from '@/functions/src/photos/photoUsage';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
-import { assertDesignAllowed } from '@/functions/src/subscriptions/assertDesignAllowed';
-import { assertPhotoAllowed } from './assertPhotoAllowed';
+import { assertPaidItemsAllowed } from '@/functions/src/subscriptions/assertPaidItemsAllowed';
 
 type Request = CallableRequest<'uploadDraft'>;
 
@@ -27,14 +26,9 @@ export async function uploadDraft(
   request: Request,
   user: SignedInUser,
 ): Promise<CallableResponse<'uploadDraft'>> {
-  await assertDesignAllowed(dependencies, {
-    designId: request.content.designId,
-    eventId: request.eventId,
-    userId: user.id,
-  });
-  const { photo } = request.content;
-  await assertPhotoAllowed(dependencies, { photo, eventId: request.eventId, userId: user.id });
+  await assertPaidItemsAllowed(dependencies, request, user.id);
 
+  const { photo } = request.content;
   const { database, getNow } = dependencies;
   const reference = database.events.doc(request.eventId);
   const changes = {

@@ -14,6 +14,7 @@ import {
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
 import { createLinkToken } from '@/functions/src/links/links';
+import { checkPhotoChange } from '@/functions/src/photos/photoUsage';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
 import { checkRecipientAllowance } from '@/functions/src/subscriptions/checkRecipientAllowance';
 import { publishDraft } from './publishDraft';
@@ -58,8 +59,15 @@ export function sendInvitations(
     const guests = draft.draftGuests.map((guest) =>
       createInvitedGuest(guest, eventId, event.sentAt),
     );
-    const design = await database.designs.doc(event.designId).get();
-    if (!design.exists) throw new RefusalError({ reason: 'designNotFound' });
+    const design = (await database.designs.doc(event.designId).get()).data();
+    if (!design) throw new RefusalError({ reason: 'designNotFound' });
+    // A draft keeps its photo across designs. A sent event keeps only one that it shows.
+    const photo = design.supportsPhoto ? event.photo : null;
+    const recordPhotoChange = await checkPhotoChange(dependencies, transaction, {
+      previousKey: event.photo?.key,
+      nextKey: photo?.key,
+      userId: user.id,
+    });
     const recordRecipients = await checkRecipientAllowance(
       dependencies,
       transaction,
@@ -74,7 +82,8 @@ export function sendInvitations(
 
     recordRecipients();
     recordUsages();
-    transaction.set(reference, event);
+    recordPhotoChange();
+    transaction.set(reference, { ...event, photo });
     transaction.create(database.getRsvpSummary(eventId), summarizeReplies(guests));
     const invitations = guests.map((guest) => createGuestWithLink(database, transaction, guest));
     enqueueDeliveries(dependencies, transaction, invitations);

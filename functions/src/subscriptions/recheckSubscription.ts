@@ -1,5 +1,5 @@
 import { logger } from 'firebase-functions/logger';
-import { addDuration, HOUR_MS, type Instant } from '@/domain/primitives';
+import { addDuration, DAY_MS, HOUR_MS, type Instant } from '@/domain/primitives';
 import { getRefusalReason, type RefusalReason } from '@/domain/refusal';
 import type { Subscription } from '@/functions/src/database/documents';
 import type { Dependencies } from '@/functions/src/dependencies';
@@ -9,6 +9,8 @@ import { saveSubscription } from './saveSubscription';
 import { writeSubscriptions } from './writeSubscriptions';
 
 const OUTAGE_RETRY_DELAY_MS = HOUR_MS;
+/** After this long without an answer, the cause is unlikely to be an outage. */
+const MAX_OUTAGE_MS = 7 * DAY_MS;
 
 /** A renewal cannot be seen during an outage, so access is extended past the next attempt. */
 function rescheduleAfterFailure(
@@ -16,8 +18,9 @@ function rescheduleAfterFailure(
   reason: RefusalReason,
   now: Instant,
 ): Subscription {
-  const { isActive, renewal, expiresAt } = subscription;
-  if (reason !== 'storeUnavailable' || !isActive || renewal === 'ends')
+  const { isActive, renewal, expiresAt, checkedAt } = subscription;
+  const isOutage = reason === 'storeUnavailable' && now < addDuration(checkedAt, MAX_OUTAGE_MS);
+  if (!isOutage || !isActive || renewal === 'ends')
     return { ...subscription, nextCheckAt: getNextCheckTime(subscription, now) };
 
   const minExpiresAt = addDuration(now, 2 * OUTAGE_RETRY_DELAY_MS);

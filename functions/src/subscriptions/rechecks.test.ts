@@ -107,9 +107,19 @@ describe('a store outage', () => {
     expect(await readUser(server)).toEqual(expected);
   });
 
-  it('extends a plan that was due to renew past the next attempt', async () => {
+  it('stops extending a plan after a week', async () => {
+    await runSchedulerAfter(PERIOD_MS - DAY_MS);
     store.failure = 503;
-    await runSchedulerAfter(PERIOD_MS);
+
+    await runSchedulerAfter(7 * DAY_MS);
+
+    expect(await readUser(server)).toMatchObject({ tier: 'free' });
+  });
+
+  it('extends a plan that was due to renew past the next attempt', async () => {
+    await runSchedulerAfter(PERIOD_MS - DAY_MS);
+    store.failure = 503;
+    await runSchedulerAfter(DAY_MS);
 
     await runSchedulerAfter(HOUR_MS);
 

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, NativeModules } from 'react-native';
 import { deleteFiles } from '@/tests/support/app/files';
 import {
   APP_STATE_EVENT,
@@ -66,6 +66,8 @@ jest
   .mockImplementation((_type, listener) =>
     DeviceEventEmitter.addListener(APP_STATE_EVENT, listener),
   );
+
+jest.mocked(Linking.openURL).mockResolvedValue(undefined);
 
 beforeEach(async () => {
   resetPhone();
