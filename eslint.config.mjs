@@ -15,7 +15,7 @@ const PHONE_FILES = [
 export default defineConfig(
   globalIgnores([
     '**/.expo',
-    '.cache',
+    '**/.cache',
     'artwork/generated',
     'dist',
     'functions/lib',

@@ -8,7 +8,8 @@ import { useServices } from './useServices';
 /** Returns one of the ads that the user has not reported. It stays while the caller is mounted. */
 export function useAd(): Ad | undefined {
   const { ads: service } = useServices();
-  const ads = useFocusedQuery(useMemo(() => service.queryAds(), [service])).data ?? [];
+  const query = useMemo(() => service.queryAds(), [service]);
+  const ads = useFocusedQuery(query).data ?? [];
   const hiddenAdIds = usePreferenceStore((preferences) => preferences.hiddenAdIds);
   const [randomFraction] = useState(Math.random);
   const visibleAds = ads.filter(({ id }) => !hiddenAdIds.includes(id));
