@@ -47,6 +47,11 @@ export const ANIMATION_STYLES = css`
     }
   }
   @keyframes flip-reverse {
+    /* Hiding the reverse keeps it out of the first paint. */
+    0%,
+    20% {
+      visibility: hidden;
+    }
     0%,
     34% {
       transform: perspective(1100px) rotateY(-90deg);
