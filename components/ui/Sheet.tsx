@@ -1,7 +1,7 @@
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '@/constants/layout';
@@ -79,13 +79,16 @@ export function Sheet({
         </Entrance>
       </KeyboardAvoidingView>
       {/* A native modal covers the toast that `ToastHost` draws. */}
-      <ToastView />
+      <View style={[styles.toast, { top: insets.top + SPACING.sm }]}>
+        <ToastView />
+      </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end' },
+  toast: { position: 'absolute', left: GUTTER, right: GUTTER },
   contentHeight: { flexShrink: 1 },
   fullHeight: { flex: 1 },
   header: {

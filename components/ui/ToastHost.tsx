@@ -11,10 +11,9 @@ import { Entrance } from './Entrance';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-/** Draws the toast that `showToast` set, above a screen's last two rows of controls. */
+/** Draws the toast that `showToast` set. */
 export function ToastView(): ReactElement | null {
   const { colors, shadows } = useTheme();
-  const bottom = useTabBarInset() + SIZES.touchTarget + SPACING.sm;
   const toast = useToastStore((state) => state.toast);
   if (!toast) return null;
   const { message, action } = toast;
@@ -25,28 +24,27 @@ export function ToastView(): ReactElement | null {
   }
 
   return (
-    <KeyboardStickyView style={[styles.host, { bottom }]}>
-      <Entrance
-        key={message}
-        style={[styles.toast, { backgroundColor: colors.toast, boxShadow: shadows.floating }]}
-      >
-        <Text variant="subhead" color="onHero" numberOfLines={4} style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Pressable aria-label={action.label} onPress={runAction} style={styles.action}>
-            <Text variant="label" color="heroAccent">
-              {action.label}
-            </Text>
-          </Pressable>
-        )}
-      </Entrance>
-    </KeyboardStickyView>
+    <Entrance
+      key={message}
+      style={[styles.toast, { backgroundColor: colors.toast, boxShadow: shadows.floating }]}
+    >
+      <Text variant="subhead" color="onHero" numberOfLines={4} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Pressable aria-label={action.label} onPress={runAction} style={styles.action}>
+          <Text variant="label" color="heroAccent">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </Entrance>
   );
 }
 
-/** Draws, announces and dismisses each toast. The app has one of these. */
+/** Announces and dismisses each toast, and places it above a screen's last two rows of controls. */
 export function ToastHost(): ReactElement {
+  const bottom = useTabBarInset() + SIZES.touchTarget + SPACING.sm;
   const toast = useToastStore((state) => state.toast);
   useAnnouncement(toast?.message);
 
@@ -56,7 +54,11 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return <ToastView />;
+  return (
+    <KeyboardStickyView style={[styles.host, { bottom }]}>
+      <ToastView />
+    </KeyboardStickyView>
+  );
 }
 
 const styles = StyleSheet.create({
