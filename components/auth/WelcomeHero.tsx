@@ -10,12 +10,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Row } from '@/components/ui/Stack';
 import { Span, Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { useIsKeyboardVisible } from '@/hooks/useBottomInset';
 
 const DESIGN_IDS = { left: 'main-squeeze', center: 'blast-off', right: 'lets-roll' };
 
-/** The artwork shrinks to make room for the keyboard. */
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <ScrollBody contentContainerStyle={styles.content}>
       <Row gap="sm" style={styles.brand}>
@@ -23,10 +24,12 @@ export function WelcomeHero(): ReactElement {
         <Text variant="title2">{t('common:appName')}</Text>
       </Row>
       <AspectFit aspectRatio={1.1}>
-        <Entrance style={styles.artwork}>
-          <Confetti arrangement="surround" />
-          <CardFan designIds={DESIGN_IDS} />
-        </Entrance>
+        {!isKeyboardVisible && (
+          <Entrance style={styles.artwork}>
+            <Confetti arrangement="surround" />
+            <CardFan designIds={DESIGN_IDS} />
+          </Entrance>
+        )}
       </AspectFit>
       <Entrance staggerIndex={1} style={styles.headline}>
         <Text role="heading" variant="display" align="center">

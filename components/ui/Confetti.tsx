@@ -22,10 +22,10 @@ const ARRANGEMENTS = {
     { left: '95%', top: '91%', color: 'yellow' },
   ],
   trailingEdge: [
-    { left: '90%', top: '9%', color: 'yellow', rotation: 35 },
-    { left: '80%', top: '6%', color: 'turquoise' },
-    { left: '96%', top: '22%', color: 'lilac' },
-    { left: '93%', top: '68%', color: 'coral', rotation: -45 },
+    { left: '90%', top: '6%', color: 'yellow', rotation: 35 },
+    { left: '80%', top: '3%', color: 'turquoise' },
+    { left: '96.5%', top: '22%', color: 'lilac' },
+    { left: '95.5%', top: '62%', color: 'coral', rotation: -45 },
   ],
 } satisfies Record<string, Piece[]>;
 
