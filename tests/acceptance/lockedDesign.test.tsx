@@ -5,6 +5,7 @@ import {
   setAirplaneMode,
   setServerReachable,
 } from '@/tests/support/app/app';
+import { writeDocuments } from '@/tests/support/app/database';
 import { expectStoredEvents } from '@/tests/support/app/events';
 import { createHost } from '@/tests/support/app/hosts';
 import {
@@ -15,7 +16,7 @@ import {
   pressButton,
   pressRole,
 } from '@/tests/support/app/interactions';
-import { launchAtEditor } from '@/tests/support/app/screens';
+import { launchAtEditor, openDesign } from '@/tests/support/app/screens';
 import { buildNativePurchase, completePayment, store } from '@/tests/support/app/store';
 
 const BUY_BUTTON = 'Get Plus for $39.99 a year';
@@ -56,6 +57,20 @@ describe('a free user and a premium design', () => {
 
     expect(await findLabel('Title')).toHaveDisplayValue('Theo is turning 4');
     await expectStoredEvents(host, [{ designId: 'midnight-toast' }]);
+  });
+});
+
+describe('a subscription that lapses before a premium draft is uploaded', () => {
+  it('shows the lock in the editor', async () => {
+    const host = await createHost({ tier: 'paid', tierExpiresAt: '2099-01-01T00:00:00.000Z' });
+    await launchApp(host);
+    await pressRole('tab', 'Catalogue');
+    await openDesign('Midnight Toast');
+    await pressButton('Use this design');
+
+    await writeDocuments({ [`users/${host.id}`]: { ...host, tier: 'free' } });
+
+    expect(await findText('This design needs a plan')).toBeOnTheScreen();
   });
 });
 

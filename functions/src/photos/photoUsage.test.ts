@@ -3,6 +3,7 @@ import type { Photo } from '@/domain/photo';
 import { DAY_MS, HOUR_MS } from '@/domain/primitives';
 import { buildContent, buildUploadRequest } from '@/tests/support/builders';
 import { STRANGER } from '@/tests/support/server/createTestServer';
+import { createDeliveredEvent } from '@/tests/support/server/events';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import { buildPhoto, createPhoto, putPhoto } from '@/tests/support/server/photos';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
@@ -158,5 +159,18 @@ describe('a deletion that was interrupted', () => {
     await runSchedulerAfter(HOUR_MS);
 
     expect(await isStored(photo)).toBe(false);
+  });
+});
+
+describe('sending a draft that has a photo', () => {
+  it.each([
+    ['keeps it for a design with a slot', 'say-cheese', true],
+    ['deletes it for a design without a slot', 'dino-roar', false],
+  ])('%s', async (_title, designId, expected) => {
+    await createDeliveredEvent(server, { designId, photo });
+
+    await runSchedulerAfter(DAY_MS);
+
+    expect(await isStored(photo)).toBe(expected);
   });
 });
