@@ -4,6 +4,7 @@ import type {
   DocumentData,
   DocumentReference,
   Firestore,
+  WithFieldValue,
 } from 'firebase-admin/firestore';
 import type { Ad } from '@/domain/ad';
 import type { DesignDocument } from '@/domain/design';
@@ -55,7 +56,10 @@ export interface Database {
 
 export function createDatabase(firestore: Firestore): Database {
   function getCollection<Data extends DocumentData>(path: string): Collection<Data> {
-    return firestore.collection(path) as Collection<Data>;
+    return firestore.collection(path).withConverter<Data, Data>({
+      toFirestore: (data: WithFieldValue<Data>) => data,
+      fromFirestore: (snapshot) => snapshot.data() as Data,
+    });
   }
 
   /** Hashing keeps addresses out of document paths, which appear in logs. */
