@@ -1,39 +1,34 @@
+import { readDesigns, readGroupDesigns } from '@/scripts/catalogue/readDesigns';
 import { isBitmapStale, listBitmaps } from './build/bitmaps';
-import { computeRevision, readDesignDocuments } from './build/documents';
+import { listGroupNames, loadGroup } from './build/designGroups';
+import { computeRevision } from './build/documents';
 import { listFiles } from './build/files';
 import { LAYER_DIRECTORY } from './build/paths';
-import { DESIGN_SOURCES } from './drawings';
+import { listDesignProblems } from './checks/designProblems';
 
-const sourceIds = DESIGN_SOURCES.map((source) => source.id);
+describe.each(listGroupNames())('the built designs of %s', (groupName) => {
+  const documents = readGroupDesigns(groupName);
 
-it('gives every design source a unique id', () => {
-  expect(sourceIds).toEqual([...new Set(sourceIds)]);
+  it('match their source', async () => {
+    const sources = await loadGroup(groupName);
+    expect(documents.map(({ revision }) => revision)).toEqual(sources.map(computeRevision));
+  });
+
+  it('have a current rendering of every bitmap', async () => {
+    const staleBitmaps = listBitmaps(await loadGroup(groupName)).filter(isBitmapStale);
+    expect(staleBitmaps.map(({ file }) => file)).toEqual([]);
+  });
+
+  it('meet the requirements for layers, slots, contrast and long text', async () => {
+    expect((await Promise.all(documents.map(listDesignProblems))).flat()).toEqual([]);
+  });
 });
 
-describe('the output of npm run artwork:build', () => {
-  const documents = readDesignDocuments();
-  const bitmaps = listBitmaps(DESIGN_SOURCES);
-
-  it('has one document for each design source, in the same order', () => {
-    expect(documents.map((document) => document.id)).toEqual(sourceIds);
-  });
-
-  it('has the current definition of every design', () => {
-    const staleIds: string[] = [];
-    for (const { id, createDefinition } of DESIGN_SOURCES) {
-      const revision = computeRevision(createDefinition());
-      if (documents.find((document) => document.id === id)?.revision !== revision)
-        staleIds.push(id);
-    }
-    expect(staleIds).toEqual([]);
-  });
-
-  it('has a current rendering of every bitmap', () => {
-    expect(bitmaps.filter(isBitmapStale).map((bitmap) => bitmap.file)).toEqual([]);
-  });
-
-  it('has no unused bitmap', () => {
-    const usedFiles = new Set(bitmaps.map((bitmap) => bitmap.file));
-    expect(listFiles(LAYER_DIRECTORY, '.webp').filter((file) => !usedFiles.has(file))).toEqual([]);
-  });
+test('every bitmap is used by a design', () => {
+  const usedFiles = new Set(
+    readDesigns().flatMap(({ layers }) =>
+      layers.map((layer) => layer.type === 'bitmap' && layer.file),
+    ),
+  );
+  expect(listFiles(LAYER_DIRECTORY, '.webp').filter((file) => !usedFiles.has(file))).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import MiniSearch from 'minisearch';
 import { translate } from '@/locales/i18n';
-import type { Design, DesignCategory, DesignCollection, DesignKind } from './design';
+import type { Design } from './design';
+import type { DesignCategory, DesignCollection, DesignKind } from './designCategories';
 import { normalizeSearchText } from './searchText';
 
 export interface CatalogueFilter {

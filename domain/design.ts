@@ -1,37 +1,16 @@
 import { z } from 'zod';
 import { CARD_FONT_IDS } from './cardFonts';
 import { cardTextSchema, TEXT_FIELDS, wordingSchema } from './cardText';
+import {
+  DESIGN_CATEGORIES,
+  DESIGN_COLLECTIONS,
+  DESIGN_KINDS,
+  DESIGN_SUBCATEGORIES,
+} from './designCategories';
+import { instantSchema } from './primitives';
 
 /** All layer and text coordinates use this 5:7 canvas. */
 export const CARD_SIZE = { width: 1000, height: 1400 } as const;
-
-export const DESIGN_KINDS = ['invitation', 'saveTheDate', 'card'] as const;
-export type DesignKind = (typeof DESIGN_KINDS)[number];
-
-export const DESIGN_CATEGORIES = [
-  'birthday',
-  'babyShower',
-  'wedding',
-  'bridalShower',
-  'graduation',
-  'holiday',
-  'gathering',
-] as const;
-export type DesignCategory = (typeof DESIGN_CATEGORIES)[number];
-
-export const DESIGN_COLLECTIONS = [
-  'characters',
-  'watercolour',
-  'gouache',
-  'paperCut',
-  'linocut',
-  'risograph',
-  'embroidery',
-  'foil',
-  'letterpress',
-  'collage',
-] as const;
-export type DesignCollection = (typeof DESIGN_COLLECTIONS)[number];
 
 export const designIdSchema = z.string().regex(/^[a-z0-9-]{1,80}$/);
 
@@ -87,6 +66,10 @@ const designColorsSchema = z.object({
 });
 export type DesignColors = z.infer<typeof designColorsSchema>;
 
+/** The terms of artwork that is not our own. The design leaves the catalogue at `expiresAt`. */
+const licenseSchema = z.object({ credit: z.string(), expiresAt: instantSchema.nullable() });
+export type License = z.infer<typeof licenseSchema>;
+
 const designListingSchema = z.object({
   id: designIdSchema,
   /** Shared by the colourways of one composition. */
@@ -94,18 +77,32 @@ const designListingSchema = z.object({
   kind: z.enum(DESIGN_KINDS),
   collection: z.enum(DESIGN_COLLECTIONS).nullable(),
   category: z.enum(DESIGN_CATEGORIES),
+  subcategory: z.enum(DESIGN_SUBCATEGORIES).optional(),
   title: z.string(),
+  /** The name of the theme, or of the characters' world. */
+  theme: z.string(),
+  /** Designs that share it have a similar arrangement. */
+  layout: z.string(),
+  /** The names of the characters in the artwork. The one in the portrait is first. */
+  characters: z.array(z.string()),
   tags: z.array(z.string()),
   /** Null when the composition has a single colourway. */
   colorway: z.object({ name: z.string(), swatch: z.tuple([colorSchema, colorSchema]) }).nullable(),
   supportsPhoto: z.boolean(),
   premium: z.boolean(),
+  /** Marks the best work, which the catalogue shows first. */
+  isFeatured: z.boolean(),
+  license: licenseSchema.optional(),
 });
 
 /** One entry of the catalogue index. */
 export const designSchema = designListingSchema.extend({
   svgTemplateUrl: z.string(),
   thumbUrl: z.string(),
+  /** The face of the first of `characters`. One design of each character has it. */
+  portraitUrl: z.string().optional(),
+  /** Fills the design's tile while its thumbnail loads. */
+  placeholderColor: colorSchema,
 });
 export type Design = z.infer<typeof designSchema>;
 
@@ -169,14 +166,15 @@ export interface DesignDefinition
   extends z.infer<typeof designListingSchema>, z.infer<typeof designContentSchema> {
   /** Ordered from back to front. */
   layers: Layer[];
+  /** Fills a square of `CARD_SIZE.width` with a character's face. */
+  portraitLayer?: BitmapLayer;
 }
 
 /** A `designs/{id}` document. */
 export interface DesignDocument extends DesignDefinition {
   /** A hash of the definition and its bitmaps. It is part of every immutable URL. */
   revision: string;
-  /** The position in the catalogue, lowest first. */
-  sortIndex: number;
+  placeholderColor: string;
   /** A WebP data URI of a few hundred bytes, shown blurred while the card image loads. */
   placeholderUri: string;
 }

@@ -4,7 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { DesignCategory } from '@/domain/design';
+import type { DesignCategory } from '@/domain/designCategories';
 import type { PaidFeature } from '@/domain/plans';
 
 export type AuthRoutes = {

@@ -8,6 +8,9 @@ import { hashContents } from './hash';
 import { readRecordedHash, writeRecordedHash } from './manifest';
 import { LAYER_DIRECTORY } from './paths';
 
+/** Each worker loads its group again, which takes as long as several motifs. */
+const MIN_FILES_PER_WORKER = 20;
+
 /** The message that a worker sends after it has written a bitmap. */
 export interface RenderedBitmap {
   file: string;
@@ -29,24 +32,24 @@ export function isBitmapStale(bitmap: BitmapSource): boolean {
   return readRecordedHash(bitmap.file) !== hashFingerprint(bitmap);
 }
 
-async function runWorker(files: string[]): Promise<void> {
-  const worker = fork(require.resolve('./renderWorker'), files);
-  worker.on('message', ({ file, hash }: RenderedBitmap) => {
-    writeRecordedHash(file, hash);
-    console.log(`Rendered ${file}`);
-  });
+async function runWorker(groupName: string, files: string[]): Promise<void> {
+  const worker = fork(require.resolve('./renderWorker'), [groupName, ...files]);
+  worker.on('message', ({ file, hash }: RenderedBitmap) => writeRecordedHash(file, hash));
   await once(worker, 'close');
   if (worker.exitCode !== 0) {
     throw new Error(`A render worker exited with ${worker.exitCode ?? worker.signalCode}`);
   }
 }
 
-/** Renders `bitmaps` into the layer directory, in one process per core. */
-export async function renderBitmaps(bitmaps: BitmapSource[]): Promise<void> {
+/** Renders `bitmaps` into the layer directory, in at most one process per core. */
+export async function renderBitmaps(groupName: string, bitmaps: BitmapSource[]): Promise<void> {
   const files = bitmaps.map((bitmap) => bitmap.file);
-  const workerCount = Math.min(availableParallelism(), files.length);
+  const workerCount = Math.min(
+    availableParallelism(),
+    Math.ceil(files.length / MIN_FILES_PER_WORKER),
+  );
   const shards = Array.from({ length: workerCount }, (_, shardIndex) =>
     files.filter((_, index) => index % workerCount === shardIndex),
   );
-  await Promise.all(shards.map(runWorker));
+  await Promise.all(shards.map((shard) => runWorker(groupName, shard)));
 }

@@ -22,6 +22,9 @@ const BUNDLED_DESIGN_IDS = [
   'dig-it',
   'winter-village',
   'folk-garden',
+  'hand-tied',
+  'posy-of-thanks',
+  'cake-for-you',
 ];
 
 const bundledDesignSchema = designSchema.omit({ svgTemplateUrl: true, thumbUrl: true });

@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DesignSource } from '@/artwork/engine/designSource';
 import { listBitmaps } from './bitmaps';
+import { listGroupNames } from './designGroups';
 import { listFiles } from './files';
 import { writeRecordedHash } from './manifest';
 import { DESIGN_DIRECTORY, LAYER_DIRECTORY } from './paths';
@@ -14,7 +15,7 @@ export function pruneOutputs(sources: DesignSource[]): void {
     rmSync(join(LAYER_DIRECTORY, file));
     writeRecordedHash(file, undefined);
   }
-  const documentFiles = new Set(sources.map((source) => `${source.id}.json`));
+  const documentFiles = new Set(listGroupNames().map((name) => `${name}.json`));
   for (const file of listFiles(DESIGN_DIRECTORY, '.json')) {
     if (!documentFiles.has(file)) rmSync(join(DESIGN_DIRECTORY, file));
   }

@@ -1,13 +1,13 @@
-// The child process of `renderBitmaps`. Its arguments are the bitmap files to render.
+// The child process of `renderBitmaps`. Its arguments are a group name and the files to render.
 import { join } from 'node:path';
-import { DESIGN_SOURCES } from '@/artwork/drawings';
 import { hashFingerprint, listBitmaps, type RenderedBitmap } from './bitmaps';
+import { loadGroup } from './designGroups';
 import { writeFileAtomically } from './files';
 import { LAYER_DIRECTORY } from './paths';
 
-async function renderFiles(files: string[]): Promise<void> {
-  const bitmaps = listBitmaps(DESIGN_SOURCES).filter((bitmap) => files.includes(bitmap.file));
-  for (const bitmap of bitmaps) {
+async function renderFiles([groupName = '', ...files]: string[]): Promise<void> {
+  const bitmaps = listBitmaps(await loadGroup(groupName));
+  for (const bitmap of bitmaps.filter(({ file }) => files.includes(file))) {
     writeFileAtomically(join(LAYER_DIRECTORY, bitmap.file), await bitmap.render());
     const message: RenderedBitmap = { file: bitmap.file, hash: hashFingerprint(bitmap) };
     process.send?.(message);

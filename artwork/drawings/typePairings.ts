@@ -1,4 +1,4 @@
-import type { SlotStyle, TypePairing } from '@/artwork/engine/layered/composition';
+import type { SlotStyle, TypePairing } from '@/artwork/engine/textBlocks';
 
 type BodyStyles = Omit<TypePairing, 'style' | 'title'>;
 

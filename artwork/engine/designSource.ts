@@ -15,7 +15,6 @@ export interface BitmapSource {
 
 /** One design, as the artwork build consumes it. */
 export interface DesignSource {
-  id: string;
+  definition: DesignDefinition;
   bitmaps: BitmapSource[];
-  createDefinition: () => DesignDefinition;
 }

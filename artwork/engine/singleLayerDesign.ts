@@ -1,64 +1,76 @@
 import type { Sharp } from 'sharp';
 import { CARD_SIZE, type DesignDefinition, type Layer, type PhotoSlot } from '@/domain/design';
 import type { BitmapSource, DesignSource } from './designSource';
+import { createListing, type CompositionListing } from './listing';
 
 /** Smaller bitmaps exaggerate the paper grain. */
-const BITMAP_WIDTH = 1080;
+export const FULL_SIZE_WIDTH = 1080;
 const WEBP_QUALITY = 84;
 
-/** A bespoke composition or a painted scene: one full-size bitmap under the text. */
-export interface SingleLayerDrawing
+type OwnFields = 'collection' | 'theme' | 'colors' | 'textBlocks' | 'defaultWording' | 'sampleText';
+
+/** A bespoke composition, a painted scene or licensed art: one full-size bitmap under the text. */
+export interface SingleLayerDesign
   extends
-    Omit<DesignDefinition, 'layers' | 'compositionId' | 'colorway' | 'supportsPhoto' | 'premium'>,
-    Partial<Pick<DesignDefinition, 'compositionId' | 'colorway'>> {
-  /** Returns the text-free artwork as SVG. It must be deterministic. */
-  drawArtwork: () => string;
-  /** Adds a photo slot above the artwork, and a transparent bitmap above the slot. */
-  photo?: { slot: PhotoSlot; drawOverlay: () => string };
+    CompositionListing,
+    Pick<DesignDefinition, OwnFields>,
+    Partial<Pick<DesignDefinition, 'compositionId' | 'colorway' | 'characters' | 'license'>> {}
+
+export interface FullSizeArtwork {
+  /** See `BitmapSource.getFingerprint`. */
+  getFingerprint: () => string;
+  /** Returns the image at `FULL_SIZE_WIDTH`. */
+  rasterize: () => Promise<Sharp>;
 }
 
-export type Rasterize = (svg: string, width: number) => Promise<Sharp>;
-
-function createBitmap(name: string, drawSvg: () => string, rasterize: Rasterize): BitmapSource {
+export function createFullSizeBitmap(
+  name: string,
+  { getFingerprint, rasterize }: FullSizeArtwork,
+  quality = WEBP_QUALITY,
+): BitmapSource {
   return {
-    file: `compositions/${name}.webp`,
-    getFingerprint: drawSvg,
-    async render() {
-      const image = await rasterize(drawSvg(), BITMAP_WIDTH);
-      return image.webp({ quality: WEBP_QUALITY, smartSubsample: true }).toBuffer();
-    },
+    file: `${name}.webp`,
+    getFingerprint,
+    render: async () => (await rasterize()).webp({ quality, smartSubsample: true }).toBuffer(),
   };
 }
 
-function createFullSizeLayer({ file }: BitmapSource): Layer {
+export function createFullSizeLayer({ file }: BitmapSource): Layer {
   return { type: 'bitmap', file, box: { x: 0, y: 0, ...CARD_SIZE } };
 }
 
+/** `photo` adds a photo slot above the artwork, and a transparent bitmap above the slot. */
 export function createSingleLayerDesign(
-  { drawArtwork, photo, ...drawing }: SingleLayerDrawing,
-  rasterize: Rasterize,
+  design: SingleLayerDesign,
+  artwork: FullSizeArtwork,
+  photo?: { slot: PhotoSlot; overlay: FullSizeArtwork },
 ): DesignSource {
-  const rasterizeOpaque: Rasterize = async (svg, width) =>
-    (await rasterize(svg, width)).removeAlpha();
-  const artwork = createBitmap(drawing.id, drawArtwork, rasterizeOpaque);
-  const bitmaps = [artwork];
-  const layers = [createFullSizeLayer(artwork)];
+  const { id, compositionId = id, colorway = null, characters = [] } = design;
+  const { collection, theme, license, colors, textBlocks, defaultWording, sampleText } = design;
+  const bitmap = createFullSizeBitmap(`compositions/${id}`, artwork);
+  const bitmaps = [bitmap];
+  const layers = [createFullSizeLayer(bitmap)];
   if (photo) {
-    const overlay = createBitmap(`${drawing.id}-overlay`, photo.drawOverlay, rasterize);
+    const overlay = createFullSizeBitmap(`compositions/${id}-overlay`, photo.overlay);
     bitmaps.push(overlay);
     layers.push({ type: 'photo', ...photo.slot }, createFullSizeLayer(overlay));
   }
   const definition: DesignDefinition = {
-    compositionId: drawing.id,
-    colorway: null,
+    id,
+    ...createListing(design, []),
+    compositionId,
+    collection,
+    theme,
+    layout: compositionId,
+    characters,
+    colorway,
+    license,
     supportsPhoto: photo !== undefined,
-    premium: false,
-    ...drawing,
+    colors,
+    textBlocks,
+    defaultWording,
+    sampleText,
     layers,
   };
-  return {
-    id: drawing.id,
-    bitmaps,
-    createDefinition: () => definition,
-  };
+  return { definition, bitmaps };
 }

@@ -6,7 +6,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Tabs } from '@/components/ui/Tabs';
 import { SPACING } from '@/constants/layout';
 import type { CatalogueFilter } from '@/domain/catalogueSearch';
-import { DESIGN_CATEGORIES, DESIGN_KINDS, type Design, type DesignCategory } from '@/domain/design';
+import type { Design } from '@/domain/design';
+import { DESIGN_CATEGORIES, DESIGN_KINDS, type DesignCategory } from '@/domain/designCategories';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 /** Leaves part of the previous chip visible when the selected one is scrolled into view. */

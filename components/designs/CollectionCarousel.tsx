@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { ACCENT_TONES } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { filterCompositions } from '@/domain/catalogueSearch';
-import { DESIGN_COLLECTIONS } from '@/domain/design';
+import { DESIGN_COLLECTIONS } from '@/domain/designCategories';
 import { useTheme } from '@/hooks/useTheme';
 import type { FilterProps } from './CatalogueFilters';
 import { DesignThumbnail } from './DesignThumbnail';

@@ -18,6 +18,8 @@ const CARD_FIELDS: Record<WordingField, CardField> = {
   overline: 'overline',
   replyPrompt: 'host',
   footer: 'footer',
+  greeting: 'title',
+  signOff: 'sender',
 };
 
 interface WordingFormProps {

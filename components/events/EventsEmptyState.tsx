@@ -9,7 +9,7 @@ import { Entrance } from '@/components/ui/Entrance';
 import { MessageText } from '@/components/ui/Message';
 import { Column } from '@/components/ui/Stack';
 import { Tile, TileGrid } from '@/components/ui/Tile';
-import type { DesignCategory } from '@/domain/design';
+import type { DesignCategory } from '@/domain/designCategories';
 
 const DESIGN_IDS = { left: 'over-the-moon', center: 'woodland-tea', right: 'unicorn-tale' };
 

@@ -1,3 +1,5 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { oakSprig, sunflower, sunflowerJug, wheat } from '@/artwork/drawings/subjects/autumn';
@@ -5,17 +7,16 @@ import { anemone, rose } from '@/artwork/drawings/subjects/flowers';
 import { leafSprig } from '@/artwork/drawings/subjects/sprigs';
 import { AUTUMN_THEME } from '@/artwork/drawings/themes/autumn';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
-import { SAVE_THE_DATE_WORDING } from './wording';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const AUTUMN_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
   {
     id: 'harvest-wreath',
     title: 'Harvest Wreath',
     altText: 'A painted wreath of oak leaves, sunflowers and a pumpkin',
-    category: 'holiday',
+    occasion: INVITATIONS.thanksgiving,
     tags: ['thanksgiving', 'friendsgiving', 'wreath'],
-    theme: { ...AUTUMN_THEME, sprigs: [leafSprig, oakSprig, leafSprig, wheat, oakSprig] },
+    subjects: { sprigs: [leafSprig, oakSprig, leafSprig, wheat, oakSprig] },
     layout: 'wreath',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
@@ -32,9 +33,8 @@ export const AUTUMN_COMPOSITIONS: Composition[] = [
     id: 'little-pumpkin',
     title: 'Little Pumpkin',
     altText: 'A watercolor pumpkin patch with sunflowers and wheat',
-    category: 'babyShower',
+    occasion: INVITATIONS.babyShower,
     tags: ['baby', 'gender neutral'],
-    theme: AUTUMN_THEME,
     layout: 'bottomBorder',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -51,9 +51,9 @@ export const AUTUMN_COMPOSITIONS: Composition[] = [
     id: 'forest-floor',
     title: 'Forest Floor',
     altText: 'Painted toadstools, pumpkins and sunflowers on plum',
-    category: 'gathering',
+    occasion: INVITATIONS.gathering,
+    isPremium: true,
     tags: ['mushroom', 'dinner', 'friendsgiving', 'potluck'],
-    theme: AUTUMN_THEME,
     layout: 'notchedLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.engraved,
@@ -70,9 +70,10 @@ export const AUTUMN_COMPOSITIONS: Composition[] = [
     id: 'sunflower-jug',
     title: 'Sunflower Jug',
     altText: 'An embroidered jug of sunflowers and wheat in a green arch',
-    category: 'gathering',
+    occasion: INVITATIONS.gathering,
+    isPremium: true,
     tags: ['sunflower', 'housewarming', 'open house', 'reunion'],
-    theme: { ...AUTUMN_THEME, primarySubject: sunflowerJug },
+    subjects: { primarySubject: sunflowerJug },
     layout: 'archPoster',
     technique: 'embroidery',
     typePairing: TYPE_PAIRINGS.oldStyle,
@@ -89,15 +90,13 @@ export const AUTUMN_COMPOSITIONS: Composition[] = [
     id: 'golden-hour',
     title: 'Golden Hour',
     altText: 'Block-printed sunflowers, wheat and oak leaves in two corners',
-    kind: 'saveTheDate',
-    category: 'wedding',
+    occasion: SAVE_THE_DATES.wedding,
     tags: ['sunflower', 'rustic', 'barn', 'save the date'],
-    theme: { ...AUTUMN_THEME, focalSubjects: [sunflower, rose, anemone] },
+    subjects: { focalSubjects: [sunflower, rose, anemone] },
     layout: 'cornerSprays',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.oldStyle,
     colorways: [{ name: 'Cream', palette: PALETTES.harvest, stock: STOCKS.cream }],
-    wording: SAVE_THE_DATE_WORDING,
     sample: {
       title: 'Wren & Santiago',
       startsAt: '2027-10-02T16:00',
@@ -105,4 +104,22 @@ export const AUTUMN_COMPOSITIONS: Composition[] = [
       host: 'Wren',
     },
   },
-];
+  {
+    id: 'family-album',
+    title: 'Family Album',
+    altText: 'A round picture in a painted wreath of oak leaves, wheat and sunflowers',
+    occasion: INVITATIONS.gathering,
+    tags: ['wreath', 'reunion', 'family', 'thanksgiving'],
+    layout: 'wreathPhoto',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [{ name: 'Cream', palette: PALETTES.harvest, stock: STOCKS.cream }],
+    wording: { overline: 'Together again', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'The Alvarez Reunion',
+      startsAt: '2027-10-09T13:00',
+      location: 'Cedar Hollow Farm',
+      host: 'Teresa',
+    },
+  },
+]);

@@ -1,17 +1,18 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { BERRIES_THEME } from '@/artwork/drawings/themes/berries';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const BERRIES_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
   {
     id: 'berry-sweet',
     title: 'Berry Sweet',
     altText: 'A painted wreath of strawberries, daisies and leaves',
-    category: 'birthday',
+    occasion: INVITATIONS.firstBirthday,
+    isPremium: true,
     tags: ['berry first', 'first birthday', 'wreath', 'kids'],
-    theme: BERRIES_THEME,
     layout: 'wreath',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -31,9 +32,9 @@ export const BERRIES_COMPOSITIONS: Composition[] = [
     id: 'berry-patch',
     title: 'Berry Patch',
     altText: 'Embroidered strawberries and daisies in two corners of a linen card',
-    category: 'babyShower',
+    occasion: INVITATIONS.babyShower,
+    isPremium: true,
     tags: ['sprinkle', 'girl', 'cottage'],
-    theme: BERRIES_THEME,
     layout: 'cornerSprays',
     technique: 'embroidery',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -46,4 +47,4 @@ export const BERRIES_COMPOSITIONS: Composition[] = [
       host: 'Dalia',
     },
   },
-];
+]);

@@ -1,19 +1,20 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { lemonTree } from '@/artwork/drawings/subjects/citrus';
 import { CITRUS_THEME } from '@/artwork/drawings/themes/citrus';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
-import { SAVE_THE_DATE_WORDING } from './wording';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const CITRUS_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
   {
     id: 'la-dolce-vita',
     title: 'La Dolce Vita',
     altText: 'Painted lemons, citrus slices and blossoms down one side',
-    category: 'bridalShower',
+    occasion: INVITATIONS.bridalShower,
+    isPremium: true,
     tags: ['amalfi', 'bride', 'brunch'],
-    theme: CITRUS_THEME,
     layout: 'sideCascade',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
@@ -33,9 +34,9 @@ export const CITRUS_COMPOSITIONS: Composition[] = [
     id: 'lemon-grove',
     title: 'Lemon Grove',
     altText: 'A cut-paper lemon tree in a navy arch',
-    category: 'bridalShower',
+    occasion: INVITATIONS.bridalShower,
     tags: ['tree', 'bride', 'luncheon'],
-    theme: { ...CITRUS_THEME, primarySubject: lemonTree },
+    subjects: { primarySubject: lemonTree },
     layout: 'archPoster',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.deco,
@@ -52,9 +53,9 @@ export const CITRUS_COMPOSITIONS: Composition[] = [
     id: 'al-fresco',
     title: 'Al Fresco',
     altText: 'A block-printed lemon bough framed in yellow gingham',
-    category: 'gathering',
+    occasion: INVITATIONS.gathering,
+    isPremium: true,
     tags: ['gingham', 'dinner', 'supper', 'garden party'],
-    theme: CITRUS_THEME,
     layout: 'gingham',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.oldStyle,
@@ -71,15 +72,13 @@ export const CITRUS_COMPOSITIONS: Composition[] = [
     id: 'amalfi',
     title: 'Amalfi',
     altText: 'A canopy of watercolor lemons and leaves',
-    kind: 'saveTheDate',
-    category: 'wedding',
+    occasion: SAVE_THE_DATES.wedding,
+    isPremium: true,
     tags: ['destination', 'garland', 'save the date'],
-    theme: CITRUS_THEME,
     layout: 'topGarland',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.engraved,
     colorways: [{ name: 'Cotton', palette: PALETTES.lemon, stock: STOCKS.cotton }],
-    wording: SAVE_THE_DATE_WORDING,
     sample: {
       title: 'Chiara & Kwame',
       startsAt: '2027-07-03T17:00',
@@ -87,4 +86,23 @@ export const CITRUS_COMPOSITIONS: Composition[] = [
       host: 'Chiara',
     },
   },
-];
+  {
+    id: 'zest-for-love',
+    title: 'Zest for Love',
+    altText: 'An arched picture with painted lemons and leaves at two corners',
+    occasion: INVITATIONS.bridalShower,
+    tags: ['arch', 'bride', 'brunch'],
+    subjects: { primarySubject: lemonTree },
+    layout: 'archPhoto',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.handwritten,
+    colorways: [{ name: 'Navy', palette: PALETTES.lemon, stock: STOCKS.navy }],
+    wording: { overline: 'Here comes the bride', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Brunch for Lucia',
+      startsAt: '2027-05-23T11:00',
+      location: 'The Terrace at Bellini’s',
+      host: 'Carla',
+    },
+  },
+]);

@@ -1,17 +1,17 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { FRUIT_THEME } from '@/artwork/drawings/themes/fruit';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const FRUIT_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(FRUIT_THEME, [
   {
     id: 'tutti-frutti',
     title: 'Tutti Frutti',
     altText: 'Painted watermelon, pineapples, cherries and strawberries',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
     tags: ['watermelon', 'pineapple', 'tropical', 'kids'],
-    theme: FRUIT_THEME,
     layout: 'halfPattern',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
@@ -30,9 +30,8 @@ export const FRUIT_COMPOSITIONS: Composition[] = [
     id: 'picnic-blanket',
     title: 'Picnic Blanket',
     altText: 'Block-printed summer fruit around a white oval',
-    category: 'gathering',
+    occasion: INVITATIONS.gathering,
     tags: ['picnic', 'barbecue', 'bbq', 'block party', 'potluck'],
-    theme: FRUIT_THEME,
     layout: 'ovalLabel',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.retro,
@@ -45,4 +44,4 @@ export const FRUIT_COMPOSITIONS: Composition[] = [
       host: 'Tess',
     },
   },
-];
+]);

@@ -1,19 +1,19 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { laurelCrest } from '@/artwork/drawings/subjects/graduation';
 import { GRADUATION_THEME } from '@/artwork/drawings/themes/graduation';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
-import { SAVE_THE_DATE_WORDING } from './wording';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const GRADUATION_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
   {
     id: 'hats-off',
     title: 'Hats Off',
     altText: 'Painted caps, diplomas and rosettes tossed in the air',
-    category: 'graduation',
+    occasion: INVITATIONS.graduation,
     tags: ['diploma', 'high school', 'open house'],
-    theme: GRADUATION_THEME,
     layout: 'halfPattern',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
@@ -33,9 +33,10 @@ export const GRADUATION_COMPOSITIONS: Composition[] = [
     id: 'golden-laurels',
     title: 'Golden Laurels',
     altText: 'A gold foil cap and diploma inside a laurel crest',
-    category: 'graduation',
+    occasion: INVITATIONS.graduation,
+    isPremium: true,
     tags: ['laurel', 'college', 'elegant'],
-    theme: { ...GRADUATION_THEME, primarySubject: laurelCrest },
+    subjects: { primarySubject: laurelCrest },
     layout: 'medallion',
     technique: 'foil',
     typePairing: TYPE_PAIRINGS.engraved,
@@ -52,9 +53,9 @@ export const GRADUATION_COMPOSITIONS: Composition[] = [
     id: 'next-chapter',
     title: 'Next Chapter',
     altText: 'A cut-paper cap on a stack of books under bunting',
-    category: 'graduation',
+    occasion: INVITATIONS.graduation,
+    isPremium: true,
     tags: ['books', 'kindergarten', 'preschool', 'kids'],
-    theme: GRADUATION_THEME,
     layout: 'stage',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.rounded,
@@ -73,9 +74,8 @@ export const GRADUATION_COMPOSITIONS: Composition[] = [
     id: 'top-of-the-class',
     title: 'Top of the Class',
     altText: 'A block-printed frame of caps, diplomas and laurels',
-    category: 'graduation',
+    occasion: INVITATIONS.graduation,
     tags: ['diploma', 'laurel', 'open house'],
-    theme: GRADUATION_THEME,
     layout: 'mirrorFrame',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.retro,
@@ -92,15 +92,12 @@ export const GRADUATION_COMPOSITIONS: Composition[] = [
     id: 'cap-toss',
     title: 'Cap Toss',
     altText: 'Cut-paper caps, diplomas and gold laurels on navy',
-    kind: 'saveTheDate',
-    category: 'graduation',
+    occasion: SAVE_THE_DATES.graduation,
     tags: ['diploma', 'pattern', 'save the date'],
-    theme: GRADUATION_THEME,
     layout: 'notchedLabel',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.oldStyle,
     colorways: [{ name: 'Navy', palette: PALETTES.scholar, stock: STOCKS.navy }],
-    wording: SAVE_THE_DATE_WORDING,
     sample: {
       title: 'Wei’s Graduation',
       startsAt: '2027-05-29T14:00',
@@ -108,4 +105,22 @@ export const GRADUATION_COMPOSITIONS: Composition[] = [
       host: 'Jun',
     },
   },
-];
+  {
+    id: 'class-portrait',
+    title: 'Class Portrait',
+    altText: 'A large picture above a cut-paper diploma and a rosette',
+    occasion: INVITATIONS.graduation,
+    tags: ['portrait', 'senior', 'open house'],
+    layout: 'widePhoto',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.engraved,
+    colorways: [{ name: 'Navy', palette: PALETTES.scholar, stock: STOCKS.cream }],
+    wording: { overline: 'Cheers to the grad', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Maya Castillo',
+      startsAt: '2027-06-05T15:00',
+      location: '310 Sycamore Drive',
+      host: 'Elena',
+    },
+  },
+]);

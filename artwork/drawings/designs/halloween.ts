@@ -1,17 +1,17 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { HALLOWEEN_THEME } from '@/artwork/drawings/themes/halloween';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const HALLOWEEN_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
   {
     id: 'little-boo',
     title: 'Little Boo',
     altText: 'Friendly painted ghosts, bats and jack-o’-lanterns',
-    category: 'holiday',
+    occasion: INVITATIONS.halloween,
     tags: ['ghost', 'bat', 'pumpkin', 'trick or treat'],
-    theme: HALLOWEEN_THEME,
     layout: 'archLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
@@ -24,4 +24,4 @@ export const HALLOWEEN_COMPOSITIONS: Composition[] = [
       host: 'Morgan',
     },
   },
-];
+]);

@@ -1,17 +1,17 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { HANUKKAH_THEME } from '@/artwork/drawings/themes/hanukkah';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const HANUKKAH_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(HANUKKAH_THEME, [
   {
     id: 'eight-nights',
     title: 'Eight Nights',
     altText: 'A lit cut-paper menorah between a dreidel and a present',
-    category: 'holiday',
+    occasion: INVITATIONS.hanukkah,
     tags: ['candles', 'latkes'],
-    theme: HANUKKAH_THEME,
     layout: 'stage',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -24,4 +24,4 @@ export const HANUKKAH_COMPOSITIONS: Composition[] = [
       host: 'Miriam',
     },
   },
-];
+]);

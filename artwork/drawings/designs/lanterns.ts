@@ -1,17 +1,17 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { LANTERNS_THEME } from '@/artwork/drawings/themes/lanterns';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const LANTERNS_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
   {
     id: 'lucky-lanterns',
     title: 'Lucky Lanterns',
     altText: 'Painted red lanterns and plum blossoms hanging from threads',
-    category: 'holiday',
+    occasion: INVITATIONS.lunarNewYear,
     tags: ['spring festival', 'mid-autumn', 'dinner'],
-    theme: LANTERNS_THEME,
     layout: 'pendants',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
@@ -24,4 +24,4 @@ export const LANTERNS_COMPOSITIONS: Composition[] = [
       host: 'Mei',
     },
   },
-];
+]);

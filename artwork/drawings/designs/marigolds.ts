@@ -1,18 +1,19 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { diya, marigold } from '@/artwork/drawings/subjects/festivals';
 import { MARIGOLDS_THEME } from '@/artwork/drawings/themes/marigolds';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const MARIGOLDS_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(MARIGOLDS_THEME, [
   {
     id: 'rows-of-light',
     title: 'Rows of Light',
     altText: 'Cut-paper diya lamps and marigolds on plum',
-    category: 'holiday',
+    occasion: INVITATIONS.diwali,
     tags: ['diwali', 'deepavali', 'diya', 'lamps'],
-    theme: { ...MARIGOLDS_THEME, focalSubjects: [diya, marigold, diya] },
+    subjects: { focalSubjects: [diya, marigold, diya] },
     layout: 'mirrorFrame',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -29,9 +30,8 @@ export const MARIGOLDS_COMPOSITIONS: Composition[] = [
     id: 'marigold-garland',
     title: 'Marigold Garland',
     altText: 'A garland of painted marigolds on deep green',
-    category: 'bridalShower',
+    occasion: INVITATIONS.bridalShower,
     tags: ['mehndi', 'sangeet', 'haldi', 'fiesta', 'bride'],
-    theme: MARIGOLDS_THEME,
     layout: 'topGarland',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
@@ -44,4 +44,4 @@ export const MARIGOLDS_COMPOSITIONS: Composition[] = [
       host: 'Sunita',
     },
   },
-];
+]);

@@ -1,3 +1,4 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { sunflower } from '@/artwork/drawings/subjects/autumn';
@@ -6,16 +7,17 @@ import { bee, butterfly, daisy, ladybird } from '@/artwork/drawings/subjects/mea
 import { eucalyptus, leafSprig } from '@/artwork/drawings/subjects/sprigs';
 import { MEADOW_THEME } from '@/artwork/drawings/themes/meadow';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const MEADOW_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
   {
     id: 'flutter-by',
     title: 'Flutter By',
     altText: 'A folk frame of painted butterflies, daisies and tulips',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['butterfly', 'butterflies', 'fairy', 'kids'],
-    theme: { ...MEADOW_THEME, focalSubjects: [butterfly, daisy, butterfly] },
+    subjects: { focalSubjects: [butterfly, daisy, butterfly] },
     layout: 'mirrorFrame',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -35,10 +37,10 @@ export const MEADOW_COMPOSITIONS: Composition[] = [
     id: 'sweet-as-honey',
     title: 'Sweet as Honey',
     altText: 'A cut-paper wreath of daisies, bumblebees and a sunflower',
-    category: 'babyShower',
+    occasion: INVITATIONS.babyShower,
+    isPremium: true,
     tags: ['bee', 'honey', 'daisy', 'gender neutral'],
-    theme: {
-      ...MEADOW_THEME,
+    subjects: {
       focalSubjects: [sunflower, daisy, bee],
       fillers: [daisy, floret],
       sprigs: [leafSprig, eucalyptus],
@@ -59,10 +61,9 @@ export const MEADOW_COMPOSITIONS: Composition[] = [
     id: 'tulip-time',
     title: 'Tulip Time',
     altText: 'A cut-paper bed of tulips, daisies and butterflies',
-    category: 'gathering',
+    occasion: INVITATIONS.easter,
     tags: ['easter', 'egg hunt', 'brunch', 'tulips', 'mothers day'],
-    theme: {
-      ...MEADOW_THEME,
+    subjects: {
       focalSubjects: [daisy, anemone],
       fillers: [butterfly, ladybird, floret],
     },
@@ -78,4 +79,4 @@ export const MEADOW_COMPOSITIONS: Composition[] = [
       host: 'Joy',
     },
   },
-];
+]);

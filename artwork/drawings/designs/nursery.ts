@@ -1,17 +1,17 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { NURSERY_THEME } from '@/artwork/drawings/themes/nursery';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const NURSERY_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(NURSERY_THEME, [
   {
     id: 'tiny-laundry',
     title: 'Tiny Laundry',
     altText: 'Tiny painted baby clothes pegged on two washing lines',
-    category: 'babyShower',
+    occasion: INVITATIONS.babyShower,
     tags: ['clothesline', 'gender neutral', 'sip and see'],
-    theme: NURSERY_THEME,
     layout: 'clothesline',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -28,4 +28,4 @@ export const NURSERY_COMPOSITIONS: Composition[] = [
       host: 'Aiko',
     },
   },
-];
+]);

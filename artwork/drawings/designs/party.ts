@@ -1,19 +1,21 @@
+import { CARDS } from '@/artwork/drawings/occasions/cards';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { SINGLE_BALLOONS } from '@/artwork/drawings/subjects/balloons';
 import { sparkle, star } from '@/artwork/drawings/subjects/party';
 import { PARTY_THEME } from '@/artwork/drawings/themes/party';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const PARTY_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
   {
     id: 'make-a-wish',
     title: 'Make a Wish',
     altText: 'A cut-paper layer cake under bunting, between a present and a party hat',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['cake', 'candles', 'bunting', 'kids'],
-    theme: PARTY_THEME,
     layout: 'stage',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.retro,
@@ -34,9 +36,9 @@ export const PARTY_COMPOSITIONS: Composition[] = [
     id: 'balloon-arch',
     title: 'Balloon Arch',
     altText: 'An arch of painted balloons sprinkled with stars',
-    category: 'birthday',
+    occasion: INVITATIONS.firstBirthday,
     tags: ['balloons', 'first birthday', 'kids'],
-    theme: { ...PARTY_THEME, focalSubjects: SINGLE_BALLOONS, fillers: [star] },
+    subjects: { focalSubjects: SINGLE_BALLOONS, fillers: [star] },
     layout: 'balloonArch',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -58,9 +60,8 @@ export const PARTY_COMPOSITIONS: Composition[] = [
     id: 'confetti-pop',
     title: 'Confetti Pop',
     altText: 'Bright printed balloons, presents and party hats around the edge',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
     tags: ['balloons', 'presents', 'confetti', 'kids'],
-    theme: PARTY_THEME,
     layout: 'mirrorFrame',
     technique: 'risograph',
     typePairing: TYPE_PAIRINGS.rounded,
@@ -77,9 +78,10 @@ export const PARTY_COMPOSITIONS: Composition[] = [
     id: 'golden-candles',
     title: 'Golden Candles',
     altText: 'A gold foil birthday cake in a burst of rays',
-    category: 'birthday',
+    occasion: INVITATIONS.adultBirthday,
+    isPremium: true,
     tags: ['cake', 'adult', 'milestone', 'elegant', 'sweet sixteen'],
-    theme: { ...PARTY_THEME, fillers: [sparkle] },
+    subjects: { fillers: [sparkle] },
     layout: 'medallion',
     technique: 'foil',
     typePairing: TYPE_PAIRINGS.deco,
@@ -99,9 +101,9 @@ export const PARTY_COMPOSITIONS: Composition[] = [
     id: 'piece-of-cake',
     title: 'Piece of Cake',
     altText: 'A bright printed cake, present and party hat against pink rays',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['cake', 'candles', 'retro', 'kids', 'teen'],
-    theme: PARTY_THEME,
     layout: 'rays',
     technique: 'risograph',
     typePairing: TYPE_PAIRINGS.retro,
@@ -116,4 +118,45 @@ export const PARTY_COMPOSITIONS: Composition[] = [
       host: 'Yumi',
     },
   },
-];
+  {
+    id: 'say-cheese',
+    title: 'Say Cheese',
+    altText: 'A snapshot on candy stripes, between a cut-paper present and a party hat',
+    occasion: INVITATIONS.childBirthday,
+    tags: ['cake', 'presents', 'stripes', 'kids'],
+    layout: 'snapshot',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.retro,
+    colorways: [
+      { name: 'Butter', palette: PALETTES.carnival, stock: STOCKS.butter },
+      { name: 'Mint', palette: PALETTES.sorbet, stock: STOCKS.mint },
+    ],
+    wording: { overline: 'Look who’s celebrating', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Nora turns three',
+      startsAt: '2027-05-22T14:00',
+      location: '27 Juniper Lane',
+      host: 'Imani',
+    },
+  },
+  {
+    id: 'cake-for-you',
+    title: 'Cake for You',
+    altText: 'A cut-paper birthday cake and gifts in front of sunbeams',
+    occasion: CARDS.childBirthday,
+    layout: 'rays',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.retro,
+    colorways: [{ name: 'Butter', palette: PALETTES.carnival, stock: STOCKS.butter }],
+  },
+  {
+    id: 'birthday-snapshot',
+    title: 'Birthday Snapshot',
+    altText: 'A round frame among painted balloons, gifts and party hats',
+    occasion: CARDS.childBirthday,
+    layout: 'patternPhoto',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.rounded,
+    colorways: [{ name: 'Mint', palette: PALETTES.sorbet, stock: STOCKS.mint }],
+  },
+]);

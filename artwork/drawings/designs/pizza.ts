@@ -1,17 +1,17 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { PIZZA_THEME } from '@/artwork/drawings/themes/pizza';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const PIZZA_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(PIZZA_THEME, [
   {
     id: 'pizza-party',
     title: 'Pizza Party',
     altText: 'Block-printed pepperoni pizza slices and tomatoes',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
     tags: ['kids', 'teen', 'sleepover'],
-    theme: PIZZA_THEME,
     layout: 'ovalLabel',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.retro,
@@ -24,4 +24,4 @@ export const PIZZA_COMPOSITIONS: Composition[] = [
       host: 'Gina',
     },
   },
-];
+]);

@@ -1,3 +1,4 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { confetti, star } from '@/artwork/drawings/subjects/party';
@@ -11,16 +12,16 @@ import {
 } from '@/artwork/drawings/subjects/seaside';
 import { SEASIDE_THEME } from '@/artwork/drawings/themes/seaside';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const SEASIDE_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(SEASIDE_THEME, [
   {
     id: 'ships-ahoy',
     title: 'Ships Ahoy',
     altText: 'A cut-paper sailboat and a whale on waves full of fish',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['sailboat', 'nautical', 'whale', 'beach', 'kids'],
-    theme: SEASIDE_THEME,
     layout: 'seascape',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.poster,
@@ -37,10 +38,9 @@ export const SEASIDE_COMPOSITIONS: Composition[] = [
     id: 'splish-splash',
     title: 'Splish Splash',
     altText: 'A rubber duck in a party hat afloat beside a beach ball',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
     tags: ['pool party', 'swim', 'duck', 'kids'],
-    theme: {
-      ...SEASIDE_THEME,
+    subjects: {
       primarySubject: duckling,
       fillers: [confetti, star],
       groundSubjects: [duckling, beachBall],
@@ -63,9 +63,9 @@ export const SEASIDE_COMPOSITIONS: Composition[] = [
     id: 'little-sailor',
     title: 'Little Sailor',
     altText: 'Watercolor whales, sailboats and starfish',
-    category: 'babyShower',
+    occasion: INVITATIONS.babyShower,
     tags: ['whale', 'nautical', 'boy', 'baby'],
-    theme: { ...SEASIDE_THEME, focalSubjects: [whale, sailboat, fish], fillers: [starfish, star] },
+    subjects: { focalSubjects: [whale, sailboat, fish], fillers: [starfish, star] },
     layout: 'halfPattern',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -80,4 +80,4 @@ export const SEASIDE_COMPOSITIONS: Composition[] = [
       host: 'Ngozi',
     },
   },
-];
+]);

@@ -1,20 +1,21 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { cloud, rainbow } from '@/artwork/drawings/subjects/sky';
 import { sun } from '@/artwork/drawings/subjects/space';
 import { SKY_THEME } from '@/artwork/drawings/themes/sky';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
-import { SAVE_THE_DATE_WORDING } from './wording';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const SKY_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(SKY_THEME, [
   {
     id: 'moon-mobile',
     title: 'Moon Mobile',
     altText: 'A sleeping moon, clouds and stars hanging from threads',
-    category: 'babyShower',
+    occasion: INVITATIONS.babyShower,
+    isPremium: true,
     tags: ['moon', 'twinkle', 'mobile'],
-    theme: SKY_THEME,
     layout: 'pendants',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
@@ -35,9 +36,8 @@ export const SKY_COMPOSITIONS: Composition[] = [
     id: 'up-and-away',
     title: 'Up and Away',
     altText: 'Watercolor hot air balloons, rainbows and clouds around an arch',
-    category: 'babyShower',
+    occasion: INVITATIONS.babyShower,
     tags: ['hot air balloon', 'rainbow', 'adventure'],
-    theme: SKY_THEME,
     layout: 'archLabel',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -57,15 +57,12 @@ export const SKY_COMPOSITIONS: Composition[] = [
     id: 'little-dreamer',
     title: 'Little Dreamer',
     altText: 'A cut-paper moon asleep on clouds in a starry arched window',
-    kind: 'saveTheDate',
-    category: 'babyShower',
+    occasion: SAVE_THE_DATES.babyShower,
     tags: ['moon', 'night', 'twinkle', 'save the date'],
-    theme: SKY_THEME,
     layout: 'archPoster',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.oldStyle,
     colorways: [{ name: 'Sky', palette: PALETTES.dusk, stock: STOCKS.sky }],
-    wording: SAVE_THE_DATE_WORDING,
     sample: {
       title: 'Sofia’s Baby Shower',
       startsAt: '2027-08-08T13:00',
@@ -77,9 +74,10 @@ export const SKY_COMPOSITIONS: Composition[] = [
     id: 'rainbow-days',
     title: 'Rainbow Days',
     altText: 'Embroidered rainbows, suns and smiling clouds on linen',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['rainbow', 'sunshine', 'toddler', 'kids'],
-    theme: { ...SKY_THEME, focalSubjects: [rainbow, sun, cloud] },
+    subjects: { focalSubjects: [rainbow, sun, cloud] },
     layout: 'halfPattern',
     technique: 'embroidery',
     typePairing: TYPE_PAIRINGS.brush,
@@ -94,4 +92,25 @@ export const SKY_COMPOSITIONS: Composition[] = [
       host: 'Fiona',
     },
   },
-];
+  {
+    id: 'hello-little-one',
+    title: 'Hello, Little One',
+    altText: 'A round picture among watercolor hot air balloons, rainbows and clouds',
+    occasion: INVITATIONS.babyShower,
+    tags: ['sip and see', 'sonogram', 'rainbow'],
+    layout: 'patternPhoto',
+    technique: 'watercolour',
+    typePairing: TYPE_PAIRINGS.storybook,
+    colorways: [
+      { name: 'Peach', palette: PALETTES.dawn, stock: STOCKS.cotton },
+      { name: 'Blue', palette: PALETTES.dusk, stock: STOCKS.cotton },
+    ],
+    wording: { overline: 'Hello, little one', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'A Shower for Hana',
+      startsAt: '2027-04-18T11:00',
+      location: '8 Larkspur Court',
+      host: 'Mei',
+    },
+  },
+]);

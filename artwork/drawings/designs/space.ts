@@ -1,17 +1,18 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { SPACE_THEME } from '@/artwork/drawings/themes/space';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const SPACE_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
   {
     id: 'far-out',
     title: 'Far Out',
     altText: 'Painted rockets, planets and comets in a night sky',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['galaxy', 'pattern'],
-    theme: SPACE_THEME,
     layout: 'ovalLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
@@ -28,9 +29,8 @@ export const SPACE_COMPOSITIONS: Composition[] = [
     id: 'little-sunshine',
     title: 'Little Sunshine',
     altText: 'A smiling cut-paper sun hanging among planets and stars',
-    category: 'birthday',
+    occasion: INVITATIONS.firstBirthday,
     tags: ['sun', 'sunshine', 'first birthday', 'mobile'],
-    theme: SPACE_THEME,
     layout: 'pendants',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -46,4 +46,22 @@ export const SPACE_COMPOSITIONS: Composition[] = [
       host: 'Grace',
     },
   },
-];
+  {
+    id: 'mission-control',
+    title: 'Mission Control',
+    altText: 'A round porthole among painted rockets, planets and comets',
+    occasion: INVITATIONS.childBirthday,
+    tags: ['galaxy', 'porthole'],
+    layout: 'patternPhoto',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [{ name: 'Navy', palette: PALETTES.crayon, stock: STOCKS.navy }],
+    wording: { overline: 'Ready for lift-off', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Ezra is turning 5',
+      startsAt: '2027-04-17T14:00',
+      location: 'The Science Center',
+      host: 'Talia',
+    },
+  },
+]);

@@ -1,17 +1,17 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { SPORTS_THEME } from '@/artwork/drawings/themes/sports';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const SPORTS_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(SPORTS_THEME, [
   {
     id: 'all-star',
     title: 'All-Star',
     altText: 'Block-printed soccer balls, basketballs, footballs and trophies',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
     tags: ['soccer', 'basketball', 'football'],
-    theme: SPORTS_THEME,
     layout: 'halfPattern',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.poster,
@@ -30,9 +30,8 @@ export const SPORTS_COMPOSITIONS: Composition[] = [
     id: 'team-spirit',
     title: 'Team Spirit',
     altText: 'A cut-paper trophy between a soccer ball and a basketball',
-    category: 'gathering',
+    occasion: INVITATIONS.gathering,
     tags: ['trophy', 'soccer', 'basketball', 'end of season'],
-    theme: SPORTS_THEME,
     layout: 'rays',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.poster,
@@ -47,4 +46,22 @@ export const SPORTS_COMPOSITIONS: Composition[] = [
       host: 'Coach Kim',
     },
   },
-];
+  {
+    id: 'most-valuable',
+    title: 'Most Valuable',
+    altText: 'A player’s picture on stripes, between a soccer ball and a basketball',
+    occasion: INVITATIONS.childBirthday,
+    tags: ['soccer', 'basketball', 'trophy', 'stripes'],
+    layout: 'snapshot',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [{ name: 'Grass', palette: PALETTES.crayon, stock: STOCKS.grass }],
+    wording: { overline: 'Meet our MVP', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Jonah turns eight',
+      startsAt: '2027-09-11T13:00',
+      location: 'Riverside Fields',
+      host: 'Marcus',
+    },
+  },
+]);

@@ -1,17 +1,18 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { SWEETS_THEME } from '@/artwork/drawings/themes/sweets';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const SWEETS_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(SWEETS_THEME, [
   {
     id: 'heres-the-scoop',
     title: 'Here’s the Scoop',
     altText: 'A triple ice cream cone with a cupcake and a donut against rays',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['ice cream', 'summer'],
-    theme: SWEETS_THEME,
     layout: 'rays',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
@@ -31,9 +32,9 @@ export const SWEETS_COMPOSITIONS: Composition[] = [
     id: 'sugar-rush',
     title: 'Sugar Rush',
     altText: 'Cut-paper donuts, cupcakes, lollipops and ice creams',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['donut', 'doughnut', 'candy', 'ice cream', 'two sweet'],
-    theme: SWEETS_THEME,
     layout: 'notchedLabel',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.rounded,
@@ -50,9 +51,9 @@ export const SWEETS_COMPOSITIONS: Composition[] = [
     id: 'the-bake-shop',
     title: 'The Bake Shop',
     altText: 'Shelves of watercolor cakes, donuts and lollipops',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
     tags: ['baking', 'bakery', 'cupcake', 'cake'],
-    theme: SWEETS_THEME,
     layout: 'rows',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.storybook,
@@ -67,4 +68,22 @@ export const SWEETS_COMPOSITIONS: Composition[] = [
       host: 'Camille',
     },
   },
-];
+  {
+    id: 'sweet-face',
+    title: 'Sweet Face',
+    altText: 'A large picture above a painted cupcake and a donut',
+    occasion: INVITATIONS.childBirthday,
+    tags: ['ice cream', 'donut', 'cupcake', 'two sweet'],
+    layout: 'widePhoto',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.brush,
+    colorways: [{ name: 'Plum', palette: PALETTES.sorbet, stock: STOCKS.cream }],
+    wording: { overline: 'Life is sweet', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Poppy is two!',
+      startsAt: '2027-07-24T15:00',
+      location: '14 Maple Crescent',
+      host: 'Erin',
+    },
+  },
+]);

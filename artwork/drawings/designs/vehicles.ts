@@ -1,17 +1,17 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { VEHICLES_THEME } from '@/artwork/drawings/themes/vehicles';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const VEHICLES_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
   {
     id: 'beep-beep',
     title: 'Beep Beep',
     altText: 'Cut-paper fire trucks, buses, cars and tractors on three roads',
-    category: 'birthday',
+    occasion: INVITATIONS.childBirthday,
     tags: ['fire truck', 'bus', 'tractor', 'toddler'],
-    theme: VEHICLES_THEME,
     layout: 'rows',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.poster,
@@ -24,4 +24,4 @@ export const VEHICLES_COMPOSITIONS: Composition[] = [
       host: 'Tasha',
     },
   },
-];
+]);

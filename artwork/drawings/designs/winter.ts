@@ -1,18 +1,19 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { anemone, blossom, floret, rose } from '@/artwork/drawings/subjects/flowers';
 import { WINTER_THEME } from '@/artwork/drawings/themes/winter';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
-import type { Composition } from '@/artwork/engine/layered/composition';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-export const WINTER_COMPOSITIONS: Composition[] = [
+export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
   {
     id: 'trim-the-tree',
     title: 'Trim the Tree',
     altText: 'A decorated cut-paper Christmas tree among snowflakes',
-    category: 'holiday',
+    occasion: INVITATIONS.christmas,
+    isPremium: true,
     tags: ['tree', 'snow', 'presents'],
-    theme: WINTER_THEME,
     layout: 'stage',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.oldStyle,
@@ -32,9 +33,8 @@ export const WINTER_COMPOSITIONS: Composition[] = [
     id: 'deck-the-halls',
     title: 'Deck the Halls',
     altText: 'Painted poinsettias, holly and fir down one side',
-    category: 'holiday',
+    occasion: INVITATIONS.christmas,
     tags: ['poinsettia', 'holly', 'dinner'],
-    theme: WINTER_THEME,
     layout: 'sideCascade',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.copperplate,
@@ -51,9 +51,9 @@ export const WINTER_COMPOSITIONS: Composition[] = [
     id: 'gilded-holly',
     title: 'Gilded Holly',
     altText: 'Gold foil holly, ornaments and fir on deep green',
-    category: 'holiday',
+    occasion: INVITATIONS.christmas,
+    isPremium: true,
     tags: ['holly', 'ornaments', 'elegant', 'cocktails'],
-    theme: WINTER_THEME,
     layout: 'halfPattern',
     technique: 'foil',
     typePairing: TYPE_PAIRINGS.handwritten,
@@ -70,9 +70,9 @@ export const WINTER_COMPOSITIONS: Composition[] = [
     id: 'evergreen',
     title: 'Evergreen',
     altText: 'Cut-paper ivory roses and fir in two corners of a burgundy card',
-    category: 'wedding',
+    occasion: INVITATIONS.wedding,
     tags: ['roses', 'fir', 'elegant'],
-    theme: { ...WINTER_THEME, focalSubjects: [rose, anemone], fillers: [blossom, floret] },
+    subjects: { focalSubjects: [rose, anemone], fillers: [blossom, floret] },
     layout: 'cornerSprays',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.engraved,
@@ -85,4 +85,22 @@ export const WINTER_COMPOSITIONS: Composition[] = [
       host: 'Ingrid',
     },
   },
-];
+  {
+    id: 'merry-and-bright',
+    title: 'Merry and Bright',
+    altText: 'A round picture in a painted wreath of fir, holly and poinsettias',
+    occasion: INVITATIONS.christmas,
+    tags: ['wreath', 'family', 'open house'],
+    layout: 'wreathPhoto',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [{ name: 'Cream', palette: PALETTES.festive, stock: STOCKS.cream }],
+    wording: { overline: 'Merry and bright', replyPrompt: 'RSVP to' },
+    sample: {
+      title: 'Cocoa with the Okafors',
+      startsAt: '2027-12-18T16:00',
+      location: '5 Holly Hill',
+      host: 'Ngozi',
+    },
+  },
+]);

@@ -5,6 +5,7 @@ import { COLORS, getShadowColor } from '@/artwork/engine/characters/palette';
 const { brown, cocoa, tan } = COLORS;
 
 export const BEAR: BipedSpecies = {
+  name: 'bear',
   color: brown,
   proportions: { width: 1.55, height: 1.2, limbWidth: 1.35 },
   hatAnchor: { offset: [0, -70], rotation: 4 },

@@ -3,6 +3,7 @@ import type { FreeformSpecies } from '@/artwork/engine/characters/freeform';
 import { getHighlightColor } from '@/artwork/engine/characters/palette';
 
 export const BRACHIOSAURUS: FreeformSpecies = {
+  name: 'brachiosaurus',
   color: '#72a9d8',
   legs: { hipX: -62, shoulderX: 66, length: 96, thighWidth: 66, ankleWidth: 48 },
   hatAnchor: { offset: [100, -438], rotation: -12, scale: 0.72 },

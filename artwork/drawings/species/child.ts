@@ -51,6 +51,7 @@ export function createChild(options: ChildOptions): BipedSpecies {
   const { back, fringe, trailing }: HairStyle = HAIR_STYLES[hairStyle];
   const strandColor = getHighlightColor(hairColor, 0.22);
   return {
+    name: 'child',
     color: skinColor,
     proportions: { width: 0.86, height: 1, limbWidth: 0.76 },
     hatAnchor: { offset: [0, -76] },

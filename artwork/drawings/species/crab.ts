@@ -5,6 +5,7 @@ import { COLORS, getShadowColor } from '@/artwork/engine/characters/palette';
 const { pink } = COLORS;
 
 export const CRAB: FreeformSpecies = {
+  name: 'crab',
   color: '#ea5a41',
   hatAnchor: { offset: [0, -146], scale: 0.55 },
   createBody: ({ color, expression }) => ({

@@ -8,6 +8,8 @@ const { brown, cream, glass, ink, orange, silver, slate, yellow } = COLORS;
 const TRACK = { x: -200, y: -70, width: 256, height: 68, cornerRadius: 34 };
 
 export const EXCAVATOR: FreeformSpecies = {
+  name: 'excavator',
+  tags: ['digger'],
   color: yellow,
   hatAnchor: { offset: [-64, -286], rotation: -8, scale: 0.95 },
   createBody: ({ color, expression }) => ({

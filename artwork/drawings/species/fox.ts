@@ -5,6 +5,7 @@ import { COLORS, getShadowColor } from '@/artwork/engine/characters/palette';
 const { cocoa, cream, orange } = COLORS;
 
 export const FOX: BipedSpecies = {
+  name: 'fox',
   color: orange,
   pawColor: cocoa,
   proportions: { width: 0.9, height: 1, limbWidth: 0.9 },

@@ -14,6 +14,7 @@ const QUILL_GRID = createStaggeredGrid({
 });
 
 export const HEDGEHOG: FreeformSpecies = {
+  name: 'hedgehog',
   color: '#f3d6ae',
   legs: { hipX: -64, shoulderX: 46, length: 50, thighWidth: 34, ankleWidth: 22, hoofColor: brown },
   hatAnchor: { offset: [60, -190], rotation: 20 },

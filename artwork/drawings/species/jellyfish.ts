@@ -6,6 +6,7 @@ import { mapRange } from '@/artwork/engine/core/geometry';
 const { white } = COLORS;
 
 export const JELLYFISH: FreeformSpecies = {
+  name: 'jellyfish',
   color: '#d3b2ec',
   hatAnchor: { offset: [0, -304] },
   createBody: ({ color, expression }) => ({

@@ -8,6 +8,8 @@ const { coral, pink, teal, white, yellow } = COLORS;
 const FUR_OUTLINE = '-60,-52 -104,-120 -74,-216 0,-250 74,-216 104,-120 60,-52';
 
 export const MONSTER: FreeformSpecies = {
+  name: 'monster',
+  tags: ['alien'],
   color: '#f59ac0',
   hatAnchor: { offset: [0, -250], scale: 0.6 },
   heldItemAnchor: { offset: [156, -216] },

@@ -14,6 +14,7 @@ const NEAR_ARMS = [
 ];
 
 export const OCTOPUS: FreeformSpecies = {
+  name: 'octopus',
   color: '#f5837c',
   hatAnchor: { offset: [16, -316], rotation: 10, scale: 1.1 },
   heldItemAnchor: { offset: [172, -224] },

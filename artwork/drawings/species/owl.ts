@@ -6,6 +6,7 @@ import { createStaggeredGrid } from '@/artwork/engine/characters/placement';
 const { brown, cream, orange, yellow } = COLORS;
 
 export const OWL: FreeformSpecies = {
+  name: 'owl',
   color: '#b085b8',
   hatAnchor: { offset: [2, -272], rotation: 4, scale: 0.9 },
   neckwearAnchor: { offset: [4, -128], scale: 0.8 },

@@ -5,6 +5,8 @@ import { COLORS, getShadowColor } from '@/artwork/engine/characters/palette';
 const { cream, orange, pink, yellow } = COLORS;
 
 export const PTERANODON: FreeformSpecies = {
+  name: 'pteranodon',
+  tags: ['pterodactyl'],
   color: '#b592d8',
   hatAnchor: { offset: [52, -276], rotation: 6, scale: 0.6 },
   createBody: ({ color, expression }) => ({

@@ -5,6 +5,8 @@ import { COLORS } from '@/artwork/engine/characters/palette';
 const { brown, pink, rose, tan, white } = COLORS;
 
 export const RABBIT: BipedSpecies = {
+  name: 'rabbit',
+  tags: ['bunny'],
   color: '#f4dcc0',
   proportions: { width: 0.88, height: 0.92, limbWidth: 0.85 },
   hatAnchor: { offset: [0, -58] },

@@ -14,6 +14,7 @@ const HOSES = [
 ];
 
 export const ROBOT: FreeformSpecies = {
+  name: 'robot',
   color: '#6cc3c0',
   hatAnchor: { offset: [-40, -344], rotation: -14, scale: 0.8 },
   neckwearAnchor: { offset: [0, -206], scale: 0.8 },

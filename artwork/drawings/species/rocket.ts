@@ -5,6 +5,7 @@ import { COLORS } from '@/artwork/engine/characters/palette';
 const { coral, cream, silver, slate, teal, white, yellow } = COLORS;
 
 export const ROCKET: FreeformSpecies = {
+  name: 'rocket',
   color: coral,
   createBody: ({ color, expression }) => ({
     flame: {

@@ -6,6 +6,7 @@ import { mapRange } from '@/artwork/engine/core/geometry';
 const { butter, coral, cream } = COLORS;
 
 export const TRICERATOPS: FreeformSpecies = {
+  name: 'triceratops',
   color: '#f6a844',
   legs: { hipX: -84, shoulderX: 36, length: 76, thighWidth: 62, ankleWidth: 46 },
   hatAnchor: { offset: [52, -290], rotation: -10, scale: 0.8 },

@@ -56,6 +56,7 @@ function createCab({ color, expression }: Appearance): Drawing {
 }
 
 export const DUMP_TRUCK: FreeformSpecies = {
+  name: 'dump truck',
   color: red,
   hatAnchor: { offset: [108, -268], rotation: 4, scale: 0.95 },
   heldItemAnchor: { offset: [-99, -202], rotation: -7, scale: 1.1 },
@@ -82,6 +83,7 @@ export const DUMP_TRUCK: FreeformSpecies = {
 };
 
 export const MIXER_TRUCK: FreeformSpecies = {
+  name: 'mixer truck',
   color: teal,
   hatAnchor: { offset: [108, -256], rotation: 8, scale: 0.9 },
   createBody: ({ color, expression }) => ({

@@ -5,6 +5,7 @@ import { COLORS, getShadowColor } from '@/artwork/engine/characters/palette';
 const { butter, green, lime, yellow } = COLORS;
 
 export const TURTLE: FreeformSpecies = {
+  name: 'turtle',
   color: lime,
   hatAnchor: { offset: [132, -236], rotation: 8, scale: 0.75 },
   createBody: ({ color, expression }) => ({

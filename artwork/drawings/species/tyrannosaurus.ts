@@ -9,6 +9,8 @@ const SPINE = '-190,-164 -140,-150 -78,-168 -40,-230 -24,-310 4,-366';
 const CLAW = '-7,0! 0,-13 8,0!';
 
 export const TYRANNOSAURUS: FreeformSpecies = {
+  name: 'tyrannosaurus',
+  tags: ['t-rex'],
   color: '#58b08a',
   hatAnchor: { offset: [44, -386], rotation: -16 },
   neckwearAnchor: { offset: [62, -204], scale: 0.95 },

@@ -18,6 +18,7 @@ function createHairLock(tube: Spline, color: string): Part {
 }
 
 export const UNICORN: FreeformSpecies = {
+  name: 'unicorn',
   color: white,
   legs: { hipX: -72, shoulderX: 56, length: 132, thighWidth: 64, ankleWidth: 35, hoofColor: lilac },
   hatAnchor: { offset: [92, -362], rotation: -10, scale: 0.7 },

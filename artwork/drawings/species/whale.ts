@@ -5,6 +5,7 @@ import { COLORS, getShadowColor } from '@/artwork/engine/characters/palette';
 const { navy, sky, white } = COLORS;
 
 export const WHALE: FreeformSpecies = {
+  name: 'whale',
   color: '#5b9ad8',
   hatAnchor: { offset: [120, -248], rotation: 22, scale: 0.9 },
   createBody: ({ color, expression }) => ({

@@ -11,6 +11,7 @@ import { berrySprig, leafSprig } from '@/artwork/drawings/subjects/sprigs';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const AUTUMN_THEME: Theme = {
+  name: 'Autumn',
   tags: ['autumn', 'fall', 'pumpkin', 'harvest', 'leaves'],
   primarySubject: harvestPile,
   focalSubjects: [pumpkin, sunflower, toadstool],

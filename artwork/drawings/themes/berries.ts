@@ -5,6 +5,7 @@ import { eucalyptus, leafSprig } from '@/artwork/drawings/subjects/sprigs';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const BERRIES_THEME: Theme = {
+  name: 'Berries',
   tags: ['strawberry', 'berries', 'fruit', 'summer'],
   primarySubject: strawberry,
   focalSubjects: [strawberry, daisy, strawberry],

@@ -4,6 +4,7 @@ import { eucalyptus, leafSprig } from '@/artwork/drawings/subjects/sprigs';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const CITRUS_THEME: Theme = {
+  name: 'Citrus',
   tags: ['lemon', 'citrus', 'summer', 'italian'],
   primarySubject: lemonBough,
   focalSubjects: [lemon, citrusSlice, lemon],

@@ -4,6 +4,7 @@ import { cherries, pineapple, strawberry, watermelon } from '@/artwork/drawings/
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const FRUIT_THEME: Theme = {
+  name: 'Summer Fruit',
   tags: ['fruit', 'summer'],
   primarySubject: strawberry,
   focalSubjects: [watermelon, pineapple, strawberry, cherries, citrusSlice],

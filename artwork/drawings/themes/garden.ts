@@ -5,6 +5,7 @@ import { berrySprig, eucalyptus, leafSprig } from '@/artwork/drawings/subjects/s
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const GARDEN_THEME: Theme = {
+  name: 'Rose Garden',
   tags: ['flowers', 'floral', 'roses', 'botanical', 'spring'],
   primarySubject: bouquet,
   focalSubjects: [rose, anemone],

@@ -9,6 +9,7 @@ import { bunting, sparkle, star } from '@/artwork/drawings/subjects/party';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const GRADUATION_THEME: Theme = {
+  name: 'Graduation',
   tags: ['graduation', 'grad', 'school', 'cap', 'commencement'],
   primarySubject: bookStack,
   focalSubjects: [mortarboard, diploma, rosette, laurel],

@@ -4,6 +4,7 @@ import { bunting, sparkle, star } from '@/artwork/drawings/subjects/party';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const HALLOWEEN_THEME: Theme = {
+  name: 'Halloween',
   tags: ['halloween', 'spooky', 'costume', 'october', 'fall', 'autumn'],
   primarySubject: jackOLantern,
   focalSubjects: [ghost, jackOLantern, bat],

@@ -4,6 +4,7 @@ import { leafSprig } from '@/artwork/drawings/subjects/sprigs';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const MARIGOLDS_THEME: Theme = {
+  name: 'Marigolds',
   tags: ['marigold', 'indian', 'flowers'],
   primarySubject: diya,
   focalSubjects: [marigold, anemone, marigold],

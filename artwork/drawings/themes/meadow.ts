@@ -4,6 +4,7 @@ import { eucalyptus, leafSprig } from '@/artwork/drawings/subjects/sprigs';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const MEADOW_THEME: Theme = {
+  name: 'Meadow',
   tags: ['garden', 'flowers', 'spring', 'nature'],
   primarySubject: butterfly,
   focalSubjects: [daisy, butterfly, anemone],

@@ -10,6 +10,7 @@ import { star } from '@/artwork/drawings/subjects/party';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const NURSERY_THEME: Theme = {
+  name: 'Nursery',
   tags: ['baby', 'clothes', 'onesie', 'sprinkle'],
   primarySubject: bodysuit,
   focalSubjects: [bodysuit, socks, dungarees],

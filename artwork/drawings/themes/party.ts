@@ -12,6 +12,7 @@ import {
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const PARTY_THEME: Theme = {
+  name: 'Cake and Balloons',
   tags: ['party', 'celebration'],
   primarySubject: cake,
   focalSubjects: [balloons, gift, partyHat, streamer],

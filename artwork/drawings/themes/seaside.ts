@@ -3,6 +3,7 @@ import { beachBall, fish, sailboat, starfish, whale } from '@/artwork/drawings/s
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const SEASIDE_THEME: Theme = {
+  name: 'Seaside',
   tags: ['sea', 'ocean', 'water', 'summer'],
   primarySubject: sailboat,
   focalSubjects: [fish, starfish],

@@ -3,6 +3,7 @@ import { cloud, hotAirBalloon, moon, rainbow } from '@/artwork/drawings/subjects
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const SKY_THEME: Theme = {
+  name: 'Moon and Clouds',
   tags: ['baby', 'stars', 'clouds', 'nursery', 'gender neutral'],
   primarySubject: moon,
   focalSubjects: [hotAirBalloon, rainbow, cloud],

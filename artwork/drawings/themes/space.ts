@@ -9,6 +9,7 @@ import {
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const SPACE_THEME: Theme = {
+  name: 'Rockets and Planets',
   tags: ['space', 'rocket', 'planets', 'stars', 'astronaut', 'kids'],
   primarySubject: rocket,
   focalSubjects: [rocket, ringedPlanet, comet, crateredPlanet],

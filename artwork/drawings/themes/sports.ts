@@ -9,6 +9,7 @@ import {
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const SPORTS_THEME: Theme = {
+  name: 'Sports',
   tags: ['sports', 'ball', 'team', 'game', 'kids'],
   primarySubject: trophy,
   focalSubjects: [soccerBall, pennant, basketball, trophy, football],

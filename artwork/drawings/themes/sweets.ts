@@ -10,6 +10,7 @@ import {
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const SWEETS_THEME: Theme = {
+  name: 'Sweets',
   tags: ['sweets', 'treats', 'dessert', 'sprinkles', 'kids'],
   primarySubject: iceCreamCone,
   focalSubjects: [iceCreamCone, doughnut, cupcake, icePop, lollipop],

@@ -3,6 +3,7 @@ import { bus, car, fireEngine, tractor, trafficLight } from '@/artwork/drawings/
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const VEHICLES_THEME: Theme = {
+  name: 'Wheels',
   tags: ['cars', 'trucks', 'transport', 'wheels', 'kids'],
   primarySubject: fireEngine,
   focalSubjects: [fireEngine, bus, car, tractor],

@@ -11,6 +11,7 @@ import {
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const WINTER_THEME: Theme = {
+  name: 'Evergreens',
   tags: ['christmas', 'xmas', 'winter', 'festive', 'december'],
   primarySubject: firTree,
   focalSubjects: [poinsettia, holly, bauble],

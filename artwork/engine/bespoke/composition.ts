@@ -1,11 +1,13 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 import { formatDocument } from '@/artwork/engine/core/svg';
 import type { DesignSource } from '@/artwork/engine/designSource';
 import {
   createSingleLayerDesign,
-  type SingleLayerDrawing,
+  FULL_SIZE_WIDTH,
+  type FullSizeArtwork,
+  type SingleLayerDesign,
 } from '@/artwork/engine/singleLayerDesign';
-import { CARD_SIZE } from '@/domain/design';
+import { CARD_SIZE, type PhotoSlot } from '@/domain/design';
 import { applyFilter, lightNoise } from './filters';
 import { fillCanvas, formatMarkup, WHITE, type Markup } from './markup';
 import { createPaintContext, type PaintContext } from './paintContext';
@@ -23,8 +25,10 @@ interface Artwork {
   paint: (context: PaintContext) => Markup;
 }
 
-export interface BespokeComposition extends Omit<SingleLayerDrawing, 'drawArtwork'> {
+export interface BespokeComposition extends SingleLayerDesign {
   artwork: Artwork;
+  /** `drawOverlay` returns an SVG document of what lies above the photo. */
+  photo?: { slot: PhotoSlot; drawOverlay: () => string };
 }
 
 /** Returns an SVG document of the artwork with the paper's grain over it. */
@@ -42,13 +46,24 @@ export function formatOverlay({ seed, paint }: Omit<Artwork, 'paper'>): string {
 }
 
 /** The filters are tuned for sharp's SVG renderer. `unlimited` lifts its 10 MB input limit. */
-function rasterizeArtwork(svg: string, width: number): Promise<Sharp> {
-  return Promise.resolve(sharp(Buffer.from(svg), { unlimited: true }).resize({ width }));
+function createSvgArtwork(drawSvg: () => string): FullSizeArtwork {
+  return {
+    getFingerprint: drawSvg,
+    rasterize: () =>
+      Promise.resolve(
+        sharp(Buffer.from(drawSvg()), { unlimited: true }).resize({ width: FULL_SIZE_WIDTH }),
+      ),
+  };
 }
 
-export function createBespokeDesign({ artwork, ...drawing }: BespokeComposition): DesignSource {
+export function createBespokeDesign({
+  artwork,
+  photo,
+  ...design
+}: BespokeComposition): DesignSource {
   return createSingleLayerDesign(
-    { ...drawing, drawArtwork: () => formatArtwork(artwork) },
-    rasterizeArtwork,
+    design,
+    createSvgArtwork(() => formatArtwork(artwork)),
+    photo && { slot: photo.slot, overlay: createSvgArtwork(photo.drawOverlay) },
   );
 }

@@ -4,6 +4,12 @@ import type { Expression } from './face';
 
 /** Every species stands on the origin, faces right and is about 400 units tall. Negative y is up. */
 export interface BaseSpecies {
+  /** In lower case, such as `fox`. It is also a search tag. */
+  name: string;
+  /** Other words for the species, such as `bunny` for a rabbit. */
+  tags?: string[];
+  /** The side of the square around the part named `face` that the portrait shows. Defaults to 270. */
+  portraitSize?: number;
   /** The default colour of the fur, skin or bodywork. */
   color: string;
   hatAnchor?: Transform;
@@ -16,6 +22,8 @@ export interface Appearance {
 }
 
 export interface BaseCharacter {
+  /** Unique, and shown to users. */
+  name: string;
   expression: Expression;
   /** Replaces the species' colour. */
   color?: string;

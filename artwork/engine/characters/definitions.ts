@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { CARD_SIZE } from '@/domain/design';
+import { insetBox } from '@/artwork/engine/core/geometry';
+import type { Box } from '@/domain/design';
 
 /** An SVG element that other elements refer to by id. */
 interface Definition {
@@ -62,14 +63,24 @@ export function createRimFilter({ dx, dy }: { dx: number; dy: number }): Definit
   ]);
 }
 
-const CARD_REGION = `filterUnits="userSpaceOnUse" x="-8" y="-8" width="${CARD_SIZE.width + 16}" height="${CARD_SIZE.height + 16}"`;
+/** The rough-edge filter samples pixels up to this far outside the image. */
+const FILTER_MARGIN = 8;
 
-export const ROUGH_EDGE_FILTER = createFilter(CARD_REGION, [
-  '<feTurbulence type="fractalNoise" baseFrequency=".07" numOctaves="2"/>',
-  '<feDisplacementMap in="SourceGraphic" scale="3" xChannelSelector="R" yChannelSelector="G"/>',
-]);
+function formatRegion(box: Box): string {
+  const { x, y, width, height } = insetBox(box, -FILTER_MARGIN);
+  return `filterUnits="userSpaceOnUse" x="${x}" y="${y}" width="${width}" height="${height}"`;
+}
 
-export const PAPER_GRAIN_FILTER = createFilter(CARD_REGION, [
-  '<feTurbulence type="fractalNoise" baseFrequency=".62" seed="9"/>',
-  '<feColorMatrix values="0 0 0 0 1 0 0 0 0 .98 0 0 0 0 .92 .36 0 0 0 -.17"/>',
-]);
+export function createRoughEdgeFilter(box: Box): Definition {
+  return createFilter(formatRegion(box), [
+    '<feTurbulence type="fractalNoise" baseFrequency=".07" numOctaves="2"/>',
+    '<feDisplacementMap in="SourceGraphic" scale="3" xChannelSelector="R" yChannelSelector="G"/>',
+  ]);
+}
+
+export function createPaperGrainFilter(box: Box): Definition {
+  return createFilter(formatRegion(box), [
+    '<feTurbulence type="fractalNoise" baseFrequency=".62" seed="9"/>',
+    '<feColorMatrix values="0 0 0 0 1 0 0 0 0 .98 0 0 0 0 .92 .36 0 0 0 -.17"/>',
+  ]);
+}

@@ -8,13 +8,9 @@ import {
 import { mapRange } from '@/artwork/engine/core/geometry';
 import type { Surface } from '@/artwork/engine/layouts/layout';
 import type { Stock } from '@/artwork/engine/techniques/stock';
+import type { InkColors } from '@/artwork/engine/textBlocks';
 import type { DesignColors } from '@/domain/design';
 import type { Materials } from './composition';
-
-interface InkColors {
-  titleColor: string;
-  bodyColor: string;
-}
 
 const FOIL_INKS: InkColors = { titleColor: '#e9c97a', bodyColor: '#f0e3c0' };
 const DARK_STOCK_INKS: InkColors = { titleColor: '#fffaf0', bodyColor: '#fff6e2' };

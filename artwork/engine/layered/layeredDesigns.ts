@@ -1,13 +1,14 @@
-import { memoize } from '@/artwork/engine/core/memoize';
 import { createRandom } from '@/artwork/engine/core/random';
 import type { DesignSource } from '@/artwork/engine/designSource';
 import { LAYOUTS } from '@/artwork/engine/layouts';
+import type { Theme } from '@/artwork/engine/layouts/layout';
+import { createListing, getDesignId } from '@/artwork/engine/listing';
+import { createDesignText } from '@/artwork/engine/occasion';
+import { createTextBlock } from '@/artwork/engine/textBlocks';
 import type { DesignDefinition } from '@/domain/design';
-import { getDesignColors, getMotifColor } from './colors';
-import type { Colorway, Composition, Materials } from './composition';
+import { getDesignColors, getInkColors, getMotifColor } from './colors';
+import type { Composition, Materials } from './composition';
 import { createBitmapSources, createLayers } from './layers';
-import { createSampleText } from './sampleText';
-import { createTextBlock } from './textBlocks';
 
 /** These techniques print in their own inks instead of the palette's colours. */
 const INK_COLOR_NAMES: Partial<Record<Materials['technique'], string[]>> = {
@@ -15,62 +16,48 @@ const INK_COLOR_NAMES: Partial<Record<Materials['technique'], string[]>> = {
   risograph: ['pink', 'blue', 'yellow'],
 };
 
-const getArrangement = memoize(({ id, layout, theme }: Composition) =>
-  LAYOUTS[layout]({ theme, random: createRandom(id) }),
-);
-
-function getDesignId({ id, colorways }: Composition, colorway: Colorway): string {
-  return colorway === colorways[0]
-    ? id
-    : `${id}-${colorway.name.toLowerCase().replaceAll(' ', '-')}`;
+function listColorNames({ technique, palette, stock }: Materials): string[] {
+  return [...(INK_COLOR_NAMES[technique] ?? palette.colorNames), stock.colorName];
 }
 
-function listTags(
-  { tags, theme, typePairing }: Composition,
-  { technique, palette, stock }: Materials,
-): string[] {
-  const colorNames = INK_COLOR_NAMES[technique] ?? palette.colorNames;
-  return [...new Set([...tags, ...theme.tags, ...colorNames, stock.colorName, typePairing.style])];
+function createColorwayDesigns(theme: Theme, composition: Composition): DesignSource[] {
+  const { id, occasion, subjects, layout, age, technique, typePairing, colorways } = composition;
+  const { elements, textAreas } = LAYOUTS[layout]({
+    theme: { ...theme, ...subjects },
+    random: createRandom(id),
+    age,
+  });
+  const tags = [...(age ? ['number', String(age)] : []), ...theme.tags, typePairing.style];
+
+  return colorways.map((colorway, index) => {
+    const { name, stock } = colorway;
+    const materials: Materials = { ...colorway, technique };
+    const definition: DesignDefinition = {
+      id: getDesignId(id, name, index),
+      ...createListing(composition, [...tags, ...listColorNames(materials)]),
+      ...createDesignText(composition),
+      collection: technique,
+      theme: theme.name,
+      layout,
+      characters: [],
+      colorway:
+        colorways.length > 1 ? { name, swatch: [stock.color, getMotifColor(materials)] } : null,
+      supportsPhoto: elements.some((element) => element.type === 'photo'),
+      colors: getDesignColors(materials),
+      textBlocks: textAreas.map((area) =>
+        createTextBlock(area, {
+          kind: occasion.kind,
+          typePairing,
+          inks: getInkColors(materials, area.surface ?? 'base'),
+        }),
+      ),
+      layers: createLayers(elements, materials),
+    };
+    return { definition, bitmaps: createBitmapSources(elements, materials) };
+  });
 }
 
-function createDefinition(composition: Composition, colorway: Colorway): DesignDefinition {
-  const { technique, typePairing } = composition;
-  const materials: Materials = { ...colorway, technique };
-  const { elements, textAreas } = getArrangement(composition);
-  return {
-    id: getDesignId(composition, colorway),
-    compositionId: composition.id,
-    kind: composition.kind ?? 'invitation',
-    collection: technique,
-    category: composition.category,
-    title: composition.title,
-    tags: listTags(composition, materials),
-    colorway:
-      composition.colorways.length > 1
-        ? { name: colorway.name, swatch: [colorway.stock.color, getMotifColor(materials)] }
-        : null,
-    supportsPhoto: elements.some((element) => element.type === 'photo'),
-    premium: false,
-    altText: composition.altText,
-    colors: getDesignColors(materials),
-    textBlocks: textAreas.map((area) => createTextBlock(area, { typePairing, materials })),
-    defaultWording: composition.wording,
-    sampleText: createSampleText(composition),
-    layers: createLayers(elements, materials),
-  };
-}
-
-/** Returns one design for each colourway of `composition`. */
-export function createLayeredDesigns(composition: Composition): DesignSource[] {
-  return composition.colorways.map((colorway) => ({
-    id: getDesignId(composition, colorway),
-    // A getter, so that importing the catalogue does not run every layout.
-    get bitmaps() {
-      return createBitmapSources(getArrangement(composition).elements, {
-        ...colorway,
-        technique: composition.technique,
-      });
-    },
-    createDefinition: () => createDefinition(composition, colorway),
-  }));
+/** Returns one design for each colourway of each of `compositions`. */
+export function createLayeredDesigns(theme: Theme, compositions: Composition[]): DesignSource[] {
+  return compositions.flatMap((composition) => createColorwayDesigns(theme, composition));
 }

@@ -2,14 +2,13 @@ import type { Point } from '@/artwork/engine/core/geometry';
 import type { Random } from '@/artwork/engine/core/random';
 import type { PaletteRole } from '@/artwork/engine/techniques/palette';
 import type { Subject } from '@/artwork/engine/techniques/subject';
+import type { TextArea } from '@/artwork/engine/textBlocks';
 import { CARD_SIZE, type Box, type PhotoLayer } from '@/domain/design';
 
 export const CARD: Box = { x: 0, y: 0, ...CARD_SIZE };
 
 /** Subjects that belong together, by their function in a layout. */
-export interface Theme {
-  /** Search tags of every design with this theme. */
-  tags: string[];
+export interface ThemeSubjects {
   /** The large subject of a scene or poster. */
   primarySubject: Subject;
   /** The medium subjects of clusters and patterns, the most prominent first. */
@@ -26,6 +25,13 @@ export interface Theme {
   banner?: Subject;
   /** A round subject behind the primary subject of the `medallion` layout. */
   backdrop?: Subject;
+}
+
+export interface Theme extends ThemeSubjects {
+  /** Shown to users. */
+  name: string;
+  /** Search tags of every design with this theme. */
+  tags: string[];
 }
 
 /** `base` is the card's stock. `label` and `band` carry text; `inset` carries a subject. */
@@ -54,24 +60,22 @@ export type LayoutElement =
   /** A translucent shape in a palette colour. */
   | { type: 'wash'; path: string; role: PaletteRole };
 
-export interface TextArea {
-  box: Box;
-  /** `heading` is the overline and title, and `details` the other slots. Defaults to `all`. */
-  content?: 'all' | 'heading' | 'details';
+interface SurfaceTextArea extends TextArea {
   /** Defaults to `base`. */
   surface?: Surface;
-  isLeftAligned?: boolean;
 }
 
 interface Arrangement {
   /** Ordered from back to front. */
   elements: LayoutElement[];
-  textAreas: TextArea[];
+  textAreas: SurfaceTextArea[];
 }
 
 export interface LayoutContext {
   theme: Theme;
   random: Random;
+  /** The number that a numeral layout shows. */
+  age?: number;
 }
 
 export type Layout = (context: LayoutContext) => Arrangement;

@@ -4,7 +4,7 @@ import { designIdSchema, designSchema, type Design, type DesignDocument } from '
 import { getDesignFileUrl, getShortRevision } from './designUrls';
 
 interface DesignStore {
-  /** Returns the JSON of every `Design`, in catalogue order. */
+  /** Returns the JSON of every `Design`, grouped by theme, which compresses best. */
   getIndexJson: () => Promise<string>;
   /** Reads Firestore again when the cached design does not have `shortRevision`. */
   getDesign: (designId: string, shortRevision?: string) => Promise<DesignDocument | undefined>;
@@ -25,7 +25,7 @@ export function createDesignStore(firestore: Firestore, baseUrl: string): Design
 
   async function readIndex(): Promise<Design[]> {
     const { docs } = await designs
-      .orderBy('sortIndex')
+      .orderBy('theme')
       .select(...INDEXED_FIELDS)
       .get();
     return docs.map((snapshot) => {

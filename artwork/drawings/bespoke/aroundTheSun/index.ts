@@ -1,4 +1,5 @@
 import { SANS_CAPITALS } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { formatOverlay, type BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { formatRectangle } from '@/artwork/engine/layouts/outlines';
 import { paintAroundTheSun, paintOverlay, PHOTO_BOX, PHOTO_ROTATION } from './artwork';
@@ -11,11 +12,11 @@ const HANDWRITING = { fontId: 'Caveat_600SemiBold', color: NAVY, lineHeight: 1.0
 export const AROUND_THE_SUN: BespokeComposition = {
   id: 'around-the-sun',
   title: 'Around the Sun',
-  kind: 'invitation',
   collection: 'collage',
-  category: 'birthday',
+  occasion: INVITATIONS.firstBirthday,
+  theme: 'Cake and Balloons',
+  isFeatured: true,
   tags: [
-    'photo',
     'first birthday',
     '1st birthday',
     'one',

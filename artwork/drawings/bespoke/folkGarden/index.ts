@@ -1,4 +1,5 @@
 import { SANS_CAPITALS, SERIF_ITALIC } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintFolkGarden } from './artwork';
 import { CREAM, OCHRE, PINK, RED } from './palette';
@@ -8,9 +9,10 @@ const OVERLINE = 'Come gather with us';
 export const FOLK_GARDEN: BespokeComposition = {
   id: 'folk-garden',
   title: 'Folk Garden',
-  kind: 'invitation',
   collection: 'gouache',
-  category: 'gathering',
+  occasion: INVITATIONS.gathering,
+  theme: 'Meadow',
+  isFeatured: true,
   tags: [
     'folk art',
     'floral',

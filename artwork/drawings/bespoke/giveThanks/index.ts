@@ -1,4 +1,5 @@
 import { SERIF_ITALIC } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintGiveThanks } from './artwork';
 
@@ -14,9 +15,11 @@ const SMALL_CAPITALS = {
 export const GIVE_THANKS: BespokeComposition = {
   id: 'give-thanks',
   title: 'Give Thanks',
-  kind: 'invitation',
   collection: 'linocut',
-  category: 'holiday',
+  occasion: INVITATIONS.thanksgiving,
+  theme: 'Autumn',
+  isFeatured: true,
+  isPremium: true,
   tags: [
     'thanksgiving',
     'friendsgiving',

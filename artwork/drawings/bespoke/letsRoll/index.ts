@@ -1,4 +1,5 @@
 import { SANS_CAPITALS } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintLetsRoll, SLANT } from './artwork';
 import { INKS, PAPER_COLOR } from './inks';
@@ -15,9 +16,10 @@ const DETAIL_STYLE = {
 export const LETS_ROLL: BespokeComposition = {
   id: 'lets-roll',
   title: 'Let’s Roll',
-  kind: 'invitation',
   collection: 'risograph',
-  category: 'birthday',
+  occasion: INVITATIONS.childBirthday,
+  theme: 'Sports',
+  isFeatured: true,
   tags: [
     'roller skating',
     'skate',

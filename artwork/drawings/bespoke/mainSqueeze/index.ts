@@ -1,4 +1,5 @@
 import { SANS_CAPITALS, SERIF_ITALIC } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintMainSqueeze } from './artwork';
 
@@ -9,9 +10,10 @@ const OVERLINE = 'she found her main squeeze';
 export const MAIN_SQUEEZE: BespokeComposition = {
   id: 'main-squeeze',
   title: 'Main Squeeze',
-  kind: 'invitation',
   collection: 'watercolour',
-  category: 'bridalShower',
+  occasion: INVITATIONS.bridalShower,
+  theme: 'Citrus',
+  isFeatured: true,
   tags: [
     'lemons',
     'citrus',

@@ -1,4 +1,5 @@
 import { SANS_CAPITALS, SERIF_ITALIC } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintMidnightToast } from './artwork';
 
@@ -9,9 +10,11 @@ const OVERLINE = 'Raise a glass with us';
 export const MIDNIGHT_TOAST: BespokeComposition = {
   id: 'midnight-toast',
   title: 'Midnight Toast',
-  kind: 'invitation',
   collection: 'foil',
-  category: 'holiday',
+  occasion: INVITATIONS.newYear,
+  theme: 'Cake and Balloons',
+  isFeatured: true,
+  isPremium: true,
   tags: [
     'new year',
     'new year’s eve',

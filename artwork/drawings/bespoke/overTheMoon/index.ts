@@ -1,4 +1,5 @@
 import { SANS_CAPITALS, SERIF_ITALIC } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintOverTheMoon } from './artwork';
 
@@ -8,9 +9,10 @@ const WALNUT = '#463c33';
 export const OVER_THE_MOON: BespokeComposition = {
   id: 'over-the-moon',
   title: 'Over the Moon',
-  kind: 'invitation',
   collection: 'embroidery',
-  category: 'babyShower',
+  occasion: INVITATIONS.babyShower,
+  theme: 'Moon and Clouds',
+  isFeatured: true,
   tags: [
     'moon',
     'stars',

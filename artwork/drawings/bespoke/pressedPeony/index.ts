@@ -1,4 +1,5 @@
 import { SERIF_CAPITALS, SERIF_ITALIC } from '@/artwork/drawings/bespoke/textStyles';
+import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintPressedPeony } from './artwork';
 
@@ -9,9 +10,11 @@ const FOOTER = 'Invitation to follow';
 export const PRESSED_PEONY: BespokeComposition = {
   id: 'pressed-peony',
   title: 'Pressed Peony',
-  kind: 'saveTheDate',
   collection: 'letterpress',
-  category: 'wedding',
+  occasion: SAVE_THE_DATES.wedding,
+  theme: 'Rose Garden',
+  isFeatured: true,
+  isPremium: true,
   tags: [
     'save the date',
     'peony',

@@ -1,4 +1,5 @@
 import { SANS_CAPITALS, SERIF_CAPITALS, SERIF_ITALIC } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintRoseWreath } from './artwork';
 
@@ -10,9 +11,10 @@ const FOOTER = 'dinner and dancing to follow';
 export const ROSE_WREATH: BespokeComposition = {
   id: 'rose-wreath',
   title: 'Rose Wreath',
-  kind: 'invitation',
   collection: 'watercolour',
-  category: 'wedding',
+  occasion: INVITATIONS.wedding,
+  theme: 'Rose Garden',
+  isFeatured: true,
   tags: [
     'roses',
     'floral',

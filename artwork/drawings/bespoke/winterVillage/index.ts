@@ -1,4 +1,5 @@
 import { SANS_CAPITALS, SERIF_ITALIC } from '@/artwork/drawings/bespoke/textStyles';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import type { BespokeComposition } from '@/artwork/engine/bespoke/composition';
 import { paintWinterVillage } from './artwork';
 
@@ -9,9 +10,10 @@ const OVERLINE = 'Come in from the cold';
 export const WINTER_VILLAGE: BespokeComposition = {
   id: 'winter-village',
   title: 'Winter Village',
-  kind: 'invitation',
   collection: 'paperCut',
-  category: 'holiday',
+  occasion: INVITATIONS.christmas,
+  theme: 'Evergreens',
+  isFeatured: true,
   tags: [
     'christmas',
     'xmas',

@@ -1,0 +1,3 @@
+import type { World } from '@/artwork/engine/characters/world';
+
+export const CORAL_COVE: World = { name: 'Coral Cove', tags: ['ocean', 'sea', 'mermaid'] };

@@ -1,0 +1,3 @@
+import type { World } from '@/artwork/engine/characters/world';
+
+export const DINO_VALLEY: World = { name: 'Dino Valley', tags: ['dinosaur', 'prehistoric'] };

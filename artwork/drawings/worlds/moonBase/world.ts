@@ -1,0 +1,3 @@
+import type { World } from '@/artwork/engine/characters/world';
+
+export const MOON_BASE: World = { name: 'Moon Base', tags: ['space', 'astronaut', 'planets'] };

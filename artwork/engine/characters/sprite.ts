@@ -1,0 +1,88 @@
+import { insetBox, transformPoints, type Transform } from '@/artwork/engine/core/geometry';
+import { memoize } from '@/artwork/engine/core/memoize';
+import { getItem } from '@/artwork/engine/core/random';
+import type { BitmapSource } from '@/artwork/engine/designSource';
+import { CARD_SIZE, type BitmapLayer, type Box } from '@/domain/design';
+import { normalizeSearchText } from '@/domain/searchText';
+import { createBiped, type BipedCharacter } from './biped';
+import type { Drawing } from './drawing';
+import { findPartOrigin } from './drawingTree';
+import { createFreeform, type FreeformCharacter } from './freeform';
+import { formatPainting, measurePainting, rasterizePainting, type Painting } from './painting';
+
+export type Character = BipedCharacter | FreeformCharacter;
+
+/** An object or a piece of lettering, drawn around the origin at the size at which cards show it. */
+export interface Prop extends Painting {
+  /** Unique; the name of its bitmap. */
+  id: string;
+}
+
+/** A character or a prop on a transparent background. */
+interface Sprite {
+  bitmap: BitmapSource;
+  /** The area that the bitmap covers, in the coordinates of its drawing. */
+  box: Box;
+}
+
+/** Characters stay sharp up to a scale of about 1.6. */
+const PIXELS_PER_UNIT = { character: 1.6, prop: 1.1 };
+/** Leaves room for rough and blurred edges. */
+const PADDING = 14;
+const DEFAULT_PORTRAIT_SIZE = 270;
+const WEBP_OPTIONS = { quality: 78, alphaQuality: 75, smartSubsample: true };
+
+function createSprite(file: string, painting: Painting, pixelsPerUnit: number): Sprite {
+  const box = insetBox(measurePainting(painting), -PADDING);
+  const formatSvg = (): string => formatPainting(painting, box, { hasGrain: false });
+  async function render(): Promise<Buffer> {
+    const image = await rasterizePainting(formatSvg(), Math.round(box.width * pixelsPerUnit));
+    return image.webp(WEBP_OPTIONS).toBuffer();
+  }
+  return { box, bitmap: { file, getFingerprint: formatSvg, render } };
+}
+
+export function drawCharacter(character: Character): Drawing {
+  return 'outfit' in character ? createBiped(character) : createFreeform(character);
+}
+
+const getSprite = memoize((figure: Character | Prop): Sprite => {
+  if (!('species' in figure))
+    return createSprite(`props/${figure.id}.webp`, figure, PIXELS_PER_UNIT.prop);
+  const file = `characters/${normalizeSearchText(figure.name).replaceAll(' ', '-')}.webp`;
+  return createSprite(file, { drawing: drawCharacter(figure) }, PIXELS_PER_UNIT.character);
+});
+
+export function getSpriteBitmap(figure: Character | Prop): BitmapSource {
+  return getSprite(figure).bitmap;
+}
+
+/** `transform` maps the figure's coordinates to the card's. */
+export function createSpriteLayer(figure: Character | Prop, transform: Transform): BitmapLayer {
+  const { bitmap, box } = getSprite(figure);
+  const { scale = 1, rotation, isFlipped } = transform;
+  const [centerX, centerY] = getItem(
+    transformPoints([[box.x + box.width / 2, box.y + box.height / 2]], transform),
+    0,
+  );
+  const width = Math.round(box.width * scale);
+  const height = Math.round(box.height * scale);
+  return {
+    type: 'bitmap',
+    file: bitmap.file,
+    box: { x: Math.round(centerX - width / 2), y: Math.round(centerY - height / 2), width, height },
+    rotation,
+    isFlipped,
+  };
+}
+
+export function createPortraitLayer(character: Character): BitmapLayer {
+  const face = findPartOrigin(drawCharacter(character), 'face');
+  if (!face) throw new Error(`Species "${character.species.name}" has no part named "face"`);
+  const scale = CARD_SIZE.width / (character.species.portraitSize ?? DEFAULT_PORTRAIT_SIZE);
+  const center = CARD_SIZE.width / 2;
+  return createSpriteLayer(character, {
+    scale,
+    offset: [center - face[0] * scale, center - face[1] * scale],
+  });
+}
