@@ -1,11 +1,12 @@
 import type { BipedSpecies } from '@/artwork/engine/characters/biped';
+import type { Drawing } from '@/artwork/engine/characters/drawing';
 import { createFace } from '@/artwork/engine/characters/face';
 import { getHighlightColor, getShadowColor } from '@/artwork/engine/characters/palette';
 import type { Shape } from '@/artwork/engine/characters/shapes';
 import type { Spline } from '@/artwork/engine/characters/splines';
 import { mixColors } from '@/artwork/engine/core/color';
 
-interface HairStyle {
+export interface HairStyle {
   /** Behind the head. */
   back: Shape[];
   /** Over the forehead. */
@@ -14,7 +15,7 @@ interface HairStyle {
   trailing?: { outline: Spline; strands: Spline[] };
 }
 
-const HAIR_STYLES = {
+export const HAIR_STYLES = {
   puffs: {
     back: [
       { center: [-74, -62], radius: 44, lobeCount: 10, lobeDepth: 0.1 },
@@ -42,13 +43,15 @@ const HAIR_STYLES = {
 interface ChildOptions {
   skinColor: string;
   hairColor: string;
-  hairStyle: keyof typeof HAIR_STYLES;
+  hairStyle: HairStyle;
   hasLashes?: boolean;
+  /** Drawn over the head: glasses, freckles, a hearing aid or a head covering. */
+  features?: Drawing;
 }
 
 export function createChild(options: ChildOptions): BipedSpecies {
-  const { skinColor, hairColor, hairStyle, hasLashes } = options;
-  const { back, fringe, trailing }: HairStyle = HAIR_STYLES[hairStyle];
+  const { skinColor, hairColor, hairStyle, hasLashes, features } = options;
+  const { back, fringe, trailing } = hairStyle;
   const strandColor = getHighlightColor(hairColor, 0.22);
   return {
     name: 'child',
@@ -91,6 +94,7 @@ export function createChild(options: ChildOptions): BipedSpecies {
         scale: 0.95,
       },
       nose: { line: '1,24 7,27 13,24', stroke: getShadowColor(color, 1.8), width: 3 },
+      features: features && { parts: features },
     }),
   };
 }

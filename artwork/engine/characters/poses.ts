@@ -14,7 +14,8 @@ interface Pose {
   isLeftArmInFront?: boolean;
 }
 
-export type PoseName = 'wave' | 'cheer' | 'skip' | 'offer' | 'float';
+export type PoseName =
+  'wave' | 'cheer' | 'skip' | 'offer' | 'float' | 'run' | 'jump' | 'handOnHip' | 'sit';
 
 const STANDING_LEGS: LimbPair = {
   left: '-26,-84,46 -28,-46,36 -29,-16,31',
@@ -50,6 +51,31 @@ export const POSES: Record<PoseName, Pose> = {
     legs: STANDING_LEGS,
     headRotation: 7,
     isLeftArmInFront: true,
+  },
+  run: {
+    arms: {
+      left: '-40,-166,32 -88,-160,30 -104,-128,27',
+      right: '40,-166,32 80,-140,30 112,-164,27',
+    },
+    legs: { left: '-22,-84,46 -50,-48,37 -88,-52,31', right: '24,-84,46 52,-52,36 46,-16,31' },
+    headRotation: -4,
+    bodyRotation: 6,
+  },
+  jump: {
+    arms: RAISED_ARMS,
+    legs: { left: '-24,-84,46 -52,-56,36 -74,-34,31', right: '24,-84,46 54,-56,36 76,-34,31' },
+    headRotation: 5,
+  },
+  handOnHip: {
+    arms: { left: '-40,-168,32 -92,-140,30 -70,-112,27', right: RAISED_ARMS.right },
+    legs: { left: '-26,-84,46 -36,-46,36 -44,-16,31', right: '26,-84,46 36,-46,36 44,-16,31' },
+    headRotation: -6,
+    isLeftArmInFront: true,
+  },
+  sit: {
+    arms: { left: '-40,-168,32 -70,-140,30 -82,-110,27', right: RAISED_ARMS.right },
+    legs: { left: '-22,-76,46 -62,-66,38 -96,-66,32', right: '22,-76,46 62,-66,38 96,-66,32' },
+    headRotation: 6,
   },
   float: {
     arms: {

@@ -5,7 +5,7 @@ import {
   FLOWER_CROWN,
   SAILOR_HAT,
 } from '@/artwork/drawings/accessories/hats';
-import { createChild } from '@/artwork/drawings/species/child';
+import { createChild, HAIR_STYLES } from '@/artwork/drawings/species/child';
 import { CRAB } from '@/artwork/drawings/species/crab';
 import { JELLYFISH } from '@/artwork/drawings/species/jellyfish';
 import { OCTOPUS } from '@/artwork/drawings/species/octopus';
@@ -22,7 +22,7 @@ export const MARISOL: BipedCharacter = {
   species: createChild({
     skinColor: '#d69a6c',
     hairColor: '#43304f',
-    hairStyle: 'long',
+    hairStyle: HAIR_STYLES.long,
     hasLashes: true,
   }),
   expression: 'joy',

@@ -1,7 +1,7 @@
 import { createSpacesuit } from '@/artwork/drawings/accessories/costumes';
 import { createPartyHat } from '@/artwork/drawings/accessories/hats';
 import { FLAG } from '@/artwork/drawings/accessories/heldItems';
-import { createChild } from '@/artwork/drawings/species/child';
+import { createChild, HAIR_STYLES } from '@/artwork/drawings/species/child';
 import { MONSTER } from '@/artwork/drawings/species/monster';
 import { ROBOT } from '@/artwork/drawings/species/robot';
 import { ROCKET } from '@/artwork/drawings/species/rocket';
@@ -13,7 +13,11 @@ const { coral, rose } = COLORS;
 
 export const KENJI: BipedCharacter = {
   name: 'Kenji',
-  species: createChild({ skinColor: '#eebb8f', hairColor: '#3d2c35', hairStyle: 'tousled' }),
+  species: createChild({
+    skinColor: '#eebb8f',
+    hairColor: '#3d2c35',
+    hairStyle: HAIR_STYLES.tousled,
+  }),
   expression: 'joy',
   pose: 'float',
   outfit: createSpacesuit(coral),

@@ -2,7 +2,7 @@ import { createFairyCostume } from '@/artwork/drawings/accessories/costumes';
 import { CROWN } from '@/artwork/drawings/accessories/hats';
 import { WAND } from '@/artwork/drawings/accessories/heldItems';
 import { FLOWER_GARLAND } from '@/artwork/drawings/accessories/neckwear';
-import { createChild } from '@/artwork/drawings/species/child';
+import { createChild, HAIR_STYLES } from '@/artwork/drawings/species/child';
 import { UNICORN } from '@/artwork/drawings/species/unicorn';
 import type { BipedCharacter } from '@/artwork/engine/characters/biped';
 import type { FreeformCharacter } from '@/artwork/engine/characters/freeform';
@@ -23,7 +23,7 @@ export const AMARA: BipedCharacter = {
   species: createChild({
     skinColor: '#ad6f4b',
     hairColor: '#3d2730',
-    hairStyle: 'puffs',
+    hairStyle: HAIR_STYLES.puffs,
     hasLashes: true,
   }),
   expression: 'joy',
