@@ -95,4 +95,29 @@ export const TYPE_PAIRINGS = {
     style: 'playful',
     title: { ...TITLE, fontId: 'LilitaOne_400Regular', fontSize: 128, lineHeight: 1.04 },
   },
+  classic: {
+    ...SERIF_BODY,
+    style: 'formal',
+    title: {
+      ...TITLE,
+      fontId: 'CormorantGaramond_600SemiBold_Italic',
+      fontSize: 136,
+      lineHeight: 1,
+    },
+  },
+  antique: {
+    ...SERIF_BODY,
+    style: 'warm',
+    title: { ...TITLE, fontId: 'IMFellEnglishSC_400Regular', fontSize: 114, lineHeight: 1.04 },
+  },
+  editorial: {
+    ...SANS_BODY,
+    style: 'warm',
+    title: { ...TITLE, fontId: 'Fraunces_600SemiBold', fontSize: 114, lineHeight: 1.06 },
+  },
+  marker: {
+    ...SANS_BODY,
+    style: 'playful',
+    title: { ...TITLE, fontId: 'Caveat_600SemiBold', fontSize: 152, lineHeight: 0.98 },
+  },
 } satisfies Record<string, TypePairing>;

@@ -6,7 +6,8 @@ import {
   parseColor,
 } from '@/artwork/engine/core/color';
 import { mapRange } from '@/artwork/engine/core/geometry';
-import type { Surface } from '@/artwork/engine/layouts/layout';
+import type { FillElement, Surface } from '@/artwork/engine/layouts/layout';
+import type { PaletteRole } from '@/artwork/engine/techniques/palette';
 import type { Stock } from '@/artwork/engine/techniques/stock';
 import type { InkColors } from '@/artwork/engine/textBlocks';
 import type { DesignColors } from '@/domain/design';
@@ -17,6 +18,23 @@ const DARK_STOCK_INKS: InkColors = { titleColor: '#fffaf0', bodyColor: '#fff6e2'
 const RISOGRAPH_INKS: InkColors = { titleColor: '#1c62ac', bodyColor: '#ad1d4e' };
 const RISOGRAPH_PINK = '#ff5c8d';
 const FOIL_GOLD = '#d4a94e';
+const RISOGRAPH_BLUE = '#2f7fd0';
+const RISOGRAPH_FILLS: Partial<Record<PaletteRole, string>> = {
+  primary: RISOGRAPH_PINK,
+  secondary: '#ff9d7a',
+  accent: '#ffd23c',
+  cream: '#fdf6e8',
+};
+/** The fraction of gold in a foil fill; the remainder is the stock's colour. */
+const FOIL_COVERAGE: Partial<Record<PaletteRole, number>> = {
+  primary: 1,
+  accent: 0.8,
+  paleFoliage: 0.15,
+  cream: 0,
+};
+const DEFAULT_FOIL_COVERAGE = 0.5;
+const PALE_FOIL_FACTOR = 0.12;
+const PALE_WHITE_FRACTION = 0.6;
 const TINT_GAMMA = 2.3;
 const MIN_ACCENT_CONTRAST = 1.4;
 const MIN_ENVELOPE_CONTRAST = 4.6;
@@ -66,6 +84,19 @@ export function getTintStyle({ stock, technique }: Materials): { fill: string; o
   const channels = parseColor(stock.color);
   const saturated = mapChannels((channel) => 255 * (channels[channel] / 255) ** TINT_GAMMA);
   return { fill: formatColor(saturated), opacity: 0.55 };
+}
+
+export function getFillColor(
+  { technique, palette, stock }: Materials,
+  { role, isPale }: FillElement,
+): string {
+  if (technique === 'foil') {
+    const coverage = FOIL_COVERAGE[role] ?? DEFAULT_FOIL_COVERAGE;
+    return mixColors(stock.color, FOIL_GOLD, isPale ? coverage * PALE_FOIL_FACTOR : coverage);
+  }
+  const color =
+    technique === 'risograph' ? (RISOGRAPH_FILLS[role] ?? RISOGRAPH_BLUE) : palette.colors[role];
+  return isPale ? mixColors(color, COTTON_STOCK.color, PALE_WHITE_FRACTION) : color;
 }
 
 /** Returns the most prominent colour of the motifs. */

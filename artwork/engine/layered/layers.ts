@@ -2,6 +2,7 @@ import type { BitmapSource } from '@/artwork/engine/designSource';
 import { getFootprint } from '@/artwork/engine/layouts/footprint';
 import {
   CARD,
+  type FillElement,
   type LayoutElement,
   type MotifElement,
   type Surface,
@@ -13,7 +14,7 @@ import {
   getStockFile,
 } from '@/artwork/engine/techniques/bitmapSources';
 import type { BitmapLayer, Layer, ShapeLayer } from '@/domain/design';
-import { getInkColors, getSurfaceStock, getTintStyle } from './colors';
+import { getFillColor, getInkColors, getSurfaceStock, getTintStyle } from './colors';
 import type { Materials } from './composition';
 
 interface SurfacePath {
@@ -64,6 +65,14 @@ function createPanelLayers(panel: SurfacePath, materials: Materials): Layer[] {
     : [{ type: 'shape', path: panel.path, ...PANEL_SHADOW }, paper];
 }
 
+function createFillLayer(element: FillElement, materials: Materials): ShapeLayer {
+  const { path, isPale } = element;
+  const fill = getFillColor(materials, element);
+  return materials.technique === 'foil' && isPale
+    ? { ...createRuleLayer({ path, surface: 'base' }, materials), fill }
+    : { type: 'shape', path, fill };
+}
+
 function convertElement(element: LayoutElement, materials: Materials): Layer[] {
   switch (element.type) {
     case 'motif':
@@ -76,6 +85,12 @@ function convertElement(element: LayoutElement, materials: Materials): Layer[] {
       return [createRuleLayer(element, materials)];
     case 'tint':
       return [{ type: 'shape', path: element.path, ...getTintStyle(materials) }];
+    case 'fill':
+      return [createFillLayer(element, materials)];
+    case 'ink': {
+      const fill = getInkColors(materials, element.surface).titleColor;
+      return [{ type: 'shape', path: element.path, fill }];
+    }
     case 'wash': {
       const fill = materials.palette.colors[element.role];
       return [{ type: 'shape', path: element.path, fill, opacity: WASH_OPACITY }];

@@ -51,11 +51,13 @@ function placeStrands(context: LayoutContext, strands: Strand[]): MotifElement[]
   );
 }
 
+/** A dense arch of overlapping focal subjects around the text; suits round subjects. */
 export const arrangeBalloonArch: Layout = (context) => ({
   elements: clearTextBox(placeStrands(context, BALLOON_STRANDS), TEXT_BOX),
   textAreas: [{ box: TEXT_BOX }],
 });
 
+/** An arch of foliage and focal subjects around the text. Requires `sprigs`. */
 export const arrangeFloralArch: Layout = (context) => {
   const leftSprigs = mapRange(32, (index, fraction) =>
     placeSprig(context, {

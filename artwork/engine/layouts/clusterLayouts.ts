@@ -5,6 +5,7 @@ import { CARD, type Layout } from './layout';
 import { formatBand, formatRectangle } from './outlines';
 import { clearTextBox, placeCluster, placeSprig, placeTilted } from './placement';
 
+/** Sprays over two opposite corners of a thin frame. Requires `sprigs`. */
 export const arrangeCornerSprays: Layout = (context) => {
   const box = { x: 195, y: 430, width: 610, height: 540 };
   const motifs = [
@@ -18,6 +19,7 @@ export const arrangeCornerSprays: Layout = (context) => {
   };
 };
 
+/** A garland that trails from the top edge, above the text. Requires `sprigs`. */
 export const arrangeTopGarland: Layout = (context) => {
   const box = { x: 110, y: 660, width: 780, height: 570 };
   const trailingSprigs = mapRange(9, (index, fraction) =>
@@ -43,6 +45,7 @@ export const arrangeTopGarland: Layout = (context) => {
   };
 };
 
+/** A wreath around the heading, above the details. Requires `sprigs`. */
 export const arrangeWreath: Layout = (context) => {
   const { focalSubjects, fillers } = context.theme;
   const center: Point = [500, 560];
@@ -73,6 +76,7 @@ export const arrangeWreath: Layout = (context) => {
   };
 };
 
+/** A dense bed of foliage and focal subjects below the text. Requires `sprigs`. */
 export const arrangeBottomBorder: Layout = (context) => {
   const { theme, random } = context;
   const box = { x: 110, y: 100, width: 780, height: 590 };
@@ -113,6 +117,7 @@ export const arrangeBottomBorder: Layout = (context) => {
   };
 };
 
+/** Two sprays down the right edge, beside left-aligned text. Requires `sprigs`. */
 export const arrangeSideCascade: Layout = (context) => {
   const box = { x: 70, y: 330, width: 540, height: 580 };
   const motifs = [

@@ -47,6 +47,15 @@ export interface MotifElement {
   isFlipped?: boolean;
 }
 
+/** An opaque shape in a palette colour, or in the nearest ink of a foil or risograph print. */
+export interface FillElement {
+  type: 'fill';
+  path: string;
+  role: PaletteRole;
+  /** Lightens the colour, so that motifs contrast with it. */
+  isPale?: boolean;
+}
+
 /** A layer before a colourway gives it files and colours. */
 export type LayoutElement =
   | MotifElement
@@ -58,7 +67,10 @@ export type LayoutElement =
   /** A translucent shape that is slightly darker or lighter than the base stock. */
   | { type: 'tint'; path: string }
   /** A translucent shape in a palette colour. */
-  | { type: 'wash'; path: string; role: PaletteRole };
+  | { type: 'wash'; path: string; role: PaletteRole }
+  /** An opaque shape in the title colour of `surface`. */
+  | { type: 'ink'; path: string; surface: Surface }
+  | FillElement;
 
 interface SurfaceTextArea extends TextArea {
   /** Defaults to `base`. */

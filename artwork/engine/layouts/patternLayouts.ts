@@ -2,6 +2,7 @@
 import { insetBox, mapRange } from '@/artwork/engine/core/geometry';
 import { getItem } from '@/artwork/engine/core/random';
 import type { Box } from '@/domain/design';
+import { createRuledLabel } from './backgrounds';
 import { getFootprint } from './footprint';
 import { CARD, type Layout, type LayoutElement, type MotifElement, type Theme } from './layout';
 import {
@@ -28,31 +29,34 @@ function createLabelLayout({ formatOutline, panel, textBox }: Label): Layout {
         tiers: createPatternTiers(context.theme, 270),
         excludedBoxes: [insetBox(textBox, -10)],
       }),
-      { type: 'panel', path: formatOutline(panel), surface: 'label' },
-      { type: 'rule', path: formatOutline(insetBox(panel, 18)), surface: 'label' },
+      ...createRuledLabel(formatOutline, panel),
     ],
     textAreas: [{ box: textBox, surface: 'label' }],
   });
 }
 
+/** An arched label on a tossed all-over pattern. */
 export const arrangeArchLabel = createLabelLayout({
   formatOutline: formatArch,
   panel: { x: 175, y: 300, width: 650, height: 790 },
   textBox: { x: 230, y: 490, width: 540, height: 545 },
 });
 
+/** An oval label on a tossed all-over pattern. */
 export const arrangeOvalLabel = createLabelLayout({
   formatOutline: formatOval,
   panel: { x: 145, y: 270, width: 710, height: 860 },
   textBox: { x: 245, y: 445, width: 510, height: 510 },
 });
 
+/** A label with notched corners on a tossed all-over pattern. */
 export const arrangeNotchedLabel = createLabelLayout({
   formatOutline: formatNotchedRectangle,
   panel: { x: 170, y: 350, width: 660, height: 700 },
   textBox: { x: 220, y: 415, width: 560, height: 570 },
 });
 
+/** A tossed pattern above a scalloped text band. */
 export const arrangeHalfPattern: Layout = (context) => ({
   elements: [
     ...scatterMotifs(context, {
@@ -64,6 +68,7 @@ export const arrangeHalfPattern: Layout = (context) => ({
   textAreas: [{ box: { x: 80, y: 925, width: 840, height: 420 }, surface: 'band' }],
 });
 
+/** A symmetric folk-art frame of subjects around the text. */
 export const arrangeMirrorFrame: Layout = (context) => {
   const { theme } = context;
   const box = { x: 230, y: 420, width: 540, height: 540 };
@@ -108,6 +113,7 @@ function placeRow(
   });
 }
 
+/** Three rows of subjects on strips, two above the text. Requires `groundSubjects`. */
 export const arrangeRows: Layout = ({ theme }) => {
   const motifs: MotifElement[] = [];
   for (const [rowIndex, baseline] of ROW.baselines.entries()) {

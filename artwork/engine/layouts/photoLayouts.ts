@@ -1,5 +1,6 @@
 // Layouts around a photo slot.
 import { insetBox, mapRange, offsetPolar, type Point } from '@/artwork/engine/core/geometry';
+import { createStripes } from './backgrounds';
 import { CARD, type Layout, type MotifElement, type Theme } from './layout';
 import { formatArch, formatBand, formatOval, formatRectangle } from './outlines';
 import { placePhotoSlot } from './photoSlot';
@@ -20,6 +21,7 @@ function placeGroundPair(
   );
 }
 
+/** An arched photo with sprays at two corners. Requires `sprigs`. */
 export const arrangeArchPhoto: Layout = (context) => {
   const box = { x: 170, y: 90, width: 660, height: 810 };
   const pictureBox = { x: 240, y: 240, width: 520, height: 610 };
@@ -38,15 +40,13 @@ export const arrangeArchPhoto: Layout = (context) => {
   };
 };
 
+/** A bordered photo on stripes, between two subjects. Requires `groundSubjects`. */
 export const arrangeSnapshot: Layout = (context) => {
   const box = { x: 170, y: 110, width: 660, height: 730 };
   const pictureBox = insetBox(box, 40);
-  const stripes = mapRange(10, (index) =>
-    formatRectangle({ ...CARD, x: 25 + index * 100, width: 50 }),
-  );
   return {
     elements: [
-      { type: 'tint', path: stripes.join('') },
+      createStripes(),
       { type: 'panel', path: formatBand(960), surface: 'label' },
       { type: 'panel', path: formatRectangle(insetBox(box, -26)), surface: 'label' },
       ...placePhotoSlot(context, { box, formatOutline: formatRectangle, pictureBox }),
@@ -56,6 +56,7 @@ export const arrangeSnapshot: Layout = (context) => {
   };
 };
 
+/** A round photo in a wreath. Requires `sprigs`. */
 export const arrangeWreathPhoto: Layout = (context) => {
   const center: Point = [500, 490];
   const box = { x: 165, y: 155, width: 670, height: 670 };
@@ -82,6 +83,7 @@ export const arrangeWreathPhoto: Layout = (context) => {
   };
 };
 
+/** A round photo on a tossed pattern, above a text band. */
 export const arrangePatternPhoto: Layout = (context) => {
   const box = { x: 180, y: 165, width: 640, height: 640 };
   return {
@@ -99,6 +101,7 @@ export const arrangePatternPhoto: Layout = (context) => {
   };
 };
 
+/** A full-width photo above a scalloped label and two subjects. Requires `groundSubjects`. */
 export const arrangeWidePhoto: Layout = (context) => {
   const box = { ...CARD, height: 960 };
   const pictureBox = { x: 50, y: 70, width: 900, height: 800 };

@@ -1,6 +1,7 @@
 import {
   containsPoint,
   insetBox,
+  mapRange,
   offsetPolar,
   transformPoints,
   type Point,
@@ -125,4 +126,27 @@ export function clearTextBox(motifs: MotifElement[], textBox: Box): MotifElement
   return motifs.filter(
     (motif) => !getCoveredPoints(motif).some((point) => containsPoint(excludedBox, point)),
   );
+}
+
+/** Places two mirrored branches up the sides of `oval`, joined by a cluster at its bottom. */
+export function placeLaurel(context: LayoutContext, oval: Box): MotifElement[] {
+  const branch = mapRange(10, (index, fraction) => {
+    const angle = 305 - fraction * 110;
+    const [x, y] = offsetPolar([0.5, 0.5], angle, 0.54);
+    return placeSprig(context, {
+      index,
+      base: [oval.x + x * oval.width, oval.y + y * oval.height],
+      angle: angle + (index % 2 ? 58 : 86),
+      size: 240,
+    });
+  });
+  return [
+    ...branch,
+    ...branch.map(mirrorMotif),
+    ...placeCluster(context, {
+      center: [CARD.width / 2, oval.y + oval.height],
+      size: 205,
+      directions: [-76, 76],
+    }),
+  ];
 }

@@ -1,12 +1,13 @@
 // Layouts that frame the theme's primary subject.
-import { insetBox, mapRange, offsetPolar, type Point } from '@/artwork/engine/core/geometry';
+import { insetBox } from '@/artwork/engine/core/geometry';
 import { getItem } from '@/artwork/engine/core/random';
-import { formatPoints } from '@/artwork/engine/core/svg';
+import { createGingham, createRays } from './backgrounds';
 import { CARD, type Layout, type MotifElement } from './layout';
-import { formatArch, formatNotchedRectangle, formatRectangle } from './outlines';
+import { formatArch, formatNotchedRectangle } from './outlines';
 import { fitMotif, mirrorMotif } from './placement';
 import { scatterFillers } from './scatter';
 
+/** The primary subject in a thin frame, above the text; sparse without `backdrop`. */
 export const arrangeMedallion: Layout = ({ theme }) => {
   const medallion = { x: 105, y: 75, width: 790, height: 790 };
   const corners = [130, 810].map((y): MotifElement => ({
@@ -27,6 +28,7 @@ export const arrangeMedallion: Layout = ({ theme }) => {
   };
 };
 
+/** The primary subject in an arched window, between the heading and the details. */
 export const arrangeArchPoster: Layout = (context) => {
   const arch = { x: 130, y: 385, width: 740, height: 750 };
   const primary = fitMotif(context.theme.primarySubject, {
@@ -53,13 +55,9 @@ export const arrangeArchPoster: Layout = (context) => {
   };
 };
 
+/** The primary subject on a sunburst above a slanted band. Uses `groundSubjects` if present. */
 export const arrangeRays: Layout = (context) => {
   const { primarySubject, groundSubjects = [] } = context.theme;
-  const center: Point = [500, 520];
-  const rays = mapRange(18, (index) => {
-    const corners = [-5, 5].map((spread) => offsetPolar(center, index * 20 + spread, 900));
-    return `${formatPoints([center, ...corners])}Z`;
-  });
   const motifs = [
     fitMotif(primarySubject, { x: 130, y: 110, width: 740, height: 810 }, { isGrounded: true }),
     ...groundSubjects
@@ -78,7 +76,7 @@ export const arrangeRays: Layout = (context) => {
   });
   return {
     elements: [
-      { type: 'tint', path: rays.join('') },
+      createRays([500, 520]),
       { type: 'panel', path: 'M-10 900L1010 850V1410H-10Z', surface: 'band' },
       ...fillers,
       ...motifs,
@@ -87,19 +85,12 @@ export const arrangeRays: Layout = (context) => {
   };
 };
 
+/** The primary subject and the text in a tall arch on gingham. */
 export const arrangeGingham: Layout = (context) => {
-  const pitch = CARD.width / 12.5;
-  const columns = mapRange(13, (index) =>
-    formatRectangle({ ...CARD, x: index * pitch, width: pitch / 2 }),
-  );
-  const rows = mapRange(18, (index) =>
-    formatRectangle({ ...CARD, y: index * pitch, height: pitch / 2 }),
-  );
   const panel = insetBox(CARD, 100);
   return {
     elements: [
-      { type: 'tint', path: columns.join('') },
-      { type: 'tint', path: rows.join('') },
+      ...createGingham(),
       { type: 'panel', path: formatArch(panel), surface: 'label' },
       { type: 'rule', path: formatArch(insetBox(panel, 18)), surface: 'label' },
       fitMotif(

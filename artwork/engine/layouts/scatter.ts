@@ -3,6 +3,7 @@ import { getItem } from '@/artwork/engine/core/random';
 import type { Subject } from '@/artwork/engine/techniques/subject';
 import type { Box } from '@/domain/design';
 import { CARD, type LayoutContext, type MotifElement, type Theme } from './layout';
+import type { Mask } from './mask';
 import { getCoveredPoints, mirrorMotif } from './placement';
 
 interface ScatterTier {
@@ -23,6 +24,8 @@ interface ScatterOptions {
   minSpacing?: number;
   /** Contains the whole of every motif. */
   boundary?: Box;
+  /** Accepts every point of every motif. */
+  mask?: Mask;
 }
 
 const CELL_SIZE = 14;
@@ -61,6 +64,7 @@ export function scatterMotifs({ random }: LayoutContext, options: ScatterOptions
     isMirrored = false,
     minSpacing = 0,
     boundary = insetBox(CARD, -400),
+    mask = () => true,
   } = options;
   const occupiedCells = new Set<number>();
   const markOccupied = (motif: MotifElement): void => {
@@ -71,6 +75,7 @@ export function scatterMotifs({ random }: LayoutContext, options: ScatterOptions
   const isBlocked = (point: Point): boolean =>
     occupiedCells.has(getCell(point)) ||
     !containsPoint(boundary, point) ||
+    !mask(point) ||
     excludedBoxes.some((box) => containsPoint(box, point)) ||
     (isMirrored && point[0] > (CARD.width - CELL_SIZE) / 2);
 
@@ -120,4 +125,17 @@ export function scatterFillers(
     minSpacing: 140,
     tiers: [{ subjects: context.theme.fillers, size: 76, maxCount: 16 }],
   });
+}
+
+/** Returns tiers of at most 37 motifs, which fill a small shape closely up to its edge. */
+export function createMosaicTiers(
+  { focalSubjects, fillers, sprigs = [] }: Theme,
+  size: number,
+): ScatterTier[] {
+  return [
+    { subjects: focalSubjects, size, maxCount: 6 },
+    { subjects: [...sprigs, ...focalSubjects], size: size * 0.75, maxCount: 7 },
+    { subjects: [...focalSubjects, ...sprigs], size: size * 0.55, maxCount: 8 },
+    { subjects: fillers, size: Math.max(46, size * 0.28), maxCount: 16 },
+  ];
 }

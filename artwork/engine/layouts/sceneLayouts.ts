@@ -16,6 +16,7 @@ import { scatterFillers } from './scatter';
 
 const BOTTOM_TRIM: LayoutElement = { type: 'panel', path: formatBand(1345), surface: 'band' };
 
+/** The primary subject on a hill, under the heading and any `banner`. Requires `groundSubjects`. */
 export const arrangeStage: Layout = (context) => {
   const { theme } = context;
   const headingBox = { x: 90, y: theme.banner ? 225 : 80, width: 820, height: 270 };
@@ -67,6 +68,7 @@ const PENDANT_POSITIONS = [
   { pendantIndex: 0, x: 500, y: 470, size: 490 },
 ];
 
+/** Seven subjects on threads above the text. Requires `pendants`. */
 export const arrangePendants: Layout = ({ theme }) => {
   const pendants = PENDANT_POSITIONS.map(({ pendantIndex, x, y, size }): MotifElement => ({
     type: 'motif',
@@ -88,6 +90,7 @@ export const arrangePendants: Layout = ({ theme }) => {
 const CLOTHESLINES = ['M-10 70 Q500 190 1010 50', 'M-10 420 Q500 550 1010 440'];
 const PENDANTS_PER_LINE = 3;
 
+/** Six subjects on two lines above the text. Requires `pendants`. */
 export const arrangeClothesline: Layout = (context) => {
   const size = 310;
   const pendants = CLOTHESLINES.map(samplePath).flatMap((line, lineIndex) =>
