@@ -1,5 +1,192 @@
-import { BLAST_OFF } from '@/artwork/drawings/worlds/moonBase/scene';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import { GIFT_STACK } from '@/artwork/drawings/props/party';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import {
+  FUZZWICK,
+  GLISTEN,
+  HUSHABY,
+  IMANI,
+  IMZO,
+  JOUNCE,
+  KENJI,
+  KERNEL,
+  OHMLET,
+  WHOOSH,
+} from '@/artwork/drawings/worlds/moonBase/characters';
+import { CRATER_PLAIN } from '@/artwork/drawings/worlds/moonBase/craterPlain';
+import { FLIGHT_DECK } from '@/artwork/drawings/worlds/moonBase/flightDeck';
+import { LAUNCH_PAD } from '@/artwork/drawings/worlds/moonBase/launchPad';
+import {
+  HOME_PLANET,
+  LIFTOFF_HEADLINE,
+  MOON_CRYSTALS,
+  OVER_THE_MOON_HEADLINE,
+  PLANET_CAKE,
+  RAINBOW_COMET,
+} from '@/artwork/drawings/worlds/moonBase/props';
+import { SOLAR_ORBIT } from '@/artwork/drawings/worlds/moonBase/solarOrbit';
 import { MOON_BASE } from '@/artwork/drawings/worlds/moonBase/world';
-import { createSceneDesign } from '@/artwork/engine/characters/scene';
+import { createCharacterDesigns } from '@/artwork/engine/characters/characterDesigns';
 
-export const DESIGNS = [createSceneDesign(MOON_BASE, BLAST_OFF)];
+export const DESIGNS = createCharacterDesigns(MOON_BASE, [
+  {
+    id: 'kenjis-moonwalk',
+    title: 'Kenji’s Moonwalk',
+    altText: 'A boy astronaut with a flag bounds past a small rover on a cratered plain',
+    occasion: INVITATIONS.childBirthday,
+    leadCharacter: KENJI,
+    setting: CRATER_PLAIN,
+    typePairing: TYPE_PAIRINGS.poster,
+    wording: { overline: 'One giant leap for birthdays' },
+    placements: [
+      { figure: JOUNCE, offset: [810, 1250], scale: 0.72, isFlipped: true, shadowRadius: 140 },
+      { figure: KENJI, offset: [340, 1262], scale: 1.52, shadowRadius: 130 },
+    ],
+  },
+  {
+    id: 'imanis-mission',
+    title: 'Imani’s Mission',
+    altText: 'A girl astronaut with an afro waves beside a rocket under the word “Liftoff!”',
+    occasion: INVITATIONS.childBirthday,
+    tags: ['girl'],
+    isFeatured: true,
+    leadCharacter: IMANI,
+    setting: LAUNCH_PAD,
+    firstBackdropIndex: 1,
+    typePairing: TYPE_PAIRINGS.brush,
+    wording: { overline: 'Join the crew' },
+    placements: [
+      { figure: LIFTOFF_HEADLINE, offset: [500, 176], scale: 0.95 },
+      { figure: WHOOSH, offset: [730, 780], scale: 0.98, rotation: 8 },
+      { figure: IMANI, offset: [390, 810], scale: 1.45, shadowRadius: 110 },
+    ],
+  },
+  {
+    id: 'ohmlet-at-the-controls',
+    title: 'Ohmlet at the Controls',
+    altText: 'A laughing robot in a party hat stands on a spaceship console beside a planet cake',
+    occasion: INVITATIONS.childBirthday,
+    tags: ['science'],
+    isPremium: true,
+    leadCharacter: OHMLET,
+    setting: FLIGHT_DECK,
+    firstBackdropIndex: 1,
+    typePairing: TYPE_PAIRINGS.poster,
+    wording: { overline: 'Party mode: activated' },
+    placements: [
+      { figure: PLANET_CAKE, offset: [770, 818], scale: 1.05, shadowRadius: 140 },
+      { figure: OHMLET, offset: [390, 820], scale: 1.5, shadowRadius: 140 },
+    ],
+  },
+  {
+    id: 'fuzzwicks-planet',
+    title: 'Fuzzwick’s Planet',
+    altText: 'A furry alien with eyes on stalks cheers between crystals and presents under the sun',
+    occasion: INVITATIONS.childBirthday,
+    leadCharacter: FUZZWICK,
+    setting: SOLAR_ORBIT,
+    typePairing: TYPE_PAIRINGS.rounded,
+    wording: { overline: 'Greetings, earthlings' },
+    placements: [
+      { figure: MOON_CRYSTALS, offset: [160, 1346], scale: 1.2 },
+      { figure: GIFT_STACK, offset: [810, 1340], scale: 0.9 },
+      { figure: FUZZWICK, offset: [490, 1330], scale: 1.55, shadowRadius: 150 },
+    ],
+  },
+  {
+    id: 'whoosh-lifts-off',
+    title: 'Whoosh Lifts Off',
+    altText: 'A smiling rocket leaves its launch pad beside a comet and a small star',
+    occasion: INVITATIONS.childBirthday,
+    tags: ['spaceship'],
+    leadCharacter: WHOOSH,
+    setting: LAUNCH_PAD,
+    typePairing: TYPE_PAIRINGS.poster,
+    wording: { overline: 'The countdown has begun' },
+    placements: [
+      { figure: RAINBOW_COMET, offset: [340, 140], scale: 0.9, rotation: -20 },
+      { figure: GLISTEN, offset: [740, 620], scale: 0.56, rotation: 14 },
+      { figure: WHOOSH, offset: [400, 780], scale: 1.6, rotation: 18 },
+    ],
+  },
+  {
+    id: 'imzo-drops-in',
+    title: 'Imzo Drops In',
+    altText: 'A little alien in a flying saucer hovers over a planet cake and crystals',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
+    leadCharacter: IMZO,
+    setting: CRATER_PLAIN,
+    firstBackdropIndex: 1,
+    typePairing: TYPE_PAIRINGS.rounded,
+    wording: { overline: 'Take me to your party' },
+    placements: [
+      { figure: MOON_CRYSTALS, offset: [240, 1270], scale: 0.9 },
+      { figure: PLANET_CAKE, offset: [800, 1284], scale: 0.8, shadowRadius: 110 },
+      { figure: IMZO, offset: [470, 1130], scale: 1.5, rotation: -8 },
+    ],
+  },
+  {
+    id: 'jounce-goes-roving',
+    title: 'Jounce Goes Roving',
+    altText: 'A winking moon rover discovers crystals while a comet streaks overhead',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
+    leadCharacter: JOUNCE,
+    setting: CRATER_PLAIN,
+    typePairing: TYPE_PAIRINGS.retro,
+    wording: { overline: 'Rove on over' },
+    placements: [
+      { figure: RAINBOW_COMET, offset: [860, 760], scale: 0.7, rotation: -16 },
+      { figure: MOON_CRYSTALS, offset: [850, 1272], scale: 1.2 },
+      { figure: JOUNCE, offset: [430, 1266], scale: 1.6, shadowRadius: 300 },
+    ],
+  },
+  {
+    id: 'glisten-turns-one',
+    title: 'Glisten Turns One',
+    altText: 'A beaming star in a bow tie stands between a cake and the Earth under the sun',
+    occasion: INVITATIONS.firstBirthday,
+    tags: ['sun'],
+    leadCharacter: GLISTEN,
+    setting: SOLAR_ORBIT,
+    firstBackdropIndex: 1,
+    typePairing: TYPE_PAIRINGS.brush,
+    wording: { overline: 'First trip around the sun' },
+    placements: [
+      { figure: HOME_PLANET, offset: [140, 1010], scale: 0.75 },
+      { figure: PLANET_CAKE, offset: [840, 1346], scale: 0.85, shadowRadius: 110 },
+      { figure: GLISTEN, offset: [490, 1336], scale: 1.3, shadowRadius: 170 },
+    ],
+  },
+  {
+    id: 'hushaby-moon',
+    title: 'Hushaby Moon',
+    altText: 'A crescent moon in a nightcap cradles a small star under the words “Over the Moon”',
+    occasion: INVITATIONS.babyShower,
+    leadCharacter: HUSHABY,
+    setting: LAUNCH_PAD,
+    firstBackdropIndex: 1,
+    typePairing: TYPE_PAIRINGS.storybook,
+    wording: { overline: 'A little star is on the way' },
+    placements: [
+      { figure: OVER_THE_MOON_HEADLINE, offset: [500, 140] },
+      { figure: GLISTEN, offset: [620, 660], scale: 0.56, rotation: 12 },
+      { figure: HUSHABY, offset: [490, 780], scale: 1.45 },
+    ],
+  },
+  {
+    id: 'kernel-in-orbit',
+    title: 'Kernel in Orbit',
+    altText: 'A hamster in a spacesuit floats past the window of a spaceship beside the Earth',
+    occasion: INVITATIONS.childBirthday,
+    leadCharacter: KERNEL,
+    setting: FLIGHT_DECK,
+    typePairing: TYPE_PAIRINGS.rounded,
+    wording: { overline: 'Small astronaut, big day' },
+    placements: [
+      { figure: HOME_PLANET, offset: [770, 560], scale: 0.7 },
+      { figure: KERNEL, offset: [490, 720], scale: 1.55, rotation: -12 },
+    ],
+  },
+]);

@@ -10,6 +10,7 @@ const FUR_OUTLINE = '-60,-52 -104,-120 -74,-216 0,-250 74,-216 104,-120 60,-52';
 export const MONSTER: FreeformSpecies = {
   name: 'monster',
   tags: ['alien'],
+  portraitSize: 330,
   color: '#f59ac0',
   hatAnchor: { offset: [0, -250], scale: 0.6 },
   heldItemAnchor: { offset: [156, -216] },
@@ -41,11 +42,20 @@ export const MONSTER: FreeformSpecies = {
       },
     },
     eyeSockets: { shape: { dots: '-62,-314,30 60,-334,35' }, fill: color },
-    leftEye: { parts: createEye({ expression, hasSclera: true }), offset: [-58, -313], scale: 1.6 },
-    rightEye: {
-      parts: createEye({ expression, side: 'right', hasSclera: true }),
-      offset: [64, -333],
-      scale: 1.9,
+    face: {
+      offset: [0, -240],
+      parts: {
+        leftEye: {
+          parts: createEye({ expression, hasSclera: true }),
+          offset: [-58, -73],
+          scale: 1.6,
+        },
+        rightEye: {
+          parts: createEye({ expression, side: 'right', hasSclera: true }),
+          offset: [64, -93],
+          scale: 1.9,
+        },
+      },
     },
     leftCheek: createBlush({ center: [-58, -172] }),
     rightCheek: createBlush({ center: [66, -174] }),

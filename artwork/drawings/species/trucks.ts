@@ -1,59 +1,8 @@
-import type { Appearance } from '@/artwork/engine/characters/character';
-import type { Drawing } from '@/artwork/engine/characters/drawing';
-import { createFace } from '@/artwork/engine/characters/face';
 import type { FreeformSpecies } from '@/artwork/engine/characters/freeform';
 import { COLORS, getHighlightColor, getShadowColor } from '@/artwork/engine/characters/palette';
-import { mapRange } from '@/artwork/engine/core/geometry';
+import { createTruckCab, createWheelRow } from './vehicleParts';
 
-const { butter, coral, cream, glass, red, silver, slate, teal, yellow } = COLORS;
-
-/** The origin is the axle. */
-function createWheel({ radius, hubColor }: { radius: number; hubColor: string }): Drawing {
-  return {
-    tyre: {
-      shape: { center: [0, 0], radius, lobeCount: 16, lobeDepth: 0.06 },
-      fill: slate,
-      shadowWidth: 7,
-    },
-    rim: { shape: { center: [0, 0], radius: radius * 0.54 }, fill: cream },
-    hub: { shape: { center: [0, 0], radius: radius * 0.24 }, fill: hubColor },
-    bolts: {
-      shape: { center: [0, radius * 0.39], radius: 2.4 },
-      fill: slate,
-      copies: mapRange(6, (index) => ({ rotation: index * 60 })),
-    },
-  };
-}
-
-function createCab({ color, expression }: Appearance): Drawing {
-  return {
-    chassis: { shape: { x: -186, y: -88, width: 370, height: 34, cornerRadius: 8 }, fill: slate },
-    cab: {
-      shape: 'M36,-62V-222Q36,-256 70,-256H136Q172,-256 182,-220L204,-140V-84Q204,-62 182,-62Z',
-      fill: color,
-      shadowWidth: 14,
-    },
-    window: {
-      shape:
-        'M54,-160V-216Q54,-238 76,-238H134Q158,-238 165,-214L181,-158Q186,-134 160,-134H78Q54,-134 54,-160Z',
-      fill: glass,
-      shadowWidth: 5,
-    },
-    face: {
-      parts: createFace({
-        expression,
-        eyeDistance: 56,
-        mouth: { offset: [2, 22], scale: 1.1 },
-        browColor: slate,
-      }),
-      offset: [116, -192],
-      scale: 0.92,
-    },
-    headlight: { shape: { center: [200, -112], radius: [10, 14] }, fill: butter },
-    bumper: { line: '172,-66 212,-66', stroke: silver, width: 18 },
-    doorHandle: { line: '56,-114 74,-114', stroke: cream, width: 6 },
-  };
-}
+const { coral, cream, red, slate, teal, yellow } = COLORS;
 
 export const DUMP_TRUCK: FreeformSpecies = {
   name: 'dump truck',
@@ -74,16 +23,14 @@ export const DUMP_TRUCK: FreeformSpecies = {
         rim: { line: '-36,-108 200,-108', stroke: getHighlightColor(yellow), width: 16 },
       },
     },
-    cab: { parts: createCab({ color, expression }) },
-    wheels: {
-      parts: createWheel({ radius: 52, hubColor: color }),
-      copies: [{ offset: [-112, -52] }, { offset: [112, -52] }],
-    },
+    cab: { parts: createTruckCab({ color, expression }) },
+    wheels: createWheelRow({ radius: 52, hubColor: color, axleXs: [-112, 112] }),
   }),
 };
 
 export const MIXER_TRUCK: FreeformSpecies = {
   name: 'mixer truck',
+  tags: ['cement mixer'],
   color: teal,
   hatAnchor: { offset: [108, -256], rotation: 8, scale: 0.9 },
   createBody: ({ color, expression }) => ({
@@ -107,10 +54,7 @@ export const MIXER_TRUCK: FreeformSpecies = {
         rim: { line: '-118,-40 -118,40', stroke: color, width: 18 },
       },
     },
-    cab: { parts: createCab({ color, expression }) },
-    wheels: {
-      parts: createWheel({ radius: 42, hubColor: color }),
-      copies: [{ offset: [-136, -42] }, { offset: [-48, -42] }, { offset: [118, -42] }],
-    },
+    cab: { parts: createTruckCab({ color, expression }) },
+    wheels: createWheelRow({ radius: 42, hubColor: color, axleXs: [-136, -48, 118] }),
   }),
 };
