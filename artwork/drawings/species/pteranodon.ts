@@ -44,6 +44,6 @@ export const PTERANODON: FreeformSpecies = {
       shadowWidth: 7,
     },
     cheek: createBlush({ center: [38, -212], radius: 14 }),
-    eye: { parts: createEye({ expression, hasSclera: true }), offset: [56, -240], scale: 1.25 },
+    face: { parts: createEye({ expression, hasSclera: true }), offset: [56, -240], scale: 1.25 },
   }),
 };

@@ -11,6 +11,7 @@ const CLAW = '-7,0! 0,-13 8,0!';
 export const TYRANNOSAURUS: FreeformSpecies = {
   name: 'tyrannosaurus',
   tags: ['t-rex'],
+  portraitSize: 300,
   color: '#58b08a',
   hatAnchor: { offset: [44, -386], rotation: -16 },
   neckwearAnchor: { offset: [62, -204], scale: 0.95 },
@@ -102,11 +103,20 @@ export const TYRANNOSAURUS: FreeformSpecies = {
       shape: { dots: '8,-336,5 0,-318,3.5 16,-352,3' },
       fill: getHighlightColor(color, 0.5),
     },
-    leftEye: { parts: createEye({ expression, hasSclera: true }), offset: [60, -340], scale: 1.45 },
-    rightEye: {
-      parts: createEye({ expression, side: 'right', hasSclera: true }),
-      offset: [112, -349],
-      scale: 1.25,
+    face: {
+      offset: [86, -330],
+      parts: {
+        leftEye: {
+          parts: createEye({ expression, hasSclera: true }),
+          offset: [-26, -10],
+          scale: 1.45,
+        },
+        rightEye: {
+          parts: createEye({ expression, side: 'right', hasSclera: true }),
+          offset: [26, -19],
+          scale: 1.25,
+        },
+      },
     },
   }),
 };
