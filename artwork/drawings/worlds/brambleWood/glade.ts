@@ -103,9 +103,9 @@ export const GLADE: Setting = {
       colors: { envelope: '#8a3f27', liner: '#fbeed6', accent: '#d9973a', tint: '#fbf0df' },
       inks: [{ titleColor: '#b8482e', bodyColor: cocoa }, HEDGE_INKS],
       drawing: createGlade({
-        sky: ['#fdf1d8', '#fdf1d8', '#f9d5a5', '#f6c08c'],
-        farTrees: '#efb27c',
-        nearTrees: '#c98450',
+        sky: ['#fdf1d8', '#fdf1d8', '#f9e4bc', '#f6d8a8'],
+        farTrees: '#c9cba0',
+        nearTrees: '#7f9a72',
         lawn: '#c9bd6c',
         hedge: '#6b3a2b',
         leaves: ['#e08a3c', '#c9553a', '#f0bc4e', '#a3a34e'],
