@@ -103,7 +103,6 @@ export const DESIGNS = createCharacterDesigns(DINO_VALLEY, [
     title: 'Prehistoric Plans',
     altText: 'A spinosaurus and a hatchling meet at the mouth of a crystal cave',
     occasion: SAVE_THE_DATES.childBirthday,
-    isPremium: true,
     setting: CRYSTAL_CAVE,
     typePairing: TYPE_PAIRINGS.retro,
     placements: [
@@ -116,6 +115,7 @@ export const DESIGNS = createCharacterDesigns(DINO_VALLEY, [
     title: 'Dino Playdate',
     altText: 'A girl in a sun hat waves to an ankylosaurus in a crystal cave',
     occasion: INVITATIONS.gathering,
+    isPremium: true,
     setting: CRYSTAL_CAVE,
     firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.rounded,

@@ -157,7 +157,6 @@ export const DESIGNS = [
       altText: 'A snowman in a bobble hat waves beside a trimmed tree inside a snow globe',
       occasion: INVITATIONS.christmas,
       leadCharacter: DRIFTY,
-      isPremium: true,
       setting: SNOW_GLOBE,
       typePairing: TYPE_PAIRINGS.retro,
       wording: { overline: 'Be merry with us' },

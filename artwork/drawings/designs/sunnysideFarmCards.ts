@@ -78,7 +78,6 @@ export const DESIGNS = createCharacterDesigns(SUNNYSIDE_FARM, [
     altText:
       'A duckling on a hay bale and a lamb admire a basket of painted eggs below the words “Hip, hip, hay!”',
     occasion: CARDS.easter,
-    isPremium: true,
     setting: PASTURE,
     firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.storybook,

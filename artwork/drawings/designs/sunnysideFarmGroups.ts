@@ -139,6 +139,7 @@ export const DESIGNS = createCharacterDesigns(SUNNYSIDE_FARM, [
     title: 'Down on the Farm',
     altText: 'A cow, a goat and a duckling meet below a patchwork quilt',
     occasion: INVITATIONS.gathering,
+    isPremium: true,
     setting: CLOTHESLINE,
     typePairing: TYPE_PAIRINGS.poster,
     wording: { overline: 'The herd is getting together' },
