@@ -1,5 +1,207 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import { PALACE_BALLROOM } from '@/artwork/drawings/worlds/rainbowKingdom/ballroom';
+import {
+  AMARA,
+  PIROUETTE,
+  POMELINE,
+  PUFFALOO,
+  PURRLA,
+  QUILLA,
+  RAJAN,
+  RIBBITON,
+  SERENADE,
+  SORBETTA,
+  SUYIN,
+} from '@/artwork/drawings/worlds/rainbowKingdom/characters';
+import { CLOUD_TOPS } from '@/artwork/drawings/worlds/rainbowKingdom/cloudTops';
+import { ROSE_LAKE } from '@/artwork/drawings/worlds/rainbowKingdom/lake';
+import { CASTLE_MEADOW } from '@/artwork/drawings/worlds/rainbowKingdom/meadow';
+import {
+  DREAM_BIG_LETTERING,
+  FLOATING_LILY,
+  LILY_PAD_THRONE,
+  MAGICAL_DAY_RIBBON,
+  RAINBOW_LAYER_CAKE,
+  ROYAL_CARRIAGE,
+  ROYAL_CUSHION,
+  SPARKLE_LETTERING,
+} from '@/artwork/drawings/worlds/rainbowKingdom/props';
 import { UNICORN_TALE } from '@/artwork/drawings/worlds/rainbowKingdom/scene';
 import { RAINBOW_KINGDOM } from '@/artwork/drawings/worlds/rainbowKingdom/world';
+import { createCharacterDesigns } from '@/artwork/engine/characters/characterDesigns';
 import { createSceneDesign } from '@/artwork/engine/characters/scene';
 
-export const DESIGNS = [createSceneDesign(RAINBOW_KINGDOM, UNICORN_TALE)];
+export const DESIGNS = [
+  createSceneDesign(RAINBOW_KINGDOM, UNICORN_TALE),
+  ...createCharacterDesigns(RAINBOW_KINGDOM, [
+    {
+      id: 'sorbettas-meadow',
+      title: 'Sorbetta’s Meadow',
+      altText: 'A unicorn prances under a rainbow in a meadow below a castle',
+      occasion: INVITATIONS.childBirthday,
+      isFeatured: true,
+      leadCharacter: SORBETTA,
+      setting: CASTLE_MEADOW,
+      firstBackdropIndex: 1,
+      typePairing: TYPE_PAIRINGS.brush,
+      wording: { overline: 'Prance on over' },
+      sample: { title: 'Esme is five!' },
+      placements: [
+        { figure: SORBETTA, offset: [430, 1310], scale: 1.5, shadowRadius: 220 },
+        { figure: RAINBOW_LAYER_CAKE, offset: [810, 1310], scale: 0.8, shadowRadius: 70 },
+      ],
+    },
+    {
+      id: 'one-little-unicorn',
+      title: 'One Little Unicorn',
+      altText: 'A unicorn foal sits on the clouds under a rainbow and the words “Dream Big”',
+      occasion: INVITATIONS.firstBirthday,
+      leadCharacter: POMELINE,
+      setting: CLOUD_TOPS,
+      typePairing: TYPE_PAIRINGS.brush,
+      wording: { overline: 'One magical year' },
+      placements: [
+        { figure: DREAM_BIG_LETTERING, offset: [500, 160] },
+        { figure: POMELINE, offset: [510, 840], scale: 1.42 },
+      ],
+    },
+    {
+      id: 'quilla-takes-flight',
+      title: 'Quilla Takes Flight',
+      altText: 'A pegasus leaps across a rainbow under a ribbon that reads “A Magical Day”',
+      occasion: INVITATIONS.childBirthday,
+      leadCharacter: QUILLA,
+      setting: CLOUD_TOPS,
+      firstBackdropIndex: 1,
+      typePairing: TYPE_PAIRINGS.storybook,
+      wording: { overline: 'Spread your wings and join us' },
+      placements: [
+        { figure: MAGICAL_DAY_RIBBON, offset: [500, 140] },
+        { figure: QUILLA, offset: [520, 830], scale: 1.45, rotation: -6 },
+      ],
+    },
+    {
+      id: 'serenade-on-the-lake',
+      title: 'Serenade on the Lake',
+      altText: 'A crowned swan glides past a water lily on a lake framed with roses',
+      occasion: INVITATIONS.babyShower,
+      isPremium: true,
+      leadCharacter: SERENADE,
+      setting: ROSE_LAKE,
+      typePairing: TYPE_PAIRINGS.copperplate,
+      wording: { overline: 'A little swan is on the way' },
+      placements: [
+        { figure: SERENADE, offset: [480, 990], scale: 1.42 },
+        { figure: FLOATING_LILY, offset: [690, 1010], scale: 0.8 },
+      ],
+    },
+    {
+      id: 'ribbitons-royal-pad',
+      title: 'Ribbiton’s Royal Pad',
+      altText: 'A frog in a crown and cape sits on a lily pad on a lake framed with roses',
+      occasion: INVITATIONS.childBirthday,
+      leadCharacter: RIBBITON,
+      setting: ROSE_LAKE,
+      firstBackdropIndex: 1,
+      typePairing: TYPE_PAIRINGS.retro,
+      wording: { overline: 'Hop over to the palace' },
+      placements: [
+        { figure: LILY_PAD_THRONE, offset: [490, 980], scale: 1.15 },
+        { figure: RIBBITON, offset: [480, 975], scale: 1.35 },
+      ],
+    },
+    {
+      id: 'puffaloos-happy-day',
+      title: 'Puffaloo’s Happy Day',
+      altText: 'A laughing cloud with a rainbow and hanging stars floats in a palace ballroom',
+      occasion: INVITATIONS.childBirthday,
+      leadCharacter: PUFFALOO,
+      setting: PALACE_BALLROOM,
+      firstBackdropIndex: 1,
+      typePairing: TYPE_PAIRINGS.rounded,
+      wording: { overline: 'The forecast calls for cake' },
+      placements: [{ figure: PUFFALOO, offset: [500, 1285], scale: 1.55, rotation: -3 }],
+    },
+    {
+      id: 'rajans-grand-entrance',
+      title: 'Rajan’s Grand Entrance',
+      altText: 'A peacock in a bow tie fans his tail in a palace ballroom',
+      occasion: INVITATIONS.childBirthday,
+      isPremium: true,
+      leadCharacter: RAJAN,
+      setting: PALACE_BALLROOM,
+      typePairing: TYPE_PAIRINGS.oldStyle,
+      wording: { overline: 'Shake your tail feathers' },
+      placements: [{ figure: RAJAN, offset: [500, 1330], scale: 1.55, shadowRadius: 170 }],
+    },
+    {
+      id: 'purrlas-sparkle-party',
+      title: 'Purrla’s Sparkle Party',
+      altText:
+        'A winged kitten with a horn sits on a cushion under a rainbow and the words “Time to Sparkle!”',
+      occasion: INVITATIONS.childBirthday,
+      leadCharacter: PURRLA,
+      setting: CLOUD_TOPS,
+      firstBackdropIndex: 1,
+      typePairing: TYPE_PAIRINGS.rounded,
+      wording: { overline: 'A purr-fectly magical party' },
+      placements: [
+        { figure: SPARKLE_LETTERING, offset: [500, 160] },
+        { figure: ROYAL_CUSHION, offset: [500, 856], scale: 1.05 },
+        { figure: PURRLA, offset: [500, 795], scale: 1.4 },
+      ],
+    },
+    {
+      id: 'pirouettes-recital',
+      title: 'Pirouette’s Recital',
+      altText: 'A mouse in a tutu dances beside a rainbow cake in a palace ballroom',
+      occasion: INVITATIONS.childBirthday,
+      tags: ['tutu'],
+      isPremium: true,
+      leadCharacter: PIROUETTE,
+      setting: PALACE_BALLROOM,
+      firstBackdropIndex: 1,
+      typePairing: TYPE_PAIRINGS.storybook,
+      wording: { overline: 'Twirl on over' },
+      sample: { title: 'Clara turns four' },
+      placements: [
+        { figure: RAINBOW_LAYER_CAKE, offset: [770, 1300], scale: 0.95, shadowRadius: 80 },
+        { figure: PIROUETTE, offset: [440, 1330], scale: 1.6, shadowRadius: 100 },
+      ],
+    },
+    {
+      id: 'princess-suyins-ball',
+      title: 'Princess Suyin’s Ball',
+      altText: 'A princess in a ball gown waves beside a winged kitten in a palace ballroom',
+      occasion: INVITATIONS.childBirthday,
+      tags: ['ball', 'tiara'],
+      isFeatured: true,
+      leadCharacter: SUYIN,
+      setting: PALACE_BALLROOM,
+      typePairing: TYPE_PAIRINGS.storybook,
+      wording: { overline: 'By royal invitation' },
+      placements: [
+        { figure: SUYIN, offset: [390, 1335], scale: 1.55, shadowRadius: 210 },
+        { figure: PURRLA, offset: [750, 1330], scale: 0.8, shadowRadius: 90 },
+      ],
+    },
+    {
+      id: 'amaras-fairy-wish',
+      title: 'Amara’s Fairy Wish',
+      altText: 'A fairy princess waves her wand beside a carriage under a rainbow',
+      occasion: INVITATIONS.childBirthday,
+      tags: ['fairy'],
+      isPremium: true,
+      leadCharacter: AMARA,
+      setting: CASTLE_MEADOW,
+      typePairing: TYPE_PAIRINGS.brush,
+      wording: { overline: 'Wings and wishes welcome' },
+      sample: { title: 'Zuri is turning 4' },
+      placements: [
+        { figure: ROYAL_CARRIAGE, offset: [720, 1290], scale: 0.9, shadowRadius: 190 },
+        { figure: AMARA, offset: [310, 1320], scale: 1.5, shadowRadius: 90 },
+      ],
+    },
+  ]),
+];

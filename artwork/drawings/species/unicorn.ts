@@ -19,6 +19,8 @@ function createHairLock(tube: Spline, color: string): Part {
 
 export const UNICORN: FreeformSpecies = {
   name: 'unicorn',
+  tags: ['pony', 'horse'],
+  portraitSize: 320,
   color: white,
   legs: { hipX: -72, shoulderX: 56, length: 132, thighWidth: 64, ankleWidth: 35, hoofColor: lilac },
   hatAnchor: { offset: [92, -362], rotation: -10, scale: 0.7 },
@@ -85,7 +87,7 @@ export const UNICORN: FreeformSpecies = {
       shadowWidth: 5,
     },
     cheek: createBlush({ center: [100, -276], radius: 19 }),
-    eye: {
+    face: {
       parts: createEye({ expression, hasLashes: true }),
       offset: [116, -308],
       rotation: 6,

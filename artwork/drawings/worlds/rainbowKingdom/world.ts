@@ -2,5 +2,5 @@ import type { World } from '@/artwork/engine/characters/world';
 
 export const RAINBOW_KINGDOM: World = {
   name: 'Rainbow Kingdom',
-  tags: ['fairy tale', 'magic', 'princess'],
+  tags: ['fairy tale', 'magic', 'princess', 'rainbow', 'pastel'],
 };
