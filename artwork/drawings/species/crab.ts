@@ -7,6 +7,7 @@ const { pink } = COLORS;
 export const CRAB: FreeformSpecies = {
   name: 'crab',
   color: '#ea5a41',
+  portraitSize: 380,
   hatAnchor: { offset: [0, -146], scale: 0.55 },
   createBody: ({ color, expression }) => ({
     legs: {
@@ -43,15 +44,20 @@ export const CRAB: FreeformSpecies = {
     spots: { shape: { dots: '-50,-120,5 -34,-128,3 56,-118,5' }, fill: pink },
     leftCheek: createBlush({ center: [-52, -88], color: pink }),
     rightCheek: createBlush({ center: [54, -88], color: pink }),
-    leftEye: {
-      parts: createEye({ expression, hasSclera: true }),
-      offset: [-37, -184],
-      scale: 1.35,
-    },
-    rightEye: {
-      parts: createEye({ expression, side: 'right', hasSclera: true }),
-      offset: [43, -184],
-      scale: 1.35,
+    face: {
+      offset: [3, -184],
+      parts: {
+        leftEye: {
+          parts: createEye({ expression, hasSclera: true }),
+          offset: [-40, 0],
+          scale: 1.35,
+        },
+        rightEye: {
+          parts: createEye({ expression, side: 'right', hasSclera: true }),
+          offset: [40, 0],
+          scale: 1.35,
+        },
+      },
     },
     mouth: { parts: createMouth(expression), offset: [2, -98], scale: 1.5 },
   }),
