@@ -21,7 +21,6 @@ import { ISLE_GROTTO } from '@/artwork/drawings/worlds/treasureIsle/grotto';
 import {
   AHOY_RIBBON,
   DECK_BARREL,
-  HORIZON_SHIP,
   LOOT_CHEST,
   PLANTED_FLAG,
   TREASURE_RIBBON,
@@ -81,7 +80,6 @@ export const DESIGNS = createCharacterDesigns(TREASURE_ISLE, [
     typePairing: TYPE_PAIRINGS.retro,
     wording: { overline: 'There’s loot for everyone' },
     placements: [
-      { figure: HORIZON_SHIP, offset: [510, 956], scale: 0.9 },
       { figure: NARI, offset: [190, 1272], scale: 1.2, shadowRadius: 100 },
       { figure: MAKOA, offset: [795, 1272], scale: 1.2, isFlipped: true, shadowRadius: 100 },
       { figure: LOOT_CHEST, offset: [490, 1290], shadowRadius: 150 },
