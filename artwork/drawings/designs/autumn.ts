@@ -9,6 +9,18 @@ import { AUTUMN_THEME } from '@/artwork/drawings/themes/autumn';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
+const PALETTE = PALETTES.harvest;
+const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
+const DENIM = { name: 'Denim', palette: PALETTE, stock: STOCKS.denim };
+const FOREST = { name: 'Forest', palette: PALETTE, stock: STOCKS.forest };
+const LINEN = { name: 'Linen', palette: PALETTE, stock: STOCKS.linen };
+const ORCHARD_COTTON = { name: 'Cotton', palette: PALETTES.orchard, stock: STOCKS.cotton };
+const ORCHARD_FOREST = { name: 'Forest', palette: PALETTES.orchard, stock: STOCKS.forest };
+const ORCHARD_MINT = { name: 'Mint', palette: PALETTES.orchard, stock: STOCKS.mint };
+const ORCHARD_PLUM = { name: 'Plum', palette: PALETTES.orchard, stock: STOCKS.plum };
+const PLUM = { name: 'Plum', palette: PALETTE, stock: STOCKS.plum };
+const SAGE = { name: 'Sage', palette: PALETTE, stock: STOCKS.sage };
+
 export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
   {
     id: 'harvest-wreath',
@@ -20,7 +32,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     layout: 'wreath',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Cream', palette: PALETTES.harvest, stock: STOCKS.cream }],
+    colorways: [CREAM, FOREST],
     wording: { overline: 'With grateful hearts', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Our Family Feast',
@@ -38,7 +50,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     layout: 'bottomBorder',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [{ name: 'Cotton', palette: PALETTES.orchard, stock: STOCKS.cotton }],
+    colorways: [ORCHARD_COTTON, ORCHARD_MINT],
     wording: { overline: 'A little pumpkin is on the way', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Marisol’s Baby Shower',
@@ -50,14 +62,14 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
   {
     id: 'forest-floor',
     title: 'Forest Floor',
-    altText: 'Painted toadstools, pumpkins and sunflowers on plum',
+    altText: 'Painted toadstools, pumpkins and sunflowers around a notched label',
     occasion: INVITATIONS.gathering,
     isPremium: true,
     tags: ['mushroom', 'dinner', 'friendsgiving', 'potluck'],
     layout: 'notchedLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [{ name: 'Plum', palette: PALETTES.orchard, stock: STOCKS.plum }],
+    colorways: [ORCHARD_PLUM, ORCHARD_FOREST],
     wording: { overline: 'Cider and pie', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Harvest Supper',
@@ -69,7 +81,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
   {
     id: 'sunflower-jug',
     title: 'Sunflower Jug',
-    altText: 'An embroidered jug of sunflowers and wheat in a green arch',
+    altText: 'An embroidered jug of sunflowers and wheat in an arch',
     occasion: INVITATIONS.gathering,
     isPremium: true,
     tags: ['sunflower', 'housewarming', 'open house', 'reunion'],
@@ -77,7 +89,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     layout: 'archPoster',
     technique: 'embroidery',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Linen', palette: PALETTES.harvest, stock: STOCKS.linen }],
+    colorways: [LINEN, DENIM],
     wording: { overline: 'Our door is open', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Housewarming',
@@ -96,7 +108,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     layout: 'cornerSprays',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Cream', palette: PALETTES.harvest, stock: STOCKS.cream }],
+    colorways: [CREAM, SAGE],
     sample: {
       title: 'Wren & Santiago',
       startsAt: '2027-10-02T16:00',
@@ -113,7 +125,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     layout: 'wreathPhoto',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Cream', palette: PALETTES.harvest, stock: STOCKS.cream }],
+    colorways: [CREAM, PLUM],
     wording: { overline: 'Together again', replyPrompt: 'RSVP to' },
     sample: {
       title: 'The Alvarez Reunion',

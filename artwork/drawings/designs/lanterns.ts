@@ -1,9 +1,65 @@
 import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
-import { PALETTES } from '@/artwork/drawings/palettes';
+import { HOLIDAY_PALETTES } from '@/artwork/drawings/palettes/holidays';
 import { STOCKS } from '@/artwork/drawings/stocks';
+import { luckyPeony, plumBough, plumFlower } from '@/artwork/drawings/subjects/lanternBlossoms';
+import {
+  dumplingSteamer,
+  firecrackerString,
+  luckyCarp,
+  luckyMandarins,
+} from '@/artwork/drawings/subjects/lanternFeast';
+import { foldingFan, paperLantern, redEnvelopes } from '@/artwork/drawings/subjects/lanterns';
 import { LANTERNS_THEME } from '@/artwork/drawings/themes/lanterns';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
+
+const PALETTE = HOLIDAY_PALETTES.springFestival;
+const BLUSH = { name: 'Blush', palette: PALETTE, stock: STOCKS.blush };
+const BUTTER = { name: 'Butter', palette: PALETTE, stock: STOCKS.butter };
+const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
+const CRIMSON = { name: 'Crimson', palette: PALETTE, stock: STOCKS.crimson };
+const CRIMSON_PLUM = {
+  name: 'Crimson',
+  palette: PALETTE,
+  stock: STOCKS.crimson,
+  bandStock: STOCKS.plum,
+};
+const FOREST = { name: 'Forest', palette: PALETTE, stock: STOCKS.forest };
+const FOREST_CRIMSON = {
+  name: 'Forest',
+  palette: PALETTE,
+  stock: STOCKS.forest,
+  bandStock: STOCKS.crimson,
+};
+const KRAFT_FOREST = {
+  name: 'Kraft',
+  palette: PALETTE,
+  stock: STOCKS.kraft,
+  bandStock: STOCKS.forest,
+};
+const MINT = { name: 'Mint', palette: PALETTE, stock: STOCKS.mint };
+const MINT_FOREST = {
+  name: 'Mint',
+  palette: PALETTE,
+  stock: STOCKS.mint,
+  bandStock: STOCKS.forest,
+};
+const NAVY = { name: 'Navy', palette: PALETTE, stock: STOCKS.navy };
+const NAVY_CRIMSON = {
+  name: 'Navy',
+  palette: PALETTE,
+  stock: STOCKS.navy,
+  bandStock: STOCKS.crimson,
+};
+const PEACH = { name: 'Peach', palette: PALETTE, stock: STOCKS.peach };
+const PLUM = { name: 'Plum', palette: PALETTE, stock: STOCKS.plum };
+const TEAL = { name: 'Teal', palette: PALETTE, stock: STOCKS.teal };
+const TEAL_CRIMSON = {
+  name: 'Teal',
+  palette: PALETTE,
+  stock: STOCKS.teal,
+  bandStock: STOCKS.crimson,
+};
 
 export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
   {
@@ -15,7 +71,7 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     layout: 'pendants',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Cream', palette: PALETTES.vermilion, stock: STOCKS.cream }],
+    colorways: [CREAM, FOREST_CRIMSON],
     wording: { overline: 'Luck and good fortune', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Lunar New Year Dinner',
@@ -23,5 +79,197 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
       location: '88 Camellia Street',
       host: 'Mei',
     },
+  },
+  {
+    id: 'lion-dance',
+    title: 'Lion Dance',
+    altText: 'A painted lion dance head on a sunburst between mandarins and red envelopes',
+    occasion: INVITATIONS.lunarNewYear,
+    isFeatured: true,
+    tags: ['lion dance', 'kids'],
+    subjects: { groundSubjects: [luckyMandarins, redEnvelopes] },
+    layout: 'rays',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [BUTTER, TEAL_CRIMSON, CRIMSON_PLUM],
+    wording: { overline: 'Drums, cymbals and good luck' },
+    sample: { title: 'Lion Dance Party', host: 'Wei' },
+  },
+  {
+    id: 'dumpling-house',
+    title: 'Dumpling House',
+    altText: 'A steamer of dumplings, mandarins and red envelopes under a striped awning',
+    occasion: INVITATIONS.lunarNewYear,
+    tags: ['dumplings'],
+    subjects: { primarySubject: dumplingSteamer },
+    layout: 'shopfront',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.brush,
+    colorways: [BUTTER, MINT_FOREST],
+    wording: { overline: 'Come fold with us' },
+    sample: { title: 'Dumpling Night', host: 'Lian' },
+  },
+  {
+    id: 'plum-blossom-spring',
+    title: 'Plum Blossom Spring',
+    altText: 'Painted peonies and plum blossom branches in two corners',
+    occasion: INVITATIONS.lunarNewYear,
+    isPremium: true,
+    tags: ['plum blossom', 'peony'],
+    subjects: { focalSubjects: [luckyPeony, paperLantern, luckyPeony], sprigs: [plumBough] },
+    layout: 'cornerSprays',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.classic,
+    colorways: [CRIMSON, CREAM, TEAL],
+    wording: { overline: 'Welcome the new spring' },
+    sample: { title: 'Spring Festival', host: 'Jia' },
+  },
+  {
+    id: 'gilded-lanterns',
+    title: 'Gilded Lanterns',
+    altText: 'Gold foil lanterns and fans in a diamond trellis behind a ribbon',
+    occasion: INVITATIONS.lunarNewYear,
+    isPremium: true,
+    isFeatured: true,
+    tags: ['elegant', 'banquet'],
+    subjects: { focalSubjects: [paperLantern, paperLantern, foldingFan, foldingFan] },
+    layout: 'wallpaper',
+    technique: 'foil',
+    typePairing: TYPE_PAIRINGS.engraved,
+    colorways: [CRIMSON],
+    wording: { overline: 'A toast to the year ahead' },
+    sample: { title: 'New Year Banquet', host: 'Vivian' },
+  },
+  {
+    id: 'red-envelope-rain',
+    title: 'Red Envelope Rain',
+    altText: 'Painted red envelopes, mandarins and coins falling from the top edge',
+    occasion: INVITATIONS.lunarNewYear,
+    tags: ['red envelope', 'kids'],
+    subjects: { focalSubjects: [redEnvelopes, luckyMandarins, firecrackerString] },
+    layout: 'confetti',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.retro,
+    colorways: [BLUSH, NAVY_CRIMSON],
+    wording: { overline: 'Lucky money for little ones' },
+    sample: { title: 'Lunar New Year Party', host: 'Kevin' },
+  },
+  {
+    id: 'tray-of-togetherness',
+    title: 'Tray of Togetherness',
+    altText: 'A patchwork of lanterns, dumplings, mandarins, carp and red envelopes',
+    occasion: INVITATIONS.lunarNewYear,
+    isPremium: true,
+    tags: ['reunion', 'dumplings'],
+    subjects: { focalSubjects: [paperLantern, foldingFan, luckyCarp, firecrackerString] },
+    layout: 'patchwork',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [CREAM],
+    wording: { overline: 'Everyone at one table' },
+    sample: { title: 'Reunion Dinner', host: 'Hua', startsAt: '2027-02-05T18:00' },
+  },
+  {
+    id: 'carp-and-peonies',
+    title: 'Carp and Peonies',
+    altText: 'Painted carp and peonies above and below a slanted band',
+    occasion: INVITATIONS.lunarNewYear,
+    isPremium: true,
+    tags: ['koi', 'fish', 'peony'],
+    subjects: { focalSubjects: [luckyCarp, luckyCarp, luckyPeony, luckyCarp] },
+    layout: 'patternBands',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.classic,
+    colorways: [FOREST, MINT, NAVY],
+    wording: { overline: 'To a year of plenty' },
+    sample: { title: 'A New Year Feast', host: 'Ming' },
+  },
+  {
+    id: 'firecracker-street',
+    title: 'Firecracker Street',
+    altText: 'Painted lanterns and strings of firecrackers hanging on two lines',
+    occasion: INVITATIONS.lunarNewYear,
+    tags: ['firecrackers'],
+    subjects: { pendants: [paperLantern, firecrackerString] },
+    layout: 'clothesline',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.editorial,
+    colorways: [NAVY_CRIMSON, BUTTER, MINT],
+    wording: { overline: 'Start the year with a bang' },
+    sample: { title: 'New Year Block Party', host: 'Alan' },
+  },
+  {
+    id: 'mandarin-tidings',
+    title: 'Mandarin Tidings',
+    altText: 'A lion dance head inside a border of lanterns, mandarins, fans and red envelopes',
+    occasion: INVITATIONS.lunarNewYear,
+    tags: ['lion dance', 'oranges'],
+    layout: 'subjectBorder',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.storybook,
+    colorways: [TEAL, PEACH],
+    wording: { overline: 'Tea, sweets and good wishes' },
+    sample: { title: 'New Year Open House', host: 'Grace' },
+  },
+  {
+    id: 'woodblock-lanterns',
+    title: 'Woodblock Lanterns',
+    altText: 'Block-printed lanterns and plum branches above a scalloped band',
+    occasion: INVITATIONS.lunarNewYear,
+    isPremium: true,
+    tags: ['lantern festival'],
+    subjects: { focalSubjects: [paperLantern], sprigs: [plumBough], fillers: [plumFlower] },
+    layout: 'halfPattern',
+    technique: 'linocut',
+    typePairing: TYPE_PAIRINGS.antique,
+    colorways: [CREAM, KRAFT_FOREST],
+    wording: { overline: 'Riddles under the full moon' },
+    sample: { title: 'Lantern Festival', host: 'Shu', startsAt: '2027-02-20T18:00' },
+  },
+  {
+    id: 'blossoms-for-tet',
+    title: 'Blossoms for Tet',
+    altText: 'A column of painted blossom branches, lanterns and red envelopes beside mandarins',
+    occasion: INVITATIONS.lunarNewYear,
+    isPremium: true,
+    tags: ['vietnamese', 'blossom'],
+    subjects: {
+      primarySubject: luckyMandarins,
+      focalSubjects: [paperLantern, redEnvelopes],
+      sprigs: [plumBough],
+    },
+    layout: 'sideColumn',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.storybook,
+    colorways: [FOREST, BUTTER],
+    wording: { overline: 'Welcome the new year' },
+    sample: { title: 'Our Tết Feast', host: 'Linh' },
+  },
+  {
+    id: 'circle-of-fortune',
+    title: 'Circle of Fortune',
+    altText: 'A ring of painted lanterns, mandarins, fans and red envelopes',
+    occasion: INVITATIONS.lunarNewYear,
+    tags: ['oranges', 'fans'],
+    layout: 'subjectRing',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.editorial,
+    colorways: [MINT, PLUM],
+    wording: { overline: 'Good luck all around' },
+    sample: { title: 'Lunar New Year', host: 'Jun' },
+  },
+  {
+    id: 'peony-spring-garland',
+    title: 'Peony Spring Garland',
+    altText: 'A painted garland of peonies, mandarins and plum blossoms',
+    occasion: INVITATIONS.lunarNewYear,
+    tags: ['peony', 'brunch'],
+    subjects: { focalSubjects: [luckyPeony, luckyMandarins, luckyPeony], sprigs: [plumBough] },
+    layout: 'topGarland',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [CRIMSON, CREAM, FOREST_CRIMSON],
+    wording: { overline: 'Tea and dim sum' },
+    sample: { title: 'New Year Brunch', host: 'Lily', startsAt: '2027-02-07T11:00' },
   },
 ]);

@@ -6,6 +6,16 @@ import { WINTER_THEME } from '@/artwork/drawings/themes/winter';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
+const PALETTE = PALETTES.festive;
+const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
+const FOREST = { name: 'Forest', palette: PALETTE, stock: STOCKS.forest };
+const FROST_NAVY = { name: 'Navy', palette: PALETTES.frost, stock: STOCKS.navy };
+const IVORY_NAVY = { name: 'Navy', palette: PALETTES.ivory, stock: STOCKS.navy };
+const IVORY_PLUM = { name: 'Plum', palette: PALETTES.ivory, stock: STOCKS.plum };
+const MINT = { name: 'Mint', palette: PALETTE, stock: STOCKS.mint };
+const NAVY = { name: 'Navy', palette: PALETTE, stock: STOCKS.navy };
+const PLUM = { name: 'Plum', palette: PALETTE, stock: STOCKS.plum };
+
 export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
   {
     id: 'trim-the-tree',
@@ -17,10 +27,7 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     layout: 'stage',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [
-      { name: 'Navy', palette: PALETTES.frost, stock: STOCKS.navy },
-      { name: 'Mint', palette: PALETTES.festive, stock: STOCKS.mint },
-    ],
+    colorways: [FROST_NAVY, MINT],
     wording: { overline: 'Cocoa and carols', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Tree Trimming',
@@ -38,7 +45,7 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     layout: 'sideCascade',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.copperplate,
-    colorways: [{ name: 'Cream', palette: PALETTES.festive, stock: STOCKS.cream }],
+    colorways: [CREAM, NAVY],
     wording: { overline: 'Merry and bright', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Christmas Eve Supper',
@@ -57,7 +64,7 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     layout: 'halfPattern',
     technique: 'foil',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [{ name: 'Forest', palette: PALETTES.festive, stock: STOCKS.forest }],
+    colorways: [FOREST],
     wording: { overline: 'Raise a glass', replyPrompt: 'Kindly reply to' },
     sample: {
       title: 'Holiday Cocktails',
@@ -69,14 +76,14 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
   {
     id: 'evergreen',
     title: 'Evergreen',
-    altText: 'Cut-paper ivory roses and fir in two corners of a burgundy card',
+    altText: 'Cut-paper ivory roses and fir in two corners of a dark card',
     occasion: INVITATIONS.wedding,
     tags: ['roses', 'fir', 'elegant'],
     subjects: { focalSubjects: [rose, anemone], fillers: [blossom, floret] },
     layout: 'cornerSprays',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [{ name: 'Plum', palette: PALETTES.ivory, stock: STOCKS.plum }],
+    colorways: [IVORY_PLUM, IVORY_NAVY],
     wording: { overline: 'Please join us', replyPrompt: 'Kindly reply to' },
     sample: {
       title: 'Ingrid & Tobias',
@@ -94,7 +101,7 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     layout: 'wreathPhoto',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Cream', palette: PALETTES.festive, stock: STOCKS.cream }],
+    colorways: [CREAM, PLUM],
     wording: { overline: 'Merry and bright', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Cocoa with the Okafors',

@@ -27,6 +27,13 @@ export const jackOLantern: Subject = {
   ],
 };
 
+/** A smaller bitmap for patterns, in which print textures of `jackOLantern` would be too fine. */
+export const smallJackOLantern: Subject = {
+  ...jackOLantern,
+  id: 'smallJackOLantern',
+  pixelSize: 420,
+};
+
 export const ghost: Subject = {
   id: 'ghost',
   pixelSize: 440,

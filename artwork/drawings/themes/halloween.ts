@@ -1,14 +1,16 @@
-import { pumpkin } from '@/artwork/drawings/subjects/autumn';
 import { bat, ghost, jackOLantern } from '@/artwork/drawings/subjects/halloween';
-import { bunting, sparkle, star } from '@/artwork/drawings/subjects/party';
+import { halloweenCat } from '@/artwork/drawings/subjects/halloweenCat';
+import { potionBottle } from '@/artwork/drawings/subjects/halloweenTreats';
+import { bubblingCauldron, witchHat } from '@/artwork/drawings/subjects/halloweenWitchery';
+import { hauntedManor } from '@/artwork/drawings/subjects/hauntedHouse';
+import { sparkle, star } from '@/artwork/drawings/subjects/party';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const HALLOWEEN_THEME: Theme = {
   name: 'Halloween',
   tags: ['halloween', 'spooky', 'costume', 'october', 'fall', 'autumn'],
-  primarySubject: jackOLantern,
+  primarySubject: hauntedManor,
   focalSubjects: [ghost, jackOLantern, bat],
   fillers: [star, sparkle],
-  groundSubjects: [ghost, pumpkin],
-  banner: bunting,
+  groundSubjects: [halloweenCat, jackOLantern, bubblingCauldron, witchHat, potionBottle],
 };

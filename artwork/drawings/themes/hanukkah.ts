@@ -1,12 +1,18 @@
-import { dreidel, menorah } from '@/artwork/drawings/subjects/festivals';
-import { gift, sparkle, star } from '@/artwork/drawings/subjects/party';
+import {
+  menorah,
+  smallStarOfDavid,
+  starOfDavidMedallion,
+} from '@/artwork/drawings/subjects/hanukkah';
+import { dreidel, oilCruse } from '@/artwork/drawings/subjects/hanukkahKeepsakes';
+import { geltCoins, latkePlate, sufganiyah } from '@/artwork/drawings/subjects/hanukkahTreats';
+import { sparkle } from '@/artwork/drawings/subjects/party';
 import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const HANUKKAH_THEME: Theme = {
   name: 'Hanukkah',
   tags: ['hanukkah', 'chanukah', 'menorah', 'dreidel', 'winter'],
   primarySubject: menorah,
-  focalSubjects: [menorah, dreidel],
-  fillers: [star, sparkle],
-  groundSubjects: [dreidel, gift],
+  focalSubjects: [dreidel, sufganiyah, starOfDavidMedallion, geltCoins, oilCruse],
+  fillers: [smallStarOfDavid, sparkle],
+  groundSubjects: [dreidel, oilCruse, sufganiyah, latkePlate],
 };

@@ -1,0 +1,150 @@
+import {
+  MIRRORED,
+  repeatAround,
+  repeatAt,
+  type Subject,
+} from '@/artwork/engine/techniques/subject';
+import { repeatInArc } from './repeatInArc';
+
+export const festivalPeacock: Subject = {
+  id: 'festivalPeacock',
+  pixelSize: 720,
+  maxTilt: 0,
+  parts: [
+    {
+      name: 'train',
+      kind: 'body',
+      role: 'foliage',
+      tone: -0.15,
+      shape: {
+        outline:
+          'M0 -78 C70 -78 112 -20 96 44 Q60 68 0 66 Q-60 68 -96 44 C-112 -20 -70 -78 0 -78 Z',
+      },
+    },
+    {
+      name: 'outer plume',
+      kind: 'body',
+      role: 'foliage',
+      tone: 0.12,
+      shape: { blade: 'round', length: 62, width: 34 },
+      copies: repeatInArc({ count: 13, sweep: 216, radius: 58, center: [0, 24] }),
+    },
+    {
+      name: 'outer eyespot',
+      kind: 'detail',
+      role: 'accent',
+      shape: { blade: 'round', length: 28, width: 21 },
+      copies: repeatInArc({ count: 13, sweep: 216, radius: 85, center: [0, 24] }),
+    },
+    {
+      name: 'outer eyespot ring',
+      kind: 'detail',
+      role: 'contrast',
+      tone: -0.1,
+      shape: { radius: 7 },
+      copies: repeatInArc({ count: 13, sweep: 216, radius: 101, center: [0, 24] }),
+    },
+    {
+      name: 'outer eyespot pupil',
+      kind: 'detail',
+      role: 'ink',
+      shape: { radius: 3.6 },
+      copies: repeatInArc({ count: 13, sweep: 216, radius: 100, center: [0, 24] }),
+    },
+    {
+      name: 'inner plume',
+      kind: 'body',
+      role: 'paleFoliage',
+      shape: { blade: 'round', length: 56, width: 24 },
+      copies: repeatInArc({ count: 10, sweep: 206, radius: 26, center: [0, 24] }),
+    },
+    {
+      name: 'inner eyespot',
+      kind: 'detail',
+      role: 'secondary',
+      shape: { blade: 'round', length: 20, width: 14 },
+      copies: repeatInArc({ count: 10, sweep: 206, radius: 57, center: [0, 24] }),
+    },
+    {
+      name: 'inner eyespot pupil',
+      kind: 'detail',
+      role: 'accent',
+      shape: { radius: 3.2 },
+      copies: repeatInArc({ count: 10, sweep: 206, radius: 69, center: [0, 24] }),
+    },
+    {
+      name: 'covert',
+      kind: 'body',
+      role: 'accent',
+      shape: { radius: 46, center: [0, 22], scallopCount: 16 },
+    },
+    {
+      name: 'covert ray',
+      kind: 'detail',
+      role: 'primary',
+      shape: { blade: 'pointed', length: 20, width: 7 },
+      copies: repeatAround({ count: 16, radius: 24, phase: 11, center: [0, 22] }),
+    },
+    {
+      name: 'leg',
+      kind: 'detail',
+      role: 'accent',
+      tone: -0.2,
+      shape: { stroke: 'M8 76 L9 96 L2 101 L9 96 L18 101', width: 3 },
+      copies: MIRRORED,
+    },
+    {
+      name: 'wing',
+      kind: 'body',
+      role: 'contrast',
+      tone: -0.4,
+      shape: { outline: 'M10 24 C42 28 42 62 22 76 Z' },
+      copies: MIRRORED,
+    },
+    {
+      name: 'crest stalk',
+      kind: 'detail',
+      role: 'ink',
+      shape: { stroke: 'M0 0 L0 -13', width: 1.2 },
+      copies: repeatInArc({ count: 3, sweep: 56, center: [1, -27] }),
+    },
+    {
+      name: 'crest tip',
+      kind: 'dot',
+      role: 'contrast',
+      tone: -0.3,
+      shape: { radius: 3 },
+      copies: repeatInArc({ count: 3, sweep: 56, radius: 15, center: [1, -27] }),
+    },
+    {
+      name: 'body',
+      kind: 'body',
+      role: 'contrast',
+      tone: -0.15,
+      shape: {
+        outline:
+          'M-10 -20 C-8 -32 14 -32 14 -14 C14 2 8 10 16 26 C34 56 20 82 0 82 C-22 82 -32 54 -16 28 C-6 12 0 0 -4 -8 Q-10 -10 -10 -20 Z',
+      },
+    },
+    {
+      name: 'beak',
+      kind: 'detail',
+      role: 'wood',
+      shape: { outline: 'M-9 -21 L-23 -13 L-8 -12 Z' },
+    },
+    {
+      name: 'eye patch',
+      kind: 'detail',
+      role: 'cream',
+      shape: { radius: 5.4, radiusY: 3.6, center: [0, -19] },
+    },
+    { name: 'eye', kind: 'detail', role: 'ink', shape: { radius: 2.2, center: [-0.5, -19] } },
+    {
+      name: 'breast feather',
+      kind: 'detail',
+      role: 'accent',
+      shape: { stroke: 'M-4 0 Q0 6 4 0', width: 1.6 },
+      copies: repeatAt([-6, 36], [6, 36], [-12, 48], [0, 48], [12, 48], [-6, 60], [6, 60]),
+    },
+  ],
+};

@@ -1,0 +1,178 @@
+import {
+  includeParts,
+  MIRRORED,
+  repeatAlong,
+  repeatAround,
+  repeatAt,
+  type Part,
+  type Subject,
+} from '@/artwork/engine/techniques/subject';
+
+const PEPPERMINT: Part[] = [
+  { name: 'candy', kind: 'body', role: 'cream', shape: { radius: 20 } },
+  {
+    name: 'swirl',
+    kind: 'detail',
+    role: 'primary',
+    shape: { blade: 'round', length: 19, width: 8, bend: 0.3 },
+    copies: repeatAround({ count: 6 }),
+  },
+];
+
+export const gingerbreadCottage: Subject = {
+  id: 'gingerbreadCottage',
+  pixelSize: 800,
+  maxTilt: 0,
+  parts: [
+    {
+      name: 'chimney',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M38 -82 L57 -82 L57 -34 L38 -34 Z' },
+    },
+    {
+      name: 'chimney icing',
+      kind: 'body',
+      role: 'cream',
+      shape: {
+        outline: 'M34 -88 Q48 -94 61 -88 L61 -76 Q56 -70 52 -77 Q47 -66 43 -77 Q37 -71 34 -77 Z',
+      },
+    },
+    {
+      name: 'wall',
+      kind: 'body',
+      role: 'accent',
+      tone: -0.5,
+      shape: { outline: 'M0 -78 L72 -2 L72 90 L-72 90 L-72 -2 L0 -78 Z' },
+    },
+    {
+      name: 'corner post',
+      kind: 'body',
+      role: 'cream',
+      shape: { outline: 'M62 6 L73 6 L73 90 L62 90 Z' },
+      copies: MIRRORED,
+    },
+    {
+      name: 'post stripe',
+      kind: 'detail',
+      role: 'primary',
+      shape: { outline: 'M-5.5 0 L5.5 -5 L5.5 2 L-5.5 7 Z' },
+      copies: repeatAt(
+        [67.5, 28],
+        [67.5, 43],
+        [67.5, 58],
+        [67.5, 73],
+        [-67.5, 28],
+        [-67.5, 43],
+        [-67.5, 58],
+        [-67.5, 73],
+      ),
+    },
+    {
+      name: 'icing scallop',
+      kind: 'body',
+      role: 'cream',
+      shape: { radius: 8 },
+      copies: repeatAlong({ path: 'M-80 12 L0 -68 L80 12', count: 19 }),
+    },
+    {
+      name: 'roof',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M0 -95 L94 0 Q98 10 86 13 L0 -73 L-86 13 Q-98 10 -94 0 L0 -95 Z' },
+    },
+    {
+      name: 'roof pearl',
+      kind: 'detail',
+      role: 'cream',
+      shape: { radius: 2.4 },
+      copies: repeatAlong({ path: 'M-86 3 L0 -84 L86 3', count: 23 }),
+    },
+    ...includeParts(PEPPERMINT, { offset: [0, -28], scale: 0.9 }),
+    {
+      name: 'sugar pearl',
+      kind: 'detail',
+      role: 'cream',
+      shape: { radius: 1.7 },
+      copies: repeatAround({ count: 18, radius: 24, center: [0, -28] }),
+    },
+    {
+      name: 'icing swag',
+      kind: 'detail',
+      role: 'cream',
+      shape: { stroke: 'M-54 12 Q-40 24 -27 10 Q-14 22 0 9 Q14 22 27 10 Q40 24 54 12', width: 2 },
+    },
+    {
+      name: 'gumdrop',
+      kind: 'dot',
+      role: 'foliage',
+      tone: 0.15,
+      shape: { radius: 4.2 },
+      copies: repeatAt([-54, 12], [-27, 9], [0, 8], [27, 9], [54, 12]),
+    },
+    {
+      name: 'door icing',
+      kind: 'body',
+      role: 'cream',
+      shape: { outline: 'M0 26 Q20 27 20 50 L20 90 L-20 90 L-20 50 Q-20 27 0 26 Z' },
+    },
+    {
+      name: 'door',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M0 31 Q15 32 15 51 L15 90 L-15 90 L-15 51 Q-15 32 0 31 Z' },
+    },
+    {
+      name: 'door heart',
+      kind: 'detail',
+      role: 'cream',
+      shape: { outline: 'M0 48 C5 40 15 49 0 60 C-15 49 -5 40 0 48 Z' },
+    },
+    { name: 'doorknob', kind: 'dot', role: 'accent', shape: { radius: 2.2, center: [9, 68] } },
+    {
+      name: 'window icing',
+      kind: 'body',
+      role: 'cream',
+      shape: { outline: 'M0 -18 Q14 -17 14 -3 L14 16 L-14 16 L-14 -3 Q-14 -17 0 -18 Z' },
+      copies: repeatAt([-41, 48], [41, 48]),
+    },
+    {
+      name: 'window',
+      kind: 'detail',
+      role: 'accent',
+      tone: 0.25,
+      shape: { outline: 'M0 -14 Q10 -13 10 -2 L10 12 L-10 12 L-10 -2 Q-10 -13 0 -14 Z' },
+      copies: repeatAt([-41, 48], [41, 48]),
+    },
+    {
+      name: 'mullion',
+      kind: 'detail',
+      role: 'cream',
+      shape: { stroke: 'M41 33 L41 61 L41 48 L30 48 L52 48', width: 1.8 },
+      copies: MIRRORED,
+    },
+    {
+      name: 'snow',
+      kind: 'body',
+      role: 'cream',
+      shape: {
+        outline:
+          'M0 86 Q30 80 52 84 Q92 74 100 94 Q100 100 88 100 L-88 100 Q-100 100 -100 94 Q-92 74 -52 84 Q-30 80 0 86 Z',
+      },
+    },
+    {
+      name: 'large gumdrop',
+      kind: 'body',
+      role: 'foliage',
+      shape: { outline: 'M0 -15 C9 -15 11 -4 11 2 Q6 5 0 5 Q-6 5 -11 2 C-11 -4 -9 -15 0 -15 Z' },
+      copies: repeatAt([-51, 85], [51, 85]),
+    },
+    {
+      name: 'small gumdrop',
+      kind: 'body',
+      role: 'secondary',
+      shape: { outline: 'M0 -11 C7 -11 8 -3 8 2 Q4 4 0 4 Q-4 4 -8 2 C-8 -3 -7 -11 0 -11 Z' },
+      copies: repeatAt([-31, 87], [31, 87], [-85, 87], [85, 87]),
+    },
+  ],
+};
