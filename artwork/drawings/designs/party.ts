@@ -1,12 +1,85 @@
-import { CARDS } from '@/artwork/drawings/occasions/cards';
 import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
-import { SINGLE_BALLOONS } from '@/artwork/drawings/subjects/balloons';
-import { sparkle, star } from '@/artwork/drawings/subjects/party';
-import { PARTY_THEME } from '@/artwork/drawings/themes/party';
+import { balloons, SINGLE_BALLOONS } from '@/artwork/drawings/subjects/balloons';
+import { gift, partyHat, sparkle, star } from '@/artwork/drawings/subjects/party';
+import {
+  confettiPopper,
+  paperPinwheel,
+  partyCrown,
+  sprinkleSlice,
+} from '@/artwork/drawings/subjects/partyFavors';
+import { partyPinata } from '@/artwork/drawings/subjects/partyPinata';
+import {
+  PARTY_FAVOR_SUBJECTS,
+  PARTY_FOIL_SUBJECTS,
+  PARTY_THEME,
+} from '@/artwork/drawings/themes/party';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
+
+const BUTTER_AND_MAGENTA: Colorway = {
+  name: 'Butter',
+  palette: PALETTES.carnival,
+  stock: STOCKS.butter,
+  bandStock: STOCKS.magenta,
+};
+const BUTTER_AND_TEAL: Colorway = {
+  name: 'Butter',
+  palette: PALETTES.carnival,
+  stock: STOCKS.butter,
+  bandStock: STOCKS.teal,
+};
+const CREAM: Colorway = { name: 'Cream', palette: PALETTES.carnival, stock: STOCKS.cream };
+const CREAM_AND_TEAL: Colorway = {
+  name: 'Cream',
+  palette: PALETTES.carnival,
+  stock: STOCKS.cream,
+  bandStock: STOCKS.teal,
+};
+const NAVY: Colorway = { name: 'Navy', palette: PALETTES.carnival, stock: STOCKS.navy };
+const NAVY_AND_CORAL: Colorway = {
+  name: 'Navy',
+  palette: PALETTES.carnival,
+  stock: STOCKS.navy,
+  bandStock: STOCKS.coral,
+};
+const SKY: Colorway = { name: 'Sky', palette: PALETTES.carnival, stock: STOCKS.sky };
+const SKY_AND_MAGENTA: Colorway = {
+  name: 'Sky',
+  palette: PALETTES.carnival,
+  stock: STOCKS.sky,
+  bandStock: STOCKS.magenta,
+};
+const SKY_AND_NAVY: Colorway = {
+  name: 'Sky',
+  palette: PALETTES.carnival,
+  stock: STOCKS.sky,
+  bandStock: STOCKS.navy,
+};
+const SORBET_AUBERGINE: Colorway = {
+  name: 'Aubergine',
+  palette: PALETTES.sorbet,
+  stock: STOCKS.aubergine,
+};
+const SORBET_BLUSH: Colorway = { name: 'Blush', palette: PALETTES.sorbet, stock: STOCKS.blush };
+const SORBET_COTTON_AND_MAGENTA: Colorway = {
+  name: 'Cotton',
+  palette: PALETTES.sorbet,
+  stock: STOCKS.cotton,
+  bandStock: STOCKS.magenta,
+};
+const SORBET_LILAC: Colorway = { name: 'Lilac', palette: PALETTES.sorbet, stock: STOCKS.lilac };
+const SORBET_MINT_AND_MAGENTA: Colorway = {
+  name: 'Mint',
+  palette: PALETTES.sorbet,
+  stock: STOCKS.mint,
+  bandStock: STOCKS.magenta,
+};
+const SORBET_PLUM: Colorway = { name: 'Plum', palette: PALETTES.sorbet, stock: STOCKS.plum };
+const SORBET_SKY: Colorway = { name: 'Sky', palette: PALETTES.sorbet, stock: STOCKS.sky };
 
 export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
   {
@@ -65,7 +138,7 @@ export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
     layout: 'mirrorFrame',
     technique: 'risograph',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [{ name: 'Cream', palette: PALETTES.carnival, stock: STOCKS.cream }],
+    colorways: [{ name: 'Cream', palette: PALETTES.carnival, stock: STOCKS.cream }, SKY],
     wording: { overline: 'It’s party time', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Mateo is turning 7!',
@@ -109,6 +182,7 @@ export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
     typePairing: TYPE_PAIRINGS.retro,
     colorways: [
       { name: 'Cream', palette: PALETTES.carnival, stock: STOCKS.cream, bandStock: STOCKS.cobalt },
+      BUTTER_AND_MAGENTA,
     ],
     wording: { overline: 'Let’s eat cake', replyPrompt: 'RSVP to' },
     sample: {
@@ -119,44 +193,102 @@ export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
     },
   },
   {
-    id: 'say-cheese',
-    title: 'Say Cheese',
-    altText: 'A snapshot on candy stripes, between a cut-paper present and a party hat',
+    id: 'swing-for-the-candy',
+    title: 'Swing for the Candy',
+    altText: 'A painted donkey piñata under bunting, between a present and a party hat',
     occasion: INVITATIONS.childBirthday,
-    tags: ['cake', 'presents', 'stripes', 'kids'],
-    layout: 'snapshot',
-    technique: 'paperCut',
-    typePairing: TYPE_PAIRINGS.retro,
-    colorways: [
-      { name: 'Butter', palette: PALETTES.carnival, stock: STOCKS.butter },
-      { name: 'Mint', palette: PALETTES.sorbet, stock: STOCKS.mint },
-    ],
-    wording: { overline: 'Look who’s celebrating', replyPrompt: 'RSVP to' },
-    sample: {
-      title: 'Nora turns three',
-      startsAt: '2027-05-22T14:00',
-      location: '27 Juniper Lane',
-      host: 'Imani',
-    },
-  },
-  {
-    id: 'cake-for-you',
-    title: 'Cake for You',
-    altText: 'A cut-paper birthday cake and gifts in front of sunbeams',
-    occasion: CARDS.childBirthday,
-    layout: 'rays',
-    technique: 'paperCut',
-    typePairing: TYPE_PAIRINGS.retro,
-    colorways: [{ name: 'Butter', palette: PALETTES.carnival, stock: STOCKS.butter }],
-  },
-  {
-    id: 'birthday-snapshot',
-    title: 'Birthday Snapshot',
-    altText: 'A round frame among painted balloons, gifts and party hats',
-    occasion: CARDS.childBirthday,
-    layout: 'patternPhoto',
+    isFeatured: true,
+    tags: ['piñata', 'pinata', 'fiesta'],
+    subjects: PARTY_FAVOR_SUBJECTS,
+    layout: 'stage',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [{ name: 'Mint', palette: PALETTES.sorbet, stock: STOCKS.mint }],
+    colorways: [NAVY, SKY_AND_MAGENTA, BUTTER_AND_TEAL],
+    wording: { overline: 'Come take a swing' },
+  },
+  {
+    id: 'favor-quilt',
+    title: 'Favor Quilt',
+    altText: 'A patchwork of painted presents, crowns, pinwheels, poppers and cake slices',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
+    tags: ['crown', 'pinwheel', 'pastel'],
+    subjects: PARTY_FAVOR_SUBJECTS,
+    layout: 'patchwork',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.editorial,
+    colorways: [CREAM, SORBET_LILAC],
+    wording: { overline: 'Games, cake and prizes' },
+  },
+  {
+    id: 'poppers-at-the-ready',
+    title: 'Poppers at the Ready',
+    altText: 'Painted poppers, crowns, pinwheels and presents tumbling from the top edge',
+    occasion: SAVE_THE_DATES.childBirthday,
+    isFeatured: true,
+    tags: ['crown', 'pinwheel'],
+    subjects: PARTY_FAVOR_SUBJECTS,
+    layout: 'confetti',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.brush,
+    colorways: [NAVY_AND_CORAL, SORBET_COTTON_AND_MAGENTA],
+  },
+  {
+    id: 'crowned-for-a-day',
+    title: 'Crowned for a Day',
+    altText: 'A ring of painted crowns, cake slices, pinwheels and presents',
+    occasion: INVITATIONS.firstBirthday,
+    isPremium: true,
+    tags: ['crown', 'cake'],
+    subjects: {
+      ...PARTY_FAVOR_SUBJECTS,
+      focalSubjects: [partyCrown, sprinkleSlice, paperPinwheel, gift],
+    },
+    layout: 'subjectRing',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.storybook,
+    colorways: [SORBET_BLUSH, SKY_AND_NAVY],
+    wording: { overline: 'One whole year' },
+  },
+  {
+    id: 'party-by-post',
+    title: 'Party by Post',
+    altText: 'A painted piñata and balloons bursting out of an envelope',
+    occasion: SAVE_THE_DATES.firstBirthday,
+    isPremium: true,
+    tags: ['piñata', 'envelope'],
+    subjects: { primarySubject: partyPinata, focalSubjects: SINGLE_BALLOONS },
+    layout: 'envelope',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.marker,
+    colorways: [SORBET_MINT_AND_MAGENTA, CREAM_AND_TEAL],
+  },
+  {
+    id: 'gilded-poppers',
+    title: 'Gilded Poppers',
+    altText: 'Gold foil party hats, poppers and streamers around a notched label',
+    occasion: INVITATIONS.teenBirthday,
+    isPremium: true,
+    tags: ['gold', 'sweet sixteen'],
+    subjects: PARTY_FOIL_SUBJECTS,
+    layout: 'notchedLabel',
+    technique: 'foil',
+    typePairing: TYPE_PAIRINGS.editorial,
+    colorways: [NAVY, SORBET_PLUM],
+    wording: { overline: 'A night to sparkle' },
+  },
+  {
+    id: 'any-excuse-for-cake',
+    title: 'Any Excuse for Cake',
+    altText: 'A scalloped label on stripes with painted balloons, party favors and a layer cake',
+    occasion: INVITATIONS.gathering,
+    tags: ['cake', 'stripes'],
+    subjects: { focalSubjects: [balloons, paperPinwheel, partyHat, confettiPopper, gift] },
+    layout: 'scallopFrame',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [SORBET_SKY, SORBET_AUBERGINE],
+    wording: { overline: 'Any excuse for cake' },
+    sample: { title: 'Family Fun Day' },
   },
 ]);

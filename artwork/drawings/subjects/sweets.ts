@@ -9,10 +9,10 @@ import {
   type Subject,
 } from '@/artwork/engine/techniques/subject';
 
-const SCOOP =
+export const SCOOP =
   'M-42 8 C-54 -58 54 -58 42 8 C56 22 34 32 25 20 C20 34 4 34 0 22 C-6 36 -22 32 -25 20 C-34 32 -56 22 -42 8 Z';
 
-const CHERRY: Part[] = [
+export const CHERRY: Part[] = [
   {
     name: 'stalk',
     kind: 'stem',
@@ -28,7 +28,7 @@ const CHERRY: Part[] = [
   },
 ];
 
-const SPRINKLES: Part[] = [
+export const SPRINKLES: Part[] = [
   {
     name: 'pale sprinkle',
     kind: 'detail',
@@ -133,7 +133,7 @@ export const icePop: Subject = {
 };
 
 /** An outline has one subpath, so the hole joins the outer edge through a zero-width slit. */
-function formatRing(outerRadius: number, innerRadius: number): string {
+export function formatRing(outerRadius: number, innerRadius: number): string {
   return formatPoints([
     ...createArc([0, 0], outerRadius, { count: 60 }),
     ...createArc([0, 0], innerRadius, { startAngle: 360, endAngle: 0, count: 30 }),

@@ -5,9 +5,10 @@ import {
   type Subject,
 } from '@/artwork/engine/techniques/subject';
 
-const WHEEL: Part[] = [
+export const WHEEL: Part[] = [
   { name: 'tyre', kind: 'dot', role: 'ink', shape: { radius: 19 } },
-  { name: 'hubcap', kind: 'dot', role: 'cream', shape: { radius: 9 } },
+  { name: 'hubcap', kind: 'dot', role: 'cream', shape: { radius: 10 } },
+  { name: 'axle', kind: 'detail', role: 'primary', shape: { radius: 4 } },
 ];
 
 export const car: Subject = {
@@ -48,6 +49,33 @@ export const car: Subject = {
       copies: repeatAt([0, 15]),
     },
     ...includeParts(WHEEL, ...repeatAt([-50, 38], [52, 38])),
+    {
+      name: 'bumper',
+      kind: 'body',
+      role: 'ink',
+      tone: 0.55,
+      shape: { radius: 12, radiusY: 5 },
+      copies: repeatAt([-84, 35], [87, 35]),
+    },
+    {
+      name: 'present',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M-32 -76 L16 -76 L16 -52 L-32 -52 Z' },
+    },
+    {
+      name: 'ribbon',
+      kind: 'detail',
+      role: 'accent',
+      shape: { stroke: 'M-8 -75 L-8 -54', width: 6 },
+    },
+    {
+      name: 'bow',
+      kind: 'body',
+      role: 'accent',
+      shape: { blade: 'round', length: 22, width: 12 },
+      copies: [-55, 55].map((rotation) => ({ rotation, offset: [-8, -76] })),
+    },
   ],
 };
 
@@ -76,57 +104,41 @@ export const bus: Subject = {
     { name: 'stripe', kind: 'detail', role: 'ink', shape: { stroke: 'M-96 2 L66 2', width: 3 } },
     { name: 'headlight', kind: 'dot', role: 'primary', shape: { radius: 6, center: [92, 10] } },
     ...includeParts(WHEEL, ...repeatAt([-58, 40], [60, 40])),
-  ],
-};
-
-export const fireEngine: Subject = {
-  id: 'fireEngine',
-  pixelSize: 440,
-  maxTilt: 8,
-  parts: [
-    { name: 'beacon', kind: 'dot', role: 'contrast', shape: { radius: 9, center: [52, -48] } },
     {
-      name: 'body',
-      kind: 'body',
-      role: 'primary',
-      shape: { outline: 'M-100 40 L-100 -22 L26 -22 L26 -46 L72 -46 Q96 -20 100 4 L100 40 Z' },
-    },
-    {
-      name: 'window',
-      kind: 'detail',
+      name: 'glint',
+      kind: 'highlight',
       role: 'cream',
-      shape: { outline: 'M38 -35 L67 -35 Q80 -20 84 -6 L38 -6 Z' },
+      shape: { stroke: 'M7 -24 L17 -35', width: 2.6 },
+      copies: repeatAt([-86, 0], [-48, 0], [-10, 0], [28, 0]),
     },
     {
-      name: 'ladder rail',
-      kind: 'detail',
-      role: 'wood',
-      tone: 0.2,
-      shape: { stroke: 'M-98 -30 L14 -48', width: 4 },
-      copies: repeatAt([0, 0], [-2, -18]),
-    },
-    {
-      name: 'ladder rung',
-      kind: 'detail',
-      role: 'wood',
-      tone: 0.2,
-      shape: { stroke: 'M0 0 L-2 -18', width: 3.4 },
-      copies: repeatAt([-86, -32], [-64, -35], [-42, -39], [-20, -42], [2, -46]),
-    },
-    {
-      name: 'stripe',
-      kind: 'detail',
-      role: 'cream',
-      shape: { stroke: 'M-96 14 L96 14', width: 5 },
-    },
-    {
-      name: 'hose reel',
+      name: 'roof lamp',
       kind: 'dot',
-      role: 'accent',
-      shape: { radius: 11 },
-      copies: repeatAt([-70, -5], [-38, -5], [-6, -5]),
+      role: 'primary',
+      shape: { radius: 8, radiusY: 4.5 },
+      copies: repeatAt([-78, -58], [46, -58]),
     },
-    ...includeParts(WHEEL, ...repeatAt([-58, 40], [58, 40])),
+    {
+      name: 'stop sign',
+      kind: 'dot',
+      role: 'primary',
+      shape: { starPointCount: 4, outerRadius: 13, innerRadius: 13 },
+      copies: [{ offset: [0, 20], rotation: 22.5 }],
+    },
+    {
+      name: 'stop bar',
+      kind: 'detail',
+      role: 'cream',
+      shape: { stroke: 'M-6 20 L6 20', width: 3.4 },
+    },
+    {
+      name: 'bumper',
+      kind: 'body',
+      role: 'ink',
+      tone: 0.55,
+      shape: { radius: 12, radiusY: 5 },
+      copies: repeatAt([-94, 37], [96, 37]),
+    },
   ],
 };
 
