@@ -40,7 +40,10 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
     layout: 'archPoster',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.deco,
-    colorways: [{ name: 'Sky', palette: PALETTES.lemon, stock: STOCKS.sky }],
+    colorways: [
+      { name: 'Sky', palette: PALETTES.lemon, stock: STOCKS.sky },
+      { name: 'Butter', palette: PALETTES.lemon, stock: STOCKS.butter },
+    ],
     wording: { overline: 'A toast to the bride', replyPrompt: 'Kindly reply to' },
     sample: {
       title: 'Esme’s Luncheon',
@@ -52,14 +55,17 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
   {
     id: 'al-fresco',
     title: 'Al Fresco',
-    altText: 'A block-printed lemon bough framed in yellow gingham',
+    altText: 'A block-printed lemon bough framed in gingham',
     occasion: INVITATIONS.gathering,
     isPremium: true,
     tags: ['gingham', 'dinner', 'supper', 'garden party'],
     layout: 'gingham',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Butter', palette: PALETTES.lemon, stock: STOCKS.butter }],
+    colorways: [
+      { name: 'Butter', palette: PALETTES.lemon, stock: STOCKS.butter },
+      { name: 'Sky', palette: PALETTES.lemon, stock: STOCKS.sky },
+    ],
     wording: { overline: 'Pull up a chair', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Summer Supper',
@@ -78,7 +84,10 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
     layout: 'topGarland',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [{ name: 'Cotton', palette: PALETTES.lemon, stock: STOCKS.cotton }],
+    colorways: [
+      { name: 'Cotton', palette: PALETTES.lemon, stock: STOCKS.cotton },
+      { name: 'Sky', palette: PALETTES.lemon, stock: STOCKS.sky },
+    ],
     sample: {
       title: 'Chiara & Kwame',
       startsAt: '2027-07-03T17:00',
@@ -96,7 +105,10 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
     layout: 'archPhoto',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [{ name: 'Navy', palette: PALETTES.lemon, stock: STOCKS.navy }],
+    colorways: [
+      { name: 'Navy', palette: PALETTES.lemon, stock: STOCKS.navy },
+      { name: 'Blush', palette: PALETTES.lemon, stock: STOCKS.blush },
+    ],
     wording: { overline: 'Here comes the bride', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Brunch for Lucia',

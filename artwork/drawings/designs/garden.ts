@@ -100,13 +100,16 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
   {
     id: 'hand-tied',
     title: 'Hand-Tied',
-    altText: 'A block-printed bouquet tied with ribbon on kraft paper',
+    altText: 'A block-printed bouquet tied with ribbon',
     occasion: SAVE_THE_DATES.wedding,
     tags: ['bouquet', 'rustic', 'save the date'],
     layout: 'medallion',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Kraft', palette: PALETTES.blush, stock: STOCKS.kraft }],
+    colorways: [
+      { name: 'Kraft', palette: PALETTES.blush, stock: STOCKS.kraft },
+      { name: 'Sage', palette: PALETTES.blush, stock: STOCKS.sage },
+    ],
     sample: {
       title: 'Margot & Theo',
       startsAt: '2027-09-18T15:00',
@@ -117,14 +120,17 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
   {
     id: 'stitched-posies',
     title: 'Stitched Posies',
-    altText: 'An embroidered wreath of roses and leaves on linen',
+    altText: 'An embroidered wreath of roses and leaves on cloth',
     occasion: INVITATIONS.babyShower,
     isPremium: true,
     tags: ['wreath', 'girl', 'sprinkle', 'christening'],
     layout: 'wreath',
     technique: 'embroidery',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [{ name: 'Linen', palette: PALETTES.blush, stock: STOCKS.linen }],
+    colorways: [
+      { name: 'Linen', palette: PALETTES.blush, stock: STOCKS.linen },
+      { name: 'Denim', palette: PALETTES.blush, stock: STOCKS.denim },
+    ],
     wording: { overline: 'Baby in bloom', replyPrompt: 'RSVP to' },
     sample: {
       title: 'A Shower for Hana',
@@ -136,13 +142,17 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
   {
     id: 'full-bloom',
     title: 'Full Bloom',
-    altText: 'Painted coral roses on deep green around a white arch',
+    altText: 'Painted roses and anemones around a white arch',
     occasion: SAVE_THE_DATES.wedding,
     tags: ['pattern', 'engagement', 'save the date'],
     layout: 'archLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.deco,
-    colorways: [{ name: 'Forest', palette: PALETTES.dahlia, stock: STOCKS.forest }],
+    colorways: [
+      { name: 'Forest', palette: PALETTES.dahlia, stock: STOCKS.forest },
+      { name: 'Blush', palette: PALETTES.blush, stock: STOCKS.blush },
+      { name: 'Navy', palette: PALETTES.blush, stock: STOCKS.navy },
+    ],
     sample: {
       title: 'Noor & Idris',
       startsAt: '2027-08-21T16:00',
@@ -153,14 +163,18 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
   {
     id: 'fresh-cut',
     title: 'Fresh Cut',
-    altText: 'A watercolor jug of flowers framed in blue gingham',
+    altText: 'A watercolor jug of flowers framed in gingham',
     occasion: INVITATIONS.bridalShower,
     tags: ['gingham', 'tea', 'something blue', 'bride'],
     subjects: { primarySubject: flowerJug },
     layout: 'gingham',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [{ name: 'Sky', palette: PALETTES.blush, stock: STOCKS.sky }],
+    colorways: [
+      { name: 'Sky', palette: PALETTES.blush, stock: STOCKS.sky },
+      { name: 'Blush', palette: PALETTES.blush, stock: STOCKS.blush },
+      { name: 'Butter', palette: PALETTES.blush, stock: STOCKS.butter },
+    ],
     wording: { overline: 'Tea and good wishes', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Clara’s Shower',
@@ -238,7 +252,10 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
     layout: 'mirrorFrame',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.copperplate,
-    colorways: [{ name: 'Navy', palette: PALETTES.blush, stock: STOCKS.navy }],
+    colorways: [
+      { name: 'Navy', palette: PALETTES.blush, stock: STOCKS.navy },
+      { name: 'Cream', palette: PALETTES.dahlia, stock: STOCKS.cream },
+    ],
   },
   {
     id: 'roses-for-mom',
@@ -248,6 +265,9 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
     layout: 'wreath',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [{ name: 'Cotton', palette: PALETTES.blush, stock: STOCKS.cotton }],
+    colorways: [
+      { name: 'Cotton', palette: PALETTES.blush, stock: STOCKS.cotton },
+      { name: 'Lilac', palette: PALETTES.lavender, stock: STOCKS.lilac },
+    ],
   },
 ]);
