@@ -38,7 +38,10 @@ export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
     layout: 'cornerSprays',
     technique: 'embroidery',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [{ name: 'Linen', palette: PALETTES.strawberry, stock: STOCKS.linen }],
+    colorways: [
+      { name: 'Linen', palette: PALETTES.strawberry, stock: STOCKS.linen },
+      { name: 'Denim', palette: PALETTES.strawberry, stock: STOCKS.denim },
+    ],
     wording: { overline: 'Someone sweet is coming', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Yasmin’s Baby Shower',

@@ -61,6 +61,7 @@ export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
     typePairing: TYPE_PAIRINGS.rounded,
     colorways: [
       { name: 'Sky', palette: PALETTES.varsity, stock: STOCKS.sky, bandStock: STOCKS.navy },
+      { name: 'Butter', palette: PALETTES.varsity, stock: STOCKS.butter },
     ],
     wording: { overline: 'On to the next chapter', replyPrompt: 'RSVP to' },
     sample: {
@@ -79,7 +80,11 @@ export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
     layout: 'mirrorFrame',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [{ name: 'Cream', palette: PALETTES.varsity, stock: STOCKS.cream }],
+    colorways: [
+      { name: 'Cream', palette: PALETTES.varsity, stock: STOCKS.cream },
+      { name: 'Sky', palette: PALETTES.varsity, stock: STOCKS.sky },
+      { name: 'Kraft', palette: PALETTES.varsity, stock: STOCKS.kraft },
+    ],
     wording: { overline: 'Come and cheer', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Lucía’s Grad Party',
@@ -97,7 +102,10 @@ export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
     layout: 'notchedLabel',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Navy', palette: PALETTES.scholar, stock: STOCKS.navy }],
+    colorways: [
+      { name: 'Navy', palette: PALETTES.scholar, stock: STOCKS.navy },
+      { name: 'Peach', palette: PALETTES.scholar, stock: STOCKS.peach },
+    ],
     sample: {
       title: 'Wei’s Graduation',
       startsAt: '2027-05-29T14:00',
@@ -114,7 +122,10 @@ export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
     layout: 'widePhoto',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [{ name: 'Navy', palette: PALETTES.scholar, stock: STOCKS.cream }],
+    colorways: [
+      { name: 'Navy', palette: PALETTES.scholar, stock: STOCKS.cream },
+      { name: 'Mint', palette: PALETTES.scholar, stock: STOCKS.teal },
+    ],
     wording: { overline: 'Cheers to the grad', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Maya Castillo',

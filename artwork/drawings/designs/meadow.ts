@@ -48,7 +48,11 @@ export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
     layout: 'wreath',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Butter', palette: PALETTES.honey, stock: STOCKS.butter }],
+    colorways: [
+      { name: 'Butter', palette: PALETTES.honey, stock: STOCKS.butter },
+      { name: 'Sky', palette: PALETTES.honey, stock: STOCKS.sky },
+      { name: 'Navy', palette: PALETTES.honey, stock: STOCKS.navy },
+    ],
     wording: { overline: 'Sweet as can bee', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Tamar’s Baby Shower',
@@ -70,7 +74,10 @@ export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
     layout: 'bottomBorder',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [{ name: 'Sky', palette: PALETTES.dahlia, stock: STOCKS.sky }],
+    colorways: [
+      { name: 'Sky', palette: PALETTES.dahlia, stock: STOCKS.sky },
+      { name: 'Butter', palette: PALETTES.dahlia, stock: STOCKS.butter },
+    ],
     wording: { overline: 'Spring has sprung', replyPrompt: 'RSVP to' },
     sample: {
       title: 'Egg Hunt and Brunch',

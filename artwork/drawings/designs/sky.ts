@@ -62,7 +62,10 @@ export const DESIGNS = createLayeredDesigns(SKY_THEME, [
     layout: 'archPoster',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [{ name: 'Sky', palette: PALETTES.dusk, stock: STOCKS.sky }],
+    colorways: [
+      { name: 'Sky', palette: PALETTES.dusk, stock: STOCKS.sky },
+      { name: 'Butter', palette: PALETTES.dusk, stock: STOCKS.butter },
+    ],
     sample: {
       title: 'Sofia’s Baby Shower',
       startsAt: '2027-08-08T13:00',
@@ -83,6 +86,7 @@ export const DESIGNS = createLayeredDesigns(SKY_THEME, [
     typePairing: TYPE_PAIRINGS.brush,
     colorways: [
       { name: 'Linen', palette: PALETTES.carnival, stock: STOCKS.linen, bandStock: STOCKS.denim },
+      { name: 'Denim', palette: PALETTES.carnival, stock: STOCKS.denim },
     ],
     wording: { overline: 'Come rain or shine', replyPrompt: 'RSVP to' },
     sample: {

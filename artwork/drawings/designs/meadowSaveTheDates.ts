@@ -1,0 +1,92 @@
+import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
+import { anemone } from '@/artwork/drawings/subjects/flowers';
+import { daisy } from '@/artwork/drawings/subjects/meadow';
+import { hedgeWren } from '@/artwork/drawings/subjects/meadowWildlife';
+import {
+  HEDGEROW_SUBJECTS,
+  MEADOW_COLORWAYS,
+  MEADOW_THEME,
+  POLLINATOR_SUBJECTS,
+} from '@/artwork/drawings/themes/meadow';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
+
+export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
+  {
+    id: 'knee-high-in-daisies',
+    title: 'Knee-High in Daisies',
+    altText: 'Painted wild roses, daisies and coneflowers on tall stems',
+    occasion: SAVE_THE_DATES.wedding,
+    tags: ['daisy'],
+    subjects: HEDGEROW_SUBJECTS,
+    layout: 'tallMeadow',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.handwritten,
+    colorways: [MEADOW_COLORWAYS.cream, MEADOW_COLORWAYS.navy],
+  },
+  {
+    id: 'a-little-bird-told-us',
+    title: 'A Little Bird Told Us',
+    altText: 'Postage stamps of a painted wren, butterfly, daisy and bee',
+    occasion: SAVE_THE_DATES.wedding,
+    isPremium: true,
+    isFeatured: true,
+    tags: ['bird', 'stamps'],
+    subjects: { ...POLLINATOR_SUBJECTS, primarySubject: hedgeWren },
+    layout: 'postageStamps',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.classic,
+    colorways: [MEADOW_COLORWAYS.cream, MEADOW_COLORWAYS.sage],
+  },
+  {
+    id: 'bluebell-promise',
+    title: 'Bluebell Promise',
+    altText: 'Painted wild roses and bluebells at two corners of a hexagon',
+    occasion: SAVE_THE_DATES.wedding,
+    isPremium: true,
+    tags: ['bluebell'],
+    subjects: HEDGEROW_SUBJECTS,
+    layout: 'hexagonSprays',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.deco,
+    colorways: [MEADOW_COLORWAYS.plum, MEADOW_COLORWAYS.sage],
+  },
+  {
+    id: 'lucky-in-clover',
+    title: 'Lucky in Clover',
+    altText: 'An arched picture with watercolor wild roses and clover',
+    occasion: SAVE_THE_DATES.wedding,
+    tags: ['clover'],
+    subjects: HEDGEROW_SUBJECTS,
+    layout: 'archPhoto',
+    technique: 'watercolour',
+    typePairing: TYPE_PAIRINGS.copperplate,
+    colorways: [MEADOW_COLORWAYS.cotton, MEADOW_COLORWAYS.butter],
+  },
+  {
+    id: 'all-aflutter',
+    title: 'All Aflutter',
+    altText: 'Painted butterflies, bees and dragonflies around a white oval',
+    occasion: SAVE_THE_DATES.babyShower,
+    tags: ['butterfly', 'bee'],
+    subjects: POLLINATOR_SUBJECTS,
+    layout: 'ovalLabel',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.storybook,
+    colorways: [MEADOW_COLORWAYS.peach, MEADOW_COLORWAYS.sky, MEADOW_COLORWAYS.teal],
+  },
+  {
+    id: 'daisy-chain-day',
+    title: 'Daisy Chain Day',
+    altText: 'Cut-paper daisies and leaves trailing from the top edge',
+    occasion: SAVE_THE_DATES.gathering,
+    isPremium: true,
+    tags: ['daisy', 'reunion'],
+    subjects: { focalSubjects: [daisy, anemone, daisy] },
+    layout: 'topGarland',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [MEADOW_COLORWAYS.teal, MEADOW_COLORWAYS.blush],
+    sample: { title: 'Family Reunion' },
+  },
+]);

@@ -1,0 +1,96 @@
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import { rockingPony } from '@/artwork/drawings/subjects/nurseryRockingHorse';
+import { bowTieTeddy, heirloomPram } from '@/artwork/drawings/subjects/nurseryTeddy';
+import { pictureBlocks, stackingRings } from '@/artwork/drawings/subjects/nurseryToys';
+import {
+  NURSERY_COLORWAYS,
+  NURSERY_THEME,
+  ROCKING_HORSE_SUBJECTS,
+} from '@/artwork/drawings/themes/nursery';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
+
+export const DESIGNS = createLayeredDesigns(NURSERY_THEME, [
+  {
+    id: 'rocking-into-one',
+    title: 'Rocking Into One',
+    altText: 'A painted rocking horse, teddy bear and blocks on a hill',
+    occasion: INVITATIONS.firstBirthday,
+    tags: ['rocking horse'],
+    subjects: ROCKING_HORSE_SUBJECTS,
+    layout: 'stage',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.oldStyle,
+    colorways: [NURSERY_COLORWAYS.duskSky, NURSERY_COLORWAYS.peachAndTeal],
+    wording: { overline: 'Rocking a whole year' },
+  },
+  {
+    id: 'one-beary-big-year',
+    title: 'One Beary Big Year',
+    altText: 'A polka-dot number one among a painted teddy bear and toys',
+    occasion: INVITATIONS.firstBirthday,
+    subjects: { primarySubject: bowTieTeddy },
+    layout: 'standingNumeral',
+    age: 1,
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.rounded,
+    colorways: [NURSERY_COLORWAYS.mintAndTeal, NURSERY_COLORWAYS.duskButter],
+    wording: { overline: 'A beary first birthday' },
+    sample: { title: 'Otis is one!' },
+  },
+  {
+    id: 'toy-box-one',
+    title: 'Toy Box One',
+    altText: 'A number one cut out of a pattern of painted toys',
+    occasion: INVITATIONS.firstBirthday,
+    isPremium: true,
+    layout: 'dieCutNumeral',
+    age: 1,
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.brush,
+    colorways: [NURSERY_COLORWAYS.duskSky, NURSERY_COLORWAYS.blush],
+    wording: { overline: 'One year of play' },
+    sample: { title: 'Mila is one!' },
+  },
+  {
+    id: 'toys-on-parade',
+    title: 'Toys on Parade',
+    altText: 'Three rows of painted rocking horses, teddy bears and blocks',
+    occasion: INVITATIONS.firstBirthday,
+    tags: ['rocking horse'],
+    subjects: {
+      groundSubjects: [rockingPony, bowTieTeddy, pictureBlocks, stackingRings, heirloomPram],
+    },
+    layout: 'rows',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [NURSERY_COLORWAYS.creamAndTeal, NURSERY_COLORWAYS.duskNavy],
+    wording: { overline: 'Come and play' },
+  },
+  {
+    id: 'teddys-rainbow',
+    title: 'Teddy’s Rainbow',
+    altText: 'A painted teddy bear between toys under a rainbow',
+    occasion: INVITATIONS.firstBirthday,
+    isPremium: true,
+    tags: ['rainbow'],
+    subjects: { primarySubject: bowTieTeddy },
+    layout: 'rainbowArches',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.retro,
+    colorways: [NURSERY_COLORWAYS.creamAndTerracotta, NURSERY_COLORWAYS.duskSkyAndCobalt],
+    wording: { overline: 'Bring your teddy' },
+  },
+  {
+    id: 'baby-book-snapshot',
+    title: 'Baby Book Snapshot',
+    altText: 'A taped instant print on a pattern of painted toys',
+    occasion: INVITATIONS.firstBirthday,
+    subjects: ROCKING_HORSE_SUBJECTS,
+    layout: 'instantPhoto',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.marker,
+    colorways: [NURSERY_COLORWAYS.duskButter, NURSERY_COLORWAYS.blush],
+    wording: { overline: 'Look who’s one' },
+  },
+]);

@@ -1,0 +1,277 @@
+import {
+  includeParts,
+  MIRRORED,
+  repeatAround,
+  repeatAt,
+  type Subject,
+} from '@/artwork/engine/techniques/subject';
+import { ridgePine } from './campingScenery';
+
+export const stormLantern: Subject = {
+  id: 'stormLantern',
+  pixelSize: 420,
+  maxTilt: 14,
+  parts: [
+    {
+      name: 'bail',
+      kind: 'detail',
+      role: 'wood',
+      tone: 0.2,
+      shape: { stroke: 'M-34 -44 C-44 -112 44 -112 34 -44', width: 3.4 },
+    },
+    {
+      name: 'side tube',
+      kind: 'detail',
+      role: 'primary',
+      tone: -0.2,
+      shape: { stroke: 'M20 -50 Q46 -50 46 -26 L44 62', width: 7 },
+      copies: MIRRORED,
+    },
+    {
+      name: 'globe',
+      kind: 'body',
+      role: 'accent',
+      tone: 0.5,
+      shape: { outline: 'M-20 -36 L20 -36 C42 0 40 36 22 54 L-22 54 C-40 36 -42 0 -20 -36 Z' },
+    },
+    {
+      name: 'flame',
+      kind: 'dot',
+      role: 'secondary',
+      shape: { outline: 'M0 -8 C20 18 16 42 0 42 C-16 42 -20 18 0 -8 Z' },
+    },
+    {
+      name: 'flame core',
+      kind: 'detail',
+      role: 'cream',
+      shape: { radius: 5, radiusY: 9, center: [0, 30] },
+    },
+    {
+      name: 'guard',
+      kind: 'detail',
+      role: 'wood',
+      shape: { stroke: 'M-28 -16 L30 40', width: 1.8 },
+      copies: MIRRORED,
+    },
+    {
+      name: 'chimney',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M-14 -70 L14 -70 L17 -52 L28 -34 L-28 -34 L-17 -52 Z' },
+    },
+    {
+      name: 'cap',
+      kind: 'body',
+      role: 'primary',
+      tone: -0.2,
+      shape: { outline: 'M-22 -66 Q0 -84 22 -66 Z' },
+    },
+    {
+      name: 'tank',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M-28 52 L28 52 Q50 58 52 88 L-52 88 Q-50 58 -28 52 Z' },
+    },
+    { name: 'knob', kind: 'dot', role: 'accent', shape: { radius: 7, center: [0, 70] } },
+  ],
+};
+
+export const trailCompass: Subject = {
+  id: 'trailCompass',
+  pixelSize: 400,
+  maxTilt: 30,
+  parts: [
+    {
+      name: 'ring',
+      kind: 'detail',
+      role: 'accent',
+      tone: -0.3,
+      shape: { stroke: 'M-8 -68 C-34 -106 34 -106 8 -68', width: 6 },
+    },
+    { name: 'case', kind: 'body', role: 'accent', shape: { radius: 74 } },
+    { name: 'dial', kind: 'body', role: 'cream', shape: { radius: 60 } },
+    {
+      name: 'tick',
+      kind: 'detail',
+      role: 'ink',
+      shape: { stroke: 'M0 -48 L0 -54', width: 2.4 },
+      copies: repeatAround({ count: 12 }),
+    },
+    {
+      name: 'rose',
+      kind: 'detail',
+      role: 'contrast',
+      tone: 0.3,
+      shape: { starPointCount: 4, outerRadius: 36, innerRadius: 12 },
+      copies: [{ rotation: 45 }],
+    },
+    {
+      name: 'cardinal point',
+      kind: 'detail',
+      role: 'contrast',
+      tone: -0.2,
+      shape: { starPointCount: 4, outerRadius: 46, innerRadius: 11 },
+    },
+    {
+      name: 'north needle',
+      kind: 'dot',
+      role: 'primary',
+      shape: { outline: 'M-10 0 L0 -50 L10 0 Z' },
+      copies: [{ rotation: 28 }],
+    },
+    {
+      name: 'south needle',
+      kind: 'dot',
+      role: 'ink',
+      tone: 0.2,
+      shape: { outline: 'M-10 0 L0 50 L10 0 Z' },
+      copies: [{ rotation: 28 }],
+    },
+    { name: 'pivot', kind: 'dot', role: 'accent', shape: { radius: 7 } },
+  ],
+};
+
+export const enamelMug: Subject = {
+  id: 'enamelMug',
+  pixelSize: 400,
+  maxTilt: 14,
+  parts: [
+    {
+      name: 'steam',
+      kind: 'detail',
+      role: 'contrast',
+      tone: 0.4,
+      shape: { stroke: 'M0 -48 C-14 -62 14 -72 0 -88', width: 4.4 },
+      copies: repeatAt([-26, 4], [0, -2], [26, 4]),
+    },
+    {
+      name: 'handle',
+      kind: 'detail',
+      role: 'contrast',
+      tone: -0.2,
+      shape: { stroke: 'M52 -6 C102 -14 98 56 52 50', width: 11 },
+    },
+    {
+      name: 'marshmallow',
+      kind: 'body',
+      role: 'cream',
+      shape: { outline: 'M-13 -13 L13 -13 L13 13 L-13 13 Z' },
+      copies: [
+        { offset: [-22, -30], rotation: -16 },
+        { offset: [18, -31], rotation: 20 },
+      ],
+    },
+    {
+      name: 'mug',
+      kind: 'body',
+      role: 'contrast',
+      shape: { outline: 'M-58 -24 L58 -24 L58 58 Q58 78 38 78 L-38 78 Q-58 78 -58 58 Z' },
+    },
+    { name: 'rim', kind: 'detail', role: 'ink', shape: { stroke: 'M-59 -24 L59 -24', width: 6 } },
+    { name: 'badge', kind: 'body', role: 'cream', shape: { radius: 33, center: [0, 28] } },
+    ...includeParts(ridgePine.parts, { offset: [0, 27], scale: 0.26 }),
+  ],
+};
+
+export const vintageCamper: Subject = {
+  id: 'vintageCamper',
+  pixelSize: 700,
+  maxTilt: 4,
+  parts: [
+    {
+      name: 'clearing',
+      kind: 'body',
+      role: 'paleFoliage',
+      shape: { outline: 'M-122 76 C-110 52 110 52 122 76 Z' },
+    },
+    ...includeParts(
+      ridgePine.parts,
+      { offset: [-78, -12], scale: 0.78 },
+      { offset: [70, -4], scale: 0.7 },
+    ),
+    {
+      name: 'hitch',
+      kind: 'detail',
+      role: 'ink',
+      tone: 0.2,
+      shape: { stroke: 'M70 46 L104 46 L98 46 L98 68', width: 3.4 },
+    },
+    {
+      name: 'shell',
+      kind: 'body',
+      role: 'cream',
+      shape: { outline: 'M-84 50 C-102 -10 -76 -50 -14 -50 C56 -50 90 -14 82 50 Z' },
+    },
+    {
+      name: 'lower panel',
+      kind: 'body',
+      role: 'contrast',
+      shape: { outline: 'M-89 10 L82 10 Q85 30 82 52 L-84 52 Q-89 30 -89 10 Z' },
+    },
+    {
+      name: 'stripe',
+      kind: 'detail',
+      role: 'accent',
+      shape: { stroke: 'M-88 10 L81 10', width: 4 },
+    },
+    {
+      name: 'door',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M18 50 L18 -16 C18 -38 54 -38 54 -16 L54 50 Z' },
+    },
+    {
+      name: 'porthole',
+      kind: 'dot',
+      role: 'accent',
+      tone: 0.5,
+      shape: { radius: 9, center: [36, -12] },
+    },
+    {
+      name: 'door handle',
+      kind: 'detail',
+      role: 'cream',
+      shape: { radius: 2.4, center: [24, 18] },
+    },
+    {
+      name: 'window',
+      kind: 'body',
+      role: 'accent',
+      tone: 0.45,
+      shape: { outline: 'M-62 -26 L-6 -26 L-6 0 L-62 0 Z' },
+    },
+    {
+      name: 'mullion',
+      kind: 'detail',
+      role: 'wood',
+      shape: { stroke: 'M-34 -24 L-34 0', width: 1.8 },
+    },
+    {
+      name: 'awning',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M-62 -36 L-6 -36 L0 -20 L-68 -20 Z' },
+    },
+    {
+      name: 'awning stripe',
+      kind: 'detail',
+      role: 'cream',
+      shape: { outline: 'M-3 -36 L3 -36 L4 -20 L-4 -20 Z' },
+      copies: repeatAt([-55, 0], [-41, 0], [-27, 0], [-13, 0]),
+    },
+    {
+      name: 'tire',
+      kind: 'body',
+      role: 'ink',
+      tone: 0.1,
+      shape: { radius: 19, center: [-34, 52] },
+    },
+    { name: 'hubcap', kind: 'dot', role: 'cream', shape: { radius: 10, center: [-34, 52] } },
+    {
+      name: 'step',
+      kind: 'body',
+      role: 'wood',
+      shape: { outline: 'M14 52 L58 52 L58 58 L14 58 Z' },
+    },
+  ],
+};

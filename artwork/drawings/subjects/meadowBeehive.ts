@@ -1,0 +1,127 @@
+import { includeParts, repeatAt, type Subject } from '@/artwork/engine/techniques/subject';
+import { bee, daisy } from './meadow';
+import { briarRose, cloverSprig, harebellSprig, meadowConeflower } from './meadowFlowers';
+
+export const strawSkep: Subject = {
+  id: 'strawSkep',
+  pixelSize: 800,
+  maxTilt: 4,
+  parts: [
+    ...includeParts(harebellSprig.parts, {
+      offset: [-72, 12],
+      rotation: -14,
+      scale: 0.74,
+      isFlipped: true,
+    }),
+    ...includeParts(cloverSprig.parts, { offset: [76, 20], rotation: 14, scale: 0.68 }),
+    {
+      name: 'loop',
+      kind: 'stem',
+      role: 'wood',
+      shape: { stroke: 'M-9 -58 C-16 -82 16 -82 9 -58', width: 3.4 },
+    },
+    {
+      name: 'board',
+      kind: 'body',
+      role: 'wood',
+      shape: { outline: 'M-70 72 L70 72 L70 83 L-70 83 Z' },
+    },
+    {
+      name: 'first coil',
+      kind: 'body',
+      role: 'accent',
+      shape: { outline: 'M-56 48 L56 48 C72 48 72 74 56 74 L-56 74 C-72 74 -72 48 -56 48 Z' },
+    },
+    {
+      name: 'second coil',
+      kind: 'body',
+      role: 'accent',
+      tone: 0.25,
+      shape: { outline: 'M-55 24 L55 24 C70 24 70 49 55 50 Q0 55 -55 50 C-70 49 -70 24 -55 24 Z' },
+    },
+    {
+      name: 'third coil',
+      kind: 'body',
+      role: 'accent',
+      shape: { outline: 'M-50 0 L50 0 C65 2 67 25 52 26 Q0 32 -52 26 C-67 25 -65 2 -50 0 Z' },
+    },
+    {
+      name: 'fourth coil',
+      kind: 'body',
+      role: 'accent',
+      tone: 0.25,
+      shape: { outline: 'M-43 -22 L43 -22 C57 -18 60 1 46 2 Q0 9 -46 2 C-60 1 -57 -18 -43 -22 Z' },
+    },
+    {
+      name: 'fifth coil',
+      kind: 'body',
+      role: 'accent',
+      shape: {
+        outline: 'M-30 -43 L30 -43 C44 -38 50 -21 36 -20 Q0 -14 -36 -20 C-50 -21 -44 -38 -30 -43 Z',
+      },
+    },
+    {
+      name: 'cap',
+      kind: 'body',
+      role: 'accent',
+      tone: 0.25,
+      shape: { outline: 'M-30 -42 C-26 -68 26 -68 30 -42 Q0 -34 -30 -42 Z' },
+    },
+    {
+      name: 'binding',
+      kind: 'detail',
+      role: 'wood',
+      tone: 0.2,
+      shape: { stroke: 'M0 -6 Q2 0 0 6', width: 1.3 },
+      copies: repeatAt(
+        [-12, -49],
+        [12, -49],
+        [-24, -29],
+        [0, -27],
+        [24, -29],
+        [-36, -8],
+        [-12, -6],
+        [12, -6],
+        [36, -8],
+        [-46, 15],
+        [-23, 17],
+        [0, 17],
+        [23, 17],
+        [46, 15],
+        [-34, 40],
+        [34, 40],
+      ),
+    },
+    {
+      name: 'entrance',
+      kind: 'detail',
+      role: 'wood',
+      tone: -0.7,
+      shape: { outline: 'M-14 72 L-14 56 C-14 36 14 36 14 56 L14 72 Z' },
+    },
+    {
+      name: 'leaf',
+      kind: 'leaf',
+      role: 'foliage',
+      shape: { blade: 'pointed', length: 34, width: 16 },
+      copies: [
+        { offset: [-66, 80], rotation: -96 },
+        { offset: [66, 80], rotation: 96 },
+        { offset: [-34, 84], rotation: 100 },
+        { offset: [34, 84], rotation: -100 },
+      ],
+    },
+    ...includeParts(briarRose.parts, { offset: [-62, 68], scale: 0.25 }),
+    ...includeParts(meadowConeflower.parts, { offset: [62, 68], scale: 0.25 }),
+    ...includeParts(
+      daisy.parts,
+      { offset: [-34, 80], scale: 0.17 },
+      { offset: [36, 82], scale: 0.15 },
+    ),
+    ...includeParts(
+      bee.parts,
+      { offset: [-46, -72], rotation: -14, scale: 0.19 },
+      { offset: [52, -62], rotation: 14, scale: 0.21, isFlipped: true },
+    ),
+  ],
+};

@@ -1,0 +1,232 @@
+import {
+  includeParts,
+  MIRRORED,
+  repeatAlong,
+  repeatAround,
+  repeatAt,
+  type Part,
+  type Subject,
+} from '@/artwork/engine/techniques/subject';
+import { heart } from './nursery';
+
+const TEDDY_HEAD: Part[] = [
+  {
+    name: 'ear',
+    kind: 'body',
+    role: 'wood',
+    tone: 0.2,
+    shape: { radius: 17, center: [36, -32] },
+    copies: MIRRORED,
+  },
+  {
+    name: 'inner ear',
+    kind: 'detail',
+    role: 'blush',
+    shape: { radius: 9, center: [37, -33] },
+    copies: MIRRORED,
+  },
+  { name: 'head', kind: 'body', role: 'wood', tone: 0.3, shape: { radius: 48, radiusY: 42 } },
+  {
+    name: 'muzzle',
+    kind: 'body',
+    role: 'cream',
+    shape: { radius: 19, radiusY: 15, center: [0, 14] },
+  },
+  {
+    name: 'nose',
+    kind: 'detail',
+    role: 'ink',
+    shape: { outline: 'M-7 6 Q0 2 7 6 Q5 14 0 14 Q-5 14 -7 6 Z' },
+  },
+  {
+    name: 'mouth',
+    kind: 'detail',
+    role: 'ink',
+    shape: { stroke: 'M0 13 Q1 24 9 19', width: 1.8 },
+    copies: MIRRORED,
+  },
+  {
+    name: 'eye',
+    kind: 'detail',
+    role: 'ink',
+    shape: { radius: 4, center: [20, -4] },
+    copies: MIRRORED,
+  },
+  {
+    name: 'cheek',
+    kind: 'detail',
+    role: 'blush',
+    shape: { radius: 7, center: [31, 12] },
+    copies: MIRRORED,
+  },
+];
+
+export const bowTieTeddy: Subject = {
+  id: 'bowTieTeddy',
+  pixelSize: 520,
+  maxTilt: 14,
+  parts: [
+    {
+      name: 'arm',
+      kind: 'body',
+      role: 'wood',
+      tone: 0.2,
+      shape: { radius: 15, radiusY: 31 },
+      copies: [
+        { offset: [43, 26], rotation: -38 },
+        { offset: [-43, 26], rotation: 38 },
+      ],
+    },
+    {
+      name: 'torso',
+      kind: 'body',
+      role: 'wood',
+      tone: 0.3,
+      shape: { radius: 42, radiusY: 48, center: [0, 42] },
+    },
+    {
+      name: 'belly',
+      kind: 'body',
+      role: 'cream',
+      shape: { radius: 24, radiusY: 28, center: [0, 48] },
+    },
+    ...includeParts(heart.parts, { offset: [0, 46], scale: 0.14 }),
+    {
+      name: 'foot',
+      kind: 'body',
+      role: 'wood',
+      tone: 0.2,
+      shape: { radius: 23, radiusY: 24, center: [44, 74] },
+      copies: MIRRORED,
+    },
+    {
+      name: 'sole',
+      kind: 'detail',
+      role: 'cream',
+      shape: { radius: 11, radiusY: 10, center: [45, 81] },
+      copies: MIRRORED,
+    },
+    {
+      name: 'toe',
+      kind: 'detail',
+      role: 'cream',
+      shape: { radius: 3.6 },
+      copies: repeatAt([34, 66], [45, 62], [56, 66], [-34, 66], [-45, 62], [-56, 66]),
+    },
+    ...includeParts(TEDDY_HEAD, { offset: [0, -40] }),
+    {
+      name: 'bow',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M0 6 L24 -6 Q31 6 24 19 Z' },
+      copies: MIRRORED,
+    },
+    {
+      name: 'knot',
+      kind: 'dot',
+      role: 'primary',
+      tone: -0.2,
+      shape: { radius: 6, center: [0, 6] },
+    },
+  ],
+};
+
+const PRAM_WHEEL: Part[] = [
+  { name: 'tire', kind: 'body', role: 'wood', shape: { radius: 27 } },
+  { name: 'disc', kind: 'detail', role: 'cream', shape: { radius: 22 } },
+  {
+    name: 'spoke',
+    kind: 'detail',
+    role: 'wood',
+    tone: 0.2,
+    shape: { stroke: 'M0 0 L0 -22', width: 1.4 },
+    copies: repeatAround({ count: 12 }),
+  },
+  { name: 'hub', kind: 'dot', role: 'accent', shape: { radius: 6 } },
+];
+
+export const heirloomPram: Subject = {
+  id: 'heirloomPram',
+  pixelSize: 800,
+  maxTilt: 6,
+  parts: [
+    {
+      name: 'balloon string',
+      kind: 'stem',
+      role: 'wood',
+      shape: { stroke: 'M-86 -48 Q-66 -56 -62 -76', width: 0.9 },
+    },
+    ...includeParts(heart.parts, { offset: [-58, -92], rotation: 12, scale: 0.22 }),
+    {
+      name: 'handle',
+      kind: 'stem',
+      role: 'wood',
+      shape: { stroke: 'M-66 0 L-84 -44 Q-88 -54 -100 -52', width: 4 },
+    },
+    { name: 'grip', kind: 'dot', role: 'accent', shape: { radius: 6, center: [-101, -52] } },
+    {
+      name: 'spring',
+      kind: 'stem',
+      role: 'wood',
+      shape: { stroke: 'M44 78 Q36 48 -24 40', width: 3.4 },
+      copies: MIRRORED,
+    },
+    ...includeParts(TEDDY_HEAD, { offset: [-28, -29], rotation: -10, scale: 0.52 }),
+    {
+      name: 'hood',
+      kind: 'body',
+      role: 'primary',
+      shape: { outline: 'M6 -4 L-4 -82 Q20 -86 38 -74 Q60 -66 70 -46 Q84 -28 82 -4 Z' },
+    },
+    {
+      name: 'hood panel',
+      kind: 'body',
+      role: 'primary',
+      tone: 0.3,
+      shape: { outline: 'M6 -4 L38 -74 Q60 -66 70 -46 Z' },
+    },
+    {
+      name: 'hood lace',
+      kind: 'dot',
+      role: 'cream',
+      shape: { radius: 5.4 },
+      copies: repeatAlong({ path: 'M5 -12 L-4 -80', count: 9 }),
+    },
+    {
+      name: 'bassinet',
+      kind: 'body',
+      role: 'contrast',
+      shape: { outline: 'M-74 -6 L82 -6 C84 34 58 50 26 50 L-20 50 C-52 50 -76 34 -74 -6 Z' },
+    },
+    {
+      name: 'rim lace',
+      kind: 'dot',
+      role: 'cream',
+      shape: { radius: 7 },
+      copies: repeatAlong({ path: 'M-67 1 L75 1', count: 12 }),
+    },
+    {
+      name: 'rim',
+      kind: 'body',
+      role: 'accent',
+      shape: { outline: 'M-76 -10 L84 -10 Q89 -5 84 0 L-76 0 Q-81 -5 -76 -10 Z' },
+    },
+    {
+      name: 'bead',
+      kind: 'detail',
+      role: 'cream',
+      shape: { radius: 1.8 },
+      copies: repeatAlong({ path: 'M-60 18 C-44 50 52 50 68 18', count: 19 }),
+    },
+    {
+      name: 'emblem',
+      kind: 'dot',
+      role: 'accent',
+      tone: 0.2,
+      shape: { starPointCount: 5, outerRadius: 12, innerRadius: 6 },
+      copies: repeatAt([4, 24]),
+    },
+    { name: 'hinge', kind: 'dot', role: 'cream', shape: { radius: 5, center: [6, -5] } },
+    ...includeParts(PRAM_WHEEL, { offset: [-42, 78] }, { offset: [48, 78] }),
+  ],
+};
