@@ -7,6 +7,12 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
+    function hasEmail(email) {
+      return request.auth != null
+        && request.auth.token.get('email_verified', false) == true
+        && request.auth.token.email == email;
+    }
+
     function isMember(event) {
       return request.auth != null && request.auth.uid in event.data.memberIds;
     }
@@ -26,23 +32,30 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['displayName'])
-        && isDisplayName(request.resource.data.displayName);
+        && changesOnly(['displayName', 'receivesDigest', 'boardReadTimes'])
+        && isDisplayName(request.resource.data.displayName)
+        && request.resource.data.receivesDigest is bool
+        && request.resource.data.boardReadTimes is map;
+
+      match /notifications/{notificationId} {
+        allow read: if isUser(userId);
+      }
     }
 
     match /ads/{adId} {
       allow read: if request.auth != null;
     }
 
+    match /coHostInvitations/{invitationId} {
+      allow read: if hasEmail(resource.data.email);
+    }
+
     match /events/{eventId} {
       allow read: if isMember(resource);
 
-      match /guests/{guestId} {
-        allow read: if isMember(getEvent(eventId));
-      }
-
-      match /summaries/{summaryId} {
-        allow read: if isMember(getEvent(eventId));
+      match /{collectionName}/{documentId} {
+        allow read: if isMember(getEvent(eventId))
+          && collectionName in ['guests', 'summaries', 'coHosts', 'potluckItems', 'polls', 'posts'];
       }
     }
   }

@@ -1,26 +1,12 @@
 import { z } from 'zod';
 import { AD_REPORT_REASONS, adSchema } from './ad';
-import { emailInputSchema, normalizePhone } from './contactChannels';
+import { emailInputSchema } from './contactChannels';
 import { draftRevisionSchema, eventContentSchema } from './event';
-import { LIMITS, SIGN_IN_CODE } from './limits';
+import { EVENT_REQUEST_SCHEMAS } from './eventRequests';
+import { SIGN_IN_CODE } from './limits';
 import { idSchema } from './primitives';
 import { receiptSchema } from './receipt';
-import { getAddress, recipientSchema } from './recipient';
-
-const guestInputSchema = recipientSchema
-  .refine((guest) => getAddress(guest) !== '', 'channel has no address')
-  .refine(
-    ({ phoneE164 }) => phoneE164 === null || normalizePhone(phoneE164, null) === phoneE164,
-    'phoneE164 is not a valid number',
-  );
-
-const guestListSchema = z
-  .array(guestInputSchema)
-  .max(LIMITS.guestsPerEvent)
-  .refine(
-    (guests) => new Set(guests.map(({ id }) => id)).size === guests.length,
-    'ids must be unique',
-  );
+import { recipientListSchema } from './recipientInput';
 
 const requestSchemas = {
   requestCode: z.object({ email: emailInputSchema }),
@@ -34,7 +20,7 @@ const requestSchemas = {
     baseVersion: z.int().min(0),
     revision: draftRevisionSchema,
     content: eventContentSchema,
-    guests: guestListSchema,
+    guests: recipientListSchema,
   }),
   deleteDraft: z.object({ eventId: idSchema }),
   sendInvitations: z.object({
@@ -42,6 +28,7 @@ const requestSchemas = {
     /** The draft version that the host reviewed. */
     version: z.int(),
   }),
+  ...EVENT_REQUEST_SCHEMAS,
   verifyReceipt: receiptSchema,
   reportAd: z.object({ adId: adSchema.shape.id, reason: z.enum(AD_REPORT_REASONS) }),
 };
@@ -52,6 +39,14 @@ interface CallableResponses {
   uploadDraft: { version: number };
   deleteDraft: null;
   sendInvitations: null;
+  followUp: { recipientCount: number };
+  getGuestLink: { url: string };
+  updateEvent: null;
+  updateGuests: { invitedCount: number; mergedCount: number } | null;
+  updatePotluck: null;
+  updatePolls: null;
+  updateBoard: null;
+  updateCoHosts: null;
   verifyReceipt: { productId: string };
   reportAd: null;
 }
@@ -59,6 +54,12 @@ interface CallableResponses {
 export type CallableName = keyof typeof requestSchemas;
 export type CallableRequest<Name extends CallableName> = z.infer<(typeof requestSchemas)[Name]>;
 export type CallableResponse<Name extends CallableName> = CallableResponses[Name];
+
+/** The request of one action of a callable that groups several. */
+export type ActionRequest<Name extends CallableName, Action extends string> = Extract<
+  CallableRequest<Name>,
+  { action: Action }
+>;
 
 export const REQUEST_SCHEMAS: { [Name in CallableName]: z.ZodType<CallableRequest<Name>> } =
   requestSchemas;

@@ -24,9 +24,13 @@ export type CardText = z.infer<typeof cardTextSchema>;
 export const WORDING_FIELDS = ['overline', 'greeting', 'replyPrompt', 'footer', 'signOff'] as const;
 export type WordingField = (typeof WORDING_FIELDS)[number];
 
+const wordingTextSchema = z.string().max(LIMITS.wordingLength).optional();
 /** Text that a design supplies and the host can replace. */
-export const wordingSchema = z.partialRecord(
-  z.enum(WORDING_FIELDS),
-  z.string().max(LIMITS.wordingLength),
-);
+export const wordingSchema = z.object({
+  overline: wordingTextSchema,
+  greeting: wordingTextSchema,
+  replyPrompt: wordingTextSchema,
+  footer: wordingTextSchema,
+  signOff: wordingTextSchema,
+} satisfies Record<WordingField, unknown>);
 export type Wording = z.infer<typeof wordingSchema>;

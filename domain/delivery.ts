@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { translate } from '@/locales/i18n';
 
 const DELIVERY_FAILURE_REASONS = [
   'badMailbox',
@@ -37,4 +38,8 @@ export function getDeliveryProgress(deliveries: DeliveryState[]): DeliveryProgre
     undeliveredCount: deliveries.filter(isUndelivered).length,
     totalCount: deliveries.length,
   };
+}
+
+export function formatDeliveryFailure({ failureReason }: DeliveryState): string {
+  return failureReason ? translate(`guests:failures.${failureReason}`) : '';
 }

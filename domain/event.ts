@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { wordingSchema } from './cardText';
 import { designIdSchema } from './design';
+import { eventChangeSchema } from './eventChanges';
 import { scheduleSchema } from './eventSchedule';
 import { LIMITS } from './limits';
 import { photoSchema } from './photo';
@@ -53,6 +54,9 @@ const publishedEventSchema = storedEventSchema.extend({
   pastAt: instantSchema,
   /** Where guests' email replies go. */
   hostEmail: z.string(),
+  /** The latest change to each field that the guest page points out. */
+  changes: z.array(eventChangeSchema.extend({ changedAt: instantSchema })),
+  cancellationNote: z.string(),
 });
 
 /** An event whose invitations have been sent. */
@@ -62,3 +66,11 @@ export const eventSchema = z.discriminatedUnion('status', [draftEventSchema, pub
 
 /** An `events/{id}` document. */
 export type EventDocument = z.infer<typeof eventSchema>;
+
+/** Parsing drops every other field and fixes the order of keys. */
+export function isSameContent(first: EventContent, second: EventContent): boolean {
+  return (
+    JSON.stringify(eventContentSchema.parse(first)) ===
+    JSON.stringify(eventContentSchema.parse(second))
+  );
+}

@@ -41,3 +41,8 @@ export function partitionEvents(
     past: sortedEvents.filter((event) => getCurrentStatus(event, now) !== 'sent').reverse(),
   };
 }
+
+/** Returns whether guests can use the potluck, the polls and the message board. */
+export function areToolsOpen(event: PublishedEvent, now: Instant): boolean {
+  return isAcceptingReplies(event, now);
+}

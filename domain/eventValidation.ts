@@ -1,16 +1,18 @@
 import { z } from 'zod';
 import { translateValidationMessage } from '@/locales/validationMessage';
 import { eventContentSchema, type EventContent } from './event';
+import type { Schedule } from './eventSchedule';
 import type { Instant } from './primitives';
 
 export type SendableContent = EventContent & { startsAt: Instant };
 
 /**
  * Returns the rules that an event must meet to be sent at `now`. Each message is a key of the
- * `validation` namespace.
+ * `validation` namespace. A time that `sentSchedule` already has may be in the past.
  */
 export function createSendableContentSchema(
   now: Instant,
+  sentSchedule?: Schedule,
 ): z.ZodType<SendableContent, EventContent> {
   const { title, hostName, location, details, note, startsAt, rsvpDeadline } =
     eventContentSchema.shape;
@@ -22,10 +24,12 @@ export function createSendableContentSchema(
       details: details.trim(),
       note: note.trim(),
       startsAt: startsAt.pipe(
-        z.string('startRequired').refine((start) => start > now, 'startInPast'),
+        z
+          .string('startRequired')
+          .refine((start) => start > now || start === sentSchedule?.startsAt, 'startInPast'),
       ),
       rsvpDeadline: rsvpDeadline.refine(
-        (deadline) => !deadline || deadline > now,
+        (deadline) => !deadline || deadline > now || deadline === sentSchedule?.rsvpDeadline,
         'deadlineInPast',
       ),
     })
@@ -42,8 +46,12 @@ export function createSendableContentSchema(
 export type ContentErrors = Partial<Record<keyof EventContent, string>>;
 
 /** Returns a message for the host under each invalid field, or null if the event can be sent. */
-export function getContentErrors(content: EventContent, now: Instant): ContentErrors | null {
-  const { error } = createSendableContentSchema(now).safeParse(content);
+export function getContentErrors(
+  content: EventContent,
+  now: Instant,
+  sentSchedule?: Schedule,
+): ContentErrors | null {
+  const { error } = createSendableContentSchema(now, sentSchedule).safeParse(content);
   if (!error) return null;
   return Object.fromEntries(
     error.issues.map(({ path, message }) => [String(path[0]), translateValidationMessage(message)]),

@@ -1,7 +1,6 @@
 import { translate } from '@/locales/i18n';
 import { searchContacts } from './contacts';
-import { isUndelivered } from './delivery';
-import type { Guest } from './guest';
+import { needsAttention, type Guest } from './guest';
 import type { Recipient } from './recipient';
 import { normalizeSearchText } from './searchText';
 
@@ -22,13 +21,10 @@ export function listRecipients<Item extends Recipient>(recipients: Item[], query
     .map(({ recipient }) => recipient);
 }
 
-/** Like `listRecipients`, with the guests whose invitation was not delivered first. */
+/** Like `listRecipients`, with the guests whose latest message was not delivered first. */
 export function listGuests(guests: Guest[], query: string): Guest[] {
   const matches = listRecipients(guests, query);
-  return [
-    ...matches.filter(({ delivery }) => isUndelivered(delivery)),
-    ...matches.filter(({ delivery }) => !isUndelivered(delivery)),
-  ];
+  return [...matches.filter(needsAttention), ...matches.filter((guest) => !needsAttention(guest))];
 }
 
 /** Returns the guests who have replied, most recent first. */

@@ -1,13 +1,15 @@
 import { translate } from '@/locales/i18n';
 import { formatZonedDate } from './dateFormat';
 import type { EventContent } from './event';
-import { joinLines } from './invitationText';
+import { joinLines } from './joinLines';
+import { getFirstName } from './personNames';
 import type { RsvpAnswer } from './rsvp';
 
 const MAX_GREETING_NAME_LENGTH = 30;
 const GIVEN_AND_FAMILY_NAME = /^(\p{Lu}[\p{L}\p{M}-]+) \p{Lu}[\p{L}\p{M}'’-]+$/u;
 const TITLE_OR_GROUP_WORD =
   /(^| )(the|family|mr|mrs|ms|miss|dr|coach|aunt|auntie|uncle|cousin|grandma|grandpa)( |$)/i;
+const ADDRESS_PATTERN = /@|\d{3}/;
 const RIGHT_TO_LEFT_LETTER = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
 /** Keeps a right-to-left name from reordering the sentence around it. */
@@ -52,4 +54,11 @@ export function formatReply(reply: { rsvp: RsvpAnswer; adults: number; kids: num
     .filter((field) => reply[field] > 0)
     .map((field) => translate(`guestPage:confirmation.${field}`, { count: reply[field] }));
   return [answer, headcounts.join(', ')].filter(Boolean).join(' · ');
+}
+
+/** Returns how other guests see a guest. A name that is really an address or a number is hidden. */
+export function getPublicName(guestName: string): string {
+  const name = joinLines(guestName);
+  if (!name || ADDRESS_PATTERN.test(name)) return translate('guestPage:unnamedGuest');
+  return getGreetingName(name) || getFirstName(name);
 }

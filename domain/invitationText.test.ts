@@ -1,11 +1,7 @@
 import { buildContent, buildPublishedEvent } from '@/tests/support/builders';
 import { evaluateInTimeZone } from '@/tests/support/evaluateInTimeZone';
-import {
-  formatInvitationSms,
-  formatInvitationSubject,
-  formatSenderName,
-  getCardText,
-} from './invitationText';
+import { formatSenderName } from './eventMessage';
+import { formatInvitationSms, formatInvitationSubject, getCardText } from './invitationText';
 
 describe.each(['UTC', 'Asia/Tokyo', 'Pacific/Honolulu'])(
   'a party on June 12 at 18:00 in Los Angeles, with the server in %s',

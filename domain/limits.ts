@@ -13,6 +13,17 @@ export const LIMITS = {
   guestsPerEvent: 500,
   /** Applies to adults and to kids separately. */
   headcountPerReply: 20,
+  /** A follow-up's note, or a cancellation's. */
+  hostMessageLength: 300,
+  potluckItemsPerEvent: 50,
+  potluckNameLength: 60,
+  potluckQuantity: 99,
+  pollsPerEvent: 10,
+  pollQuestionLength: 120,
+  pollOptionLength: 60,
+  minPollOptions: 2,
+  maxPollOptions: 6,
+  postLength: 500,
 } as const;
 
 export const SIGN_IN_CODE = {

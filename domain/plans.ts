@@ -6,15 +6,23 @@ export const BILLING_PERIODS = ['monthly', 'yearly'] as const;
 export type BillingPeriod = (typeof BILLING_PERIODS)[number];
 
 /** Every paid plan unlocks all of these. */
-export const PAID_FEATURES = ['premiumDesigns', 'photos', 'noAds', 'moreRecipients'] as const;
+export const PAID_FEATURES = [
+  'premiumDesigns',
+  'photos',
+  'coHosts',
+  'polls',
+  'noAds',
+  'moreRecipients',
+] as const;
 export type PaidFeature = (typeof PAID_FEATURES)[number];
 
-export const PLAN_LIMITS: Record<PlanId, { recipientsPerMonth: number }> = {
-  free: { recipientsPerMonth: 1000 },
-  plus: { recipientsPerMonth: 2000 },
-  family: { recipientsPerMonth: 5000 },
-  pro: { recipientsPerMonth: 15_000 },
-};
+export const PLAN_LIMITS: Record<PlanId, { recipientsPerMonth: number; coHostsPerEvent: number }> =
+  {
+    free: { recipientsPerMonth: 1000, coHostsPerEvent: 0 },
+    plus: { recipientsPerMonth: 2000, coHostsPerEvent: 2 },
+    family: { recipientsPerMonth: 5000, coHostsPerEvent: 5 },
+    pro: { recipientsPerMonth: 15_000, coHostsPerEvent: 15 },
+  };
 
 export interface Product {
   /** The same in both stores. */

@@ -44,3 +44,7 @@ export function countByChannel(recipients: Recipient[]): Record<Channel, number>
   const smsCount = recipients.filter(({ channel }) => channel === 'sms').length;
   return { email: recipients.length - smsCount, sms: smsCount };
 }
+
+export function hasAddress({ email, phoneE164 }: Addresses, address: string): boolean {
+  return address === email || address === phoneE164;
+}

@@ -8,7 +8,7 @@ export interface MergeResult {
   mergedCount: number;
 }
 
-function isDuplicate(first: Recipient, second: Recipient): boolean {
+export function isDuplicate(first: Recipient, second: Recipient): boolean {
   return (
     (first.email !== null && first.email === second.email) ||
     (first.phoneE164 !== null && first.phoneE164 === second.phoneE164)

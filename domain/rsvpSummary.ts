@@ -46,10 +46,10 @@ export function summarizeReplies(replies: Attendance[]): RsvpSummary {
   return summary;
 }
 
-/** Returns what to add to each count when one guest changes from `before` to `after`. */
-export function getSummaryDelta(before: Attendance, after: Attendance): RsvpSummary {
-  const removed = summarizeReplies([before]);
-  const delta = summarizeReplies([after]);
+/** Returns what to add to each count when the guests `before` are replaced by those `after`. */
+export function getSummaryDelta(before: Attendance[], after: Attendance[]): RsvpSummary {
+  const removed = summarizeReplies(before);
+  const delta = summarizeReplies(after);
   for (const field of SUMMARY_FIELDS) delta[field] -= removed[field];
   return delta;
 }

@@ -4,7 +4,7 @@ import { LIMITS } from './limits';
 import { idSchema, instantSchema } from './primitives';
 import { storeIdSchema } from './receipt';
 
-export const signInFormSchema = z.object({ email: emailInputSchema });
+export const emailFormSchema = z.object({ email: emailInputSchema });
 
 export const nameFormSchema = z.object({
   displayName: z.string().trim().min(1, 'nameRequired').max(LIMITS.nameLength),
@@ -24,8 +24,15 @@ export const userSchema = z.object({
   tierRenewal: z.enum(['renews', 'ends', 'paymentFailed']).nullable(),
   /** The new recipients of the latest month in which the user sent anything. */
   recipientUsage: z.object({ month: z.string(), count: z.int() }).nullable(),
+  /** Whether the user gets emails of new replies, posts and failed deliveries. */
+  receivesDigest: z.boolean(),
+  /** The time of the latest post that the user has seen, by event id. */
+  boardReadTimes: z.record(z.string(), z.string()),
   createdAt: instantSchema,
 });
 
 /** A `users/{id}` document. */
 export type User = z.infer<typeof userSchema>;
+
+/** The fields that a user writes directly. `firestore.rules` lists them too. */
+export type UserSettings = Pick<User, 'displayName' | 'receivesDigest' | 'boardReadTimes'>;

@@ -4,19 +4,28 @@ import type { CallableName } from '@/domain/callables';
 import { reportAd } from './ads/reportAd';
 import { requestCode } from './auth/requestCode';
 import { verifyCode } from './auth/verifyCode';
+import { updateBoard } from './board/updateBoard';
 import { createCallableFactory, requireUser } from './callables/callable';
 import { createCatalogueApp } from './catalogue/createCatalogueApp';
+import { updateCoHosts } from './coHosts/updateCoHosts';
+import type { DeliveryJob } from './deliveries/deliveryDocuments';
 import { WORKER_TIMEOUT_SECONDS } from './deliveries/queueSettings';
 import { runDeliveryJob } from './deliveries/worker';
 import type { Dependencies } from './dependencies';
 import { deleteDraft } from './drafts/deleteDraft';
 import { uploadDraft } from './drafts/uploadDraft';
 import { prepareEventImages } from './eventImages/prepareEventImages';
+import { updateEvent } from './events/updateEvent';
 import { createGuestPageApp } from './guestPages/createGuestPageApp';
+import { followUp } from './guests/followUp';
+import { getGuestLink } from './guests/getGuestLink';
+import { updateGuests } from './guests/updateGuests';
 import { defineHttpFunction } from './http/httpFunction';
 import { sendInvitations } from './invitations/sendInvitations';
 import { memoize } from './memoize';
 import { createPhotoApp } from './photos/createPhotoApp';
+import { updatePolls } from './polls/updatePolls';
+import { updatePotluck } from './potluck/updatePotluck';
 import { runScheduledTasks } from './scheduler/runScheduledTasks';
 import { createSiteApp } from './site/createSiteApp';
 import { verifyReceipt } from './subscriptions/verifyReceipt';
@@ -39,6 +48,14 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
     uploadDraft: defineCallable('uploadDraft', requireUser(uploadDraft)),
     deleteDraft: defineCallable('deleteDraft', requireUser(deleteDraft)),
     sendInvitations: defineCallable('sendInvitations', requireUser(sendInvitations)),
+    followUp: defineCallable('followUp', requireUser(followUp)),
+    getGuestLink: defineCallable('getGuestLink', requireUser(getGuestLink)),
+    updateEvent: defineCallable('updateEvent', requireUser(updateEvent)),
+    updateGuests: defineCallable('updateGuests', requireUser(updateGuests)),
+    updatePotluck: defineCallable('updatePotluck', requireUser(updatePotluck)),
+    updatePolls: defineCallable('updatePolls', requireUser(updatePolls)),
+    updateBoard: defineCallable('updateBoard', requireUser(updateBoard)),
+    updateCoHosts: defineCallable('updateCoHosts', requireUser(updateCoHosts)),
     verifyReceipt: defineCallable('verifyReceipt', requireUser(verifyReceipt)),
     reportAd: defineCallable('reportAd', requireUser(reportAd)),
 
@@ -60,7 +77,10 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
     ),
     prepareEventImages: onDocumentDeleted(
       { document: 'deliveryJobs/{jobId}', memory: '1GiB', concurrency: 4 },
-      ({ params }) => prepareEventImages(getDependencies(), params.jobId),
+      async ({ data }) => {
+        const job = data?.data() as DeliveryJob | undefined;
+        if (job?.eventId) await prepareEventImages(getDependencies(), job.eventId);
+      },
     ),
     runScheduledTasks: onSchedule({ schedule: '* * * * *', ...WORKER_OPTIONS }, () =>
       runScheduledTasks(getDependencies()),

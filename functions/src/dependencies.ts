@@ -2,8 +2,10 @@ import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getCurrentInstant, type Instant } from '@/domain/primitives';
+import type { BounceSource } from './adapters/bounceSource';
 import { createFirestoreMediaStore } from './adapters/firestoreMediaStore';
 import { createGatewaySmsSender } from './adapters/gatewaySmsSender';
+import { createImapBounceSource } from './adapters/imapBounceSource';
 import type { MediaStore } from './adapters/mediaStore';
 import type { Mailer, SmsSender } from './adapters/messaging';
 import type { LoadReceiptVerifier } from './adapters/receiptVerifier';
@@ -21,6 +23,7 @@ export interface Dependencies {
   database: Database;
   mailer: Mailer;
   smsSender: SmsSender;
+  bounceSource: BounceSource;
   mediaStore: MediaStore;
   loadDesign: LoadDesign;
   loadReceiptVerifier: LoadReceiptVerifier;
@@ -41,6 +44,7 @@ export function createDependencies(
     database,
     mailer,
     smsSender: createGatewaySmsSender(mailer, settings),
+    bounceSource: createImapBounceSource(settings.BOUNCE_ADDRESS ? settings.BOUNCE_IMAP_URL : ''),
     mediaStore: createFirestoreMediaStore(database, settings.PHOTOS_URL),
     loadDesign: createDesignLoader(database),
     loadReceiptVerifier: createReceiptVerifierLoader(settings),

@@ -5,7 +5,7 @@ import type { Mailer, SmsSender } from './messaging';
 /** Sends each text as an email to the gateway address that `SMS_ADDRESS_TEMPLATE` describes. */
 export function createGatewaySmsSender(mailer: Mailer, settings: Settings): SmsSender {
   return {
-    async sendText(phoneE164, text) {
+    async sendText(phoneE164, text, deliveryId) {
       if (!settings.SMS_ADDRESS_TEMPLATE)
         return { isAccepted: false, reason: 'textsNotConfigured' };
       const country = getPhoneCountry(phoneE164);
@@ -16,6 +16,7 @@ export function createGatewaySmsSender(mailer: Mailer, settings: Settings): SmsS
       return mailer.sendEmail(
         { name: '', address },
         { senderName: '', subject: settings.SMS_SUBJECT, text },
+        deliveryId,
       );
     },
   };

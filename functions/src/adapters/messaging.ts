@@ -20,13 +20,19 @@ export interface EmailContent {
   replyTo?: string;
   /** Accepts the one-click POST of RFC 8058. */
   unsubscribeUrl?: string;
+  attachments?: { filename: string; contentType: string; content: string }[];
 }
 
 export interface Mailer {
-  sendEmail: (to: { name: string; address: string }, content: EmailContent) => Promise<SendResult>;
+  /** A later bounce of the message names its `deliveryId`. */
+  sendEmail: (
+    to: { name: string; address: string },
+    content: EmailContent,
+    deliveryId?: string,
+  ) => Promise<SendResult>;
   closeConnections: () => void;
 }
 
 export interface SmsSender {
-  sendText: (phoneE164: string, text: string) => Promise<SendResult>;
+  sendText: (phoneE164: string, text: string, deliveryId: string) => Promise<SendResult>;
 }

@@ -19,6 +19,20 @@ function reportSmtpError(error: NodemailerError): SendFailure {
   return { isAccepted: false, reason, isPermanent: permanent, diagnostic: message };
 }
 
+/** Some relays replace the envelope sender, and others the Message-ID, so both carry the id. */
+function getTrackingOptions(
+  { MAIL_FROM_ADDRESS, BOUNCE_ADDRESS }: Settings,
+  to: string,
+  deliveryId: string,
+): { messageId: string; envelope?: { from: string; to: string } } {
+  return {
+    messageId: `<${MAIL_FROM_ADDRESS.replace(/^.*@/, `${deliveryId}@`)}>`,
+    envelope: BOUNCE_ADDRESS
+      ? { from: BOUNCE_ADDRESS.replace('@', `+${deliveryId}@`), to }
+      : undefined,
+  };
+}
+
 export function createSmtpMailer(settings: Settings): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
@@ -32,13 +46,14 @@ export function createSmtpMailer(settings: Settings): Mailer {
   });
 
   return {
-    async sendEmail(to, { senderName, unsubscribeUrl, ...content }) {
+    async sendEmail(to, { senderName, unsubscribeUrl, ...content }, deliveryId) {
       try {
         const { messageId } = await transport.sendMail({
           ...content,
           from: { name: senderName, address: settings.MAIL_FROM_ADDRESS },
           to,
           list: unsubscribeUrl ? { unsubscribe: unsubscribeUrl, unsubscribePost: true } : undefined,
+          ...(deliveryId && getTrackingOptions(settings, to.address, deliveryId)),
           signal: AbortSignal.timeout(SMTP_MESSAGE_TIMEOUT_MS),
         });
         return { isAccepted: true, providerId: messageId };

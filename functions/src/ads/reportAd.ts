@@ -1,21 +1,15 @@
 import type { CallableRequest } from '@/domain/callables';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { consumeRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
+import { saveReport } from '@/functions/src/reports/saveReport';
 
-/** Keeps the user's latest report of an ad. An ad that is no longer published needs none. */
+/** An ad that is no longer published needs no report. */
 export async function reportAd(
   dependencies: Dependencies,
   { adId, reason }: CallableRequest<'reportAd'>,
   user: SignedInUser,
 ): Promise<null> {
-  const { database, getNow } = dependencies;
-  await consumeRateLimits(dependencies, [{ limitName: 'reportsPerUser', subject: user.id }]);
-
-  const ad = (await database.ads.doc(adId).get()).data();
-  if (!ad) return null;
-  await database.reports
-    .doc(`ad:${adId}:${user.id}`)
-    .set({ targetType: 'ad', ad, reason, userId: user.id, createdAt: getNow() });
+  const ad = (await dependencies.database.ads.doc(adId).get()).data();
+  if (ad) await saveReport(dependencies, { targetType: 'ad', ad, reason }, user.id);
   return null;
 }

@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { Transaction } from 'firebase-admin/firestore';
+import { RefusalError } from '@/domain/refusal';
+import type { User } from '@/domain/user';
+import type { Database } from '@/functions/src/database/database';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { FREE_TIER } from '@/functions/src/subscriptions/deriveTier';
 
@@ -19,8 +23,21 @@ export async function findOrCreateUser(
       displayName: '',
       ...FREE_TIER,
       recipientUsage: null,
+      receivesDigest: true,
+      boardReadTimes: {},
       createdAt: getNow(),
     });
   }
   return uid;
+}
+
+export async function readUser(
+  { users }: Database,
+  userId: string,
+  transaction?: Transaction,
+): Promise<User> {
+  const reference = users.doc(userId);
+  const user = (await (transaction ? transaction.get(reference) : reference.get())).data();
+  if (!user) throw new RefusalError({ reason: 'signedOut' }, `${reference.path} does not exist`);
+  return user;
 }

@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { Timestamp } from 'firebase-admin/firestore';
 import type { CallableRequest } from '@/domain/callables';
 import { SIGN_IN_CODE } from '@/domain/limits';
 import { MINUTE_MS } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
 import type { Caller } from '@/functions/src/callables/callable';
+import { createExpiry } from '@/functions/src/database/expiry';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { renderSignInCodeEmail } from '@/functions/src/emails/signInCodeEmail';
 import { consumeRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
@@ -30,9 +30,7 @@ export async function requestCode(
   await database.getSignInCode(email).set({
     codeHash: hashCode(settings, { email, code }),
     wrongAttemptCount: 0,
-    expiresAt: Timestamp.fromMillis(
-      Date.parse(getNow()) + SIGN_IN_CODE.lifetimeMinutes * MINUTE_MS,
-    ),
+    expiresAt: createExpiry(getNow(), SIGN_IN_CODE.lifetimeMinutes * MINUTE_MS),
   });
 
   const result = await mailer.sendEmail(

@@ -1,5 +1,5 @@
 import type { PublishedEvent } from '@/domain/event';
-import { joinLines } from '@/domain/invitationText';
+import { joinLines } from '@/domain/joinLines';
 import { addDuration, HOUR_MS, type Instant } from '@/domain/primitives';
 
 /** Calendars give an entry without an end no duration at all. */

@@ -4,21 +4,27 @@ import type {
   DocumentData,
   DocumentReference,
   Firestore,
+  FirestoreDataConverter,
+  Query,
   WithFieldValue,
 } from 'firebase-admin/firestore';
 import type { Ad } from '@/domain/ad';
+import type { CoHost, CoHostInvitation } from '@/domain/coHost';
 import type { DesignDocument } from '@/domain/design';
 import type { EventDocument } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
+import type { Poll } from '@/domain/poll';
+import type { Post } from '@/domain/post';
+import type { PotluckItem } from '@/domain/potluck';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
 import type { User } from '@/domain/user';
+import type { Delivery, DeliveryJob } from '@/functions/src/deliveries/deliveryDocuments';
 import type {
   DeletedEvent,
-  Delivery,
-  DeliveryJob,
   EventImage,
   Link,
   MediaChunk,
+  Notification,
   PhotoRecord,
   RateLimitCounter,
   Report,
@@ -47,6 +53,14 @@ export interface Database {
   reports: Collection<Report>;
   getGuests: (eventId: string) => Collection<Guest>;
   getEventImages: (eventId: string) => Collection<EventImage>;
+  coHostInvitations: Collection<CoHostInvitation>;
+  allGuests: Query<Guest, Guest>;
+  allNotifications: Query<Notification, Notification>;
+  getNotifications: (userId: string) => Collection<Notification>;
+  getCoHosts: (eventId: string) => Collection<CoHost>;
+  getPotluckItems: (eventId: string) => Collection<PotluckItem>;
+  getPolls: (eventId: string) => Collection<Poll>;
+  getPosts: (eventId: string) => Collection<Post>;
   getRsvpSummary: (eventId: string) => Document<RsvpSummary>;
   getSignInCode: (email: string) => Document<SignInCode>;
   getRateLimitCounter: (key: string) => Document<RateLimitCounter>;
@@ -54,12 +68,20 @@ export interface Database {
   getSubscription: (key: Pick<Subscription, 'store' | 'purchaseId'>) => Document<Subscription>;
 }
 
+function createConverter<Data extends DocumentData>(): FirestoreDataConverter<Data, Data> {
+  return {
+    toFirestore: (data: WithFieldValue<Data>) => data,
+    fromFirestore: (snapshot) => snapshot.data() as Data,
+  };
+}
+
 export function createDatabase(firestore: Firestore): Database {
   function getCollection<Data extends DocumentData>(path: string): Collection<Data> {
-    return firestore.collection(path).withConverter<Data, Data>({
-      toFirestore: (data: WithFieldValue<Data>) => data,
-      fromFirestore: (snapshot) => snapshot.data() as Data,
-    });
+    return firestore.collection(path).withConverter(createConverter<Data>());
+  }
+
+  function getCollectionGroup<Data extends DocumentData>(name: string): Query<Data, Data> {
+    return firestore.collectionGroup(name).withConverter(createConverter<Data>());
   }
 
   /** Hashing keeps addresses out of document paths, which appear in logs. */
@@ -83,6 +105,14 @@ export function createDatabase(firestore: Firestore): Database {
     reports: getCollection('reports'),
     getGuests: (eventId) => getCollection(`events/${eventId}/guests`),
     getEventImages: (eventId) => getCollection(`events/${eventId}/images`),
+    coHostInvitations: getCollection('coHostInvitations'),
+    allGuests: getCollectionGroup('guests'),
+    allNotifications: getCollectionGroup('notifications'),
+    getNotifications: (userId) => getCollection(`users/${userId}/notifications`),
+    getCoHosts: (eventId) => getCollection(`events/${eventId}/coHosts`),
+    getPotluckItems: (eventId) => getCollection(`events/${eventId}/potluckItems`),
+    getPolls: (eventId) => getCollection(`events/${eventId}/polls`),
+    getPosts: (eventId) => getCollection(`events/${eventId}/posts`),
     getRsvpSummary: (eventId) =>
       getCollection<RsvpSummary>(`events/${eventId}/summaries`).doc('rsvp'),
     getSignInCode: (email) => getByHashedKey('signInCodes', email),

@@ -1,45 +1,30 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Ad, AdReportReason } from '@/domain/ad';
-import type { Channel } from '@/domain/contactChannels';
-import type { DeliveryState } from '@/domain/delivery';
+import type { PushMessage } from '@/domain/notification';
+import type { Post, PostReportReason } from '@/domain/post';
 import type { Instant } from '@/domain/primitives';
 import type { StoreSubscription } from '@/functions/src/adapters/receiptVerifier';
 
-/** A `links/{token}` document. */
-export interface Link {
-  targetType: 'guest';
-  eventId: string;
-  guestId: string;
-}
-
-/** A `deliveries/{id}` document: one message to one address. */
-export interface Delivery extends DeliveryState {
-  id: string;
-  jobId: string;
-  kind: 'invitation';
-  targetType: 'guest';
-  targetId: string;
-  eventId: string;
-  channel: Channel;
-  address: string;
-  linkToken: string;
-  /** The earliest time at which a worker may lease the delivery. A lease moves it forward. */
-  availableAt: Instant;
-  /** Rises when the delivery is leased, so that an attempt counts even if its worker crashes. */
-  attemptCount: number;
-  attemptAt: Instant | null;
-  providerId: string | null;
-  /** The relay's reply to a failed attempt. */
-  error: string | null;
-}
-
-/** A `deliveryJobs/{id}` document. Creating one starts a worker, which deletes it. */
-export interface DeliveryJob {
-  createdAt: Instant;
-}
+/** A `links/{token}` document. The last two kinds only serve an email's opt-out. */
+export type Link =
+  | { targetType: 'guest'; eventId: string; guestId: string }
+  | { targetType: 'coHost'; eventId: string; email: string }
+  | { targetType: 'digest'; userId: string };
 
 /** A `deletedEvents/{eventId}` document. It stops a late upload from creating the event again. */
 export interface DeletedEvent {
+  /** False until the scheduler has deleted everything that belonged to the event. */
+  isPurged: boolean;
+  expiresAt: Timestamp;
+}
+
+/** A `users/{userId}/notifications/{id}` document. */
+export interface Notification extends PushMessage {
+  userId: string;
+  /** The post that `body` quotes. */
+  postId?: string;
+  /** When the notification causes an email. Null once an email has listed it, or if none will. */
+  digestAt: Instant | null;
   expiresAt: Timestamp;
 }
 
@@ -78,15 +63,13 @@ export interface Subscription extends StoreSubscription {
   nextCheckAt: Instant | null;
 }
 
-/** A `reports/ad:{adId}:{userId}` document. */
-export interface Report {
-  targetType: 'ad';
-  /** A copy, because publishing can change or remove the ad. */
-  ad: Ad;
-  reason: AdReportReason;
-  userId: string;
-  createdAt: Instant;
-}
+/** What a user reported. It is a copy, because the original can be changed or removed. */
+export type ReportTarget =
+  | { targetType: 'ad'; ad: Ad; reason: AdReportReason }
+  | { targetType: 'post'; post: Post; reason: PostReportReason };
+
+/** A `reports/{targetType}:{target id}:{userId}` document. */
+export type Report = ReportTarget & { userId: string; createdAt: Instant };
 
 /** A `photos/{key}` document. The bytes are in the `MediaStore`. */
 export interface PhotoRecord {

@@ -1,4 +1,10 @@
-import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 export type GetData = <Data extends DocumentData>(
   reference: DocumentReference<Data, Data>,
@@ -14,4 +20,13 @@ export async function readDocuments(
   const dataByPath = new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
   return <Data extends DocumentData>(reference: DocumentReference<Data, Data>) =>
     dataByPath.get(reference.path) as Data | undefined;
+}
+
+/** Returns the data of every document that `query` matches. */
+export async function queryDocuments<Data extends DocumentData>(
+  query: Query<Data, Data>,
+  transaction?: Transaction,
+): Promise<Data[]> {
+  const { docs } = await (transaction ? transaction.get(query) : query.get());
+  return docs.map((snapshot) => snapshot.data());
 }

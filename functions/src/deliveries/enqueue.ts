@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import { countByChannel, type Recipient } from '@/domain/recipient';
-import type { Delivery } from '@/functions/src/database/documents';
+import type { Database } from '@/functions/src/database/database';
 import type { Dependencies } from '@/functions/src/dependencies';
 import type { Usage } from '@/functions/src/rateLimits/checkRateLimits';
-
-export type DeliveryRequest = Pick<
-  Delivery,
-  'kind' | 'targetType' | 'targetId' | 'eventId' | 'channel' | 'address' | 'linkToken'
->;
+import type { DeliveryRequest } from './deliveryDocuments';
 
 /** Returns what sending one message to each of `recipients` counts against. */
 export function listSendUsages(ownerId: string, recipients: Recipient[]): Usage[] {
@@ -21,19 +17,26 @@ export function listSendUsages(ownerId: string, recipients: Recipient[]): Usage[
   return usages.filter(({ count }) => count !== 0);
 }
 
+/** Returns the number of deliveries that an earlier request with `requestId` queued. */
+export async function countQueuedByRequest(
+  { deliveries }: Database,
+  transaction: Transaction,
+  requestId: string,
+): Promise<number> {
+  return (await transaction.get(deliveries.where('jobId', '==', requestId).select())).size;
+}
+
 /** Queues `requests` in the transaction that causes them, with one job that starts a worker. */
 export function enqueueDeliveries(
   { database, getNow }: Dependencies,
   transaction: Transaction,
   requests: DeliveryRequest[],
+  { requestId: jobId = randomUUID(), eventId }: { requestId?: string; eventId?: string },
 ): void {
   const now = getNow();
-  const jobId = randomUUID();
   for (const request of requests) {
-    const id = randomUUID();
-    transaction.create(database.deliveries.doc(id), {
+    transaction.create(database.deliveries.doc(request.id), {
       ...request,
-      id,
       jobId,
       status: 'queued',
       failureReason: null,
@@ -44,5 +47,8 @@ export function enqueueDeliveries(
       error: null,
     });
   }
-  transaction.create(database.deliveryJobs.doc(jobId), { createdAt: now });
+  transaction.create(database.deliveryJobs.doc(jobId), {
+    eventId: eventId ?? null,
+    createdAt: now,
+  });
 }

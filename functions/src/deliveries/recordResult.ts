@@ -1,9 +1,11 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import type { DeliveryState } from '@/domain/delivery';
 import { addDuration } from '@/domain/primitives';
 import type { SendResult } from '@/functions/src/adapters/messaging';
-import type { Delivery } from '@/functions/src/database/documents';
+import { isNotFoundError } from '@/functions/src/database/isNotFoundError';
+import type { GetData } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
+import type { Delivery } from './deliveryDocuments';
+import { createDeliveryHandler, readDeliveryTargets } from './deliveryHandler';
 import { RETRY_DELAYS_MS } from './queueSettings';
 
 function getDeliveryState(result: SendResult, hasAttemptsLeft: boolean): DeliveryState {
@@ -14,36 +16,44 @@ function getDeliveryState(result: SendResult, hasAttemptsLeft: boolean): Deliver
 }
 
 /**
- * Writes the outcome of one attempt to the delivery and to its guest. `delivery.attemptCount` does
+ * Writes the outcome of one attempt to the delivery and to its target. `delivery.attemptCount` does
  * not include that attempt.
  */
 export async function recordResult(
-  { database, getNow }: Dependencies,
+  dependencies: Dependencies,
   delivery: Delivery,
   result: SendResult,
+  getData: GetData,
 ): Promise<void> {
-  const now = getNow();
+  const { database, getNow } = dependencies;
+  const handler = createDeliveryHandler(dependencies, delivery);
   const retryDelayMs = RETRY_DELAYS_MS[delivery.attemptCount];
   const state = getDeliveryState(result, retryDelayMs !== undefined);
-
   const reference = database.deliveries.doc(delivery.id);
-  const changes = {
-    ...state,
-    attemptAt: now,
-    availableAt: addDuration(now, retryDelayMs ?? 0),
-    providerId: result.isAccepted ? result.providerId : null,
-    error: result.isAccepted ? null : (result.diagnostic ?? null),
-  };
+  if (state.status !== 'queued' && handler.isOrphaned(getData)) {
+    await reference.delete();
+    return;
+  }
 
+  const batch = database.firestore.batch().update(reference, {
+    ...state,
+    attemptAt: getNow(),
+    availableAt: addDuration(getNow(), retryDelayMs ?? 0),
+    providerId: result.isAccepted ? result.providerId : delivery.providerId,
+    error: result.isAccepted ? null : (result.diagnostic ?? null),
+  });
+  handler.recordState?.(batch, state, getData);
   try {
-    await database.firestore
-      .batch()
-      .update(reference, changes)
-      .update(database.getGuests(delivery.eventId).doc(delivery.targetId), { delivery: state })
-      .commit();
+    await batch.commit();
   } catch (error) {
-    const isGuestDeleted = (error as { code?: unknown }).code === GrpcStatus.NOT_FOUND;
-    if (!isGuestDeleted) throw error;
-    await reference.update(changes);
+    if (!isNotFoundError(error)) throw error;
+    // The target or the delivery was deleted during the attempt.
+    if ((await reference.get()).exists)
+      await recordResult(
+        dependencies,
+        delivery,
+        result,
+        await readDeliveryTargets(dependencies, [delivery]),
+      );
   }
 }

@@ -12,6 +12,7 @@ export async function sendTextWithinLimit(
   dependencies: Dependencies,
   phoneE164: string,
   text: string,
+  deliveryId: string,
 ): Promise<SendResult> {
   const usage: Usage = { limitName: 'textsPerNumber', subject: phoneE164 };
   try {
@@ -20,7 +21,7 @@ export async function sendTextWithinLimit(
     if (getRefusalReason(error) !== 'textLimitReached') throw error;
     return { isAccepted: false, reason: 'textLimitReached' };
   }
-  const result = await dependencies.smsSender.sendText(phoneE164, text);
+  const result = await dependencies.smsSender.sendText(phoneE164, text, deliveryId);
   if (!result.isAccepted) await refundRateLimit(dependencies, usage);
   return result;
 }

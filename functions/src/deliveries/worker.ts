@@ -2,8 +2,8 @@ import type { Query } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { addDuration } from '@/domain/primitives';
-import type { Delivery } from '@/functions/src/database/documents';
 import type { Dependencies } from '@/functions/src/dependencies';
+import type { Delivery } from './deliveryDocuments';
 import {
   CONCURRENT_GROUP_COUNT,
   GROUP_SIZE,

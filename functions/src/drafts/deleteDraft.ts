@@ -1,13 +1,8 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import type { CallableRequest } from '@/domain/callables';
-import { DAY_MS } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { checkPhotoChange } from '@/functions/src/photos/photoUsage';
-
-/** Longer than a phone is likely to hold an unconfirmed upload. */
-const DELETION_RETENTION_MS = 365 * DAY_MS;
+import { writeEventDeletion } from '@/functions/src/events/deleteEvent';
 
 /** Also succeeds if the draft is already deleted, or if its first upload has not arrived yet. */
 export function deleteDraft(
@@ -15,21 +10,17 @@ export function deleteDraft(
   { eventId }: CallableRequest<'deleteDraft'>,
   user: SignedInUser,
 ): Promise<null> {
-  const { database, getNow } = dependencies;
+  const { database } = dependencies;
   const reference = database.events.doc(eventId);
   return database.firestore.runTransaction(async (transaction) => {
     const event = (await transaction.get(reference)).data();
     if (event && event.ownerId !== user.id) throw new RefusalError({ reason: 'eventNotFound' });
     if (event && event.status !== 'draft') throw new RefusalError({ reason: 'alreadySent' });
-    const recordPhotoChange = await checkPhotoChange(dependencies, transaction, {
-      previousKey: event?.photo?.key,
-      userId: user.id,
-    });
-    recordPhotoChange();
-    transaction.delete(reference);
-    transaction.set(database.deletedEvents.doc(eventId), {
-      expiresAt: Timestamp.fromMillis(Date.parse(getNow()) + DELETION_RETENTION_MS),
-    });
+    await writeEventDeletion(
+      dependencies,
+      transaction,
+      event ?? { id: eventId, ownerId: user.id, photo: null },
+    );
     return null;
   });
 }

@@ -27,6 +27,10 @@ export async function loadEventImage(
   const photoImage = photo ? await loadPhotoImage(mediaStore, photo) : undefined;
   const card = await renderCard({ design, text, photo: photoImage, width, assetDirectory });
   const bytes = await encode(card).toBuffer();
-  await reference.set({ contentHash, bytes });
+  await database.firestore.runTransaction(async (transaction) => {
+    // The event can have been deleted and purged during the render.
+    if ((await transaction.get(database.events.doc(eventId))).exists)
+      transaction.set(reference, { contentHash, bytes });
+  });
   return bytes;
 }

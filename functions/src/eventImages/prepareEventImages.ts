@@ -7,11 +7,12 @@ import { loadEventImage } from './loadEventImage';
  * Stores the images of the event that a delivery job belongs to. It is triggered when the worker
  * deletes the job, so it never runs for a draft and is never queued ahead of that job's deliveries.
  */
-export async function prepareEventImages(dependencies: Dependencies, jobId: string): Promise<void> {
+export async function prepareEventImages(
+  dependencies: Dependencies,
+  eventId: string,
+): Promise<void> {
   const { database, loadDesign } = dependencies;
-  const [delivery] = (await database.deliveries.where('jobId', '==', jobId).limit(1).get()).docs;
-  if (!delivery) return;
-  const event = (await database.events.doc(delivery.data().eventId).get()).data();
+  const event = (await database.events.doc(eventId).get()).data();
   if (event?.status !== 'sent') return;
 
   const card = getEventCard(event, await loadDesign(event.designId));

@@ -3,12 +3,14 @@ import { bodyLimit } from 'hono/body-limit';
 import { jsxRenderer } from 'hono/jsx-renderer';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { compressResponse } from '@/functions/src/http/compressResponse';
+import { TOKEN_PATTERN } from '@/functions/src/links/links';
 import { addPrivacyHeaders, createSecurityHeaders } from './responseHeaders';
 import { renderError, renderNotFound } from './routes/errorHandlers';
 import { createFileRoutes } from './routes/fileRoutes';
 import { createInvitationRoutes } from './routes/invitationRoutes';
-import { createLinkMiddleware, TOKEN_PATTERN } from './routes/linkContext';
+import { createLinkMiddleware } from './routes/linkContext';
 import { createOptOutRoutes } from './routes/optOutRoutes';
+import { createToolRoutes } from './routes/toolRoutes';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -17,6 +19,7 @@ export function createGuestPageApp(dependencies: Dependencies): Hono {
   const linkRoutes = new Hono()
     .use(createLinkMiddleware(dependencies.settings))
     .route('/', createInvitationRoutes(dependencies))
+    .route('/', createToolRoutes(dependencies))
     .route('/', createOptOutRoutes(dependencies))
     .route('/', createFileRoutes(dependencies));
 

@@ -1,5 +1,5 @@
 import type { PublishedEvent } from '@/domain/event';
-import { joinLines } from '@/domain/invitationText';
+import { joinLines } from '@/domain/joinLines';
 import type { RsvpAnswer } from '@/domain/rsvp';
 import type { EventCard } from '@/functions/src/eventImages/eventCard';
 import type { EventImageFile } from '@/functions/src/eventImages/imageVariants';

@@ -1,9 +1,9 @@
+import { z } from 'zod';
 import type { DraftEvent, PublishedEvent } from '@/domain/event';
 import { getPastAt } from '@/domain/eventStatus';
 import { createSendableContentSchema } from '@/domain/eventValidation';
 import type { Instant } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
-import { z } from 'zod';
 
 /** Returns `draft` as a sent event, or throws a refusal if it is not ready to be sent. */
 export function publishDraft(draft: DraftEvent, hostEmail: string, now: Instant): PublishedEvent {
@@ -20,6 +20,8 @@ export function publishDraft(draft: DraftEvent, hostEmail: string, now: Instant)
     version: draft.version + 1,
     hostEmail,
     pastAt: getPastAt(content.data),
+    changes: [],
+    cancellationNote: '',
     sentAt: now,
     updatedAt: now,
   };

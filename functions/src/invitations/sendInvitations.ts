@@ -1,44 +1,15 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableRequest } from '@/domain/callables';
-import { createInvitedGuest, type Guest } from '@/domain/guest';
-import { getAddress } from '@/domain/recipient';
+import { createInvitationMessage } from '@/domain/eventMessage';
+import { createInvitedGuest } from '@/domain/guest';
 import { RefusalError } from '@/domain/refusal';
 import { summarizeReplies } from '@/domain/rsvpSummary';
 import type { SignedInUser } from '@/functions/src/callables/callable';
-import type { Database } from '@/functions/src/database/database';
-import {
-  enqueueDeliveries,
-  listSendUsages,
-  type DeliveryRequest,
-} from '@/functions/src/deliveries/enqueue';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
-import { createLinkToken } from '@/functions/src/links/links';
+import { checkGuestMessages } from '@/functions/src/guests/guestMessages';
 import { checkPhotoChange } from '@/functions/src/photos/photoUsage';
-import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
 import { checkRecipientAllowance } from '@/functions/src/subscriptions/checkRecipientAllowance';
 import { publishDraft } from './publishDraft';
-
-/** Writes `guest` and their link, and returns the invitation to queue for them. */
-function createGuestWithLink(
-  database: Database,
-  transaction: Transaction,
-  guest: Guest,
-): DeliveryRequest {
-  const { id: guestId, eventId, channel } = guest;
-  const linkToken = createLinkToken();
-  transaction.create(database.getGuests(eventId).doc(guestId), guest);
-  transaction.create(database.links.doc(linkToken), { targetType: 'guest', eventId, guestId });
-  return {
-    kind: 'invitation',
-    targetType: 'guest',
-    targetId: guestId,
-    eventId,
-    channel,
-    address: getAddress(guest),
-    linkToken,
-  };
-}
 
 /** Marks a draft as sent and queues its invitations atomically. A repeated call has no effect. */
 export function sendInvitations(
@@ -74,19 +45,19 @@ export function sendInvitations(
       event.ownerId,
       guests.length,
     );
-    const recordUsages = await checkRateLimits(
-      dependencies,
-      transaction,
-      listSendUsages(event.ownerId, guests),
-    );
+    const queueInvitations = await checkGuestMessages(dependencies, transaction, {
+      event,
+      guests,
+      links: [],
+      message: createInvitationMessage(event),
+    });
 
     recordRecipients();
-    recordUsages();
+    queueInvitations();
     recordPhotoChange();
     transaction.set(reference, { ...event, photo });
     transaction.create(database.getRsvpSummary(eventId), summarizeReplies(guests));
-    const invitations = guests.map((guest) => createGuestWithLink(database, transaction, guest));
-    enqueueDeliveries(dependencies, transaction, invitations);
+
     return null;
   });
 }

@@ -1,7 +1,17 @@
 import { randomBytes } from 'node:crypto';
+import type { Transaction } from 'firebase-admin/firestore';
+import { RefusalError } from '@/domain/refusal';
+import type { Database } from '@/functions/src/database/database';
+import type { Link } from '@/functions/src/database/documents';
 import type { Settings } from '@/functions/src/settings';
 
 const TOKEN_BYTE_COUNT = 16;
+
+export const TOKEN_PATTERN = `[0-9a-f]{${TOKEN_BYTE_COUNT * 2}}`;
+
+export function redactLinkTokens(text: string): string {
+  return text.replace(new RegExp(TOKEN_PATTERN, 'g'), '[token]');
+}
 
 export function createLinkToken(): string {
   return randomBytes(TOKEN_BYTE_COUNT).toString('hex');
@@ -9,4 +19,32 @@ export function createLinkToken(): string {
 
 export function getGuestPageUrl(settings: Settings, linkToken: string): string {
   return `${settings.GUEST_PAGE_URL}/${linkToken}`;
+}
+
+export interface GuestLink {
+  token: string;
+  guestId: string;
+}
+
+/** Returns the links of an event's guests, or of one. A merged guest can have several. */
+export async function readGuestLinks(
+  { links }: Database,
+  transaction: Transaction,
+  { eventId, guestId }: { eventId: string; guestId?: string },
+): Promise<GuestLink[]> {
+  const eventLinks = links.where('eventId', '==', eventId);
+  const { docs } = await transaction.get(
+    guestId ? eventLinks.where('guestId', '==', guestId) : eventLinks,
+  );
+  return docs.flatMap((snapshot) => {
+    const link = snapshot.data();
+    return link.targetType === 'guest' ? [{ token: snapshot.id, guestId: link.guestId }] : [];
+  });
+}
+
+/** Rejects with the refusal `eventNotFound` if `token` is unknown or revoked. */
+export async function readLink({ links }: Database, token: string): Promise<Link> {
+  const link = (await links.doc(token).get()).data();
+  if (!link) throw new RefusalError({ reason: 'eventNotFound' });
+  return link;
 }

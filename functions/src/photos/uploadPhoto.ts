@@ -1,13 +1,14 @@
 import { logger } from 'firebase-functions/logger';
 import { RefusalError } from '@/domain/refusal';
 import type { PhotoRecord } from '@/functions/src/database/documents';
+import { queryDocuments } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import {
   checkRateLimits,
   refundRateLimit,
   type Usage,
 } from '@/functions/src/rateLimits/checkRateLimits';
-import { assertSubscribed } from '@/functions/src/subscriptions/assertSubscribed';
+import { hasSubscription } from '@/functions/src/subscriptions/assertSubscribed';
 import { getUsageCheckTime } from './photoUsage';
 
 interface Upload {
@@ -42,10 +43,23 @@ function reserveKey(dependencies: Dependencies, upload: Upload): Promise<PhotoRe
   });
 }
 
+/** A co-host needs no subscription, if the owner of one of their upcoming events has one. */
+async function assertCanUpload(dependencies: Dependencies, userId: string): Promise<void> {
+  if (await hasSubscription(dependencies, userId)) return;
+  const events = await queryDocuments(
+    dependencies.database.events.where('memberIds', 'array-contains', userId),
+  );
+  for (const { status, ownerId } of events) {
+    if (status === 'sent' && ownerId !== userId && (await hasSubscription(dependencies, ownerId)))
+      return;
+  }
+  throw new RefusalError({ reason: 'subscriptionRequired' });
+}
+
 /** Stores a photo under a key that the client made. Repeating a finished upload changes nothing. */
 export async function uploadPhoto(dependencies: Dependencies, upload: Upload): Promise<void> {
   const { database, mediaStore } = dependencies;
-  await assertSubscribed(dependencies, upload.userId);
+  await assertCanUpload(dependencies, upload.userId);
   if ((await reserveKey(dependencies, upload)) === 'stored') return;
 
   // The import is lazy so that functions which draw nothing do not load sharp.

@@ -25,6 +25,9 @@ export const RATE_LIMITS = {
   newEventsPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
   /** Each receipt costs a request to a store. */
   receiptsPerUser: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
+  postsPerUser: { maxCount: 120, windowMs: HOUR_MS, reason: 'rateLimited' },
+  coHostEmailsPerUser: { maxCount: 50, windowMs: DAY_MS, reason: 'rateLimited' },
+  coHostEmailsPerAddress: { maxCount: 10, windowMs: DAY_MS, reason: 'rateLimited' },
   reportsPerUser: { maxCount: 30, windowMs: DAY_MS, reason: 'rateLimited' },
 } satisfies Record<string, RateLimit>;
 

@@ -3,25 +3,24 @@ import type { PublishedEvent } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
 import { RefusalError } from '@/domain/refusal';
 import type { Database } from '@/functions/src/database/database';
+import type { Link } from '@/functions/src/database/documents';
 import { readDocuments } from '@/functions/src/database/readDocuments';
+import { readLink } from '@/functions/src/links/links';
 
 export interface Invitation {
   event: PublishedEvent;
   guest: Guest;
 }
 
-/**
- * Rejects with the refusal `eventNotFound` unless `token` leads to a guest of a sent event. A link
- * never changes, so only the event and the guest are read through `reader`.
- */
-export async function readInvitation(
-  database: Database,
-  token: string,
-  reader: Pick<Firestore, 'getAll'> = database.firestore,
-): Promise<Invitation> {
-  const link = (await database.links.doc(token).get()).data();
-  if (!link) throw new RefusalError({ reason: 'eventNotFound' });
+type Reader = Pick<Firestore, 'getAll'>;
 
+/** Rejects with the refusal `eventNotFound` unless `link` leads to a guest of a sent event. */
+export async function readLinkedInvitation(
+  database: Database,
+  link: Link,
+  reader: Reader = database.firestore,
+): Promise<Invitation> {
+  if (link.targetType !== 'guest') throw new RefusalError({ reason: 'eventNotFound' });
   const eventReference = database.events.doc(link.eventId);
   const guestReference = database.getGuests(link.eventId).doc(link.guestId);
   const getData = await readDocuments(reader, [eventReference, guestReference]);
@@ -30,4 +29,13 @@ export async function readInvitation(
   if (!event || event.status === 'draft' || !guest)
     throw new RefusalError({ reason: 'eventNotFound' });
   return { event, guest };
+}
+
+/** Only the event and the guest are read through `reader`. */
+export async function readInvitation(
+  database: Database,
+  token: string,
+  reader?: Reader,
+): Promise<Invitation> {
+  return readLinkedInvitation(database, await readLink(database, token), reader);
 }

@@ -1,17 +1,15 @@
 import { z } from 'zod';
 import type { Guest } from '@/domain/guest';
 import { replySchema, RSVP_ANSWERS, type Reply } from '@/domain/rsvp';
+import { formTextSchema } from '@/functions/src/guestPages/formText';
 import { translateValidationMessage } from '@/locales/validationMessage';
-
-const textSchema = z.string().catch('');
 
 /** Accepts any form body, so that a refused form can be shown again as it was typed. */
 export const replyFormSchema = z.object({
-  rsvp: textSchema,
-  adults: textSchema,
-  kids: textSchema,
-  // Browsers count a line break as one character for `maxlength`, but submit it as CRLF.
-  note: textSchema.transform((note) => note.replace(/\r\n?/g, '\n')),
+  rsvp: formTextSchema,
+  adults: formTextSchema,
+  kids: formTextSchema,
+  note: formTextSchema,
 });
 
 export type ReplyFormValues = z.infer<typeof replyFormSchema>;

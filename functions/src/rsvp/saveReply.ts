@@ -1,42 +1,34 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import { isAcceptingReplies } from '@/domain/eventStatus';
+import { formatReply } from '@/domain/guestText';
+import { getDisplayName } from '@/domain/recipient';
+import { RefusalError } from '@/domain/refusal';
 import type { Reply } from '@/domain/rsvp';
-import { getSummaryDelta, type RsvpSummary } from '@/domain/rsvpSummary';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
-import { readInvitation } from './readInvitation';
+import { notifyMembers } from '@/functions/src/notifications/notify';
+import { checkClaimRelease } from '@/functions/src/potluck/claims';
+import { translate } from '@/locales/i18n';
+import { runGuestTransaction } from './guestTransaction';
+import { updateSummaries } from './updateSummaries';
 
-function toIncrements(delta: RsvpSummary): Record<string, FieldValue> {
-  return Object.fromEntries(
-    Object.entries(delta).map(([field, amount]) => [field, FieldValue.increment(amount)]),
-  );
-}
-
-/** The summary is incremented and never read, so that simultaneous replies do not deadlock on it. */
-export function saveReply(
-  dependencies: Dependencies,
-  token: string,
-  reply: Reply,
-): Promise<'saved' | 'closed'> {
+export function saveReply(dependencies: Dependencies, token: string, reply: Reply): Promise<void> {
   const { database, getNow } = dependencies;
-  return database.firestore.runTransaction(async (transaction) => {
-    const { event, guest } = await readInvitation(database, token, transaction);
+  return runGuestTransaction(dependencies, token, async (transaction, { event, guest }) => {
     const now = getNow();
-    if (!isAcceptingReplies(event, now)) return 'closed';
-    const recordUsages = await checkRateLimits(dependencies, transaction, [
-      { limitName: 'formsPerLink', subject: token },
-    ]);
+    if (!isAcceptingReplies(event, now)) throw new RefusalError({ reason: 'repliesClosed' });
+    if (isDeepStrictEqual({ ...guest, ...reply }, guest)) return;
+    if (reply.rsvp === 'no') {
+      const releaseClaims = await checkClaimRelease(database, transaction, event.id, [guest.id]);
+      releaseClaims();
+    }
 
-    recordUsages();
-    transaction.update(database.getGuests(event.id).doc(guest.id), {
-      ...reply,
-      respondedAt: now,
-      openedAt: guest.openedAt ?? now,
+    const replied = { ...guest, ...reply, respondedAt: now, openedAt: guest.openedAt ?? now };
+    transaction.set(database.getGuests(event.id).doc(guest.id), replied);
+    updateSummaries(database, transaction, event.id, { before: [guest], after: [replied] });
+    const body = translate('notifications:reply', {
+      name: getDisplayName(guest, null),
+      reply: formatReply(reply),
     });
-    transaction.update(
-      database.getRsvpSummary(event.id),
-      toIncrements(getSummaryDelta(guest, reply)),
-    );
-    return 'saved';
+    notifyMembers(dependencies, transaction, event, { type: 'reply', body });
   });
 }

@@ -1,6 +1,9 @@
+import { processBounces } from '@/functions/src/deliveries/processBounces';
 import { sendAvailableDeliveries } from '@/functions/src/deliveries/worker';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { markPastEvents } from '@/functions/src/events/markPastEvents';
+import { purgeDeletedEvents } from '@/functions/src/events/purgeDeletedEvents';
+import { sendDigests } from '@/functions/src/notifications/sendDigests';
 import { deleteUnusedPhotos } from '@/functions/src/photos/deleteUnusedPhotos';
 import { recheckDueSubscriptions } from '@/functions/src/subscriptions/recheckDueSubscriptions';
 
@@ -9,6 +12,9 @@ const TASKS = [
   markPastEvents,
   recheckDueSubscriptions,
   deleteUnusedPhotos,
+  processBounces,
+  sendDigests,
+  purgeDeletedEvents,
 ];
 
 /** Runs every minute. Runs can overlap, and a task that fails does not stop the others. */

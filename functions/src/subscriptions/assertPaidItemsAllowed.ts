@@ -1,7 +1,7 @@
 import type { EventContent } from '@/domain/event';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
-import { assertSubscribed } from './assertSubscribed';
+import { assertOwnerSubscribed } from './assertSubscribed';
 
 /** A photo or a premium design needs the owner's subscription, unless the event already has it. */
 export async function assertPaidItemsAllowed(
@@ -17,5 +17,5 @@ export async function assertPaidItemsAllowed(
   const newDesign =
     designId === event?.designId ? null : (await designs.doc(designId).get()).data();
   if (hasNewPhoto || newDesign?.premium)
-    await assertSubscribed(dependencies, event?.ownerId ?? userId);
+    await assertOwnerSubscribed(dependencies, event ?? { ownerId: userId }, userId);
 }

@@ -2,6 +2,7 @@ import { getEntitlement } from '@/domain/entitlement';
 import { addDuration, DAY_MS, MINUTE_MS, type Instant } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
 import type { Subscription } from '@/functions/src/database/documents';
+import { queryDocuments } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { recheckSubscription } from './recheckSubscription';
 
@@ -17,19 +18,33 @@ function mayHaveRenewed({ isReplaced, expiresAt, checkedAt }: Subscription, now:
 }
 
 /**
- * Throws the refusal `subscriptionRequired` unless the user may add paid items. It can call a store
- * and write the user, so it must not run inside a transaction.
+ * Returns whether the user may add paid items. It can call a store and write the user, so it must
+ * not run inside a transaction.
  */
-export async function assertSubscribed(dependencies: Dependencies, userId: string): Promise<void> {
-  if (await isSubscribed(dependencies, userId)) return;
-
-  const { docs } = await dependencies.database.subscriptions.where('userId', '==', userId).get();
-  const justExpired = docs
-    .map((snapshot) => snapshot.data())
-    .filter((subscription) => mayHaveRenewed(subscription, dependencies.getNow()));
-  for (const subscription of justExpired) {
+export async function hasSubscription(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<boolean> {
+  if (await isSubscribed(dependencies, userId)) return true;
+  const subscriptions = await queryDocuments(
+    dependencies.database.subscriptions.where('userId', '==', userId),
+  );
+  for (const subscription of subscriptions) {
+    if (!mayHaveRenewed(subscription, dependencies.getNow())) continue;
     await recheckSubscription(dependencies, subscription);
-    if (await isSubscribed(dependencies, userId)) return;
+    if (await isSubscribed(dependencies, userId)) return true;
   }
-  throw new RefusalError({ reason: 'subscriptionRequired' });
+  return false;
+}
+
+/** The owner's subscription covers an event, so a co-host gets a refusal that asks no payment. */
+export async function assertOwnerSubscribed(
+  dependencies: Dependencies,
+  { ownerId }: { ownerId: string },
+  userId: string,
+): Promise<void> {
+  if (await hasSubscription(dependencies, ownerId)) return;
+  throw new RefusalError({
+    reason: ownerId === userId ? 'subscriptionRequired' : 'ownerSubscriptionRequired',
+  });
 }

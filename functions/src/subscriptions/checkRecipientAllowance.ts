@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { addRecipientUsage, getEntitlement } from '@/domain/entitlement';
 import { RefusalError } from '@/domain/refusal';
+import { readUser } from '@/functions/src/auth/accounts';
 import type { Dependencies } from '@/functions/src/dependencies';
 
 /**
@@ -14,8 +15,7 @@ export async function checkRecipientAllowance(
   recipientCount: number,
 ): Promise<() => void> {
   const reference = database.users.doc(userId);
-  const user = (await transaction.get(reference)).data();
-  if (!user) throw new RefusalError({ reason: 'signedOut' }, `${reference.path} does not exist`);
+  const user = await readUser(database, userId, transaction);
 
   const now = getNow();
   if (recipientCount > getEntitlement(user, now).remainingRecipientCount)

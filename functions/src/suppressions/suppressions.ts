@@ -1,26 +1,27 @@
-import { getAddress, type Recipient } from '@/domain/recipient';
+import type { Channel } from '@/domain/contactChannels';
+import type { Database } from '@/functions/src/database/database';
 import type { Dependencies } from '@/functions/src/dependencies';
 
-export async function isSuppressed(
-  { database }: Dependencies,
-  recipient: Recipient,
-): Promise<boolean> {
-  return (await database.getSuppression(getAddress(recipient)).get()).exists;
+export async function isSuppressed(database: Database, address: string): Promise<boolean> {
+  return (await database.getSuppression(address).get()).exists;
 }
 
-/** A repeated call writes nothing. */
-export async function addSuppression(
-  dependencies: Dependencies,
-  recipient: Recipient,
+/** Also shows the choice to the hosts of every event that writes to the address. */
+export async function setSuppressed(
+  { database, getNow }: Dependencies,
+  { channel, address }: { channel: Channel; address: string },
+  isOptedOut: boolean,
 ): Promise<void> {
-  const { database, getNow } = dependencies;
-  if (await isSuppressed(dependencies, recipient)) return;
-  await database.getSuppression(getAddress(recipient)).set({ createdAt: getNow() });
-}
-
-export async function removeSuppression(
-  { database }: Dependencies,
-  recipient: Recipient,
-): Promise<void> {
-  await database.getSuppression(getAddress(recipient)).delete();
+  const reference = database.getSuppression(address);
+  await database.firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).exists === isOptedOut) return;
+    const { docs } = await transaction.get(
+      database.allGuests.where(channel === 'email' ? 'email' : 'phoneE164', '==', address),
+    );
+    if (isOptedOut) transaction.set(reference, { createdAt: getNow() });
+    else transaction.delete(reference);
+    for (const guest of docs) {
+      if (guest.data().channel === channel) transaction.update(guest.ref, { isOptedOut });
+    }
+  });
 }

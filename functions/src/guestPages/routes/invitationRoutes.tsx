@@ -3,9 +3,7 @@ import { Hono } from 'hono';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { UnsavedReplyPage } from '@/functions/src/guestPages/views/ErrorPages';
 import { InvitationPage } from '@/functions/src/guestPages/views/InvitationPage';
-import type { InvitationView } from '@/functions/src/guestPages/views/viewModels';
 import { markOpened } from '@/functions/src/rsvp/markOpened';
-import { readInvitation } from '@/functions/src/rsvp/readInvitation';
 import {
   getFieldErrors,
   parseReply,
@@ -17,17 +15,9 @@ import { saveReply } from '@/functions/src/rsvp/saveReply';
 import { translate } from '@/locales/i18n';
 import { handleFormError, type FormFailure } from './formFailure';
 import type { LinkEnv } from './linkContext';
+import { loadInvitationView } from './loadInvitationView';
 
 type ReplyFailure = FormFailure & { fieldErrors?: ReplyFormErrors };
-
-async function loadView(
-  { database, loadDesign, settings, getNow }: Dependencies,
-  { token, pageUrl }: LinkEnv['Variables'],
-): Promise<InvitationView> {
-  const { event, guest } = await readInvitation(database, token);
-  const design = await loadDesign(event.designId);
-  return { event, guest, design, pageUrl, catalogueUrl: settings.CATALOGUE_URL, now: getNow() };
-}
 
 /** Returns null if the reply was saved. */
 async function submitReply(
@@ -41,8 +31,8 @@ async function submitReply(
     return { status: 422, message: translate('guestPage:refusal.invalid'), fieldErrors };
   }
   try {
-    if ((await saveReply(dependencies, token, reply.data)) === 'saved') return null;
-    return { status: 409, message: translate('guestPage:refusal.closed') };
+    await saveReply(dependencies, token, reply.data);
+    return null;
   } catch (error) {
     return handleFormError(error);
   }
@@ -52,7 +42,7 @@ export function createInvitationRoutes(dependencies: Dependencies): Hono<LinkEnv
   const routes = new Hono<LinkEnv>();
 
   routes.get('/', async (context) => {
-    const view = await loadView(dependencies, context.var);
+    const view = await loadInvitationView(dependencies, context.var, context.req.query('before'));
     return context.render(
       <InvitationPage {...view} preselectedAnswer={context.req.query('rsvp')} />,
     );
@@ -66,7 +56,7 @@ export function createInvitationRoutes(dependencies: Dependencies): Hono<LinkEnv
 
     const refusedReply = { ...failure, values };
     try {
-      const view = await loadView(dependencies, context.var);
+      const view = await loadInvitationView(dependencies, context.var);
       context.status(failure.status);
       return await context.render(<InvitationPage {...view} refusedReply={refusedReply} />);
     } catch (error) {

@@ -2,8 +2,6 @@ import type { MiddlewareHandler } from 'hono';
 import { getGuestPageUrl } from '@/functions/src/links/links';
 import type { Settings } from '@/functions/src/settings';
 
-export const TOKEN_PATTERN = '[0-9a-f]{32}';
-
 export interface LinkEnv {
   Variables: {
     token: string;

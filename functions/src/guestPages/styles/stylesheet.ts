@@ -6,6 +6,7 @@ import { CONTENT_STYLES } from './content';
 import { FORM_STYLES } from './form';
 import { REPLY_STYLES } from './reply';
 import { STAGE_STYLES } from './stage';
+import { TOOL_STYLES } from './tools';
 
 /** Maps `envelopeDark` to `--envelope-dark`. */
 function toCustomProperty(name: string): string {
@@ -21,5 +22,12 @@ export function createStylesheet(theme: Theme, pageStyles: string): string {
 
 export function createInvitationStyles({ placeholderUri }: DesignDocument): string {
   const placeholderStyles = `.card{background-image:url(${placeholderUri})}`;
-  return STAGE_STYLES + ANIMATION_STYLES + CONTENT_STYLES + REPLY_STYLES + placeholderStyles;
+  return (
+    STAGE_STYLES +
+    ANIMATION_STYLES +
+    CONTENT_STYLES +
+    REPLY_STYLES +
+    TOOL_STYLES +
+    placeholderStyles
+  );
 }

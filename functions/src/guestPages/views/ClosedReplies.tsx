@@ -28,7 +28,8 @@ export function ClosedReplies({ event, guest, now, refusedReply }: InvitationVie
         hostName: formatHostName(event),
       })}
     >
-      {savedReply && (
+      {event.cancellationNote && <p class="quote">{event.cancellationNote}</p>}
+      {savedReply && reason !== 'cancelled' && (
         <p class="quote">{translate('guestPage:confirmation.reply', { reply: savedReply })}</p>
       )}
       {refusedReply && <FormAlert message={translate('guestPage:refusal.closed')} />}

@@ -1,6 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { joinLines } from '@/domain/invitationText';
+import { joinLines } from '@/domain/joinLines';
 import { translate } from '@/locales/i18n';
 import { Logo } from './Logo';
 

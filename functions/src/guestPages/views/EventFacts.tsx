@@ -2,7 +2,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { formatTimeRange, formatZonedDate, getGuestDateStyle } from '@/domain/dateFormat';
 import { getCurrentStatus } from '@/domain/eventStatus';
-import { joinLines } from '@/domain/invitationText';
+import { joinLines } from '@/domain/joinLines';
 import { getTimeZoneLabel } from '@/domain/timeZones';
 import { getGoogleCalendarUrl } from '@/functions/src/calendar/googleCalendarUrl';
 import { getCalendarFileUrl, getDirectionsUrl } from '@/functions/src/guestPages/guestUrls';

@@ -1,7 +1,7 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
-import { joinLines } from '@/domain/invitationText';
+import { joinLines } from '@/domain/joinLines';
 import { getLinkPreviewUrl } from '@/functions/src/catalogue/designUrls';
 import { LINK_PREVIEW_SIZE } from '@/functions/src/images/drawLinkPreview';
 import { translate } from '@/locales/i18n';

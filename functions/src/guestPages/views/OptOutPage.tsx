@@ -8,13 +8,14 @@ import type { OptOutView } from './viewModels';
 
 export function OptOutPage({
   pageUrl,
-  channel,
+  scope,
+  hasPage,
   isOptedOut,
   isUndone,
   errorMessage,
 }: OptOutView): JSX.Element {
-  const text = translate(`guestPage:optOut.${channel}`, { returnObjects: true });
-  const backLink = (
+  const text = translate(`guestPage:optOut.${scope}`, { returnObjects: true });
+  const backLink = hasPage && (
     <a class="link" href={pageUrl}>
       {translate('guestPage:optOut.back')}
     </a>

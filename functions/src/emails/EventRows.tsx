@@ -1,28 +1,18 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
-import type { DesignDocument } from '@/domain/design';
-import {
-  formatHostedBy,
-  formatHostName,
-  formatReplyRequest,
-  getGreetingOptions,
-} from '@/domain/guestText';
-import { joinLines } from '@/domain/invitationText';
+import { formatHostedBy, formatReplyRequest } from '@/domain/guestText';
+import { joinLines } from '@/domain/joinLines';
 import { RSVP_ANSWERS } from '@/domain/rsvp';
 import { getTimeZoneLabel } from '@/domain/timeZones';
 import { getEventCard } from '@/functions/src/eventImages/eventCard';
-import * as urls from '@/functions/src/guestPages/guestUrls';
 import type { Theme } from '@/functions/src/guestPages/theme';
-import type { Invitation } from '@/functions/src/rsvp/readInvitation';
 import { translate } from '@/locales/i18n';
 import { ButtonCell, Lines, Link, Row, SERIF_FONTS, Table, Text } from './EmailParts';
+import { formatEmailGreeting, type EventEmailProps } from './eventEmailProps';
+import * as urls from '@/functions/src/guestPages/guestUrls';
 
-interface RowProps extends Invitation {
-  design: DesignDocument;
-  pageUrl: string;
-  theme: Theme;
-}
+type RowProps = EventEmailProps & { theme: Theme };
 
 const CARD_WIDTH = 360;
 const CARD_STYLE = {
@@ -39,17 +29,19 @@ const TITLE_STYLE = {
   lineHeight: '120%',
 };
 
-export function SummaryRow({ event, guest, theme }: RowProps): JSX.Element {
+export function SummaryRow(props: RowProps): JSX.Element {
+  const { event, theme } = props;
+  const schedule = formatSchedule(event, getGuestDateStyle(event));
   return (
     <Row style={{ padding: '26px 20px 18px', borderTop: `6px solid ${theme.envelope}` }}>
       <Text size={17} color={theme.muted} style={ITALIC_STYLE}>
-        {translate('email:invitation.greeting', getGreetingOptions(guest.name))}
+        {formatEmailGreeting(props)}
       </Text>
       <Text tag="h1" size={30} color={theme.text} style={TITLE_STYLE}>
         <Lines text={joinLines(event.title)} />
       </Text>
       <Text size={16} color={theme.text}>
-        <b>{formatSchedule(event, getGuestDateStyle(event))}</b>{' '}
+        <b>{event.status === 'cancelled' ? <s>{schedule}</s> : schedule}</b>{' '}
         <span style={{ color: theme.muted, fontSize: '13px', whiteSpace: 'nowrap' }}>
           {getTimeZoneLabel(event.timeZone)}
         </span>
@@ -84,7 +76,7 @@ export function AnswerRow({ event, pageUrl, theme }: RowProps): JSX.Element {
       <Text size={14} color={theme.muted} style={{ margin: '10px 0 0' }}>
         {formatReplyRequest(event)}
         <br />
-        {translate('email:invitation.noAccount')}
+        {translate('email:event.noAccount')}
       </Text>
     </Row>
   );
@@ -106,13 +98,13 @@ export function CardRow({ event, design, pageUrl, theme }: RowProps): JSX.Elemen
   );
 }
 
-export function DetailsRow({ event, pageUrl, theme }: RowProps): JSX.Element {
+export function DetailsRow({ event, message, pageUrl, theme }: RowProps): JSX.Element {
   const paragraphStyle = { margin: '0 12px 14px', fontFamily: SERIF_FONTS };
   return (
     <Row style={{ padding: '26px 8px 16px' }}>
-      {event.note && (
+      {message.kind === 'invitation' && message.note && (
         <Text size={18} color={theme.envelope} style={{ ...paragraphStyle, ...ITALIC_STYLE }}>
-          <Lines text={event.note} />
+          <Lines text={message.note} />
         </Text>
       )}
       {event.details && (
@@ -122,27 +114,13 @@ export function DetailsRow({ event, pageUrl, theme }: RowProps): JSX.Element {
       )}
       <Text size={14} color={theme.text}>
         <Link href={pageUrl} color={theme.envelope}>
-          {translate('email:invitation.open')}
+          {translate('email:event.open')}
         </Link>{' '}
         <Link href={urls.getCalendarFileUrl(pageUrl)} color={theme.envelope}>
           {translate('guestPage:facts.addToCalendar')}
         </Link>{' '}
         <Link href={urls.getDirectionsUrl(event)} color={theme.envelope}>
           {translate('guestPage:facts.directions')}
-        </Link>
-      </Text>
-    </Row>
-  );
-}
-
-export function FooterRow({ event, pageUrl, theme }: RowProps): JSX.Element {
-  return (
-    <Row style={{ padding: '18px 20px 8px', borderTop: `1px solid ${theme.border}` }}>
-      <Text size={13} color={theme.muted}>
-        {translate('email:invitation.footer', { hostName: formatHostName(event) })}
-        <br />
-        <Link href={urls.getOptOutUrl(pageUrl)} color={theme.muted}>
-          {translate('guestPage:optOut.email.link')}
         </Link>
       </Text>
     </Row>

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './primitives';
+
+export const pushMessageSchema = z.object({
+  id: idSchema,
+  type: z.enum(['reply', 'post', 'deliveryFailure', 'coHostInvitation']),
+  /** The id of the event that the message is about. */
+  targetId: idSchema,
+  title: z.string(),
+  body: z.string(),
+  createdAt: instantSchema,
+});
+export type PushMessage = z.infer<typeof pushMessageSchema>;

@@ -1,0 +1,132 @@
+import { css } from './css';
+
+export const TOOL_STYLES = css`
+  .tool {
+    content-visibility: auto;
+    contain-intrinsic-size: auto 420px;
+    margin: 0 -12px;
+    padding-inline: 12px;
+  }
+  .tool form,
+  #post-form {
+    scroll-margin-top: 40vh;
+  }
+  .tool .poll {
+    scroll-margin-top: 15vh;
+  }
+  .compact {
+    flex: none;
+    width: auto;
+    min-width: 104px;
+    min-height: 44px;
+    margin-left: auto;
+    padding: 0 16px;
+    font-size: 0.875rem;
+  }
+  .item {
+    gap: 8px;
+    margin: 6px -10px 0;
+    padding: 6px 10px;
+    border-radius: 16px;
+  }
+  .item.own {
+    background: var(--tint);
+  }
+  .item .row {
+    gap: 6px;
+  }
+  select {
+    flex: none;
+    height: 44px;
+    padding: 0 6px;
+    border: 1px solid #85857e;
+    border-radius: 12px;
+    background: #fff;
+    color: inherit;
+    font: inherit;
+  }
+  .poll + .poll {
+    margin-top: 22px;
+  }
+  .poll legend {
+    font-size: 1.375rem;
+    text-align: left;
+  }
+  .poll .compact,
+  #post-form .compact {
+    margin-top: 12px;
+  }
+  .option {
+    position: relative;
+    z-index: 0;
+    margin-top: 8px;
+    padding: 6px 14px;
+    overflow: hidden;
+    border: 1px solid var(--border);
+    border-radius: 12px;
+  }
+  .option:has(:checked) {
+    border-color: var(--envelope);
+  }
+  .option svg {
+    position: absolute;
+    z-index: -1;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    fill: var(--tint);
+  }
+  .option input {
+    flex: none;
+    width: 20px;
+    height: 20px;
+    accent-color: var(--envelope);
+  }
+  .option small {
+    flex: none;
+  }
+  .post {
+    display: flex;
+    gap: 12px;
+    margin: 14px 0;
+  }
+  .post p {
+    white-space: pre-line;
+    unicode-bidi: plaintext;
+  }
+  .avatar {
+    display: grid;
+    flex: none;
+    place-items: center;
+    width: 38px;
+    height: 38px;
+    border-radius: 50%;
+    background: var(--liner);
+    color: var(--envelope);
+    font-size: 0.875rem;
+    font-weight: 600;
+  }
+  .avatar.host {
+    background: var(--envelope);
+    color: #fff;
+  }
+  .changes {
+    margin-bottom: 16px;
+    padding: 12px 16px;
+    border-left: 4px solid var(--accent);
+    border-radius: 4px 16px 16px 4px;
+    background: var(--liner);
+    font-size: 0.9375rem;
+  }
+  .changes p {
+    margin-top: 6px;
+  }
+  .pinned {
+    position: fixed;
+    z-index: 3;
+    inset: 12px 12px auto;
+    max-width: 520px;
+    margin: auto;
+    box-shadow: 0 8px 24px #0004;
+  }
+`;

@@ -1,0 +1,19 @@
+/** @jsxImportSource hono/jsx */
+import type { JSX } from 'hono/jsx/jsx-runtime';
+import { translate } from '@/locales/i18n';
+import type { InvitationView } from './viewModels';
+
+/** Says why a section's form was not saved. It stays on screen wherever the page is scrolled to. */
+export function ActionAlert({ refusedAction, pageUrl }: InvitationView): JSX.Element | null {
+  if (!refusedAction) return null;
+  return (
+    <div class="alert row pinned" role="alert">
+      <div>{refusedAction.message}</div>
+      {!refusedAction.body && (
+        <a class="link" href={`${pageUrl}#${refusedAction.sectionId}`}>
+          {translate('guestPage:dismiss')}
+        </a>
+      )}
+    </div>
+  );
+}

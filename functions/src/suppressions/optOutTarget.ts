@@ -1,0 +1,56 @@
+import type { Channel } from '@/domain/contactChannels';
+import { getAddress } from '@/domain/recipient';
+import { readUser } from '@/functions/src/auth/accounts';
+import type { Dependencies } from '@/functions/src/dependencies';
+import { readLink } from '@/functions/src/links/links';
+import { readLinkedInvitation } from '@/functions/src/rsvp/readInvitation';
+import { isSuppressed, setSuppressed } from './suppressions';
+
+/** What the opt-out page of one link switches off. */
+export interface OptOutTarget {
+  scope: Channel | 'digest';
+  /** Whether the link also has a page to go back to. */
+  hasPage: boolean;
+  isOptedOut: boolean;
+  setOptedOut: (isOptedOut: boolean) => Promise<unknown>;
+}
+
+async function readAddressTarget(
+  dependencies: Dependencies,
+  channel: Channel,
+  address: string,
+): Promise<Omit<OptOutTarget, 'hasPage'>> {
+  return {
+    scope: channel,
+    isOptedOut: await isSuppressed(dependencies.database, address),
+    setOptedOut: (isOptedOut) => setSuppressed(dependencies, { channel, address }, isOptedOut),
+  };
+}
+
+/** Rejects with the refusal `eventNotFound` if `token` leads nowhere. */
+export async function readOptOutTarget(
+  dependencies: Dependencies,
+  token: string,
+): Promise<OptOutTarget> {
+  const { database } = dependencies;
+  const link = await readLink(database, token);
+  switch (link.targetType) {
+    case 'guest': {
+      const { guest } = await readLinkedInvitation(database, link);
+      return {
+        ...(await readAddressTarget(dependencies, guest.channel, getAddress(guest))),
+        hasPage: true,
+      };
+    }
+    case 'coHost':
+      return { ...(await readAddressTarget(dependencies, 'email', link.email)), hasPage: false };
+    case 'digest':
+      return {
+        scope: 'digest',
+        hasPage: false,
+        isOptedOut: !(await readUser(database, link.userId)).receivesDigest,
+        setOptedOut: (isOptedOut) =>
+          database.users.doc(link.userId).update({ receivesDigest: !isOptedOut }),
+      };
+  }
+}
