@@ -6,6 +6,7 @@ export const DURATIONS_MS = {
   entrance: 300,
   entranceStagger: 60,
   exit: 180,
+  modalDismissal: 350,
   bar: 400,
   skeletonPulse: 800,
   toast: 6000,

@@ -8,11 +8,14 @@ export interface ActionFailure {
   reason: RefusalReason | null;
 }
 
-export interface Action<Arguments extends unknown[]> {
-  /** Does nothing while an earlier run is pending. */
-  run: (...parameters: Arguments) => void;
+export interface ActionState {
   isPending: boolean;
   failure: ActionFailure | null;
+}
+
+export interface Action<Arguments extends unknown[]> extends ActionState {
+  /** Does nothing while an earlier run is pending. */
+  run: (...parameters: Arguments) => void;
   clearFailure: () => void;
 }
 

@@ -18,7 +18,7 @@ function needsUpload(draft: Draft): boolean {
 
 /** Uploads local changes whenever the phone is online, and takes over changes made elsewhere. */
 export function useDraftSync(): void {
-  const { draftStore, photoStore, uploadDraft } = useSession();
+  const { draftStore, uploadDraft } = useSession();
   const isOnline = useIsOnline();
   const { data: events, isLive } = useEvents();
   const changedDrafts = useStore(
@@ -27,14 +27,8 @@ export function useDraftSync(): void {
   );
 
   useEffect(() => {
-    if (!events || !isLive) return;
-    draftStore.getState().reconcileWith(events);
-    const contents = [...events, ...draftStore.getState().drafts.map(({ content }) => content)];
-    photoStore
-      .getState()
-      .removeUnusedPhotos(contents.flatMap(({ photo }) => photo?.key ?? []))
-      .catch((error: unknown) => console.warn('Unused photos were not removed', error));
-  }, [draftStore, photoStore, events, isLive]);
+    if (events && isLive) draftStore.getState().reconcileWith(events);
+  }, [draftStore, events, isLive]);
 
   useEffect(() => {
     if (!isOnline || changedDrafts.length === 0) return;

@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/shallow';
 import { listVisibleDrafts, type Draft } from '@/domain/draft';
 import type { EventContent } from '@/domain/event';
 import { getFirstName } from '@/domain/personNames';
+import type { Recipient } from '@/domain/recipient';
 import { useSignedInUser } from './useAccount';
 import { useDeviceLocale } from './useDeviceLocale';
 import { useEvents } from './useEvents';
@@ -35,6 +36,7 @@ export function useCreateDraft(): (designId: string) => string {
 
 interface DraftActions {
   changeContent: (draftId: string, changes: Partial<EventContent>) => void;
+  changeGuests: (draftId: string, guests: Recipient[]) => void;
   deleteDraft: (draftId: string) => void;
 }
 
@@ -43,6 +45,7 @@ export function useDraftActions(): DraftActions {
   return {
     changeContent: (draftId, changes) =>
       editDraft(draftId, ({ content }) => ({ content: { ...content, ...changes } })),
+    changeGuests: (draftId, guests) => editDraft(draftId, () => ({ guests })),
     deleteDraft: (draftId) => editDraft(draftId, () => ({ isDeleted: true })),
   };
 }

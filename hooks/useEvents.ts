@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
-import type { EventDocument, PublishedEvent } from '@/domain/event';
+import type { EventContent, EventDocument, PublishedEvent } from '@/domain/event';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
+import { sendWithPhoto } from '@/stores/sendWithPhoto';
+import { useAction, type Action } from './useAction';
 import { useFocusedQuery, useQuery, type QueryState } from './useQuery';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -25,4 +27,22 @@ export function usePublishedEvent(eventId: string): QueryState<PublishedEvent | 
 export function useRsvpSummary(eventId: string): QueryState<RsvpSummary> {
   const { database } = useServices();
   return useFocusedQuery(useMemo(() => database.queryRsvpSummary(eventId), [database, eventId]));
+}
+
+/** Returns an action that saves new details of a sent event, with its new photo if it has one. */
+export function useSaveEvent(
+  { id: eventId, version }: PublishedEvent,
+  onSaved: () => void,
+): Action<[content: EventContent, notifiesGuests: boolean]> {
+  const { callFunction } = useServices();
+  const { uploadPhoto } = useSession().photoStore.getState();
+  return useAction(async (content, notifiesGuests) => {
+    await sendWithPhoto(
+      () =>
+        callFunction('updateEvent', { action: 'edit', eventId, version, content, notifiesGuests }),
+      content.photo,
+      uploadPhoto,
+    );
+    onSaved();
+  });
 }

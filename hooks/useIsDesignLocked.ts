@@ -1,11 +1,10 @@
 import { useDesigns } from './useDesigns';
-import { useEntitlement } from './useEntitlement';
+import { useHasPaidAccess } from './useEntitlement';
 import { useEvents } from './useEvents';
 
 /** A premium design stays unlocked, after a lapse, for the event that already has it. */
 export function useIsDesignLocked(designId: string, eventId: string | undefined): boolean {
-  const { isSubscribed } = useEntitlement();
   const design = useDesigns().data?.find(({ id }) => id === designId);
   const event = useEvents().data?.find(({ id }) => id === eventId);
-  return !!design?.premium && !isSubscribed && event?.designId !== designId;
+  return !useHasPaidAccess(event) && !!design?.premium && event?.designId !== designId;
 }

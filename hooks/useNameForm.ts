@@ -24,7 +24,7 @@ export function useNameForm(onSaved?: () => void): NameForm {
     defaultValues: { displayName: user.displayName },
   });
   const { run, isPending, failure } = useAction(async (displayName: string) => {
-    await database.updateDisplayName(user.id, displayName);
+    await database.updateUser(user.id, { displayName });
     onSaved?.();
   });
 

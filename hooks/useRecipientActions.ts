@@ -1,62 +1,71 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '@/domain/limits';
 import { getDisplayName, type Recipient } from '@/domain/recipient';
 import type { NewRecipient } from '@/domain/recipientForm';
 import { addRecipients, replaceRecipient, type MergeResult } from '@/domain/recipientMerging';
 import { createId } from '@/services/device/createId';
 import { showToast } from '@/stores/toastStore';
 import { useDeviceLocale } from './useDeviceLocale';
-import { useSession } from './useSession';
 
-interface DraftGuestActions {
-  /** Returns a message for the host, and adds no one, if the list would exceed its limit. */
-  addGuests: (guests: NewRecipient[]) => string | null;
-  replaceGuest: (guest: Recipient) => void;
-  removeGuest: (guest: Recipient) => void;
+export interface RecipientListState {
+  recipients: Recipient[];
+  /** The number of recipients that the list has room for. */
+  capacity: number;
+  /** Explains `capacity`, as in "An event can have up to 500 guests." */
+  limitMessage: string;
+  onChange: (recipients: Recipient[]) => void;
 }
 
-export function useDraftGuests(draftId: string): DraftGuestActions {
+export interface RecipientActions {
+  /** Returns a message for the user, and adds no one, if the list would exceed its capacity. */
+  addAll: (recipients: NewRecipient[]) => string | null;
+  replace: (recipient: Recipient) => void;
+  remove: (recipient: Recipient) => void;
+}
+
+/** Edits a list of people who have not been contacted yet. */
+export function useRecipientActions(list: RecipientListState): RecipientActions {
   const { t } = useTranslation(['guests', 'common']);
-  const { draftStore } = useSession();
   const { region } = useDeviceLocale();
+  // A toast's undo runs after later renders, and must see their list.
+  const latestList = useRef(list);
+  useEffect(() => {
+    latestList.current = list;
+  });
 
-  function getGuests(): Recipient[] {
-    return draftStore.getState().drafts.find(({ id }) => id === draftId)?.guests ?? [];
-  }
-
-  function saveGuests({ recipients, mergedCount }: MergeResult): void {
-    draftStore.getState().editDraft(draftId, () => ({ guests: recipients }));
+  function saveResult({ recipients, mergedCount }: MergeResult): void {
+    latestList.current.onChange(recipients);
     if (mergedCount > 0) showToast({ message: t('merged', { count: mergedCount }) });
   }
 
-  function addGuests(guests: NewRecipient[]): string | null {
+  function addAll(additions: NewRecipient[]): string | null {
+    const { recipients, capacity, limitMessage } = latestList.current;
     const result = addRecipients(
-      getGuests(),
-      guests.map((guest) => ({ ...guest, id: createId() })),
+      recipients,
+      additions.map((addition) => ({ id: createId(), ...addition })),
     );
-    const excessCount = result.recipients.length - LIMITS.guestsPerEvent;
-    if (excessCount > 0)
-      return t('overLimit', { count: excessCount, limit: LIMITS.guestsPerEvent });
-    saveGuests(result);
+    const excessCount = result.recipients.length - capacity;
+    if (excessCount > 0) return t('overLimit', { count: excessCount, limitMessage });
+    saveResult(result);
     return null;
   }
 
-  function restoreGuest(guest: Recipient): void {
-    const message = addGuests([guest]);
+  function restore(recipient: Recipient): void {
+    const message = addAll([recipient]);
     if (message) showToast({ message });
   }
 
-  function removeGuest(guest: Recipient): void {
-    saveGuests({ recipients: getGuests().filter(({ id }) => id !== guest.id), mergedCount: 0 });
+  function remove(recipient: Recipient): void {
+    list.onChange(list.recipients.filter(({ id }) => id !== recipient.id));
     showToast({
-      message: t('removed', { name: getDisplayName(guest, region) }),
-      action: { label: t('common:undo'), onPress: () => restoreGuest(guest) },
+      message: t('removed', { name: getDisplayName(recipient, region) }),
+      action: { label: t('common:undo'), onPress: () => restore(recipient) },
     });
   }
 
   return {
-    addGuests,
-    removeGuest,
-    replaceGuest: (guest) => saveGuests(replaceRecipient(getGuests(), guest)),
+    addAll,
+    remove,
+    replace: (recipient) => saveResult(replaceRecipient(list.recipients, recipient)),
   };
 }

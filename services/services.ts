@@ -1,13 +1,18 @@
 import type { ComponentType } from 'react';
 import type { Ad } from '@/domain/ad';
 import type { CallableName, CallableRequest, CallableResponse } from '@/domain/callables';
+import type { CoHost, CoHostInvitation } from '@/domain/coHost';
 import type { DeviceContact } from '@/domain/contacts';
 import type { Design, DesignTemplate } from '@/domain/design';
 import type { EventDocument } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
 import type { LocalDate, LocalDateTime } from '@/domain/localDateTime';
+import type { PushMessage } from '@/domain/notification';
+import type { Poll } from '@/domain/poll';
+import type { Post } from '@/domain/post';
+import type { PotluckItem } from '@/domain/potluck';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
-import type { User } from '@/domain/user';
+import type { User, UserSettings } from '@/domain/user';
 import type { BillingService } from './billing/billingService';
 import type { CreatePhotoRequest, PhotoFiles, PhotoLibraryService } from './photos/photoServices';
 import type { Query, Unsubscribe } from './query';
@@ -30,7 +35,26 @@ export interface DatabaseService {
   queryEvents: (userId: string) => Query<EventDocument[]>;
   queryGuests: (eventId: string) => Query<Guest[]>;
   queryRsvpSummary: (eventId: string) => Query<RsvpSummary>;
-  updateDisplayName: (userId: string, displayName: string) => Promise<void>;
+  queryPotluckItems: (eventId: string) => Query<PotluckItem[]>;
+  queryPolls: (eventId: string) => Query<Poll[]>;
+  queryCoHosts: (eventId: string) => Query<CoHost[]>;
+  /** The latest `count` posts, newest first. */
+  queryPosts: (eventId: string, count: number) => Query<Post[]>;
+  queryCoHostInvitations: (email: string) => Query<CoHostInvitation[]>;
+  /** The entries of `boardReadTimes` are merged into the stored ones. */
+  updateUser: (userId: string, settings: Partial<UserSettings>) => Promise<void>;
+}
+
+export interface PushService {
+  /** Receives the signed-in user's messages until the returned function is called. */
+  register: () => Unsubscribe;
+  onMessage: (handler: (message: PushMessage) => void) => Unsubscribe;
+}
+
+export interface SharingService {
+  copyText: (text: string) => Promise<void>;
+  /** Opens the phone's own composer. Rejects if the phone cannot send texts. */
+  composeSms: (phoneE164: string, text: string) => Promise<void>;
 }
 
 export interface AdService {
@@ -92,6 +116,7 @@ export interface FirebaseServices {
   auth: AuthService;
   callFunction: CallFunction;
   database: DatabaseService;
+  push: PushService;
 }
 
 export interface DeviceServices {
@@ -100,6 +125,7 @@ export interface DeviceServices {
   dateTimePicker: DateTimePickerService;
   photoLibrary: PhotoLibraryService;
   openPhotoFiles: (userId: string) => PhotoFiles;
+  sharing: SharingService;
   system: SystemService;
 }
 

@@ -1,8 +1,8 @@
-import type { CallableRequest, CallableResponse } from '@/domain/callables';
 import { draftConflictSchema, hasLocalChanges, type Draft } from '@/domain/draft';
 import { getRefusalReason } from '@/domain/refusal';
 import type { CallFunction } from '@/services/services';
 import type { DraftStore } from './draftStore';
+import { sendWithPhoto } from './sendWithPhoto';
 
 /**
  * Sends a draft's local changes, if it has any, after its earlier upload has settled. Resolves to
@@ -23,20 +23,6 @@ export function createDraftUploader(
     return store.getState().drafts.find(({ id }) => id === draftId);
   }
 
-  /** Only the server knows whether it has a photo, because it deletes those that stay unused. */
-  async function sendWithPhoto(
-    request: CallableRequest<'uploadDraft'>,
-  ): Promise<CallableResponse<'uploadDraft'>> {
-    const { photo } = request.content;
-    try {
-      return await callFunction('uploadDraft', request);
-    } catch (error) {
-      if (!photo || getRefusalReason(error) !== 'photoNotFound') throw error;
-      await uploadPhoto(photo.key);
-      return callFunction('uploadDraft', request);
-    }
-  }
-
   async function sendChanges({
     id,
     isDeleted,
@@ -49,13 +35,11 @@ export function createDraftUploader(
       await callFunction('deleteDraft', { eventId: id });
       removeDraft(id);
     } else {
-      const { version } = await sendWithPhoto({
-        eventId: id,
-        baseVersion,
-        revision,
-        content,
-        guests,
-      });
+      const { version } = await sendWithPhoto(
+        () => callFunction('uploadDraft', { eventId: id, baseVersion, revision, content, guests }),
+        content.photo,
+        uploadPhoto,
+      );
       recordUpload(id, { baseVersion: version, uploadedEditCount: revision.editCount });
     }
   }

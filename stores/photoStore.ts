@@ -18,7 +18,7 @@ interface PhotoState {
   /** Puts the photo in `uris`, after downloading it if this phone does not have it. */
   loadPhoto: (key: string) => Promise<void>;
   uploadPhoto: (key: string) => Promise<void>;
-  /** Spares the photos that were added or drawn since the app started, which undo may restore. */
+  /** Spares the photos that were added since the app started, which may have no other copy. */
   removeUnusedPhotos: (usedKeys: string[]) => Promise<void>;
 }
 
@@ -26,6 +26,8 @@ export type PhotoStore = StoreApi<PhotoState>;
 
 export function createPhotoStore(files: PhotoFiles, client: PhotoClient): PhotoStore {
   const loads = new Map<string, Promise<void>>();
+
+  const addedKeys = new Set<string>();
 
   return createStore<PhotoState>((set) => {
     function setUpload(key: string, upload: PhotoUpload): void {
@@ -52,6 +54,7 @@ export function createPhotoStore(files: PhotoFiles, client: PhotoClient): PhotoS
 
       async addPhoto({ uri, width, height }) {
         const key = createId();
+        addedKeys.add(key);
         await loadOnce(key, () => files.add(key, uri));
         return { key, width, height, crop: DEFAULT_CROP };
       },
@@ -73,7 +76,13 @@ export function createPhotoStore(files: PhotoFiles, client: PhotoClient): PhotoS
 
       async removeUnusedPhotos(usedKeys) {
         const keys = await files.listKeys();
-        const unusedKeys = keys.filter((key) => !usedKeys.includes(key) && !loads.has(key));
+        const unusedKeys = keys.filter((key) => !usedKeys.includes(key) && !addedKeys.has(key));
+        for (const key of unusedKeys) loads.delete(key);
+        set(({ uris }) => ({
+          uris: Object.fromEntries(
+            Object.entries(uris).filter(([key]) => !unusedKeys.includes(key)),
+          ),
+        }));
         await Promise.all(unusedKeys.map(files.remove));
       },
     };

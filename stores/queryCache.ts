@@ -18,6 +18,8 @@ export interface QueryCache {
   /** All watchers of a cache key share one subscription. A new watcher restarts a failed one. */
   watchQuery: (query: Query<unknown>) => Unsubscribe;
   retryQuery: (query: Query<unknown>) => void;
+  /** Removes snapshots from memory and from storage. */
+  removeSnapshots: (isObsolete: (cacheKey: string) => boolean) => Promise<void>;
 }
 
 export function createQueryCache(storage: Storage): QueryCache {
@@ -69,6 +71,15 @@ export function createQueryCache(storage: Storage): QueryCache {
         z.object({ data: schema, receivedAt: instantSchema }),
       );
       if (isUnread()) updateEntry(cacheKey, { snapshot });
+    },
+
+    async removeSnapshots(isObsolete) {
+      for (const cacheKey of Object.keys(store.getState()).filter(isObsolete))
+        updateEntry(cacheKey, { snapshot: null });
+      const keys = await storage.listKeys(SNAPSHOT_KEY_PREFIX);
+      await Promise.all(
+        keys.filter((key) => isObsolete(key.slice(SNAPSHOT_KEY_PREFIX.length))).map(storage.remove),
+      );
     },
 
     watchQuery(query) {

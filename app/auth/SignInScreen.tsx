@@ -12,14 +12,14 @@ import { Button } from '@/components/ui/Button';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
-import { signInFormSchema } from '@/domain/user';
+import { emailFormSchema } from '@/domain/user';
 import { useLinks } from '@/hooks/useLinks';
 import { useRequestCode } from '@/hooks/useSignIn';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { openSitePage } = useLinks();
-  const form = useForm({ resolver: zodResolver(signInFormSchema), defaultValues: { email: '' } });
+  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
   const requestCode = useRequestCode((email) => navigation.navigate('EnterCode', { email }));
   const submitForm = (): void => void form.handleSubmit(({ email }) => requestCode.run(email))();
 

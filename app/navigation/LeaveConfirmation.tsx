@@ -1,9 +1,11 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 
 interface LeaveConfirmationProps {
-  isRequired: boolean;
+  hasChanges: boolean;
+  /** Closes the screen without asking. */
+  isDone?: boolean;
   title: string;
   message: string;
   confirmLabel: string;
@@ -11,12 +13,16 @@ interface LeaveConfirmationProps {
 
 /** Asks before its screen closes, whether by a button, a swipe or Android's back button. */
 export function LeaveConfirmation({
-  isRequired,
+  hasChanges,
+  isDone = false,
   ...text
 }: LeaveConfirmationProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isRequired, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges && !isDone, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
 
   if (!blockedAction) return null;
   return (

@@ -3,16 +3,24 @@ import type { ReactElement } from 'react';
 import { ChangeDesignScreen } from '@/app/stack/designs/ChangeDesignScreen';
 import { DesignPreviewScreen } from '@/app/stack/designs/DesignPreviewScreen';
 import { DraftGuestsScreen } from '@/app/stack/drafts/DraftGuestsScreen';
-import { ImportContactsScreen } from '@/app/stack/drafts/ImportContactsScreen';
 import { InvitationEditorScreen } from '@/app/stack/drafts/InvitationEditorScreen';
 import { SendScreen } from '@/app/stack/drafts/SendScreen';
-import { EventDashboardScreen } from '@/app/stack/events/EventDashboardScreen';
-import { GuestListScreen } from '@/app/stack/events/GuestListScreen';
+import { BoardScreen } from '@/app/stack/events/board/BoardScreen';
+import { CoHostsScreen } from '@/app/stack/events/coHosts/CoHostsScreen';
+import { EventDashboardScreen } from '@/app/stack/events/dashboard/EventDashboardScreen';
+import { EditEventScreen } from '@/app/stack/events/editing/EditEventScreen';
+import { AddGuestsScreen } from '@/app/stack/events/guests/AddGuestsScreen';
+import { GuestListScreen } from '@/app/stack/events/guests/GuestListScreen';
+import { PollsScreen } from '@/app/stack/events/polls/PollsScreen';
+import { PotluckScreen } from '@/app/stack/events/potluck/PotluckScreen';
 import { PaywallScreen } from '@/app/stack/PaywallScreen';
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<MainRoutes>();
+
+/** A push message can open a screen over the same screen of another event. */
+const getEventId = ({ params }: { params: { eventId: string } }): string => params.eventId;
 
 export function MainNavigator(): ReactElement {
   return (
@@ -22,11 +30,17 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="DraftGuests" component={DraftGuestsScreen} />
       <Stack.Screen name="Send" component={SendScreen} />
       <Stack.Screen name="EventDashboard" component={EventDashboardScreen} />
-      <Stack.Screen name="GuestList" component={GuestListScreen} />
+      <Stack.Screen name="GuestList" component={GuestListScreen} getId={getEventId} />
+      <Stack.Screen name="AddGuests" component={AddGuestsScreen} />
+      <Stack.Screen name="EditEvent" component={EditEventScreen} />
+      <Stack.Screen name="Potluck" component={PotluckScreen} />
+      <Stack.Screen name="Polls" component={PollsScreen} />
+      <Stack.Screen name="Board" component={BoardScreen} getId={getEventId} />
+      <Stack.Screen name="CoHosts" component={CoHostsScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="DesignPreview" component={DesignPreviewScreen} />
         <Stack.Screen name="ChangeDesign" component={ChangeDesignScreen} />
-        <Stack.Screen name="ImportContacts" component={ImportContactsScreen} />
+
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>

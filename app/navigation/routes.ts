@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { RecipientSource } from '@/components/guests/RecipientSheets';
 import type { DesignCategory } from '@/domain/designCategories';
 import type { PaidFeature } from '@/domain/plans';
 
@@ -19,17 +20,31 @@ export type TabRoutes = {
   Account: undefined;
 };
 
+/** An open editor whose design is being replaced. */
+export interface DesignReplacement {
+  editor: 'InvitationEditor' | 'EditEvent';
+  /** The id of the draft or the event. */
+  targetId: string;
+}
+
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** With `draftId`, the design replaces that draft's design instead of starting a new draft. */
-  DesignPreview: { designId: string; draftId?: string };
-  ChangeDesign: { draftId: string };
+  /** Without `replacement`, using the design starts a new draft. */
+  DesignPreview: { designId: string; replacement?: DesignReplacement };
+  ChangeDesign: { replacement: DesignReplacement };
   InvitationEditor: { draftId: string; showsErrors?: boolean };
   DraftGuests: { draftId: string };
-  ImportContacts: { draftId: string };
+
   Send: { draftId: string };
   EventDashboard: { eventId: string };
   GuestList: { eventId: string };
+  AddGuests: { eventId: string; source: RecipientSource };
+  /** `designId` is a replacement that is not saved yet. */
+  EditEvent: { eventId: string; designId?: string };
+  Potluck: { eventId: string };
+  Polls: { eventId: string };
+  Board: { eventId: string };
+  CoHosts: { eventId: string };
   Paywall: { feature: PaidFeature } | undefined;
 };
 

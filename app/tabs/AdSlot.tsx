@@ -6,12 +6,9 @@ import type { MainNavigation } from '@/app/navigation/routes';
 import { AdBanner } from '@/components/ads/AdBanner';
 import { AppIcon } from '@/components/brand/Wren';
 import { Avatar } from '@/components/ui/Avatar';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { RadioList } from '@/components/ui/RadioList';
-import { Sheet } from '@/components/ui/Sheet';
+import { ReportSheet } from '@/components/ui/ReportSheet';
 import { SPACING } from '@/constants/layout';
-import { AD_REPORT_REASONS, type AdReportReason } from '@/domain/ad';
+import { AD_REPORT_REASONS } from '@/domain/ad';
 import { useAd, useReportAd } from '@/hooks/useAds';
 import { useIsKeyboardVisible, useTabBarInset } from '@/hooks/useBottomInset';
 import { useLinks } from '@/hooks/useLinks';
@@ -22,32 +19,21 @@ const LOGO_SIZE = 30;
 
 function AdReportSheet({ adId, onClose }: { adId: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation('ads');
-  const [reason, setReason] = useState<AdReportReason>();
+
   const report = useReportAd(adId, () => {
     onClose();
     showToast({ message: t('report.thanks') });
   });
 
   return (
-    <Sheet
+    <ReportSheet
       title={t('report.title')}
+      submitLabel={t('report.submit')}
+      options={AD_REPORT_REASONS.map((value) => ({ value, title: t(`report.reasons.${value}`) }))}
+      action={report}
+      onSubmit={report.run}
       onClose={onClose}
-      actions={
-        <Button
-          label={t('report.submit')}
-          isDisabled={!reason}
-          isLoading={report.isPending}
-          onPress={() => reason && report.run(reason)}
-        />
-      }
-    >
-      <RadioList
-        options={AD_REPORT_REASONS.map((value) => ({ value, title: t(`report.reasons.${value}`) }))}
-        value={reason}
-        onChange={setReason}
-      />
-      {report.failure && <Banner tone="error" message={report.failure.message} />}
-    </Sheet>
+    />
   );
 }
 

@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLabel } from '@/components/ui/IconLabel';
+import { Pressable } from '@/components/ui/Pressable';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { GUTTER, SPACING } from '@/constants/layout';
+import { GUTTER, RADII, SPACING } from '@/constants/layout';
 import { formatSchedule } from '@/domain/dateFormat';
 import type { PublishedEvent } from '@/domain/event';
 import { countDaysUntilStart, getCurrentStatus } from '@/domain/eventStatus';
@@ -23,7 +25,13 @@ import { useTheme } from '@/hooks/useTheme';
 const OVERLAP = 46;
 
 /** Stays above the scrolling cover and continues its colour under the status bar. */
-export function DashboardToolbar({ onExit }: { onExit: () => void }): ReactElement {
+export function DashboardToolbar({
+  onExit,
+  children,
+}: {
+  onExit: () => void;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -35,18 +43,32 @@ export function DashboardToolbar({ onExit }: { onExit: () => void }): ReactEleme
       ]}
     >
       <IconButton label={t('back')} icon={ChevronLeftIcon} variant="hero" onPress={onExit} />
+      <Row gap="sm">{children}</Row>
     </Row>
   );
+}
+
+export function CoverButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>): ReactElement {
+  return <Button {...props} variant="hero" size="small" style={styles.button} />;
 }
 
 interface DashboardCoverProps {
   event: PublishedEvent;
   now: Instant;
   card: ReactNode;
+  onEnlargeCard: () => void;
+  /** `CoverButton` elements. */
+  children: ReactNode;
 }
 
-export function DashboardCover({ event, now, card }: DashboardCoverProps): ReactElement {
-  const { t } = useTranslation('dashboard');
+export function DashboardCover({
+  event,
+  now,
+  card,
+  onEnlargeCard,
+  children,
+}: DashboardCoverProps): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
   const { colors } = useTheme();
   const status = getCurrentStatus(event, now);
 
@@ -55,7 +77,11 @@ export function DashboardCover({ event, now, card }: DashboardCoverProps): React
       <View style={[styles.overscroll, { backgroundColor: colors.heroStart }]} />
       <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={styles.gradient}>
         <Confetti arrangement="trailingEdge" />
-        <View style={styles.card}>{card}</View>
+        <View style={styles.card}>
+          <Pressable aria-label={t('common:enlargeCard')} onPress={onEnlargeCard}>
+            {card}
+          </Pressable>
+        </View>
         <Column fill gap="xs">
           <Text variant="overline" color="heroAccent">
             {status === 'sent'
@@ -72,6 +98,7 @@ export function DashboardCover({ event, now, card }: DashboardCoverProps): React
             variant="subhead"
           />
           <IconLabel icon={MapPinIcon} label={event.location} color="onHero" variant="subhead" />
+          <Row style={styles.buttons}>{children}</Row>
         </Column>
       </LinearGradient>
     </View>
@@ -79,7 +106,13 @@ export function DashboardCover({ event, now, card }: DashboardCoverProps): React
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  buttons: { flexWrap: 'wrap', gap: 6, marginTop: SPACING.sm },
+  button: { paddingHorizontal: 10, borderRadius: RADII.full },
+  toolbar: {
+    justifyContent: 'space-between',
+    paddingHorizontal: GUTTER,
+    paddingBottom: SPACING.sm,
+  },
   cover: { marginBottom: -OVERLAP },
   overscroll: { position: 'absolute', bottom: '100%', width: '100%', height: 600 },
   gradient: {

@@ -9,18 +9,30 @@ import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { getDeliveryProgress } from '@/domain/delivery';
+import type { PublishedEvent } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
 import { useTheme } from '@/hooks/useTheme';
 
-/** Shows invitations going out, and then confirms them until the first reply arrives. */
-export function DeliveryProgressCard({ guests }: { guests: Guest[] }): ReactElement | null {
+interface DeliveryProgressCardProps {
+  event: PublishedEvent;
+  guests: Guest[];
+  isUpcoming: boolean;
+}
+
+/** Shows messages going out, and confirms the invitations until the first reply arrives. */
+export function DeliveryProgressCard({
+  event,
+  guests,
+  isUpcoming,
+}: DeliveryProgressCardProps): ReactElement | null {
   const { t } = useTranslation('dashboard');
   const { colors } = useTheme();
   const deliveries = guests.map(({ delivery }) => delivery);
   const { queuedCount, sentCount, undeliveredCount, totalCount } = getDeliveryProgress(deliveries);
 
   if (queuedCount === 0) {
-    const isAwaitingFirstReply = sentCount > 0 && guests.every(({ rsvp }) => rsvp === 'pending');
+    const isAwaitingFirstReply =
+      isUpcoming && sentCount > 0 && guests.every(({ rsvp }) => rsvp === 'pending');
     return isAwaitingFirstReply ? (
       <Banner
         tone="success"
@@ -31,6 +43,7 @@ export function DeliveryProgressCard({ guests }: { guests: Guest[] }): ReactElem
     ) : null;
   }
 
+  const title = t(event.status === 'cancelled' ? 'delivery.cancelling' : 'delivery.sending');
   const isRetrying = deliveries.some(
     ({ status, failureReason }) => status === 'queued' && failureReason,
   );
@@ -38,7 +51,7 @@ export function DeliveryProgressCard({ guests }: { guests: Guest[] }): ReactElem
     <Surface
       accessible
       role="progressbar"
-      aria-label={t('delivery.sending')}
+      aria-label={title}
       aria-valuemin={0}
       aria-valuenow={sentCount}
       aria-valuemax={totalCount}
@@ -47,10 +60,10 @@ export function DeliveryProgressCard({ guests }: { guests: Guest[] }): ReactElem
       <Row gap="sm">
         <ActivityIndicator color={colors.primary} />
         <Column fill>
-          <Text variant="label">{t('delivery.sending')}</Text>
+          <Text variant="label">{title}</Text>
         </Column>
         <Text variant="footnote" color="textMuted">
-          {t('delivery.progress', { sentCount, totalCount })}
+          {t('delivery.progress', { count: queuedCount })}
         </Text>
       </Row>
       <SegmentBar

@@ -17,13 +17,19 @@ const VISIBLE_REPLY_COUNT = 5;
 
 interface LatestRepliesProps {
   guests: Guest[];
+  isUpcoming: boolean;
   onSeeAll: () => void;
 }
 
-export function LatestReplies({ guests, onSeeAll }: LatestRepliesProps): ReactElement {
+export function LatestReplies({
+  guests,
+  isUpcoming,
+  onSeeAll,
+}: LatestRepliesProps): ReactElement | null {
   const { t } = useTranslation('dashboard');
   const replies = listReplies(guests);
   const visibleReplies = replies.slice(0, VISIBLE_REPLY_COUNT);
+  if (replies.length === 0 && !isUpcoming) return null;
 
   return (
     <View>
@@ -34,7 +40,7 @@ export function LatestReplies({ guests, onSeeAll }: LatestRepliesProps): ReactEl
       </SectionHeader>
       {visibleReplies.map((guest, index) => (
         <ListCell key={guest.id} index={index} itemCount={visibleReplies.length}>
-          <Entrance>
+          <Entrance accessible>
             <GuestRow guest={guest} />
           </Entrance>
         </ListCell>

@@ -41,6 +41,7 @@ export function EventHero({
   template,
   summary,
   now,
+  isCoHost,
   onPress,
 }: EventItemProps): ReactElement {
   const { t } = useTranslation('events');
@@ -64,7 +65,7 @@ export function EventHero({
         <Column fill gap="md" style={styles.details}>
           <Column gap="xs">
             <Text variant="overline" color="heroAccent">
-              {t('hero.overline')}
+              {t(isCoHost ? 'hero.coHostOverline' : 'hero.overline')}
             </Text>
             <Text variant="title2" color="onHero" numberOfLines={3}>
               {attachShortLastWord(event.title)}

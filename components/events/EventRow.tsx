@@ -1,6 +1,10 @@
+import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
+import UsersIcon from 'lucide-react-native/icons/users-round';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
+import { Badge } from '@/components/ui/Badge';
 import { Pressable } from '@/components/ui/Pressable';
 import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
@@ -10,7 +14,7 @@ import { formatZonedDate } from '@/domain/dateFormat';
 import type { DesignTemplate } from '@/domain/design';
 import type { PublishedEvent } from '@/domain/event';
 import { getCurrentStatus } from '@/domain/eventStatus';
-import { joinLines } from '@/domain/invitationText';
+import { joinLines } from '@/domain/joinLines';
 import type { Instant } from '@/domain/primitives';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
 import { InvitationCard } from './InvitationCard';
@@ -21,6 +25,7 @@ export interface EventItemProps {
   template: DesignTemplate | undefined;
   summary: RsvpSummary | undefined;
   now: Instant;
+  isCoHost: boolean;
   onPress: () => void;
 }
 
@@ -42,7 +47,16 @@ export function EventRowFrame({
   );
 }
 
-export function EventRow({ event, template, summary, now, onPress }: EventItemProps): ReactElement {
+export function EventRow({
+  event,
+  template,
+  summary,
+  now,
+  isCoHost,
+  onPress,
+}: EventItemProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const isCancelled = event.status === 'cancelled';
   const title = joinLines(event.title);
   const date = formatZonedDate(
     event.startsAt,
@@ -51,7 +65,11 @@ export function EventRow({ event, template, summary, now, onPress }: EventItemPr
   );
   return (
     <Pressable
-      aria-label={[title, date, ...formatStatusCounts(summary)].join(', ')}
+      aria-label={[
+        title,
+        date,
+        ...(isCancelled ? [t('status.cancelled')] : formatStatusCounts(summary)),
+      ].join(', ')}
       onPress={onPress}
     >
       <EventRowFrame
@@ -67,7 +85,15 @@ export function EventRow({ event, template, summary, now, onPress }: EventItemPr
             {date}
           </Text>
         </Row>
-        <CompactRsvpSummary summary={summary} />
+        {!isCancelled && <CompactRsvpSummary summary={summary} />}
+        {(isCancelled || isCoHost) && (
+          <Row gap="xs">
+            {isCancelled && (
+              <Badge label={t('status.cancelled')} tone="error" icon={CalendarXIcon} />
+            )}
+            {isCoHost && <Badge label={t('coHost')} tone="turquoise" icon={UsersIcon} />}
+          </Row>
+        )}
       </EventRowFrame>
     </Pressable>
   );

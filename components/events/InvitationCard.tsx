@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Wren } from '@/components/brand/Wren';
 import { CardArtwork, type CardArtworkProps } from '@/components/designs/CardArtwork';
 import { Paper } from '@/components/designs/Paper';
@@ -6,6 +7,7 @@ import { CroppedPhoto } from '@/components/photos/CroppedPhoto';
 import type { DesignTemplate } from '@/domain/design';
 import type { EventContent } from '@/domain/event';
 import { getCardText } from '@/domain/invitationText';
+import { useDesignTemplate } from '@/hooks/useDesigns';
 import { useTheme } from '@/hooks/useTheme';
 
 interface InvitationCardProps extends Omit<CardArtworkProps, 'template' | 'text'> {
@@ -32,5 +34,15 @@ export function InvitationCard({ content, template, ...props }: InvitationCardPr
     <Paper shadow={props.shadow}>
       <Wren width="45%" tintColor={colors.disabled} />
     </Paper>
+  );
+}
+
+/** A decorative card that loads its own template. */
+export function EventThumbnail({ content }: { content: EventContent }): ReactElement {
+  const template = useDesignTemplate(content.designId).data;
+  return (
+    <View aria-hidden>
+      <InvitationCard content={content} template={template} shadow="thumbnail" />
+    </View>
   );
 }

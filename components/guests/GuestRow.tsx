@@ -1,19 +1,20 @@
+import BellOffIcon from 'lucide-react-native/icons/bell-off';
 import CheckIcon from 'lucide-react-native/icons/check';
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import MailOpenIcon from 'lucide-react-native/icons/mail-open';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
+import { IconLabel } from '@/components/ui/IconLabel';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { isUndelivered } from '@/domain/delivery';
-import type { Guest } from '@/domain/guest';
+import { formatDeliveryFailure } from '@/domain/delivery';
+import { needsAttention, type Guest } from '@/domain/guest';
 import { formatHeadcount } from '@/domain/guestListing';
 import { formatAddress, getDisplayName } from '@/domain/recipient';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
-import { useTheme } from '@/hooks/useTheme';
+import { translate } from '@/locales/i18n';
+import { FailedAvatar } from './FailedAvatar';
 
 const RSVP_BADGES = {
   yes: { tone: 'success', icon: CheckIcon },
@@ -22,39 +23,51 @@ const RSVP_BADGES = {
   pending: { tone: 'neutral' },
 } as const;
 
-function GuestStatus({ guest: { rsvp, delivery } }: { guest: Guest }): ReactElement {
+function GuestBadge({ guest: { rsvp, delivery, openedAt } }: { guest: Guest }): ReactElement {
   const { t } = useTranslation(['guests', 'common']);
-  if (rsvp === 'pending' && isUndelivered(delivery))
-    return <Icon icon={CircleAlertIcon} color="error" />;
   if (rsvp === 'pending' && delivery.status === 'queued')
     return <Badge label={t('sending')} tone="primary" />;
+  if (rsvp === 'pending' && openedAt)
+    return <Badge label={t('opened')} tone="lilac" icon={MailOpenIcon} />;
   return <Badge label={t(`common:rsvp.${rsvp}`)} {...RSVP_BADGES[rsvp]} />;
 }
 
-/** An invited guest with their reply and note, or the reason why the invitation did not arrive. */
+/** Returns what a screen reader says for a pressable `GuestRow`. */
+export function describeGuest(guest: Guest, region: string | null): string {
+  return [
+    getDisplayName(guest, region),
+    translate(`common:rsvp.${guest.rsvp}`),
+    formatHeadcount(guest),
+    guest.rsvp === 'pending' && guest.openedAt && translate('guests:opened'),
+    guest.isOptedOut && translate('guests:optedOut'),
+    needsAttention(guest) && formatDeliveryFailure(guest.delivery),
+    guest.note,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** An invited guest with their reply and note, or the reason why a message did not arrive. */
 export const GuestRow = memo(function GuestRow({ guest }: { guest: Guest }): ReactElement {
   const { t } = useTranslation('guests');
-  const { colors } = useTheme();
   const { region } = useDeviceLocale();
-  const failureReason = isUndelivered(guest.delivery) ? guest.delivery.failureReason : null;
-
+  const hasFailed = needsAttention(guest);
   return (
-    <View accessible style={failureReason && { backgroundColor: colors.errorTint }}>
-      <ListRow
-        leading={<Avatar name={guest.name} />}
-        title={getDisplayName(guest, region)}
-        subtitle={formatHeadcount(guest) || (guest.name && formatAddress(guest, region))}
-        trailing={<GuestStatus guest={guest} />}
-      >
-        {failureReason && (
-          <Text variant="footnote" weight="semiBold" color="error">
-            {t(`failures.${failureReason}`)}
-          </Text>
-        )}
-        {guest.note !== '' && (
-          <Text variant="subhead">{t('quotedNote', { note: guest.note })}</Text>
-        )}
-      </ListRow>
-    </View>
+    <ListRow
+      leading={hasFailed ? <FailedAvatar name={guest.name} /> : <Avatar name={guest.name} />}
+      title={getDisplayName(guest, region)}
+      subtitle={
+        (!hasFailed && formatHeadcount(guest)) || (guest.name && formatAddress(guest, region))
+      }
+      trailing={!hasFailed && <GuestBadge guest={guest} />}
+    >
+      {hasFailed && (
+        <Text variant="footnote" weight="semiBold" color="error">
+          {formatDeliveryFailure(guest.delivery)}
+        </Text>
+      )}
+      {guest.isOptedOut && <IconLabel icon={BellOffIcon} label={t('optedOut')} color="warning" />}
+      {guest.note !== '' && <Text variant="subhead">{t('quotedNote', { note: guest.note })}</Text>}
+    </ListRow>
   );
 });

@@ -1,5 +1,3 @@
-import PencilIcon from 'lucide-react-native/icons/pencil';
-import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,20 +30,8 @@ export function RecipientList({ recipients, onEdit, onRemove }: RecipientListPro
     const address = formatAddress(recipient, region);
     return (
       <SwipeableRow
-        actions={[
-          {
-            label: t('edit'),
-            icon: PencilIcon,
-            color: 'primary',
-            onPress: () => onEdit(recipient),
-          },
-          {
-            label: t('remove'),
-            icon: TrashIcon,
-            color: 'error',
-            onPress: () => onRemove(recipient),
-          },
-        ]}
+        onEdit={() => onEdit(recipient)}
+        onRemove={() => onRemove(recipient)}
         label={`${name}, ${address}`}
         hint={t('editHint')}
         onPress={() => onEdit(recipient)}

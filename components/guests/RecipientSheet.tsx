@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import CheckIcon from 'lucide-react-native/icons/check';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
@@ -20,9 +20,11 @@ import { RecipientFields } from './RecipientFields';
 interface RecipientSheetProps {
   /** Omitted to add a recipient. */
   recipient?: Recipient;
+  /** Shown below the fields. */
+  notice?: ReactNode;
   /** Returns the reason if the recipient was not saved. */
-  onSave: (values: NewRecipient) => string | null;
-  onRemove: (recipient: Recipient) => void;
+  onSave: (values: NewRecipient) => string | null | Promise<string | null>;
+  onRemove?: () => void;
   onClose: () => void;
 }
 
@@ -40,6 +42,7 @@ function toFormValues(
 
 export function RecipientSheet({
   recipient,
+  notice,
   onSave,
   onRemove,
   onClose,
@@ -54,8 +57,8 @@ export function RecipientSheet({
   });
 
   function submitForm(onSaved: (values: NewRecipient) => void): void {
-    void handleSubmit((values) => {
-      const reason = onSave(values);
+    void handleSubmit(async (values) => {
+      const reason = await onSave(values);
       setRefusal(reason);
       if (!reason) onSaved(values);
     })();
@@ -68,23 +71,19 @@ export function RecipientSheet({
 
   const actions = (
     <ButtonRow>
-      {recipient ? (
-        <Button
-          label={t('remove')}
-          variant="destructive"
-          onPress={() => {
-            onClose();
-            onRemove(recipient);
-          }}
-        />
-      ) : (
+      {onRemove && <Button label={t('remove')} variant="destructive" onPress={onRemove} />}
+      {!recipient && (
         <Button
           label={t('form.saveAndAddAnother')}
           variant="tinted"
           onPress={() => submitForm(startNextRecipient)}
         />
       )}
-      <Button label={t('form.save')} onPress={() => submitForm(onClose)} />
+      <Button
+        label={t('form.save')}
+        isLoading={formState.isSubmitting}
+        onPress={() => submitForm(onClose)}
+      />
     </ButtonRow>
   );
 
@@ -105,6 +104,7 @@ export function RecipientSheet({
         autoFocus={!recipient}
         onSubmit={() => submitForm(onClose)}
       />
+      {notice}
     </FormSheet>
   );
 }

@@ -1,6 +1,8 @@
+import ChartBarBigIcon from 'lucide-react-native/icons/chart-bar-big';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MegaphoneOffIcon from 'lucide-react-native/icons/megaphone-off';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +16,8 @@ import { PAID_FEATURES, type PaidFeature } from '@/domain/plans';
 const FEATURE_ICONS = {
   premiumDesigns: { icon: SparklesIcon, tone: 'lilac' },
   photos: { icon: ImageIcon, tone: 'coral' },
+  coHosts: { icon: UserPlusIcon, tone: 'turquoise' },
+  polls: { icon: ChartBarBigIcon, tone: 'yellow' },
   noAds: { icon: MegaphoneOffIcon, tone: 'orange' },
   moreRecipients: { icon: UsersIcon, tone: 'turquoise' },
 } as const;

@@ -61,13 +61,17 @@ export function PlanRow({
   const { t } = useTranslation(['paywall', 'common']);
   const { colors } = useTheme();
   const name = t(`common:plans.${planId}`);
-  const allowance = t('allowance', { count: PLAN_LIMITS[planId].recipientsPerMonth });
+  const { recipientsPerMonth, coHostsPerEvent } = PLAN_LIMITS[planId];
+  const allowances = [
+    t('allowance', { count: recipientsPerMonth }),
+    t('coHostAllowance', { count: coHostsPerEvent }),
+  ];
   const spokenPrice = price && t(`price.${period}`, { price: price.displayPrice });
 
   return (
     <Pressable
       role="radio"
-      aria-label={[name, spokenPrice, allowance, isCurrent && t('current')]
+      aria-label={[name, spokenPrice, ...allowances, isCurrent && t('current')]
         .filter(Boolean)
         .join(', ')}
       aria-checked={isSelected}
@@ -89,7 +93,7 @@ export function PlanRow({
             {isCurrent && <Badge label={t('current')} tone="success" />}
           </Row>
           <Text variant="footnote" color="textMuted">
-            {allowance}
+            {allowances.join('\n')}
           </Text>
         </Column>
         <Price period={period} price={price} />

@@ -9,13 +9,16 @@ import { showToast } from '@/stores/toastStore';
 import { PhotoCropper, type PhotoCropperProps } from './PhotoCropper';
 import { PhotoRow } from './PhotoRow';
 
-interface PhotoFieldProps extends Pick<PhotoCropperProps, 'slot' | 'renderCard'> {
-  photo: Photo | null;
+export interface PhotoOptions {
   /** A locked field calls `onUnlock` instead of picking. Its photo can still be cropped or removed. */
   isLocked: boolean;
   isWaitingForNetwork: boolean;
   onChange: (photo: Photo | null) => void;
   onUnlock: () => void;
+}
+
+interface PhotoFieldProps extends PhotoOptions, Pick<PhotoCropperProps, 'slot' | 'renderCard'> {
+  photo: Photo | null;
 }
 
 /** Picks, crops, replaces and removes the photo of a card. */

@@ -9,8 +9,12 @@ import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import type { DesignTemplate } from '@/domain/design';
+import {
+  createInvitationMessage,
+  formatMessageSubject,
+  formatSenderName,
+} from '@/domain/eventMessage';
 import type { SendableContent } from '@/domain/eventValidation';
-import { formatInvitationSubject, formatSenderName } from '@/domain/invitationText';
 
 export interface PreviewProps {
   content: SendableContent;
@@ -25,10 +29,10 @@ export function EmailPreview({ content, template }: PreviewProps): ReactElement 
         <AppIcon size={36} />
         <Column fill>
           <Text variant="label" numberOfLines={2}>
-            {formatInvitationSubject(content)}
+            {formatMessageSubject(content, createInvitationMessage(content))}
           </Text>
           <Text variant="footnote" color="textMuted" numberOfLines={1}>
-            {t('preview.from', { sender: formatSenderName(content) })}
+            {t('preview.from', { sender: formatSenderName(content.hostName) })}
           </Text>
         </Column>
       </Row>

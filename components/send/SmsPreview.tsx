@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
-import { formatInvitationSms } from '@/domain/invitationText';
+import { createInvitationMessage, formatMessageSms } from '@/domain/eventMessage';
 import { useTheme } from '@/hooks/useTheme';
 import type { PreviewProps } from './EmailPreview';
 
@@ -18,7 +18,7 @@ export function SmsPreview({ content, template }: PreviewProps): ReactElement {
   return (
     <Surface style={styles.thread}>
       <View style={[styles.bubble, { backgroundColor: colors.fill }]}>
-        <Text variant="subhead">{formatInvitationSms(content)}</Text>
+        <Text variant="subhead">{formatMessageSms(content, createInvitationMessage(content))}</Text>
       </View>
       {template && (
         <Row gap="lg" style={[styles.bubble, { backgroundColor: template.colors.tint }]}>

@@ -1,7 +1,7 @@
 import UserIcon from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ACCENT_TONES, type Tone } from '@/constants/colors';
+import { ACCENT_TONES, type ColorName, type Tone } from '@/constants/colors';
 import { RADII, SIZES } from '@/constants/layout';
 import { getInitials } from '@/domain/personNames';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,6 +13,7 @@ interface AvatarProps {
   size?: number;
   /** Defaults to an accent that is always the same for one name. */
   tone?: Tone;
+  background?: ColorName;
 }
 
 function selectTone(name: string): Tone {
@@ -24,13 +25,14 @@ export function Avatar({
   name,
   size = SIZES.avatar,
   tone = selectTone(name),
+  background = `${tone}Tint`,
 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   const initials = getInitials(name);
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: colors[`${tone}Tint`] }]}
+      style={[styles.avatar, { width: size, height: size, backgroundColor: colors[background] }]}
     >
       {initials ? (
         <Span

@@ -19,10 +19,11 @@ const APPEARANCES = {
   outline: { foreground: 'primary', background: 'surface', border: 'primary' },
   tinted: { foreground: 'primary', background: 'primaryTint' },
   text: { foreground: 'primary' },
+  hero: { foreground: 'onHero', background: 'heroFill' },
   destructive: { foreground: 'error', background: 'errorTint' },
 } satisfies Record<string, Appearance>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof APPEARANCES;

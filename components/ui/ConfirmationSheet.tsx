@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ActionState } from '@/hooks/useAction';
+import { SubmitButton } from './ActionControls';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -8,6 +10,8 @@ interface ConfirmationSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** The request that `onConfirm` starts, if it needs the server. */
+  action?: ActionState;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -17,13 +21,15 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
+  action,
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
+  const confirmProps = { label: confirmLabel, variant: 'destructive', onPress: onConfirm } as const;
   const actions = (
     <>
-      <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
+      {action ? <SubmitButton {...confirmProps} action={action} /> : <Button {...confirmProps} />}
       <Button label={t('cancel')} variant="text" onPress={onCancel} />
     </>
   );

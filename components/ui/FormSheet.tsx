@@ -7,9 +7,10 @@ import { Sheet, type SheetProps } from './Sheet';
 /** A sheet that asks before it closes over unsaved changes. */
 export function FormSheet({
   hasChanges,
+  discardTitle,
   onClose,
   ...props
-}: SheetProps & { hasChanges: boolean }): ReactElement {
+}: SheetProps & { hasChanges: boolean; discardTitle?: string }): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -24,6 +25,11 @@ export function FormSheet({
     </ButtonRow>
   );
   return (
-    <Sheet {...props} title={t('unsavedChanges.title')} actions={actions} onClose={keepEditing} />
+    <Sheet
+      {...props}
+      title={discardTitle ?? t('unsavedChanges.title')}
+      actions={actions}
+      onClose={keepEditing}
+    />
   );
 }

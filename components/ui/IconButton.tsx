@@ -6,13 +6,19 @@ import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 
-const ICON_COLORS = { surface: 'text', hero: 'onHero', plain: 'textMuted' } as const;
+const ICON_COLORS = {
+  surface: 'text',
+  hero: 'onHero',
+  plain: 'textMuted',
+  primary: 'onPrimary',
+} as const;
 
 interface IconButtonProps {
   label: string;
   icon: LucideIcon;
   onPress: () => void;
   variant?: keyof typeof ICON_COLORS;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,12 +27,14 @@ export function IconButton({
   icon,
   onPress,
   variant = 'surface',
+  isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Pressable
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -36,10 +44,11 @@ export function IconButton({
           borderWidth: 1,
         },
         variant === 'hero' && { backgroundColor: colors.heroFill },
+        variant === 'primary' && { backgroundColor: isDisabled ? colors.fill : colors.primary },
         style,
       ]}
     >
-      <Icon icon={icon} color={ICON_COLORS[variant]} />
+      <Icon icon={icon} color={isDisabled ? 'inputBorder' : ICON_COLORS[variant]} />
     </Pressable>
   );
 }

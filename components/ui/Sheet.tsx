@@ -5,6 +5,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '@/constants/layout';
+import { useCanPresentModal } from '@/hooks/useCanPresentModal';
 import { useTheme } from '@/hooks/useTheme';
 import { ActionBar } from './ActionBar';
 import { Entrance } from './Entrance';
@@ -36,10 +37,12 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const canPresent = useCanPresentModal();
   const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
 
   return (
     <Modal
+      visible={canPresent}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -74,7 +77,7 @@ export function Sheet({
             ) : (
               <ScrollBody contentContainerStyle={styles.content}>{children}</ScrollBody>
             )}
-            {!isFullHeight && <ActionBar>{actions}</ActionBar>}
+            {(!isFullHeight || !!actions) && <ActionBar>{actions}</ActionBar>}
           </BottomPanel>
         </Entrance>
       </KeyboardAvoidingView>

@@ -1,5 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -25,8 +28,9 @@ interface SwipeableRowProps {
   label: string;
   hint: string;
   onPress: () => void;
-  /** They are hidden from screen readers, so `onPress` must also lead to each one. */
-  actions: SwipeAction[];
+  /** The swipe actions are hidden from screen readers, so `onPress` must also lead to each one. */
+  onEdit?: () => void;
+  onRemove: () => void;
   children: ReactNode;
 }
 
@@ -71,11 +75,22 @@ export function SwipeableRow({
   label,
   hint,
   onPress,
-  actions,
+  onEdit,
+  onRemove,
   children,
 }: SwipeableRowProps): ReactElement {
+  const { t } = useTranslation('guests');
   const { colors } = useTheme();
   const [state, setState] = useState<'closed' | 'dragging' | 'open'>('closed');
+  const removal: SwipeAction = {
+    label: t('remove'),
+    icon: TrashIcon,
+    color: 'error',
+    onPress: onRemove,
+  };
+  const actions: SwipeAction[] = onEdit
+    ? [{ label: t('edit'), icon: PencilIcon, color: 'primary', onPress: onEdit }, removal]
+    : [removal];
   const contentOffset = state === 'open' ? actions.length * ACTION_WIDTH - HIDDEN_WIDTH : 0;
   const contentStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(contentOffset, { duration: DURATIONS_MS.exit }) }],

@@ -8,6 +8,7 @@ import { clearStoreAccount } from '@/dev/billing/fakeBilling';
 import { TEST_ACCOUNTS } from '@/dev/seed/testAccounts';
 import { getCurrentStack, getInboxUrl } from '@/dev/stack/stack';
 import { useServices } from '@/hooks/useServices';
+import { emitTestMessage } from './fakePush';
 import { useFaults } from './faults';
 import { MediaFaultControl } from './MediaFaultControl';
 
@@ -114,6 +115,15 @@ export function DevPanel(): ReactElement {
             variant="outline"
             size="small"
             onPress={() => void Linking.openURL(getInboxUrl(getCurrentStack()))}
+          />
+          <Button
+            label="Emit a test push message"
+            variant="outline"
+            size="small"
+            onPress={() => {
+              setIsOpen(false);
+              emitTestMessage();
+            }}
           />
           <FaultControls />
         </Sheet>

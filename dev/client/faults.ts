@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ConnectivityService, ContactsAccess, Services } from '@/services/services';
+import { addTestMessages } from './fakePush';
 
 interface Faults {
   network: 'online' | 'offline' | 'callablesFail';
@@ -46,11 +47,12 @@ function addOfflineSwitch(connectivity: ConnectivityService): ConnectivityServic
   };
 }
 
-/** Returns `services` under the control of the dev panel's network switch. */
+/** Returns `services` under the control of the dev panel. */
 export function applyFaults(services: Services): Services {
   return {
     ...services,
     connectivity: addOfflineSwitch(services.connectivity),
+    push: addTestMessages(services.push),
     callFunction: (name, request) =>
       useFaults.getState().network === 'online'
         ? services.callFunction(name, request)

@@ -5,6 +5,7 @@ import { previewContacts } from './previewContacts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { openPreviewPhotoFiles } from './previewPhotoFiles';
 import { previewPhotoLibrary } from './previewPhotoLibrary';
+import { previewSharing } from './previewSharing';
 
 const browserConnectivity: ConnectivityService = {
   subscribe(listener) {
@@ -31,5 +32,6 @@ export const previewServices: DeviceServices = {
   dateTimePicker: { presentation: 'inline', Picker: PreviewDateTimePicker },
   photoLibrary: previewPhotoLibrary,
   openPhotoFiles: openPreviewPhotoFiles,
+  sharing: previewSharing,
   system: { ...systemService, openSettings, setColorScheme: () => undefined },
 };

@@ -4,6 +4,7 @@ import { contactsService } from './contactsService';
 import { dateTimePickerService } from './dateTimePickerService';
 import { openPhotoFiles } from './photoFiles';
 import { photoLibraryService } from './photoLibraryService';
+import { sharingService } from './sharingService';
 import { systemService } from './systemService';
 
 export const deviceServices: DeviceServices = {
@@ -12,5 +13,6 @@ export const deviceServices: DeviceServices = {
   dateTimePicker: dateTimePickerService,
   photoLibrary: photoLibraryService,
   openPhotoFiles,
+  sharing: sharingService,
   system: systemService,
 };

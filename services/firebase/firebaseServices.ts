@@ -6,6 +6,7 @@ import { createCallFunction } from './callFunction';
 import { createDatabaseService } from './databaseService';
 import type { FirebaseClients } from './firebaseClients';
 import { createCollectionQuery } from './firestoreQueries';
+import { createPushService } from './pushService';
 
 export function createFirebaseServices({
   auth,
@@ -23,5 +24,6 @@ export function createFirebaseServices({
     },
     callFunction: createCallFunction(functions),
     database: createDatabaseService(firestore),
+    push: createPushService(auth, firestore),
   };
 }

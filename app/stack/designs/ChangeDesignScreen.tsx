@@ -25,7 +25,7 @@ export function ChangeDesignScreen({
         isSubscribed={isSubscribed}
         bottomInset={bottomInset}
         onSelect={({ id }) =>
-          navigation.navigate('DesignPreview', { designId: id, draftId: route.params.draftId })
+          navigation.navigate('DesignPreview', { designId: id, ...route.params })
         }
       />
     </Screen>

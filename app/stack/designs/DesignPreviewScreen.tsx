@@ -29,10 +29,10 @@ export function DesignPreviewScreen({
   route,
 }: MainScreenProps<'DesignPreview'>): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
-  const { designId, draftId } = route.params;
+  const { designId, replacement } = route.params;
   const designs = useDesigns().data ?? [];
   const template = useDesignTemplate(designId);
-  const isLocked = useIsDesignLocked(designId, draftId);
+  const isLocked = useIsDesignLocked(designId, replacement?.targetId);
   const createDraft = useCreateDraft();
   const { changeContent } = useDraftActions();
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -52,9 +52,11 @@ export function DesignPreviewScreen({
   function applyDesign(): void {
     if (isLocked) {
       navigation.navigate('Paywall', { feature: 'premiumDesigns' });
-    } else if (draftId) {
-      changeContent(draftId, { designId });
-      navigation.popTo('InvitationEditor', { draftId });
+    } else if (replacement?.editor === 'EditEvent') {
+      navigation.popTo('EditEvent', { eventId: replacement.targetId, designId });
+    } else if (replacement) {
+      changeContent(replacement.targetId, { designId });
+      navigation.popTo(replacement.editor, { draftId: replacement.targetId });
     } else {
       navigation.replace('InvitationEditor', { draftId: createDraft(designId) });
     }

@@ -2,17 +2,17 @@ import SendIcon from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainScreenProps } from '@/app/navigation/routes';
+import { AllowanceBanner } from '@/app/stack/AllowanceBanner';
 import { DraftSteps } from '@/components/events/DraftSteps';
 import { ChannelCounts } from '@/components/send/ChannelCounts';
 import { MessagePreview } from '@/components/send/MessagePreview';
+import { NoteField } from '@/components/send/NoteField';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner, OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FieldGroup } from '@/components/ui/FieldGroup';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import type { Draft } from '@/domain/draft';
 import { createSendableContentSchema } from '@/domain/eventValidation';
 import { LIMITS } from '@/domain/limits';
@@ -24,7 +24,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { usePhotoUpload } from '@/hooks/usePhotos';
 import { useSendInvitations } from '@/hooks/useSendInvitations';
-import { AllowanceBanner } from './AllowanceBanner';
 import { DraftGate, resetToDashboard } from './DraftGate';
 import { DraftProblems } from './DraftProblems';
 
@@ -79,19 +78,14 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
         {send.failure && isOnline && photoUpload?.status !== 'failed' && (
           <Banner tone="error" message={send.failure.message} />
         )}
-        <FieldGroup>
-          <TextField
-            label={t('note')}
-            placeholder={t('notePlaceholder')}
-            value={draft.content.note}
-            onChangeText={(note) => changeContent(draftId, { note })}
-            maxLength={LIMITS.sendNoteLength}
-            readOnly={send.isPending}
-            multiline
-            enterKeyHint="done"
-            submitBehavior="blurAndSubmit"
-          />
-        </FieldGroup>
+        <NoteField
+          label={t('note')}
+          placeholder={t('notePlaceholder')}
+          value={draft.content.note}
+          onChangeText={(note) => changeContent(draftId, { note })}
+          maxLength={LIMITS.sendNoteLength}
+          readOnly={send.isPending}
+        />
         <Button
           label={t('send', { count: guests.length })}
           icon={SendIcon}

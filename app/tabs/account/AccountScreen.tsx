@@ -1,3 +1,4 @@
+import BellIcon from 'lucide-react-native/icons/bell';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
@@ -10,7 +11,7 @@ import type { TabScreenProps } from '@/app/navigation/routes';
 import { TabLayout } from '@/app/tabs/TabLayout';
 import { PlanCard } from '@/components/account/PlanCard';
 import { ProfileRow } from '@/components/account/ProfileRow';
-import { SettingsList, type Setting } from '@/components/account/SettingsList';
+import { MenuList, type MenuItem } from '@/components/ui/MenuList';
 import { Text } from '@/components/ui/Text';
 import { useSignedInUser } from '@/hooks/useAccount';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -19,7 +20,7 @@ import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { usePreferenceStore } from '@/stores/preferenceStore';
 import { showToast } from '@/stores/toastStore';
-import { AppearanceSheet, NameSheet } from './AccountSheets';
+import { AppearanceSheet, NameSheet, NotificationsSheet } from './AccountSheets';
 import { SignOutRow } from './SignOutRow';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
@@ -30,7 +31,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
   const now = useNow();
   const { openSitePage } = useLinks();
   const appearance = usePreferenceStore((preferences) => preferences.appearance);
-  const [openSheet, setOpenSheet] = useState<'name' | 'appearance' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'name' | 'notifications' | 'appearance' | null>(null);
 
   function manageSubscription(): void {
     if (user.tierStore && user.tierStore !== billing.storeId) {
@@ -42,13 +43,13 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
     }
   }
 
-  const management: Setting = {
+  const management: MenuItem = {
     title: t('manageSubscription'),
     icon: CreditCardIcon,
     tone: 'lilac',
     onPress: manageSubscription,
   };
-  const settings: Setting[] = [
+  const settings: MenuItem[] = [
     {
       title: t(isSubscribed ? 'changePlan' : 'seePlans'),
       icon: SparklesIcon,
@@ -57,6 +58,13 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
     },
     ...(user.tierStore ? [management] : []),
     {
+      title: t('notifications.title'),
+      value: t(user.receivesDigest ? 'notifications.on' : 'notifications.off'),
+      icon: BellIcon,
+      tone: 'orange',
+      onPress: () => setOpenSheet('notifications'),
+    },
+    {
       title: t('appearance.title'),
       value: t(`appearance.${appearance}`),
       icon: SunMoonIcon,
@@ -64,7 +72,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
       onPress: () => setOpenSheet('appearance'),
     },
   ];
-  const pages: Setting[] = [
+  const pages: MenuItem[] = [
     {
       title: t('common:sitePages.help'),
       icon: LifeBuoyIcon,
@@ -89,13 +97,14 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
     <TabLayout title={t('common:tabs.Account')}>
       <ProfileRow user={user} onEdit={() => setOpenSheet('name')} />
       <PlanCard user={user} now={now} />
-      <SettingsList settings={settings} />
-      <SettingsList settings={pages} />
+      <MenuList items={settings} />
+      <MenuList items={pages} />
       <SignOutRow />
       <Text variant="caption" color="textMuted" align="center">
         {t('version', { version: system.appVersion })}
       </Text>
       {openSheet === 'name' && <NameSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'notifications' && <NotificationsSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'appearance' && <AppearanceSheet onClose={() => setOpenSheet(null)} />}
     </TabLayout>
   );

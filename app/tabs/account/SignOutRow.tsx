@@ -1,7 +1,7 @@
 import LogOutIcon from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsList } from '@/components/account/SettingsList';
+import { MenuList } from '@/components/ui/MenuList';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { hasLocalChanges } from '@/domain/draft';
@@ -19,8 +19,8 @@ export function SignOutRow(): ReactElement {
   return (
     <>
       {signOut.failure && <Banner tone="error" message={signOut.failure.message} />}
-      <SettingsList
-        settings={[
+      <MenuList
+        items={[
           { title: t('signOut'), icon: LogOutIcon, tone: 'lilac', hasChevron: false, onPress },
         ]}
       />

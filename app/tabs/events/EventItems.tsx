@@ -12,6 +12,7 @@ import type { Instant } from '@/domain/primitives';
 import { useDesignTemplate } from '@/hooks/useDesigns';
 import { useDraftActions } from '@/hooks/useDrafts';
 import { useRsvpSummary } from '@/hooks/useEvents';
+import { useSession } from '@/hooks/useSession';
 
 interface PublishedEventItemProps {
   event: PublishedEvent;
@@ -24,6 +25,7 @@ export function PublishedEventItem({ event, now, isNext }: PublishedEventItemPro
   const navigation = useNavigation<MainNavigation>();
   const template = useDesignTemplate(event.designId).data;
   const summary = useRsvpSummary(event.id).data;
+  const { userId } = useSession();
   const Item = isNext ? EventHero : EventRow;
   return (
     <Item
@@ -31,6 +33,7 @@ export function PublishedEventItem({ event, now, isNext }: PublishedEventItemPro
       template={template}
       summary={summary}
       now={now}
+      isCoHost={event.ownerId !== userId}
       onPress={() => navigation.navigate('EventDashboard', { eventId: event.id })}
     />
   );

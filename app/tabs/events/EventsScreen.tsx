@@ -17,9 +17,11 @@ import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
 import { useSignedInUser } from '@/hooks/useAccount';
 import { useTabBarInset } from '@/hooks/useBottomInset';
+import { useCoHostInvitations } from '@/hooks/useCoHosts';
 import { useVisibleDrafts } from '@/hooks/useDrafts';
 import { useEvents } from '@/hooks/useEvents';
 import { useNow } from '@/hooks/useNow';
+import { CoHostInvitationItem } from './CoHostInvitationItem';
 import { DraftItem, PublishedEventItem } from './EventItems';
 import { listEventItems, type EventListItem } from './eventListItems';
 
@@ -28,6 +30,7 @@ export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactEle
   const { displayName } = useSignedInUser();
   const events = useEvents();
   const drafts = useVisibleDrafts();
+  const coHostInvitations = useCoHostInvitations();
   const now = useNow();
   const bottomInset = useTabBarInset();
   const items = listEventItems(events.data ?? [], drafts, now);
@@ -42,6 +45,9 @@ export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactEle
         onPressAvatar={() => navigation.navigate('Account')}
       />
       {(events.data || items.length > 0) && <StaleDataBanner query={events} />}
+      {coHostInvitations.map((invitation) => (
+        <CoHostInvitationItem key={invitation.id} invitation={invitation} />
+      ))}
     </Column>
   );
 

@@ -2,23 +2,28 @@ import UsersIcon from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MainScreenProps } from '@/app/navigation/routes';
-import { GuestRow } from '@/components/guests/GuestRow';
+import { createEventScreen, type EventScreenProps } from '@/app/stack/events/EventGate';
+import { AddGuestButtons } from '@/components/guests/AddGuestButtons';
 import { PeopleSkeleton } from '@/components/guests/PeopleSkeleton';
 import { SearchableList } from '@/components/guests/SearchableList';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { Message } from '@/components/ui/Message';
 import { QueryView, StaleDataBanner } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Column } from '@/components/ui/Stack';
 import { Tabs } from '@/components/ui/Tabs';
 import { GUTTER, SPACING } from '@/constants/layout';
+import { getCurrentStatus } from '@/domain/eventStatus';
 import type { Guest } from '@/domain/guest';
 import { listGuests } from '@/domain/guestListing';
 import { RSVP_STATUSES } from '@/domain/rsvp';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { usePublishedEvent } from '@/hooks/useEvents';
 import { useGuests } from '@/hooks/useGuests';
+import { useNow } from '@/hooks/useNow';
+import { GuestListItem } from './GuestListItem';
+import { GuestSheets, type GuestSheetStep } from './GuestSheets';
 
 const FILTERS = ['all', ...RSVP_STATUSES] as const;
 type Filter = (typeof FILTERS)[number];
@@ -27,17 +32,27 @@ function filterGuests(guests: Guest[], filter: Filter): Guest[] {
   return guests.filter(({ rsvp }) => filter === 'all' || rsvp === filter);
 }
 
-export function GuestListScreen({ navigation, route }: MainScreenProps<'GuestList'>): ReactElement {
+function GuestList({ navigation, event }: EventScreenProps<'GuestList'>): ReactElement {
   const { t } = useTranslation(['guests', 'common']);
-  const event = usePublishedEvent(route.params.eventId).data;
-  const guests = useGuests(route.params.eventId);
+  const guests = useGuests(event.id);
   const bottomInset = useBottomInset();
+  const now = useNow();
   const [filter, setFilter] = useState<Filter>('all');
+  const [sheet, setSheet] = useState<{ guestId: string; step: GuestSheetStep } | null>(null);
+  const selectedGuest = guests.data?.find(({ id }) => id === sheet?.guestId);
+  const isUpcoming = getCurrentStatus(event, now) === 'sent';
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} subtitle={event?.title} onExit={() => navigation.goBack()} />
-      <QueryView query={guests} skeleton={<PeopleSkeleton style={styles.gutter} />}>
+      <ScreenHeader title={t('title')} subtitle={event.title} onExit={() => navigation.goBack()} />
+      <QueryView
+        query={guests}
+        skeleton={
+          <ScrollBody>
+            <PeopleSkeleton />
+          </ScrollBody>
+        }
+      >
         {(data) => (
           <>
             <Column gap="md" style={styles.filters}>
@@ -59,7 +74,14 @@ export function GuestListScreen({ navigation, route }: MainScreenProps<'GuestLis
             <SearchableList
               key={filter}
               findItems={(query) => listGuests(filterGuests(data, filter), query)}
-              renderRow={(guest) => <GuestRow guest={guest} />}
+              renderRow={(guest) => (
+                <GuestListItem
+                  guest={guest}
+                  canEdit={isUpcoming}
+                  canRetry={event.pastAt > now}
+                  onOpen={(step) => setSheet({ guestId: guest.id, step })}
+                />
+              )}
               emptyState={
                 <Message
                   icon={UsersIcon}
@@ -67,14 +89,31 @@ export function GuestListScreen({ navigation, route }: MainScreenProps<'GuestLis
                   message={t('noGuests.message')}
                 />
               }
-              bottomInset={bottomInset}
+              bottomInset={isUpcoming ? undefined : bottomInset}
             />
           </>
         )}
       </QueryView>
+      {isUpcoming && (
+        <ActionBar hasSurface>
+          <AddGuestButtons
+            onPress={(source) => navigation.navigate('AddGuests', { eventId: event.id, source })}
+          />
+        </ActionBar>
+      )}
+      {sheet && selectedGuest && (
+        <GuestSheets
+          event={event}
+          guest={selectedGuest}
+          initialStep={sheet.step}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </Screen>
   );
 }
+
+export const GuestListScreen = createEventScreen(GuestList);
 
 const styles = StyleSheet.create({
   filters: { marginBottom: SPACING.sm },

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoteField } from '@/components/send/NoteField';
+import { SubmitButton } from '@/components/ui/ActionControls';
+import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { listCancellationRecipients, type Guest } from '@/domain/guest';
+import { useCallable } from '@/hooks/useCallable';
+
+interface CancelEventSheetProps {
+  eventId: string;
+  guests: Guest[];
+  onClose: () => void;
+}
+
+export function CancelEventSheet({
+  eventId,
+  guests,
+  onClose,
+}: CancelEventSheetProps): ReactElement {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'cancel' });
+  const [note, setNote] = useState('');
+  const [includesPending, setIncludesPending] = useState(true);
+  const cancel = useCallable('updateEvent', onClose);
+  const repliedCount = listCancellationRecipients(guests, false).length;
+  const pendingCount = listCancellationRecipients(guests, true).length - repliedCount;
+
+  const actions = (
+    <>
+      <SubmitButton
+        action={cancel}
+        label={t('confirm')}
+        variant="destructive"
+        onPress={() => cancel.run({ action: 'cancel', eventId, note, includesPending })}
+      />
+      <Button label={t('keep')} variant="text" size="small" onPress={onClose} />
+    </>
+  );
+  return (
+    <FormSheet title={t('title')} hasChanges={note !== ''} actions={actions} onClose={onClose}>
+      <Text color="textMuted">{t('message', { count: repliedCount })}</Text>
+      <NoteField
+        label={t('note')}
+        placeholder={t('notePlaceholder')}
+        value={note}
+        onChangeText={setNote}
+      />
+      {pendingCount > 0 && (
+        <ListGroup>
+          <SwitchRow
+            title={t('includesPending')}
+            description={t('pendingCount', { count: pendingCount })}
+            value={includesPending}
+            onChange={setIncludesPending}
+          />
+        </ListGroup>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,132 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
+import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { createEventScreen, type EventScreenProps } from '@/app/stack/events/EventGate';
+import { AttendanceCard } from '@/components/dashboard/AttendanceCard';
+import { CancellationCard } from '@/components/dashboard/CancellationCard';
+import {
+  CoverButton,
+  DashboardCover,
+  DashboardToolbar,
+} from '@/components/dashboard/DashboardCover';
+import { DeliveryProgressCard } from '@/components/dashboard/DeliveryProgressCard';
+import { LatestReplies } from '@/components/dashboard/LatestReplies';
+import { CardViewer } from '@/components/designs/CardViewer';
+import { InvitationCard } from '@/components/events/InvitationCard';
+import { PeopleSkeleton } from '@/components/guests/PeopleSkeleton';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView, StaleDataBanner } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
+import { GUTTER } from '@/constants/layout';
+import { getCurrentStatus } from '@/domain/eventStatus';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useDesignTemplate } from '@/hooks/useDesigns';
+import { useRsvpSummary } from '@/hooks/useEvents';
+import { useGuests } from '@/hooks/useGuests';
+import { useNow } from '@/hooks/useNow';
+import { DashboardTiles } from './DashboardTiles';
+import { EventMenu } from './EventMenu';
+import { FollowUpBar } from './FollowUpBar';
+
+function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'>): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const template = useDesignTemplate(event.designId).data;
+  const summary = useRsvpSummary(event.id);
+  const guests = useGuests(event.id);
+  const now = useNow();
+  const isFocused = useIsFocused();
+  const paddingBottom = useBottomInset();
+  const [overlay, setOverlay] = useState<'card' | 'menu' | null>(null);
+  const isUpcoming = getCurrentStatus(event, now) === 'sent';
+  const params = { eventId: event.id };
+  const card = <InvitationCard content={event} template={template} />;
+
+  return (
+    <Screen extendsUnderStatusBar>
+      {isFocused && overlay !== 'card' && <StatusBar style="light" />}
+      <DashboardToolbar onExit={() => navigation.goBack()}>
+        {isUpcoming && (
+          <IconButton
+            label={t('editDetails')}
+            icon={PencilIcon}
+            variant="hero"
+            onPress={() => navigation.navigate('EditEvent', params)}
+          />
+        )}
+        <IconButton
+          label={t('common:more')}
+          icon={EllipsisIcon}
+          variant="hero"
+          onPress={() => setOverlay('menu')}
+        />
+      </DashboardToolbar>
+      <ScrollView contentContainerStyle={{ paddingBottom }}>
+        <DashboardCover
+          event={event}
+          now={now}
+          card={card}
+          onEnlargeCard={() => setOverlay('card')}
+        >
+          {isUpcoming && (
+            <CoverButton
+              label={t('coHost')}
+              icon={UserPlusIcon}
+              onPress={() => navigation.navigate('CoHosts', params)}
+            />
+          )}
+        </DashboardCover>
+        <Column gap="md" style={styles.body}>
+          {event.status === 'cancelled' ? (
+            <CancellationCard event={event} />
+          ) : (
+            <AttendanceCard summary={summary.data} isLive={summary.isLive && isUpcoming} />
+          )}
+          <QueryView query={guests} skeleton={<PeopleSkeleton />}>
+            {(data) => (
+              <>
+                <StaleDataBanner query={guests} />
+                {getCurrentStatus(event, now) === 'past' && (
+                  <Banner
+                    tone="yellow"
+                    icon={PartyPopperIcon}
+                    title={t('past.title')}
+                    message={t('past.message')}
+                  />
+                )}
+                <DeliveryProgressCard event={event} guests={data} isUpcoming={isUpcoming} />
+                <DashboardTiles event={event} guests={data} />
+                <LatestReplies
+                  guests={data}
+                  isUpcoming={isUpcoming}
+                  onSeeAll={() => navigation.navigate('GuestList', params)}
+                />
+              </>
+            )}
+          </QueryView>
+        </Column>
+      </ScrollView>
+      {isUpcoming && guests.data && <FollowUpBar event={event} guests={guests.data} now={now} />}
+      {overlay === 'card' && <CardViewer onClose={() => setOverlay(null)}>{card}</CardViewer>}
+      {overlay === 'menu' && (
+        <EventMenu
+          event={event}
+          guests={guests.data}
+          isUpcoming={isUpcoming}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export const EventDashboardScreen = createEventScreen(EventDashboard);
+
+const styles = StyleSheet.create({ body: { paddingHorizontal: GUTTER } });

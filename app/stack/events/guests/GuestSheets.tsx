@@ -1,0 +1,76 @@
+import SendIcon from 'lucide-react-native/icons/send';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecipientSheet } from '@/components/guests/RecipientSheet';
+import { Banner } from '@/components/ui/Banner';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { getErrorMessage } from '@/domain/errorMessage';
+import type { PublishedEvent } from '@/domain/event';
+import type { Guest } from '@/domain/guest';
+import { getDisplayName } from '@/domain/recipient';
+import type { NewRecipient } from '@/domain/recipientForm';
+import { useCallable } from '@/hooks/useCallable';
+import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+import { useServices } from '@/hooks/useServices';
+import { showToast } from '@/stores/toastStore';
+import { GuestDetailsSheet } from './GuestDetailsSheet';
+
+export type GuestSheetStep = 'details' | 'edit' | 'remove';
+
+interface GuestSheetsProps {
+  event: PublishedEvent;
+  guest: Guest;
+  initialStep: GuestSheetStep;
+  onClose: () => void;
+}
+
+/** Everything that a host can see of, and do for, one invited guest. */
+export function GuestSheets({
+  event,
+  guest,
+  initialStep,
+  onClose,
+}: GuestSheetsProps): ReactElement {
+  const { t } = useTranslation('guests');
+  const { callFunction } = useServices();
+  const { region } = useDeviceLocale();
+  const [step, setStep] = useState(initialStep);
+  const remove = useCallable('updateGuests', onClose);
+  const eventId = event.id;
+
+  async function saveGuest(values: NewRecipient): Promise<null> {
+    const response = await callFunction('updateGuests', {
+      action: 'edit',
+      eventId,
+      guest: { ...values, id: guest.id },
+    });
+    if (response?.mergedCount) showToast({ message: t('merged', { count: response.mergedCount }) });
+    else if (response?.invitedCount) showToast({ message: t('details.reinvited') });
+    return null;
+  }
+
+  switch (step) {
+    case 'details':
+      return (
+        <GuestDetailsSheet event={event} guest={guest} onSelectStep={setStep} onClose={onClose} />
+      );
+    case 'edit':
+      return (
+        <RecipientSheet
+          recipient={guest}
+          notice={<Banner tone="primary" icon={SendIcon} message={t('details.editNotice')} />}
+          onSave={(values) => saveGuest(values).catch(getErrorMessage)}
+          onClose={onClose}
+        />
+      );
+    case 'remove':
+      return (
+        <ConfirmationSheet
+          {...t('removal', { name: getDisplayName(guest, region), returnObjects: true })}
+          action={remove}
+          onConfirm={() => remove.run({ action: 'remove', eventId, guestId: guest.id })}
+          onCancel={onClose}
+        />
+      );
+  }
+}

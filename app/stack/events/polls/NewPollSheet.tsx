@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/ui/ActionControls';
+import { Button } from '@/components/ui/Button';
+import { FieldGroup } from '@/components/ui/FieldGroup';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { TextField } from '@/components/ui/TextField';
+import { LIMITS } from '@/domain/limits';
+import { pollInputSchema } from '@/domain/poll';
+import { useCallable } from '@/hooks/useCallable';
+import { translateValidationMessage } from '@/locales/validationMessage';
+import { createId } from '@/services/device/createId';
+
+interface NewPollSheetProps {
+  eventId: string;
+  onAdded: (pollId: string) => void;
+  onClose: () => void;
+}
+
+export function NewPollSheet({ eventId, onAdded, onClose }: NewPollSheetProps): ReactElement {
+  const { t } = useTranslation('polls');
+  const [pollId] = useState(createId);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(pollInputSchema),
+    defaultValues: { question: '', options: ['', ''] },
+  });
+  const {
+    field: { value: options, onChange: setOptions },
+    fieldState,
+  } = useController({ control, name: 'options' });
+  const add = useCallable('updatePolls', () => {
+    onAdded(pollId);
+    onClose();
+  });
+  const optionsError = translateValidationMessage(fieldState.error?.message);
+  const submitForm = (): void =>
+    void handleSubmit((poll) => add.run({ action: 'add', eventId, pollId, poll }))();
+
+  return (
+    <FormSheet
+      title={t('add')}
+      hasChanges={formState.isDirty}
+      onClose={onClose}
+      actions={<SubmitButton action={add} label={t('form.submit')} onPress={submitForm} />}
+    >
+      <FieldGroup>
+        <FormTextField
+          control={control}
+          name="question"
+          label={t('form.question')}
+          placeholder={t('form.questionPlaceholder')}
+          maxLength={LIMITS.pollQuestionLength}
+          autoFocus
+        />
+      </FieldGroup>
+      <FieldGroup>
+        {options.map((option, index) => (
+          <TextField
+            key={index}
+            label={t('form.option', { number: index + 1 })}
+            value={option}
+            maxLength={LIMITS.pollOptionLength}
+            error={index === options.length - 1 ? optionsError : undefined}
+            autoFocus={index >= LIMITS.minPollOptions}
+            onChangeText={(text) =>
+              setOptions(options.map((other, otherIndex) => (otherIndex === index ? text : other)))
+            }
+          />
+        ))}
+      </FieldGroup>
+      {options.length < LIMITS.maxPollOptions && (
+        <Button
+          label={t('form.addOption')}
+          icon={PlusIcon}
+          variant="tinted"
+          size="small"
+          onPress={() => setOptions([...options, ''])}
+        />
+      )}
+    </FormSheet>
+  );
+}
