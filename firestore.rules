@@ -7,14 +7,24 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
-    function hasEmail(email) {
+    // An ID token stays valid for an hour after its account is deleted.
+    function isActive() {
       return request.auth != null
+        && get(/databases/$(database)/documents/users/$(request.auth.uid)).data.deletion == null;
+    }
+
+    function hasEmail(email) {
+      return isActive()
         && request.auth.token.get('email_verified', false) == true
         && request.auth.token.email == email;
     }
 
     function isMember(event) {
-      return request.auth != null && request.auth.uid in event.data.memberIds;
+      return isActive() && request.auth.uid in event.data.memberIds;
+    }
+
+    function isSender(card) {
+      return isActive() && request.auth.uid == card.data.senderId;
     }
 
     function getEvent(eventId) {
@@ -32,13 +42,16 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['displayName', 'receivesDigest', 'boardReadTimes'])
+        && resource.data.deletion == null
+        && changesOnly(['displayName', 'receivesDigest', 'boardReadTimes', 'favoriteDesignIds'])
         && isDisplayName(request.resource.data.displayName)
         && request.resource.data.receivesDigest is bool
-        && request.resource.data.boardReadTimes is map;
+        && request.resource.data.boardReadTimes is map
+        && request.resource.data.favoriteDesignIds is list
+        && request.resource.data.favoriteDesignIds.size() <= 500;
 
       match /notifications/{notificationId} {
-        allow read: if isUser(userId);
+        allow read: if isUser(userId) && isActive();
       }
     }
 
@@ -48,6 +61,14 @@ service cloud.firestore {
 
     match /coHostInvitations/{invitationId} {
       allow read: if hasEmail(resource.data.email);
+    }
+
+    match /cards/{cardId} {
+      allow read: if isSender(resource);
+
+      match /recipients/{recipientId} {
+        allow read: if isSender(get(/databases/$(database)/documents/cards/$(cardId)));
+      }
     }
 
     match /events/{eventId} {

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { AD_REPORT_REASONS, adSchema } from './ad';
+import { cardContentSchema } from './card';
 import { emailInputSchema } from './contactChannels';
-import { draftRevisionSchema, eventContentSchema } from './event';
+import { DESIGN_KINDS } from './designCategories';
 import { EVENT_REQUEST_SCHEMAS } from './eventRequests';
-import { SIGN_IN_CODE } from './limits';
+import { itemContentSchema } from './item';
+import { LIMITS, SIGN_IN_CODE } from './limits';
 import { idSchema } from './primitives';
 import { receiptSchema } from './receipt';
 import { recipientListSchema } from './recipientInput';
+import { draftRevisionSchema } from './storedItem';
+
+const draftReferenceSchema = z.object({ draftId: idSchema, kind: z.enum(DESIGN_KINDS) });
+const cardRecipientsSchema = recipientListSchema.max(LIMITS.recipientsPerCard);
 
 const requestSchemas = {
   requestCode: z.object({ email: emailInputSchema }),
@@ -14,15 +20,35 @@ const requestSchemas = {
     email: emailInputSchema,
     code: z.string().trim().regex(/^\d+$/).length(SIGN_IN_CODE.digitCount),
   }),
-  uploadDraft: z.object({
-    eventId: idSchema,
-    /** The event version on which the edits were made, or 0 for a new event. */
-    baseVersion: z.int().min(0),
-    revision: draftRevisionSchema,
-    content: eventContentSchema,
-    guests: recipientListSchema,
-  }),
-  deleteDraft: z.object({ eventId: idSchema }),
+  uploadDraft: z
+    .object({
+      draftId: idSchema,
+      /** The version on which the edits were made, or 0 for a new draft. */
+      baseVersion: z.int().min(0),
+      revision: draftRevisionSchema,
+      content: itemContentSchema,
+      guests: recipientListSchema,
+    })
+    .refine(
+      ({ content, guests }) => content.kind !== 'card' || guests.length <= LIMITS.recipientsPerCard,
+      `a card has at most ${LIMITS.recipientsPerCard} guests`,
+    ),
+  deleteDraft: draftReferenceSchema,
+  sendTest: draftReferenceSchema,
+  sendCard: z.object({ cardId: idSchema, version: z.int() }),
+  updateCard: z.discriminatedUnion('action', [
+    z.object({
+      action: z.literal('edit'),
+      cardId: idSchema,
+      version: z.int(),
+      content: cardContentSchema,
+      recipients: cardRecipientsSchema,
+    }),
+    z.object({ action: z.literal('resend'), cardId: idSchema, recipients: cardRecipientsSchema }),
+    z.object({ action: z.literal('cancel'), cardId: idSchema }),
+    z.object({ action: z.literal('delete'), cardId: idSchema }),
+  ]),
+  deleteAccount: z.object({ cancelsEvents: z.boolean() }),
   sendInvitations: z.object({
     eventId: idSchema,
     /** The draft version that the host reviewed. */
@@ -38,6 +64,10 @@ interface CallableResponses {
   verifyCode: { token: string };
   uploadDraft: { version: number };
   deleteDraft: null;
+  sendTest: null;
+  sendCard: null;
+  updateCard: null;
+  deleteAccount: null;
   sendInvitations: null;
   followUp: { recipientCount: number };
   getGuestLink: { url: string };

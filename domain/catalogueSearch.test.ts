@@ -1,4 +1,5 @@
-import { createDesignSearch, filterCompositions, type CatalogueFilter } from './catalogueSearch';
+import { filterCompositions, type CatalogueFilter } from './catalogueFilter';
+import { createDesignSearch } from './catalogueSearch';
 import type { Design } from './design';
 
 function buildDesign(id: string, overrides: Partial<Design>) {

@@ -24,6 +24,7 @@ export const coHostInvitationSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   email: z.string(),
+  inviterId: idSchema,
   inviterName: z.string(),
   title: z.string(),
   designId: designIdSchema,
@@ -38,7 +39,7 @@ export type CoHostInvitation = z.infer<typeof coHostInvitationSchema>;
 
 export function describeEventToInvitee(
   event: PublishedEvent,
-): Omit<CoHostInvitation, 'id' | 'email' | 'inviterName'> {
+): Omit<CoHostInvitation, 'id' | 'email' | 'inviterId' | 'inviterName'> {
   const { id, title, designId, startsAt, timeZone, pastAt } = event;
   return { eventId: id, title, designId, startsAt, timeZone, pastAt };
 }

@@ -1,9 +1,11 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { translate } from '@/locales/i18n';
+import type { DesignKind } from './designCategories';
 import { toLocalSchedule, type Schedule } from './eventSchedule';
 import { toLocalDateTime, type LocalDate, type LocalTime } from './localDateTime';
 import { addDuration, DAY_MS, getCurrentInstant, type Instant } from './primitives';
+import { getTimeZoneLabel } from './timeZones';
 
 const MAX_YEARLESS_LEAD_MS = 300 * DAY_MS;
 
@@ -46,24 +48,42 @@ export function formatDateAtTime(instant: Instant, timeZone: string, style: Date
   return translate('dates:dateAtTime', { date: formatDate(date, style), time: formatTime(time) });
 }
 
-/** Returns "Saturday, June 12, 6 to 8 PM". */
-export function formatSchedule(
-  schedule: Schedule & { startsAt: Instant },
+type StartedSchedule = Schedule & { startsAt: Instant };
+
+/** Returns "Saturday, June 12 at 6 PM", or only the date of an all-day event. */
+export function formatStart(
+  { startsAt, timeZone, allDayDate }: StartedSchedule,
   style: DateStyle,
 ): string {
+  return allDayDate ? formatDate(allDayDate, style) : formatDateAtTime(startsAt, timeZone, style);
+}
+
+/** Returns "Saturday, June 12, 6 to 8 PM", or only the date of an all-day event. */
+export function formatSchedule(schedule: StartedSchedule, style: DateStyle): string {
+  if (schedule.allDayDate) return formatDate(schedule.allDayDate, style);
   return translate('dates:schedule', {
     date: formatZonedDate(schedule.startsAt, schedule.timeZone, style),
     time: formatTimeRange(schedule),
   });
 }
 
+/** Returns "Saturday, June 12, 6 to 8 PM (Pacific Time)". An all-day event has no zone. */
+export function formatScheduleInZone(schedule: StartedSchedule, style: DateStyle): string {
+  const time = formatSchedule(schedule, style);
+  return schedule.allDayDate
+    ? time
+    : translate('dates:inZone', { time, zone: getTimeZoneLabel(schedule.timeZone) });
+}
+
 /**
  * Returns the style in which guests read the date. It has the year if the event is so far from its
- * sending that the date alone is ambiguous. A draft counts as sent now.
+ * sending that the date alone is ambiguous. A draft counts as sent now. A save-the-date always has it.
  */
 export function getGuestDateStyle({
+  kind,
   startsAt,
   sentAt = getCurrentInstant(),
-}: Pick<Schedule, 'startsAt'> & { sentAt?: Instant }): DateStyle {
-  return startsAt && startsAt > addDuration(sentAt, MAX_YEARLESS_LEAD_MS) ? 'longWithYear' : 'long';
+}: Pick<Schedule, 'startsAt'> & { kind?: DesignKind; sentAt?: Instant }): DateStyle {
+  const isDistant = startsAt !== null && startsAt > addDuration(sentAt, MAX_YEARLESS_LEAD_MS);
+  return isDistant || kind === 'saveTheDate' ? 'longWithYear' : 'long';
 }

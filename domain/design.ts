@@ -7,7 +7,7 @@ import {
   DESIGN_KINDS,
   DESIGN_SUBCATEGORIES,
 } from './designCategories';
-import { instantSchema } from './primitives';
+import { instantSchema, type Instant } from './primitives';
 
 /** All layer and text coordinates use this 5:7 canvas. */
 export const CARD_SIZE = { width: 1000, height: 1400 } as const;
@@ -70,29 +70,30 @@ export type DesignColors = z.infer<typeof designColorsSchema>;
 const licenseSchema = z.object({ credit: z.string(), expiresAt: instantSchema.nullable() });
 export type License = z.infer<typeof licenseSchema>;
 
+// Fields that neighbouring designs share come first, which makes the index compress best.
 const designListingSchema = z.object({
-  id: designIdSchema,
-  /** Shared by the colourways of one composition. */
-  compositionId: designIdSchema,
-  kind: z.enum(DESIGN_KINDS),
-  collection: z.enum(DESIGN_COLLECTIONS).nullable(),
-  category: z.enum(DESIGN_CATEGORIES),
-  subcategory: z.enum(DESIGN_SUBCATEGORIES).optional(),
-  title: z.string(),
   /** The name of the theme, or of the characters' world. */
   theme: z.string(),
-  /** Designs that share it have a similar arrangement. */
-  layout: z.string(),
-  /** The names of the characters in the artwork. The one in the portrait is first. */
-  characters: z.array(z.string()),
-  tags: z.array(z.string()),
-  /** Null when the composition has a single colourway. */
-  colorway: z.object({ name: z.string(), swatch: z.tuple([colorSchema, colorSchema]) }).nullable(),
+  collection: z.enum(DESIGN_COLLECTIONS).nullable(),
+  kind: z.enum(DESIGN_KINDS),
+  category: z.enum(DESIGN_CATEGORIES),
+  subcategory: z.enum(DESIGN_SUBCATEGORIES).optional(),
   supportsPhoto: z.boolean(),
-  premium: z.boolean(),
   /** Marks the best work, which the catalogue shows first. */
   isFeatured: z.boolean(),
+  premium: z.boolean(),
   license: licenseSchema.optional(),
+  /** Designs that share it have a similar arrangement. */
+  layout: z.string(),
+  tags: z.array(z.string()),
+  /** The names of the characters in the artwork. The one in the portrait is first. */
+  characters: z.array(z.string()),
+  title: z.string(),
+  /** Shared by the colourways of one composition. */
+  compositionId: designIdSchema,
+  id: designIdSchema,
+  /** Null when the composition has a single colourway. */
+  colorway: z.object({ name: z.string(), swatch: z.tuple([colorSchema, colorSchema]) }).nullable(),
 });
 
 /** One entry of the catalogue index. */
@@ -177,4 +178,8 @@ export interface DesignDocument extends DesignDefinition {
   placeholderColor: string;
   /** A WebP data URI of a few hundred bytes, shown blurred while the card image loads. */
   placeholderUri: string;
+}
+
+export function isLicenseExpired({ license }: Pick<Design, 'license'>, now: Instant): boolean {
+  return !!license?.expiresAt && license.expiresAt <= now;
 }

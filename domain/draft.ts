@@ -1,20 +1,18 @@
 import { z } from 'zod';
-import {
-  draftRevisionSchema,
-  eventContentSchema,
-  type DraftEvent,
-  type EventContent,
-  type EventDocument,
-} from './event';
+import type { CardContent, DraftCard } from './card';
+import type { Design } from './design';
+import type { DraftEvent, EventContent } from './event';
+import { itemContentSchema, type ItemContent, type ItemDocument } from './item';
 import { idSchema, instantSchema, type Instant } from './primitives';
 import { recipientSchema } from './recipient';
+import { draftRevisionSchema } from './storedItem';
 
 /** The refusals which mean that the event has changed, been sent or been deleted elsewhere. */
 export const draftConflictSchema = z.enum(['versionConflict', 'alreadySent', 'eventNotFound']);
 
 export const draftSchema = z.object({
   id: idSchema,
-  content: eventContentSchema,
+  content: itemContentSchema,
   guests: z.array(recipientSchema),
   /** The event version that this copy last matched, or 0 before its first upload. */
   baseVersion: z.int(),
@@ -28,30 +26,50 @@ export const draftSchema = z.object({
   updatedAt: instantSchema,
 });
 
-/** This phone's copy of an unsent event. */
-export type Draft = z.infer<typeof draftSchema>;
+/** This phone's copy of an unsent event or card. */
+export type Draft<Content extends ItemContent = ItemContent> = Omit<
+  z.infer<typeof draftSchema>,
+  'content'
+> & { content: Content };
 
-export type InitialContent = Pick<EventContent, 'designId' | 'hostName' | 'timeZone'>;
+export function isCardDraft(draft: Draft): draft is Draft<CardContent> {
+  return draft.content.kind === 'card';
+}
 
-export function createEmptyDraft(
-  initialContent: InitialContent,
+export function isEventDraft(draft: Draft): draft is Draft<EventContent> {
+  return !isCardDraft(draft);
+}
+
+export function createEmptyContent(
+  { id: designId, kind }: Pick<Design, 'id' | 'kind'>,
+  { name, timeZone }: { name: string; timeZone: string },
+): ItemContent {
+  const shared = { designId, timeZone, wording: {}, photo: null };
+  if (kind === 'card')
+    return { ...shared, kind, recipientName: '', senderName: name, message: '', sendAt: null };
+  return {
+    ...shared,
+    kind,
+    title: '',
+    hostName: name,
+    startsAt: null,
+    endsAt: null,
+    allDayDate: null,
+    rsvpDeadline: null,
+    location: '',
+    details: '',
+    note: '',
+  };
+}
+
+export function createUneditedDraft(
+  content: ItemContent,
   now: Instant,
   createId: () => string,
 ): Draft {
   return {
     id: createId(),
-    content: {
-      title: '',
-      startsAt: null,
-      endsAt: null,
-      location: '',
-      details: '',
-      rsvpDeadline: null,
-      wording: {},
-      photo: null,
-      note: '',
-      ...initialContent,
-    },
+    content,
     guests: [],
     baseVersion: 0,
     revision: { copyId: createId(), editCount: 0 },
@@ -63,12 +81,12 @@ export function createEmptyDraft(
   };
 }
 
-function copyDraftEvent(event: DraftEvent, createId: () => string): Draft {
+function copyStoredDraft(item: DraftEvent | DraftCard, createId: () => string): Draft {
   return {
-    ...createEmptyDraft(eventContentSchema.parse(event), event.updatedAt, createId),
-    id: event.id,
-    guests: event.draftGuests,
-    baseVersion: event.version,
+    ...createUneditedDraft(itemContentSchema.parse(item), item.updatedAt, createId),
+    id: item.id,
+    guests: item.draftGuests,
+    baseVersion: item.version,
     isListed: true,
   };
 }
@@ -92,21 +110,20 @@ export function listVisibleDrafts(drafts: Draft[]): Draft[] {
 /** Takes over the server's drafts, except where that would discard a local change. */
 export function reconcileDrafts(
   drafts: Draft[],
-  events: EventDocument[],
+  items: ItemDocument[],
   createId: () => string,
 ): Draft[] {
-  const draftEvents = events.filter((event) => event.status === 'draft');
+  const storedDrafts = items.filter((item) => item.status === 'draft');
   const isCurrent = (draft: Draft): boolean =>
-    draftEvents.some((event) => event.id === draft.id && event.version <= draft.baseVersion);
-
+    storedDrafts.some(({ id, version }) => id === draft.id && version <= draft.baseVersion);
   const isNewlyListed = (draft: Draft): boolean =>
-    !draft.isListed && events.some(({ id }) => id === draft.id);
+    !draft.isListed && items.some(({ id }) => id === draft.id);
 
   const keptDrafts = drafts
     .map((draft) => (isNewlyListed(draft) ? { ...draft, isListed: true } : draft))
     .filter((draft) => hasLocalChanges(draft) || !draft.isListed || isCurrent(draft));
-  const copiedDrafts = draftEvents
-    .filter((event) => !keptDrafts.some((draft) => draft.id === event.id))
-    .map((event) => copyDraftEvent(event, createId));
+  const copiedDrafts = storedDrafts
+    .filter(({ id }) => !keptDrafts.some((draft) => draft.id === id))
+    .map((item) => copyStoredDraft(item, createId));
   return [...keptDrafts, ...copiedDrafts];
 }

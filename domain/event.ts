@@ -6,10 +6,11 @@ import { scheduleSchema } from './eventSchedule';
 import { LIMITS } from './limits';
 import { photoSchema } from './photo';
 import { idSchema, instantSchema } from './primitives';
-import { recipientSchema } from './recipient';
+import { storedDraftSchema, storedItemSchema } from './storedItem';
 
 /** Everything that a host writes. In a draft, any text may still be empty. */
 export const eventContentSchema = scheduleSchema.extend({
+  kind: z.enum(['invitation', 'saveTheDate']),
   designId: designIdSchema,
   title: z.string().max(LIMITS.titleLength),
   hostName: z.string().max(LIMITS.nameLength),
@@ -25,25 +26,13 @@ export const eventContentSchema = scheduleSchema.extend({
 export type EventContent = z.infer<typeof eventContentSchema>;
 
 const storedEventSchema = eventContentSchema.extend({
-  id: idSchema,
+  ...storedItemSchema.shape,
   ownerId: idSchema,
   /** The users who can read the event. */
   memberIds: z.array(idSchema),
-  /** Rises by one with every change. */
-  version: z.int(),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
 });
 
-/** Identifies one state of one phone's copy of a draft. */
-export const draftRevisionSchema = z.object({ copyId: idSchema, editCount: z.int().min(0) });
-
-const draftEventSchema = storedEventSchema.extend({
-  status: z.literal('draft'),
-  /** They become `guests` documents when the event is sent. */
-  draftGuests: z.array(recipientSchema),
-  draftRevision: draftRevisionSchema,
-});
+const draftEventSchema = storedEventSchema.extend(storedDraftSchema.shape);
 export type DraftEvent = z.infer<typeof draftEventSchema>;
 
 const publishedEventSchema = storedEventSchema.extend({
@@ -66,11 +55,3 @@ export const eventSchema = z.discriminatedUnion('status', [draftEventSchema, pub
 
 /** An `events/{id}` document. */
 export type EventDocument = z.infer<typeof eventSchema>;
-
-/** Parsing drops every other field and fixes the order of keys. */
-export function isSameContent(first: EventContent, second: EventContent): boolean {
-  return (
-    JSON.stringify(eventContentSchema.parse(first)) ===
-    JSON.stringify(eventContentSchema.parse(second))
-  );
-}

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { translate } from '@/locales/i18n';
-import { formatSchedule, formatZonedDate } from './dateFormat';
+import { formatSchedule, formatScheduleInZone, formatZonedDate } from './dateFormat';
 import type { Schedule } from './eventSchedule';
 import { joinLines } from './joinLines';
 import { toLocalDateTime } from './localDateTime';
 import type { Instant } from './primitives';
-import { getTimeZoneLabel } from './timeZones';
 
 const CHANGE_FIELDS = ['schedule', 'location', 'title', 'rsvpDeadline', 'details'] as const;
 type ChangeField = (typeof CHANGE_FIELDS)[number];
@@ -32,15 +31,12 @@ function describeContent(
 ): Record<ChangeField, string> {
   const { startsAt, rsvpDeadline, timeZone } = content;
   const getYear = (instant: Instant): string => toLocalDateTime(instant, timeZone).date.slice(0, 4);
-  const schedule = formatSchedule(
-    content,
-    getYear(startsAt) === getYear(other.startsAt) ? 'long' : 'longWithYear',
-  );
+  const style = getYear(startsAt) === getYear(other.startsAt) ? 'long' : 'longWithYear';
   return {
     schedule:
       timeZone === other.timeZone
-        ? schedule
-        : translate('email:event.scheduleInZone', { schedule, zone: getTimeZoneLabel(timeZone) }),
+        ? formatSchedule(content, style)
+        : formatScheduleInZone(content, style),
     location: joinLines(content.location, ', '),
     title: joinLines(content.title),
     rsvpDeadline: rsvpDeadline ? formatZonedDate(rsvpDeadline, timeZone, 'monthDay') : '',

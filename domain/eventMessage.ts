@@ -7,14 +7,14 @@ import { joinLines } from './joinLines';
 
 /** What a delivery tells a guest about an event. */
 export interface EventMessage {
-  kind: 'invitation' | 'followUp' | 'changeNotice' | 'cancellation';
+  kind: EventContent['kind'] | 'followUp' | 'changeNotice' | 'cancellation';
   /** The host's own words, or an empty string. */
   note: string;
   changes?: EventChange[];
 }
 
-export function createInvitationMessage({ note }: Pick<EventContent, 'note'>): EventMessage {
-  return { kind: 'invitation', note };
+export function createInvitationMessage({ kind, note }: EventContent): EventMessage {
+  return { kind, note };
 }
 
 export function formatMessageSubject({ title }: EventContent, { kind }: EventMessage): string {

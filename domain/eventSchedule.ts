@@ -23,12 +23,16 @@ export const scheduleSchema = z.object({
   endsAt: eventInstantSchema.nullable(),
   timeZone: z.string().refine(isKnownTimeZone),
   rsvpDeadline: eventInstantSchema.nullable(),
+  /** Set for a save-the-date without a time. `startsAt` is then the start of that day. */
+  allDayDate: z.iso.date().nullable(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
 /** An event's times as the host enters them and guests read them. */
 export interface LocalSchedule {
   date: LocalDate | null;
+  /** The times are then ignored. */
+  isAllDay: boolean;
   startTime: LocalTime;
   /** An `endTime` that is not after `startTime` is on the next day. */
   endTime: LocalTime | null;
@@ -41,10 +45,12 @@ export function toLocalSchedule({
   endsAt,
   timeZone,
   rsvpDeadline,
+  allDayDate,
 }: Schedule): LocalSchedule {
-  const start = startsAt ? toLocalDateTime(startsAt, timeZone) : null;
+  const start = startsAt && !allDayDate ? toLocalDateTime(startsAt, timeZone) : null;
   return {
-    date: start?.date ?? null,
+    date: start?.date ?? allDayDate,
+    isAllDay: allDayDate !== null,
     startTime: start?.time ?? DEFAULT_START_TIME,
     endTime: endsAt && toLocalDateTime(endsAt, timeZone).time,
     timeZone,
@@ -98,11 +104,12 @@ export function changeSchedule(schedule: Schedule, changes: Partial<LocalSchedul
   const previous = toLocalSchedule(schedule);
   const endTime = adjustEndTime(previous, changes.startTime ?? previous.startTime);
   const local = { ...previous, endTime, ...changes };
-  const startsAt =
-    local.date && toInstant({ date: local.date, time: local.startTime }, local.timeZone);
+  const time = local.isAllDay ? '00:00' : local.startTime;
+  const startsAt = local.date && toInstant({ date: local.date, time }, local.timeZone);
   return {
     startsAt,
-    endsAt: getEndInstant(local, startsAt),
+    endsAt: local.isAllDay ? null : getEndInstant(local, startsAt),
+    allDayDate: local.isAllDay ? local.date : null,
     timeZone: local.timeZone,
     rsvpDeadline: getDeadlineInstant(local, startsAt),
   };

@@ -1,13 +1,18 @@
-import type { PublishedEvent } from './event';
+import type { EventDocument, PublishedEvent } from './event';
 import { countCalendarDays, toLocalDateTime } from './localDateTime';
 import { addDuration, HOUR_MS, type Instant } from './primitives';
 
 const DEFAULT_DURATION_MS = 6 * HOUR_MS;
 
+/** A calendar date ends last in UTC−12, this long after it began in UTC. */
+const LATEST_DAY_END_MS = 36 * HOUR_MS;
+
 export function getPastAt({
   startsAt,
   endsAt,
-}: Pick<PublishedEvent, 'startsAt' | 'endsAt'>): Instant {
+  allDayDate,
+}: Pick<PublishedEvent, 'startsAt' | 'endsAt' | 'allDayDate'>): Instant {
+  if (allDayDate) return addDuration(`${allDayDate}T00:00:00.000Z`, LATEST_DAY_END_MS);
   return endsAt ?? addDuration(startsAt, DEFAULT_DURATION_MS);
 }
 
@@ -18,7 +23,9 @@ export function getCurrentStatus(event: PublishedEvent, now: Instant): Published
 
 export function isAcceptingReplies(event: PublishedEvent, now: Instant): boolean {
   return (
-    getCurrentStatus(event, now) === 'sent' && (!event.rsvpDeadline || now <= event.rsvpDeadline)
+    getCurrentStatus(event, now) === 'sent' &&
+    event.kind === 'invitation' &&
+    (!event.rsvpDeadline || now <= event.rsvpDeadline)
   );
 }
 
@@ -45,4 +52,15 @@ export function partitionEvents(
 /** Returns whether guests can use the potluck, the polls and the message board. */
 export function areToolsOpen(event: PublishedEvent, now: Instant): boolean {
   return isAcceptingReplies(event, now);
+}
+
+export function listUpcomingEventsOf(
+  events: EventDocument[],
+  ownerId: string,
+  now: Instant,
+): PublishedEvent[] {
+  const publishedEvents = events.filter((event) => event.status !== 'draft');
+  return partitionEvents(publishedEvents, now).upcoming.filter(
+    (event) => event.ownerId === ownerId,
+  );
 }

@@ -2,9 +2,17 @@ import { z } from 'zod';
 import { translateValidationMessage } from '@/locales/validationMessage';
 import { eventContentSchema, type EventContent } from './event';
 import type { Schedule } from './eventSchedule';
+import { toLocalDateTime } from './localDateTime';
 import type { Instant } from './primitives';
 
 export type SendableContent = EventContent & { startsAt: Instant };
+
+function hasValidAllDayDate({ kind, allDayDate, startsAt, timeZone }: SendableContent): boolean {
+  return (
+    !allDayDate ||
+    (kind === 'saveTheDate' && toLocalDateTime(startsAt, timeZone).date === allDayDate)
+  );
+}
 
 /**
  * Returns the rules that an event must meet to be sent at `now`. Each message is a key of the
@@ -20,7 +28,7 @@ export function createSendableContentSchema(
     .extend({
       title: title.trim().min(1, 'titleRequired'),
       hostName: hostName.trim().min(1, 'hostNameRequired'),
-      location: location.trim().min(1, 'locationRequired'),
+      location: location.trim(),
       details: details.trim(),
       note: note.trim(),
       startsAt: startsAt.pipe(
@@ -33,6 +41,12 @@ export function createSendableContentSchema(
         'deadlineInPast',
       ),
     })
+    .refine((content) => content.kind === 'saveTheDate' || content.location !== '', {
+      path: ['location'],
+      error: 'locationRequired',
+      when: () => true,
+    })
+    .refine(hasValidAllDayDate, { path: ['startsAt'], error: 'startRequired' })
     .refine((content) => !content.endsAt || content.endsAt > content.startsAt, {
       path: ['endsAt'],
       error: 'endBeforeStart',

@@ -1,6 +1,6 @@
 import { translate } from '@/locales/i18n';
 import type { CardText, Wording } from './cardText';
-import { formatDateAtTime, formatZonedDate, getGuestDateStyle } from './dateFormat';
+import { formatStart, formatZonedDate, getGuestDateStyle } from './dateFormat';
 import type { EventContent } from './event';
 
 function formatHostLine(
@@ -21,7 +21,7 @@ export function getCardText(content: EventContent, defaultWording: Wording): Car
     overline,
     title: content.title,
     dateTime: content.startsAt
-      ? formatDateAtTime(content.startsAt, content.timeZone, getGuestDateStyle(content))
+      ? formatStart({ ...content, startsAt: content.startsAt }, getGuestDateStyle(content))
       : '',
     location: content.location,
     host: formatHostLine(content, replyPrompt),

@@ -24,6 +24,19 @@ export const LIMITS = {
   minPollOptions: 2,
   maxPollOptions: 6,
   postLength: 500,
+  cardMessageLength: 500,
+  recipientsPerCard: 50,
+  favorites: 500,
+  /** A pasted guest list, or a CSV file. */
+  importLength: 1_000_000,
+  questionsPerEvent: 3,
+  questionLength: 100,
+  /** Children's names, allergies, or the answer to a host's question. */
+  answerLength: 200,
+  giftLinksPerEvent: 3,
+  urlLength: 500,
+  giftNoteLength: 100,
+  thankYouLineLength: 200,
 } as const;
 
 export const SIGN_IN_CODE = {

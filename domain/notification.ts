@@ -3,8 +3,8 @@ import { idSchema, instantSchema } from './primitives';
 
 export const pushMessageSchema = z.object({
   id: idSchema,
-  type: z.enum(['reply', 'post', 'deliveryFailure', 'coHostInvitation']),
-  /** The id of the event that the message is about. */
+  type: z.enum(['reply', 'post', 'deliveryFailure', 'coHostInvitation', 'cardFailure']),
+  /** The id of the event or card that the message is about. */
   targetId: idSchema,
   title: z.string(),
   body: z.string(),

@@ -11,6 +11,7 @@ export const PAID_FEATURES = [
   'photos',
   'coHosts',
   'polls',
+  'cardScheduling',
   'noAds',
   'moreRecipients',
 ] as const;

@@ -15,6 +15,11 @@ export const recipientSchema = z.object({
 /** A person and the address at which they get messages. */
 export type Recipient = z.infer<typeof recipientSchema>;
 
+export type NewRecipient = Omit<Recipient, 'id'>;
+
+/** What the people on a list are called. A card's recipient needs no name. */
+export type RecipientRole = 'guest' | 'recipient';
+
 type Addresses = Pick<Recipient, 'email' | 'phoneE164'>;
 
 /** Returns `preferredChannel` when both addresses exist, and otherwise the channel that has one. */
@@ -27,16 +32,16 @@ export function resolveChannel(
 }
 
 /** Returns the address of the recipient's channel, or an empty string if it has none. */
-export function getAddress({ channel, email, phoneE164 }: Recipient): string {
+export function getAddress({ channel, email, phoneE164 }: NewRecipient): string {
   return (channel === 'email' ? email : phoneE164) ?? '';
 }
 
-export function formatAddress(recipient: Recipient, region: string | null): string {
+export function formatAddress(recipient: NewRecipient, region: string | null): string {
   const address = getAddress(recipient);
   return recipient.channel === 'sms' ? formatPhone(address, region) : address;
 }
 
-export function getDisplayName(recipient: Recipient, region: string | null): string {
+export function getDisplayName(recipient: NewRecipient, region: string | null): string {
   return recipient.name || formatAddress(recipient, region);
 }
 

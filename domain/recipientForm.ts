@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CHANNELS, normalizeEmail, normalizePhone, type Channel } from './contactChannels';
-import { recipientSchema, resolveChannel, type Recipient } from './recipient';
+import { recipientSchema, resolveChannel, type NewRecipient } from './recipient';
 
 export interface RecipientFormValues {
   name: string;
@@ -9,15 +9,14 @@ export interface RecipientFormValues {
   preferredChannel: Channel;
 }
 
-export type NewRecipient = Omit<Recipient, 'id'>;
-
 /** Each message is a key of the `validation` namespace. */
 export function createRecipientFormSchema(
   region: string | null,
+  { isNameOptional = false } = {},
 ): z.ZodType<NewRecipient, RecipientFormValues> {
   return z
     .object({
-      name: recipientSchema.shape.name.trim().min(1, 'nameRequired'),
+      name: recipientSchema.shape.name.trim().min(isNameOptional ? 0 : 1, 'nameRequired'),
       email: z
         .string()
         .trim()

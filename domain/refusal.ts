@@ -47,6 +47,13 @@ const REFUSAL_REASONS = [
   'ownerSubscriptionRequired',
   'coHostLimitReached',
   'alreadyHost',
+  'cardNotFound',
+  'cardIncomplete',
+  'cardNotScheduled',
+  'cardScheduled',
+  'sendTimeTooSoon',
+  'sendTimeTooLate',
+  'testOnly',
   'coHostInvitationNotFound',
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { translate } from '@/locales/i18n';
 import { emailInputSchema } from './contactChannels';
 import { LIMITS } from './limits';
 import { idSchema, instantSchema } from './primitives';
@@ -28,11 +29,18 @@ export const userSchema = z.object({
   receivesDigest: z.boolean(),
   /** The time of the latest post that the user has seen, by event id. */
   boardReadTimes: z.record(z.string(), z.string()),
+  favoriteDesignIds: z.array(z.string()),
+  /** Set while the account is being deleted. Callables and rules then refuse the user. */
+  deletion: z.object({ requestedAt: instantSchema, cancelsEvents: z.boolean() }).nullable(),
   createdAt: instantSchema,
 });
 
 /** A `users/{id}` document. */
 export type User = z.infer<typeof userSchema>;
 
-/** The fields that a user writes directly. `firestore.rules` lists them too. */
+/** A user writes these and `favoriteDesignIds` directly. `firestore.rules` lists them too. */
 export type UserSettings = Pick<User, 'displayName' | 'receivesDigest' | 'boardReadTimes'>;
+
+export function isDeletionConfirmed(typedText: string): boolean {
+  return typedText.trim().toUpperCase() === translate('account:deletion.keyword');
+}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { idSchema } from '@/domain/primitives';
 import { deviceStorage } from '@/services/device/storage';
-import { loadSession, type Session } from '@/stores/session';
+import { clearUserStorage, loadSession, type Session } from '@/stores/session';
 import { useServices } from './useServices';
 
 type AuthState =
@@ -15,19 +15,29 @@ const USER_ID_KEY = 'userId';
  * minute on a weak connection. The last known id is used until then.
  */
 function useUserId(): string | null | undefined {
-  const { auth } = useServices();
+  const services = useServices();
   const [userId, setUserId] = useState<string | null>();
 
   useEffect(() => {
-    void deviceStorage.read(USER_ID_KEY, idSchema.nullable()).then((lastUserId) => {
-      if (lastUserId)
-        setUserId((reportedId) => (reportedId === undefined ? lastUserId : reportedId));
+    let lastUserId = deviceStorage.read(USER_ID_KEY, idSchema.nullable());
+    void lastUserId.then((storedId) => {
+      if (storedId) setUserId((reportedId) => (reportedId === undefined ? storedId : reportedId));
     });
-    return auth.subscribe((reportedId) => {
+
+    return services.auth.subscribe((reportedId) => {
       setUserId(reportedId);
       void deviceStorage.write(USER_ID_KEY, reportedId);
+      // Firebase ends the session by itself if the account was deleted while the app was closed.
+      lastUserId
+        .then((previousId) =>
+          previousId && !reportedId ? clearUserStorage(previousId, services) : undefined,
+        )
+        .catch((error: unknown) =>
+          console.warn('The data of the last user was not removed', error),
+        );
+      lastUserId = Promise.resolve(reportedId);
     });
-  }, [auth]);
+  }, [services]);
 
   return userId;
 }

@@ -1,38 +1,56 @@
 import { useMemo, useState } from 'react';
-import { createDesignSearch, type CatalogueFilter } from '@/domain/catalogueSearch';
+import { filterCompositions, type CatalogueFilter } from '@/domain/catalogueFilter';
+import { rankDesigns, separateLookAlikes } from '@/domain/catalogueOrder';
+import { createDesignSearch } from '@/domain/catalogueSearch';
 import type { Design } from '@/domain/design';
+import { toLocalDateTime } from '@/domain/localDateTime';
+import { useSignedInUser } from './useAccount';
 import { useDesigns } from './useDesigns';
+import { useDeviceLocale } from './useDeviceLocale';
+import { useNow } from './useNow';
 import type { QueryState } from './useQuery';
 
-const DEFAULT_FILTER: CatalogueFilter = { kind: 'invitation', category: null, collection: null };
+export type BrowserFilter = CatalogueFilter & { isFavorite?: boolean };
 
 export interface CatalogueSearch {
   catalogue: QueryState<Design[]>;
   query: string;
-  /** The designs that match `query`, before `filter` is applied. */
+  /** The designs that match `query`, best first, before `filter` is applied. */
   matches: Design[];
-  filter: CatalogueFilter;
+  /** One design for each tile of the grid. */
+  results: Design[];
+  filter: BrowserFilter;
   setQuery: (query: string) => void;
-  setFilter: (filter: CatalogueFilter) => void;
-  /** Clears the query and every part of the filter that is not given. */
-  resetFilter: (filter?: Partial<CatalogueFilter>) => void;
+  setFilter: (filter: BrowserFilter) => void;
+  /** Clears the query too. */
+  resetFilter: (filter: BrowserFilter) => void;
 }
 
-export function useCatalogueSearch(): CatalogueSearch {
+export function useCatalogueSearch(initialFilter: CatalogueFilter): CatalogueSearch {
   const catalogue = useDesigns();
+  const { favoriteDesignIds } = useSignedInUser();
+  const today = toLocalDateTime(useNow(), useDeviceLocale().timeZone).date;
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState(DEFAULT_FILTER);
-  const searchDesigns = useMemo(() => createDesignSearch(catalogue.data ?? []), [catalogue.data]);
+  const [filter, setFilter] = useState<BrowserFilter>(initialFilter);
+  const searchDesigns = useMemo(
+    () => createDesignSearch(rankDesigns(catalogue.data ?? [], today)),
+    [catalogue.data, today],
+  );
+  const matches = searchDesigns(query);
+  const candidates = filter.isFavorite
+    ? matches.filter(({ id }) => favoriteDesignIds.includes(id))
+    : matches;
 
-  function resetFilter(keptFilter?: Partial<CatalogueFilter>): void {
+  function resetFilter(newFilter: BrowserFilter): void {
     setQuery('');
-    setFilter({ ...DEFAULT_FILTER, ...keptFilter });
+    setFilter(newFilter);
   }
 
   return {
     catalogue,
     query,
-    matches: searchDesigns(query),
+    matches,
+    results: separateLookAlikes(filterCompositions(candidates, filter)),
     filter,
     setQuery,
     setFilter,

@@ -5,18 +5,20 @@ import {
   findBundledDesign,
   findBundledTemplate,
 } from '@/services/catalogue/bundledDesigns';
+import { usePreferenceStore } from '@/stores/preferenceStore';
 import { useQuery, type QueryState } from './useQuery';
 import { useServices } from './useServices';
 
-/** Returns the catalogue, or only the bundled designs if it is neither reachable nor cached. */
+/** Returns the catalogue, or the recently opened and the bundled designs if it is unreachable. */
 export function useDesigns(): QueryState<Design[]> {
   const { catalogue } = useServices();
   const index = useQuery(useMemo(() => catalogue.queryDesigns(), [catalogue]));
-  const designs = useMemo(
-    () => index.data?.map((design) => findBundledDesign(design.id) ?? design),
-    [index.data],
+  const recentDesigns = usePreferenceStore((preferences) => preferences.recentDesigns);
+  const localDesigns = useMemo(
+    () => [...recentDesigns.filter(({ id }) => !findBundledDesign(id)), ...bundledDesigns],
+    [recentDesigns],
   );
-  return { ...index, data: designs ?? (index.problem ? bundledDesigns : undefined) };
+  return { ...index, data: index.problem ? localDesigns : index.data };
 }
 
 export function useDesignTemplate(designId: string): QueryState<DesignTemplate> {

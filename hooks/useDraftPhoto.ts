@@ -2,12 +2,12 @@ import type { Draft } from '@/domain/draft';
 import type { Photo } from '@/domain/photo';
 import { useAction, type Action } from './useAction';
 import { useDraftActions } from './useDrafts';
-import { useEvents } from './useEvents';
 import { useIsOnline } from './useIsOnline';
+import { useStoredItem } from './useItems';
 import { useSession } from './useSession';
 
 interface DraftPhoto {
-  /** Whether the draft has a photo that the server's copy of the event does not have yet. */
+  /** Whether the draft has a photo that the server's copy does not have yet. */
   isNew: boolean;
   changePhoto: (photo: Photo | null) => void;
 }
@@ -16,7 +16,7 @@ export function useDraftPhoto({ id, content }: Draft): DraftPhoto {
   const { uploadDraft } = useSession();
   const { changeContent } = useDraftActions();
   const isOnline = useIsOnline();
-  const storedKey = useEvents().data?.find((event) => event.id === id)?.photo?.key;
+  const storedKey = useStoredItem(id)?.photo?.key;
 
   return {
     isNew: content.photo !== null && content.photo.key !== storedKey,

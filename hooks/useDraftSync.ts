@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { hasLocalChanges, type Draft } from '@/domain/draft';
 import { MINUTE_MS } from '@/domain/primitives';
-import { useEvents } from './useEvents';
 import { useIsOnline } from './useIsOnline';
+import { useLiveItems } from './useItems';
 import { useSession } from './useSession';
 
 const DEBOUNCE_MS = 1500;
@@ -20,15 +20,15 @@ function needsUpload(draft: Draft): boolean {
 export function useDraftSync(): void {
   const { draftStore, uploadDraft } = useSession();
   const isOnline = useIsOnline();
-  const { data: events, isLive } = useEvents();
+  const items = useLiveItems();
   const changedDrafts = useStore(
     draftStore,
     useShallow(({ drafts }) => drafts.filter(needsUpload)),
   );
 
   useEffect(() => {
-    if (events && isLive) draftStore.getState().reconcileWith(events);
-  }, [draftStore, events, isLive]);
+    if (items) draftStore.getState().reconcileWith(items);
+  }, [draftStore, items]);
 
   useEffect(() => {
     if (!isOnline || changedDrafts.length === 0) return;

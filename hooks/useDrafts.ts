@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { listVisibleDrafts, type Draft } from '@/domain/draft';
-import type { EventContent } from '@/domain/event';
+import type { Design } from '@/domain/design';
+import { createEmptyContent, listVisibleDrafts, type Draft } from '@/domain/draft';
+import type { ContentChanges, ItemContent } from '@/domain/item';
 import { getFirstName } from '@/domain/personNames';
 import type { Recipient } from '@/domain/recipient';
 import { useSignedInUser } from './useAccount';
 import { useDeviceLocale } from './useDeviceLocale';
-import { useEvents } from './useEvents';
+import { useLiveItems } from './useItems';
 import { useSession } from './useSession';
 
 export function useVisibleDrafts(): Draft[] {
@@ -26,23 +27,32 @@ export function useHasSaveFailed(): boolean {
   return useStore(useSession().draftStore, (state) => state.hasSaveFailed);
 }
 
-/** Returns a function that starts a draft from a design and returns the draft's id. */
-export function useCreateDraft(): (designId: string) => string {
-  const { createDraft } = useSession().draftStore.getState();
+/** Returns a function that gives the content with which a draft of a design starts. */
+export function useEmptyContent(): (design: Design) => ItemContent {
   const { timeZone } = useDeviceLocale();
-  const hostName = getFirstName(useSignedInUser().displayName);
-  return (designId) => createDraft({ designId, hostName, timeZone });
+  const name = getFirstName(useSignedInUser().displayName);
+  return (design) => createEmptyContent(design, { name, timeZone });
 }
 
 interface DraftActions {
-  changeContent: (draftId: string, changes: Partial<EventContent>) => void;
+  /** Returns the id of a new draft, which is kept only if it is edited. */
+  createDraft: (content: ItemContent) => string;
+  /** Returns the id of a new draft, which is kept even if it is never edited. */
+  createFilledDraft: (content: ItemContent, guests: Recipient[]) => string;
+  changeContent: (draftId: string, changes: ContentChanges) => void;
   changeGuests: (draftId: string, guests: Recipient[]) => void;
   deleteDraft: (draftId: string) => void;
 }
 
 export function useDraftActions(): DraftActions {
-  const { editDraft } = useSession().draftStore.getState();
+  const { createDraft, editDraft } = useSession().draftStore.getState();
   return {
+    createDraft,
+    createFilledDraft(content, guests) {
+      const draftId = createDraft(content);
+      editDraft(draftId, () => ({ guests }));
+      return draftId;
+    },
     changeContent: (draftId, changes) =>
       editDraft(draftId, ({ content }) => ({ content: { ...content, ...changes } })),
     changeGuests: (draftId, guests) => editDraft(draftId, () => ({ guests })),
@@ -57,17 +67,17 @@ interface ConflictActions {
 }
 
 export function useConflictActions({ id, content, guests }: Draft): ConflictActions {
-  const { createDraft, editDraft, removeDraft, reconcileWith } = useSession().draftStore.getState();
-  const events = useEvents();
+  const { removeDraft, reconcileWith } = useSession().draftStore.getState();
+  const { createFilledDraft } = useDraftActions();
+  const items = useLiveItems();
 
   function discardLocalChanges(): void {
     removeDraft(id);
-    if (events.data && events.isLive) reconcileWith(events.data);
+    if (items) reconcileWith(items);
   }
 
   function keepAsNewDraft(): string {
-    const newId = createDraft(content);
-    editDraft(newId, () => ({ content, guests }));
+    const newId = createFilledDraft(content, guests);
     discardLocalChanges();
     return newId;
   }

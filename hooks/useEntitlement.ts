@@ -1,4 +1,5 @@
 import { getEntitlement, type Entitlement } from '@/domain/entitlement';
+import { getOwnerId, type ItemDocument } from '@/domain/item';
 import { useSignedInUser } from './useAccount';
 import { useNow } from './useNow';
 import { useSession } from './useSession';
@@ -9,7 +10,7 @@ export function useEntitlement(): Entitlement {
 }
 
 /** The owner's plan covers an event, so a co-host sees no lock and is never asked to pay. */
-export function useHasPaidAccess(item: { ownerId: string } | undefined): boolean {
+export function useHasPaidAccess(item: ItemDocument | undefined): boolean {
   const { userId } = useSession();
-  return useEntitlement().isSubscribed || (item !== undefined && item.ownerId !== userId);
+  return useEntitlement().isSubscribed || (item !== undefined && getOwnerId(item) !== userId);
 }

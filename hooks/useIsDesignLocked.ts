@@ -1,10 +1,10 @@
 import { useDesigns } from './useDesigns';
 import { useHasPaidAccess } from './useEntitlement';
-import { useEvents } from './useEvents';
+import { useStoredItem } from './useItems';
 
-/** A premium design stays unlocked, after a lapse, for the event that already has it. */
-export function useIsDesignLocked(designId: string, eventId: string | undefined): boolean {
+/** A premium design stays unlocked, after a lapse, for the event or card that already has it. */
+export function useIsDesignLocked(designId: string, itemId: string | undefined): boolean {
   const design = useDesigns().data?.find(({ id }) => id === designId);
-  const event = useEvents().data?.find(({ id }) => id === eventId);
-  return !useHasPaidAccess(event) && !!design?.premium && event?.designId !== designId;
+  const item = useStoredItem(itemId);
+  return !useHasPaidAccess(item) && !!design?.premium && item?.designId !== designId;
 }

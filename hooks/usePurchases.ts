@@ -1,7 +1,10 @@
 import { useEffect, useReducer, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { MINUTE_MS } from '@/domain/primitives';
 import type { StorePrice } from '@/domain/storePrices';
+import { showToast } from '@/stores/toastStore';
+import { useSignedInUser } from './useAccount';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -47,4 +50,19 @@ export function useStorePrices(): StorePrices {
   }
 
   return { prices, retry };
+}
+
+/** Returns a function that opens the store's settings, or names the store that has the plan. */
+export function useManageSubscription(): () => void {
+  const { t } = useTranslation(['paywall', 'common']);
+  const { billing } = useServices();
+  const { tierStore, tierProductId } = useSignedInUser();
+  return () => {
+    if (tierStore && tierStore !== billing.storeId)
+      showToast({ message: t(`otherStore.${tierStore}`) });
+    else
+      billing
+        .openManagement(tierProductId)
+        .catch(() => showToast({ message: t('common:linkFailed') }));
+  };
 }

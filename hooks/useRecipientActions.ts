@@ -1,7 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDisplayName, type Recipient } from '@/domain/recipient';
-import type { NewRecipient } from '@/domain/recipientForm';
+import { getDisplayName, type NewRecipient, type Recipient } from '@/domain/recipient';
 import { addRecipients, replaceRecipient, type MergeResult } from '@/domain/recipientMerging';
 import { createId } from '@/services/device/createId';
 import { showToast } from '@/stores/toastStore';

@@ -14,6 +14,8 @@ export interface QueryObserver<Data> {
 /** A source of server data. */
 export interface Query<Data> {
   cacheKey: string;
+  /** Keeps the data out of the phone's storage. */
+  isMemoryOnly?: boolean;
   /** Validates a cached copy of the data. */
   schema: z.ZodType<Data>;
   subscribe: (observer: QueryObserver<Data>) => Unsubscribe;

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Ad } from '@/domain/ad';
 import type { CallableName, CallableRequest, CallableResponse } from '@/domain/callables';
+import type { CardDocument, CardRecipient } from '@/domain/card';
 import type { CoHost, CoHostInvitation } from '@/domain/coHost';
 import type { DeviceContact } from '@/domain/contacts';
 import type { Design, DesignTemplate } from '@/domain/design';
@@ -31,8 +32,10 @@ export type CallFunction = <Name extends CallableName>(
 ) => Promise<CallableResponse<Name>>;
 
 export interface DatabaseService {
-  queryUser: (userId: string) => Query<User>;
+  queryUser: (userId: string) => Query<User | null>;
   queryEvents: (userId: string) => Query<EventDocument[]>;
+  queryCards: (userId: string) => Query<CardDocument[]>;
+  queryCardRecipients: (cardId: string) => Query<CardRecipient[]>;
   queryGuests: (eventId: string) => Query<Guest[]>;
   queryRsvpSummary: (eventId: string) => Query<RsvpSummary>;
   queryPotluckItems: (eventId: string) => Query<PotluckItem[]>;
@@ -41,6 +44,7 @@ export interface DatabaseService {
   /** The latest `count` posts, newest first. */
   queryPosts: (eventId: string, count: number) => Query<Post[]>;
   queryCoHostInvitations: (email: string) => Query<CoHostInvitation[]>;
+  setFavorite: (userId: string, designId: string, isFavorite: boolean) => Promise<void>;
   /** The entries of `boardReadTimes` are merged into the stored ones. */
   updateUser: (userId: string, settings: Partial<UserSettings>) => Promise<void>;
 }

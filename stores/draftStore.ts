@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import { createEmptyDraft, reconcileDrafts, type Draft, type InitialContent } from '@/domain/draft';
-import type { EventDocument } from '@/domain/event';
+import { createUneditedDraft, reconcileDrafts, type Draft } from '@/domain/draft';
+import type { ItemContent, ItemDocument } from '@/domain/item';
 import { getCurrentInstant } from '@/domain/primitives';
 import { createId } from '@/services/device/createId';
 
@@ -12,13 +12,13 @@ interface DraftState {
   /** Whether the latest write to the phone's storage failed. */
   hasSaveFailed: boolean;
   /** Returns the new draft's id. */
-  createDraft: (initialContent: InitialContent) => string;
+  createDraft: (content: ItemContent) => string;
   /** Applies a change that the host made, which then needs an upload. */
   editDraft: (draftId: string, getEdit: (draft: Draft) => Edit) => void;
   recordUpload: (draftId: string, result: UploadResult) => void;
   /** Removes this phone's copy only. */
   removeDraft: (draftId: string) => void;
-  reconcileWith: (events: EventDocument[]) => void;
+  reconcileWith: (items: ItemDocument[]) => void;
 }
 
 export type DraftStore = StoreApi<DraftState>;
@@ -37,8 +37,8 @@ export function createDraftStore(initialDrafts: Draft[]): DraftStore {
       drafts: initialDrafts,
       hasSaveFailed: false,
 
-      createDraft(initialContent) {
-        const draft = createEmptyDraft(initialContent, getCurrentInstant(), createId);
+      createDraft(content) {
+        const draft = createUneditedDraft(content, getCurrentInstant(), createId);
         set(({ drafts }) => ({ drafts: [...drafts, draft] }));
         return draft.id;
       },
@@ -55,8 +55,8 @@ export function createDraftStore(initialDrafts: Draft[]): DraftStore {
       removeDraft: (draftId) =>
         set(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== draftId) })),
 
-      reconcileWith: (events) =>
-        set(({ drafts }) => ({ drafts: reconcileDrafts(drafts, events, createId) })),
+      reconcileWith: (items) =>
+        set(({ drafts }) => ({ drafts: reconcileDrafts(drafts, items, createId) })),
     };
   });
 }

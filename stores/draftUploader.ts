@@ -32,11 +32,11 @@ export function createDraftUploader(
     guests,
   }: Draft): Promise<void> {
     if (isDeleted) {
-      await callFunction('deleteDraft', { eventId: id });
+      await callFunction('deleteDraft', { draftId: id, kind: content.kind });
       removeDraft(id);
     } else {
       const { version } = await sendWithPhoto(
-        () => callFunction('uploadDraft', { eventId: id, baseVersion, revision, content, guests }),
+        () => callFunction('uploadDraft', { draftId: id, baseVersion, revision, content, guests }),
         content.photo,
         uploadPhoto,
       );

@@ -30,19 +30,20 @@ export function createQueryCache(storage: Storage): QueryCache {
     store.setState((entries) => ({ [cacheKey]: { ...entries[cacheKey], ...changes } }));
   }
 
-  function saveSnapshot(cacheKey: string, data: unknown): void {
+  function saveSnapshot({ cacheKey, isMemoryOnly }: Query<unknown>, data: unknown): void {
     const snapshot = { data, receivedAt: getCurrentInstant() };
     const isChanged = store.getState()[cacheKey]?.snapshot?.data !== data;
     updateEntry(cacheKey, { snapshot, connection: 'live' });
-    if (!isChanged) return;
+    if (!isChanged || isMemoryOnly) return;
     storage.write(SNAPSHOT_KEY_PREFIX + cacheKey, snapshot).catch((error: unknown) => {
       console.warn(`The snapshot of cacheKey "${cacheKey}" was not stored`, error);
     });
   }
 
-  function subscribeToQuery({ cacheKey, subscribe }: Query<unknown>): Unsubscribe {
-    const unsubscribe = subscribe({
-      onData: (data) => saveSnapshot(cacheKey, data),
+  function subscribeToQuery(query: Query<unknown>): Unsubscribe {
+    const { cacheKey } = query;
+    const unsubscribe = query.subscribe({
+      onData: (data) => saveSnapshot(query, data),
       onDisconnect: () => updateEntry(cacheKey, { connection: 'offline' }),
       onError: () => updateEntry(cacheKey, { connection: 'failed' }),
     });

@@ -1,4 +1,4 @@
-import { createStorage } from '@/services/device/storage';
+import { createStorage, type Storage } from '@/services/device/storage';
 import { createPhotoClient } from '@/services/photos/photoClient';
 import type { CallFunction, Services } from '@/services/services';
 import { loadDraftStore } from './draftPersistence';
@@ -20,6 +20,19 @@ export interface Session {
   clearStorage: () => Promise<void>;
 }
 
+function createUserStorage(userId: string): Storage {
+  return createStorage(`users/${userId}`);
+}
+
+/** Removes the user's drafts, cached data and photos. `storage` then ignores further writes. */
+export async function clearUserStorage(
+  userId: string,
+  services: Services,
+  storage = createUserStorage(userId),
+): Promise<void> {
+  await Promise.all([storage.destroy(), services.openPhotoFiles(userId).removeAll()]);
+}
+
 /** After `signal` aborts, the session starts no request, which would be made as the next user. */
 export async function loadSession(
   userId: string,
@@ -31,7 +44,7 @@ export async function loadSession(
       ? Promise.reject(new Error(`The session ended before the call to "${name}"`))
       : services.callFunction(name, request);
 
-  const storage = createStorage(`users/${userId}`);
+  const storage = createUserStorage(userId);
   const draftStore = await loadDraftStore(storage);
   evictOldSnapshots(storage).catch((error: unknown) =>
     console.warn('Snapshots were not evicted', error),
@@ -48,8 +61,6 @@ export async function loadSession(
     photoStore,
     purchaseStore: createPurchaseStore(userId, services.billing, callFunction),
     queryCache: createQueryCache(storage),
-    async clearStorage() {
-      await Promise.all([storage.destroy(), photoFiles.removeAll()]);
-    },
+    clearStorage: () => clearUserStorage(userId, services, storage),
   };
 }

@@ -1,6 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ChangeDesignScreen } from '@/app/stack/designs/ChangeDesignScreen';
+import { CardDetailsScreen } from '@/app/stack/cards/CardDetailsScreen';
+import { CardEditorScreen } from '@/app/stack/cards/CardEditorScreen';
+import { CardSendScreen } from '@/app/stack/cards/CardSendScreen';
+import { EditCardScreen } from '@/app/stack/cards/EditCardScreen';
+import { RescheduleCardScreen } from '@/app/stack/cards/RescheduleCardScreen';
+import { DeleteAccountScreen } from '@/app/stack/DeleteAccountScreen';
+import { CharacterScreen } from '@/app/stack/designs/CharacterScreen';
+import { CharactersScreen } from '@/app/stack/designs/CharactersScreen';
+import { ChooseDesignScreen } from '@/app/stack/designs/ChooseDesignScreen';
+import { CollectionScreen } from '@/app/stack/designs/CollectionScreen';
 import { DesignPreviewScreen } from '@/app/stack/designs/DesignPreviewScreen';
 import { DraftGuestsScreen } from '@/app/stack/drafts/DraftGuestsScreen';
 import { InvitationEditorScreen } from '@/app/stack/drafts/InvitationEditorScreen';
@@ -37,9 +46,18 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="Polls" component={PollsScreen} />
       <Stack.Screen name="Board" component={BoardScreen} getId={getEventId} />
       <Stack.Screen name="CoHosts" component={CoHostsScreen} />
+      <Stack.Screen name="CardEditor" component={CardEditorScreen} />
+      <Stack.Screen name="CardSend" component={CardSendScreen} />
+      <Stack.Screen name="CardDetails" component={CardDetailsScreen} />
+      <Stack.Screen name="EditCard" component={EditCardScreen} />
+      <Stack.Screen name="RescheduleCard" component={RescheduleCardScreen} />
+      <Stack.Screen name="Collection" component={CollectionScreen} />
+      <Stack.Screen name="Characters" component={CharactersScreen} />
+      <Stack.Screen name="Character" component={CharacterScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="DesignPreview" component={DesignPreviewScreen} />
-        <Stack.Screen name="ChangeDesign" component={ChangeDesignScreen} />
+        <Stack.Screen name="ChooseDesign" component={ChooseDesignScreen} />
 
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>

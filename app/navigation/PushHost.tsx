@@ -13,10 +13,11 @@ export function PushHost({
   navigation: NavigationContainerRef<MainRoutes>;
 }): ReactElement | null {
   const { message, dismiss } = usePushMessage(({ type, targetId }) => {
+    if (type === 'coHostInvitation' || type === 'cardFailure') return true;
     const route = navigation.isReady() ? navigation.getCurrentRoute() : undefined;
     const isSameEvent =
       !!route?.params && 'eventId' in route.params && route.params.eventId === targetId;
-    return type === 'coHostInvitation' || !isSameEvent || route.name !== EVENT_SCREENS[type];
+    return !isSameEvent || route.name !== EVENT_SCREENS[type];
   });
   if (!message) return null;
   const { type, targetId } = message;
@@ -25,6 +26,7 @@ export function PushHost({
     dismiss();
     if (type === 'coHostInvitation')
       navigation.navigate('Tabs', { screen: 'Events' }, { pop: true });
+    else if (type === 'cardFailure') navigation.navigate('CardDetails', { cardId: targetId });
     else navigation.navigate(EVENT_SCREENS[type], { eventId: targetId });
   }
 

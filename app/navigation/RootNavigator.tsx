@@ -9,7 +9,7 @@ import { EnterNameScreen } from '@/app/auth/EnterNameScreen';
 import { LaunchScreen } from '@/app/LaunchScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useUser } from '@/hooks/useAccount';
+import { useDeletionSignOut, useUser } from '@/hooks/useAccount';
 import { useAuthState } from '@/hooks/useAuthState';
 import { useCacheCleanup } from '@/hooks/useCacheCleanup';
 import { useDraftSync } from '@/hooks/useDraftSync';
@@ -26,6 +26,7 @@ function BackgroundSync(): null {
   useDraftSync();
   usePurchaseSync();
   useCacheCleanup();
+  useDeletionSignOut();
   return null;
 }
 
@@ -35,7 +36,7 @@ function SignedInNavigator(): ReactElement {
   return (
     <Screen>
       <QueryView query={user} skeleton={<LaunchScreen />}>
-        {() => <EnterNameScreen />}
+        {(data) => data && <EnterNameScreen />}
       </QueryView>
     </Screen>
   );

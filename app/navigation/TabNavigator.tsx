@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { AccountScreen } from '@/app/tabs/account/AccountScreen';
-import { CardsScreen } from '@/app/tabs/CardsScreen';
+import { CardsScreen } from '@/app/tabs/cards/CardsScreen';
 import { CatalogueScreen } from '@/app/tabs/CatalogueScreen';
 import { EventsScreen } from '@/app/tabs/events/EventsScreen';
 import type { TabRoutes } from './routes';

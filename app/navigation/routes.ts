@@ -5,8 +5,11 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { RecipientSource } from '@/components/guests/RecipientSheets';
-import type { DesignCategory } from '@/domain/designCategories';
+import type { CatalogueFilter } from '@/domain/catalogueFilter';
+import type { DesignCategory, DesignCollection, DesignKind } from '@/domain/designCategories';
+import type { ContentChanges } from '@/domain/item';
 import type { PaidFeature } from '@/domain/plans';
+import type { Recipient } from '@/domain/recipient';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -16,22 +19,31 @@ export type AuthRoutes = {
 export type TabRoutes = {
   Events: undefined;
   Cards: undefined;
-  Catalogue: { category: DesignCategory } | undefined;
+  Catalogue: Partial<CatalogueFilter> | undefined;
   Account: undefined;
 };
 
-/** An open editor whose design is being replaced. */
-export interface DesignReplacement {
-  editor: 'InvitationEditor' | 'EditEvent';
-  /** The id of the draft or the event. */
-  targetId: string;
-}
+/** What a chosen design is for, if not an empty draft. */
+export type DesignTarget =
+  // It replaces the design in an open editor of the draft, event or card `targetId`.
+  | { editor: 'InvitationEditor' | 'CardEditor' | 'EditEvent' | 'EditCard'; targetId: string }
+  // It starts a draft that has these values.
+  | { editor: null; content: ContentChanges; guests: Recipient[] };
 
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Without `replacement`, using the design starts a new draft. */
-  DesignPreview: { designId: string; replacement?: DesignReplacement };
-  ChangeDesign: { replacement: DesignReplacement };
+  DesignPreview: { designId: string; target?: DesignTarget };
+  ChooseDesign: { kind: DesignKind; category?: DesignCategory; target: DesignTarget };
+  Collection: { filter: CatalogueFilter & { collection: DesignCollection }; target?: DesignTarget };
+  Characters: { kind: DesignKind; target?: DesignTarget };
+  Character: { name: string; kind: DesignKind; target?: DesignTarget };
+  CardEditor: { draftId: string };
+  CardSend: { draftId: string };
+  CardDetails: { cardId: string };
+  /** `designId` is a replacement that is not saved yet. */
+  EditCard: { cardId: string; designId?: string };
+  RescheduleCard: { cardId: string };
+  DeleteAccount: undefined;
   InvitationEditor: { draftId: string; showsErrors?: boolean };
   DraftGuests: { draftId: string };
 
@@ -61,3 +73,7 @@ export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   MainScreenProps<'Tabs'>
 >;
+
+export function getEditorRoute(kind: DesignKind): 'CardEditor' | 'InvitationEditor' {
+  return kind === 'card' ? 'CardEditor' : 'InvitationEditor';
+}

@@ -11,14 +11,14 @@ import { AdSlot } from './AdSlot';
 
 export function CatalogueScreen({ navigation, route }: TabScreenProps<'Catalogue'>): ReactElement {
   const { t } = useTranslation();
-  const search = useCatalogueSearch();
+  const search = useCatalogueSearch({ kind: 'invitation' });
   const { isSubscribed } = useEntitlement();
   const tabBarInset = useTabBarInset();
   const [appliedParams, setAppliedParams] = useState<typeof route.params>();
 
   if (route.params && route.params !== appliedParams) {
     setAppliedParams(route.params);
-    search.resetFilter({ category: route.params.category });
+    search.resetFilter({ kind: 'invitation', ...route.params });
   }
 
   return (
@@ -30,9 +30,13 @@ export function CatalogueScreen({ navigation, route }: TabScreenProps<'Catalogue
             {t('tabs.Catalogue')}
           </Text>
         }
+        canChangeKind
         isSubscribed={isSubscribed}
         bottomInset={isSubscribed ? tabBarInset : 0}
         onSelect={({ id }) => navigation.navigate('DesignPreview', { designId: id })}
+        onOpenCollection={(collection) =>
+          navigation.navigate('Collection', { filter: { ...search.filter, collection } })
+        }
       />
       {!isSubscribed && <AdSlot />}
     </Screen>

@@ -25,6 +25,7 @@ const BUNDLED_DESIGN_IDS = [
   'hand-tied',
   'posy-of-thanks',
   'cake-for-you',
+  'roses-for-mom',
 ];
 
 const bundledDesignSchema = designSchema.omit({ svgTemplateUrl: true, thumbUrl: true });

@@ -6,19 +6,24 @@ import { Button } from '@/components/ui/Button';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Message } from '@/components/ui/Message';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import type { NewRecipient } from '@/domain/recipientForm';
+import type { NewRecipient, RecipientRole } from '@/domain/recipient';
 import { useContacts } from '@/hooks/useContacts';
 import { useServices } from '@/hooks/useServices';
 import { ContactPicker } from './ContactPicker';
 import type { ContactSelection } from './SelectionChips';
 
 interface ContactImportSheetProps {
+  role: RecipientRole;
   onImport: (recipients: NewRecipient[]) => void;
   onClose: () => void;
 }
 
 /** Asks for access to the address book, and lets the user tick people in it. */
-export function ContactImportSheet({ onImport, onClose }: ContactImportSheetProps): ReactElement {
+export function ContactImportSheet({
+  role,
+  onImport,
+  onClose,
+}: ContactImportSheetProps): ReactElement {
   const { t } = useTranslation(['contacts', 'common']);
   const { system } = useServices();
   const { state, retry, extendAccess } = useContacts();
@@ -53,6 +58,7 @@ export function ContactImportSheet({ onImport, onClose }: ContactImportSheetProp
       default:
         return (
           <ContactPicker
+            role={role}
             selections={selections}
             onChangeSelections={setSelections}
             contacts={state.contacts}

@@ -16,13 +16,14 @@ import {
   type ContactAddress,
   type SearchableContact,
 } from '@/domain/contacts';
-import type { NewRecipient } from '@/domain/recipientForm';
+import type { NewRecipient, RecipientRole } from '@/domain/recipient';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { AddressSheet } from './AddressSheet';
 import { ContactRow } from './ContactRow';
 import { SelectionChips, type ContactSelection } from './SelectionChips';
 
 interface ContactPickerProps {
+  role: RecipientRole;
   contacts: SearchableContact[];
   selections: ContactSelection[];
   onChangeSelections: (selections: ContactSelection[]) => void;
@@ -33,6 +34,7 @@ interface ContactPickerProps {
 
 /** The App Store's guidelines forbid a "select all" control and a preselection here. */
 export function ContactPicker({
+  role,
   contacts,
   selections,
   onChangeSelections,
@@ -95,7 +97,7 @@ export function ContactPicker({
           <IconLabel icon={ShieldCheckIcon} label={t('privacy')} />
         </View>
         <Button
-          label={t('add', { count: selections.length })}
+          label={t(`add.${role}`, { count: selections.length })}
           isDisabled={selections.length === 0}
           onPress={() =>
             onImport(

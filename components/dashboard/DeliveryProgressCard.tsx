@@ -37,7 +37,7 @@ export function DeliveryProgressCard({
       <Banner
         tone="success"
         icon={CircleCheckIcon}
-        title={t('delivery.done', { count: sentCount })}
+        title={t(`delivery.done.${event.kind}`, { count: sentCount })}
         message={t('delivery.doneMessage')}
       />
     ) : null;

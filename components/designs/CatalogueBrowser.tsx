@@ -1,42 +1,44 @@
-import SearchXIcon from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Message } from '@/components/ui/Message';
 import { QueryView, StaleDataBanner } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column, Row } from '@/components/ui/Stack';
 import { GUTTER, SPACING } from '@/constants/layout';
-import { filterCompositions } from '@/domain/catalogueSearch';
 import type { Design } from '@/domain/design';
+import type { DesignCollection } from '@/domain/designCategories';
 import type { CatalogueSearch } from '@/hooks/useCatalogueSearch';
-import { CategoryChips, KindTabs } from './CatalogueFilters';
+import { CategoryChips, KindTabs, RefinementChips } from './CatalogueFilters';
 import { CollectionCarousel } from './CollectionCarousel';
 import { DesignGrid, DesignGridSkeleton } from './DesignGrid';
+import { NoResults } from './NoResults';
 
 interface CatalogueBrowserProps {
   search: CatalogueSearch;
   /** Placed before the search field. */
   leading: ReactNode;
+  canChangeKind: boolean;
   isSubscribed: boolean;
   bottomInset: number;
   onSelect: (design: Design) => void;
+  onOpenCollection: (collection: DesignCollection) => void;
 }
 
 export function CatalogueBrowser({
   search,
   leading,
+  canChangeKind,
   isSubscribed,
   bottomInset,
   onSelect,
+  onOpenCollection,
 }: CatalogueBrowserProps): ReactElement {
   const { t } = useTranslation('catalogue');
-  const { catalogue, query, matches, filter, setQuery, setFilter, resetFilter } = search;
+  const { catalogue, query, results, filter, setQuery, setFilter } = search;
 
   const header = (
-    <Column gap="md" style={styles.gridHeader}>
+    <Column gap="sm" style={styles.gridHeader}>
       {catalogue.problem && (
         <View style={styles.banner}>
           {catalogue.problem === 'offline' ? (
@@ -46,17 +48,11 @@ export function CatalogueBrowser({
           )}
         </View>
       )}
-      <CollectionCarousel designs={matches} filter={filter} onChange={setFilter} />
+      {!query && !filter.isFavorite && (
+        <CollectionCarousel designs={results} onSelect={onOpenCollection} />
+      )}
+      <RefinementChips designs={catalogue.data ?? []} filter={filter} onChange={setFilter} />
     </Column>
-  );
-  const noResults = (
-    <Message icon={SearchXIcon} title={t('noResults.title')} message={t('noResults.message')}>
-      <Button
-        label={t('noResults.reset')}
-        variant="tinted"
-        onPress={() => resetFilter({ kind: filter.kind })}
-      />
-    </Message>
   );
 
   return (
@@ -75,13 +71,13 @@ export function CatalogueBrowser({
       <QueryView query={catalogue} skeleton={<DesignGridSkeleton />}>
         {(designs) => (
           <>
-            <KindTabs designs={designs} filter={filter} onChange={setFilter} />
+            {canChangeKind && <KindTabs designs={designs} filter={filter} onChange={setFilter} />}
             <CategoryChips designs={designs} filter={filter} onChange={setFilter} />
             <DesignGrid
-              designs={filterCompositions(matches, filter)}
+              designs={results}
               resultKey={[query, filter.kind, filter.category].join()}
               header={header}
-              emptyState={noResults}
+              emptyState={<NoResults search={search} canChangeKind={canChangeKind} />}
               isSubscribed={isSubscribed}
               bottomInset={bottomInset}
               onSelect={onSelect}
@@ -95,6 +91,6 @@ export function CatalogueBrowser({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: SPACING.xs },
-  gridHeader: { paddingBottom: SPACING.lg },
+  gridHeader: { paddingBottom: SPACING.md },
   banner: { paddingHorizontal: GUTTER },
 });

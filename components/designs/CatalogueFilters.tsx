@@ -1,23 +1,37 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import GiftIcon from 'lucide-react-native/icons/gift';
+import HeartIcon from 'lucide-react-native/icons/heart';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Carousel } from '@/components/ui/Carousel';
 import { Chip } from '@/components/ui/Chip';
 import { Tabs } from '@/components/ui/Tabs';
 import { SPACING } from '@/constants/layout';
-import type { CatalogueFilter } from '@/domain/catalogueSearch';
 import type { Design } from '@/domain/design';
-import { DESIGN_CATEGORIES, DESIGN_KINDS, type DesignCategory } from '@/domain/designCategories';
+import {
+  DESIGN_CATEGORIES,
+  DESIGN_KINDS,
+  DESIGN_SUBCATEGORIES,
+  type DesignCategory,
+} from '@/domain/designCategories';
+import type { BrowserFilter } from '@/hooks/useCatalogueSearch';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 /** Leaves part of the previous chip visible when the selected one is scrolled into view. */
 const SCROLL_MARGIN = 96;
 
-export interface FilterProps {
+const TOGGLES = [
+  { name: 'isFree', labelKey: 'free', icon: GiftIcon },
+  { name: 'hasPhoto', labelKey: 'photo', icon: ImageIcon },
+  { name: 'isFavorite', labelKey: 'favorites', icon: HeartIcon },
+] as const;
+
+interface FilterProps {
   /** Only the values that these designs have are offered. */
   designs: Design[];
-  filter: CatalogueFilter;
-  onChange: (filter: CatalogueFilter) => void;
+  filter: BrowserFilter;
+  onChange: (filter: BrowserFilter) => void;
 }
 
 export function KindTabs({ designs, filter, onChange }: FilterProps): ReactElement | null {
@@ -28,7 +42,9 @@ export function KindTabs({ designs, filter, onChange }: FilterProps): ReactEleme
     <Tabs
       options={kinds.map((kind) => ({ value: kind, label: t(`kinds.${kind}`) }))}
       value={filter.kind}
-      onChange={(kind) => onChange({ kind, category: null, collection: null })}
+      onChange={(kind) =>
+        onChange({ ...filter, kind, category: undefined, subcategory: undefined })
+      }
     />
   );
 }
@@ -38,11 +54,12 @@ export function CategoryChips({ designs, filter, onChange }: FilterProps): React
   const carousel = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<DesignCategory, number>>>({});
   const selectedOffset = (filter.category && offsets[filter.category]) ?? 0;
-  const categories = DESIGN_CATEGORIES.filter((category) =>
-    designs.some((design) => design.kind === filter.kind && design.category === category),
-  );
-  const selectCategory = (category: DesignCategory | null): void =>
-    onChange({ ...filter, category, collection: null });
+  const categories = useMemo(() => {
+    const offered = new Set(designs.map(({ kind, category }) => kind === filter.kind && category));
+    return DESIGN_CATEGORIES.filter((category) => offered.has(category));
+  }, [designs, filter.kind]);
+  const selectCategory = (category?: DesignCategory): void =>
+    onChange({ ...filter, category, subcategory: undefined });
 
   useEffect(() => {
     carousel.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
@@ -53,7 +70,7 @@ export function CategoryChips({ designs, filter, onChange }: FilterProps): React
       <Chip
         label={t('allCategories')}
         isSelected={!filter.category}
-        onPress={() => selectCategory(null)}
+        onPress={() => selectCategory()}
       />
       {categories.map((category) => (
         <View
@@ -71,6 +88,55 @@ export function CategoryChips({ designs, filter, onChange }: FilterProps): React
         </View>
       ))}
     </Carousel>
+  );
+}
+
+/** The switches for free, photo and favourite designs, and the subdivisions of the category. */
+export function RefinementChips({ designs, filter, onChange }: FilterProps): ReactElement {
+  const { t } = useTranslation('catalogue');
+  const subcategories = useMemo(() => {
+    const offered = new Set(
+      designs.map(
+        ({ kind, category, subcategory }) =>
+          kind === filter.kind && category === filter.category && subcategory,
+      ),
+    );
+    return DESIGN_SUBCATEGORIES.filter((subcategory) => offered.has(subcategory));
+  }, [designs, filter.kind, filter.category]);
+
+  return (
+    <View>
+      {subcategories.length > 1 && (
+        <Carousel>
+          {subcategories.map((subcategory) => (
+            <Chip
+              key={subcategory}
+              role="checkbox"
+              label={t(`subcategories.${subcategory}`)}
+              isSelected={subcategory === filter.subcategory}
+              onPress={() =>
+                onChange({
+                  ...filter,
+                  subcategory: subcategory === filter.subcategory ? undefined : subcategory,
+                })
+              }
+            />
+          ))}
+        </Carousel>
+      )}
+      <Carousel>
+        {TOGGLES.map(({ name, labelKey, icon }) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={t(`filters.${labelKey}`)}
+            icon={icon}
+            isSelected={filter[name] ?? false}
+            onPress={() => onChange({ ...filter, [name]: !filter[name] })}
+          />
+        ))}
+      </Carousel>
+    </View>
   );
 }
 

@@ -1,48 +1,45 @@
-import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Carousel } from '@/components/ui/Carousel';
 import { TintGradient } from '@/components/ui/Gradients';
-import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { ACCENT_TONES } from '@/constants/colors';
+import { ACCENT_TONES, type Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { filterCompositions } from '@/domain/catalogueSearch';
-import { DESIGN_COLLECTIONS } from '@/domain/designCategories';
-import { useTheme } from '@/hooks/useTheme';
-import type { FilterProps } from './CatalogueFilters';
+import type { Design } from '@/domain/design';
+import { DESIGN_COLLECTIONS, type DesignCollection } from '@/domain/designCategories';
 import { DesignThumbnail } from './DesignThumbnail';
 
-/** A tile for each collection that has matching designs. Pressing the selected one clears it. */
-export function CollectionCarousel({ designs, filter, onChange }: FilterProps): ReactElement {
+interface CollectionCarouselProps {
+  designs: Design[];
+  onSelect: (collection: DesignCollection) => void;
+}
+
+export function getCollectionTone(collection: DesignCollection): Tone {
+  return ACCENT_TONES[DESIGN_COLLECTIONS.indexOf(collection) % ACCENT_TONES.length] ?? 'primary';
+}
+
+/** A tile for each collection that `designs` include. */
+export function CollectionCarousel({ designs, onSelect }: CollectionCarouselProps): ReactElement {
   const { t } = useTranslation('catalogue');
-  const { colors } = useTheme();
-  const compositions = filterCompositions(designs, { ...filter, collection: null });
 
   return (
     <Carousel>
-      {DESIGN_COLLECTIONS.map((collection, index) => {
-        const members = compositions.filter((design) => design.collection === collection);
-        const isSelected = collection === filter.collection;
-        if (members.length === 0 && !isSelected) return null;
+      {DESIGN_COLLECTIONS.map((collection) => {
+        const members = designs.filter((design) => design.collection === collection);
+        if (members.length === 0) return null;
         const title = t(`collections.${collection}`);
         const caption = t('designCount', { count: members.length });
 
         return (
           <Pressable
             key={collection}
-            role="checkbox"
             aria-label={`${title}, ${caption}`}
-            aria-checked={isSelected}
-            onPress={() => onChange({ ...filter, collection: isSelected ? null : collection })}
+            onPress={() => onSelect(collection)}
           >
-            <TintGradient
-              tone={ACCENT_TONES[index % ACCENT_TONES.length] ?? 'primary'}
-              style={[styles.tile, isSelected && { borderColor: colors.primary }]}
-            >
+            <TintGradient tone={getCollectionTone(collection)} style={styles.tile}>
               <Row>
                 {members[1] && (
                   <View style={styles.backCard}>
@@ -59,7 +56,6 @@ export function CollectionCarousel({ designs, filter, onChange }: FilterProps): 
                   {caption}
                 </Text>
               </Column>
-              {isSelected && <Icon icon={XIcon} color="primary" size={16} />}
             </TintGradient>
           </Pressable>
         );

@@ -1,3 +1,4 @@
+import HeartIcon from 'lucide-react-native/icons/heart';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MailOpenIcon from 'lucide-react-native/icons/mail-open';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
@@ -7,22 +8,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconLabel } from '@/components/ui/IconLabel';
+import { Pressable } from '@/components/ui/Pressable';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { GUTTER, SPACING } from '@/constants/layout';
+import { GUTTER, SIZES, SPACING } from '@/constants/layout';
 import type { Design } from '@/domain/design';
+import { formatNameList } from '@/domain/personNames';
 import { useTheme } from '@/hooks/useTheme';
 import { ColorwayPicker } from './ColorwayPicker';
 
 interface DesignDetailsProps {
   design: Design;
   colorways: Design[];
+  isFavorite: boolean;
+  onToggleFavorite: () => void;
   onSelectColorway: (design: Design) => void;
 }
 
 export function DesignDetails({
   design,
   colorways,
+  isFavorite,
+  onToggleFavorite,
   onSelectColorway,
 }: DesignDetailsProps): ReactElement {
   const { t } = useTranslation('catalogue');
@@ -46,10 +53,36 @@ export function DesignDetails({
           ) : (
             <Badge label={t('free')} tone="success" />
           )}
+          <Pressable
+            role="checkbox"
+            aria-label={t('favorites.toggle')}
+            aria-checked={isFavorite}
+            onPress={onToggleFavorite}
+            style={styles.heart}
+          >
+            <HeartIcon
+              size={24}
+              color={isFavorite ? colors.rsvpNo : colors.textMuted}
+              fill={isFavorite ? colors.rsvpNo : 'none'}
+            />
+          </Pressable>
         </Row>
         <Text variant="subhead" color="textMuted">
           {design.collection ? `${t(`collections.${design.collection}`)} · ${occasion}` : occasion}
         </Text>
+        {design.characters.length > 0 && (
+          <Text variant="footnote" color="textMuted">
+            {t('preview.starring', {
+              names: formatNameList(design.characters),
+              world: design.theme,
+            })}
+          </Text>
+        )}
+        {design.license && (
+          <Text variant="footnote" color="textMuted">
+            {design.license.credit}
+          </Text>
+        )}
       </Column>
       {colorways.length > 1 && (
         <View style={sectionStyle}>
@@ -70,6 +103,14 @@ export function DesignDetails({
 
 const styles = StyleSheet.create({
   details: { paddingHorizontal: GUTTER, paddingTop: SPACING.xl },
+  heart: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    margin: -SPACING.sm,
+    marginLeft: -SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   section: { borderTopWidth: 1, paddingTop: SPACING.md },
   features: { flexWrap: 'wrap', columnGap: SPACING.lg },
 });

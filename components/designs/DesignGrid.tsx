@@ -16,9 +16,9 @@ const SKELETON_TILE_COUNT = 6;
 interface DesignGridProps {
   designs: Design[];
   /** The grid scrolls to its top when this changes. */
-  resultKey: string;
+  resultKey?: string;
   header: ReactElement;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
   isSubscribed: boolean;
   bottomInset: number;
   onSelect: (design: Design) => void;

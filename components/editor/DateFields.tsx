@@ -11,6 +11,8 @@ import type { Instant } from '@/domain/primitives';
 export interface ScheduleFieldProps {
   schedule: Schedule;
   errors: ContentErrors;
+  /** The event is then all day until the host adds a time. */
+  isTimeOptional?: boolean;
   now: Instant;
   onChange: (schedule: Schedule) => void;
 }
@@ -18,12 +20,14 @@ export interface ScheduleFieldProps {
 export function EventDateField({
   schedule,
   errors,
+  isTimeOptional = false,
   now,
   onChange,
 }: ScheduleFieldProps): ReactElement {
   const { t } = useTranslation('editor');
   const today = toLocalDateTime(now, schedule.timeZone).date;
   const { date, startTime } = toLocalSchedule(schedule);
+  const isAllDay = date === null ? isTimeOptional : schedule.allDayDate !== null;
   return (
     <DateTimeField
       label={t('fields.date.label')}
@@ -36,7 +40,7 @@ export function EventDateField({
         value: { date: date && date > today ? date : today, time: startTime },
         minimumDate: today,
       }}
-      onChange={(value) => onChange(changeSchedule(schedule, { date: value.date }))}
+      onChange={(value) => onChange(changeSchedule(schedule, { date: value.date, isAllDay }))}
     />
   );
 }

@@ -4,20 +4,28 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardViewer } from '@/components/designs/CardViewer';
+import { EnvelopeScene } from '@/components/designs/EnvelopeScene';
 import { AspectFit } from '@/components/ui/AspectFit';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { CARD_ASPECT_RATIO, GUTTER, SPACING } from '@/constants/layout';
+import type { DesignColors } from '@/domain/design';
 import { useIsKeyboardVisible } from '@/hooks/useBottomInset';
 
 interface EditorPreviewProps {
+  /** Places the card in front of its envelope while the keyboard is closed. */
+  envelopeColors?: DesignColors;
   onChangeDesign: () => void;
   /** The card. */
   children: ReactNode;
 }
 
 /** Shows the whole card in the space above the form, which shrinks when the keyboard opens. */
-export function EditorPreview({ onChangeDesign, children }: EditorPreviewProps): ReactElement {
+export function EditorPreview({
+  envelopeColors,
+  onChangeDesign,
+  children,
+}: EditorPreviewProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -27,9 +35,15 @@ export function EditorPreview({ onChangeDesign, children }: EditorPreviewProps):
       {!isKeyboardVisible && (
         <IconButton label={t('changeDesign')} icon={PaletteIcon} onPress={onChangeDesign} />
       )}
-      <AspectFit aspectRatio={CARD_ASPECT_RATIO} style={styles.card}>
-        {children}
-      </AspectFit>
+      {envelopeColors && !isKeyboardVisible ? (
+        <EnvelopeScene colors={envelopeColors} style={styles.card}>
+          {children}
+        </EnvelopeScene>
+      ) : (
+        <AspectFit aspectRatio={CARD_ASPECT_RATIO} style={styles.card}>
+          {children}
+        </AspectFit>
+      )}
       {!isKeyboardVisible && (
         <IconButton
           label={t('common:enlargeCard')}

@@ -29,6 +29,7 @@ export function InvitationForm({
 }: InvitationFormProps): ReactElement {
   const { t } = useTranslation('editor');
   const scheduleProps = { schedule: content, errors, now, onChange };
+  const isSaveTheDate = content.kind === 'saveTheDate';
 
   function getTextProps(
     name: 'title' | 'location' | 'hostName' | 'details',
@@ -36,7 +37,8 @@ export function InvitationForm({
   ): TextFieldProps {
     return {
       label: t(`fields.${name}.label`),
-      placeholder: t(`fields.${name}.placeholder`),
+      placeholder:
+        isSaveTheDate && name === 'location' ? t('optional') : t(`fields.${name}.placeholder`),
       value: content[name],
       error: errors[name],
       onChangeText: (text) => onChange({ [name]: text }),
@@ -49,8 +51,8 @@ export function InvitationForm({
     <FieldGroup>
       <TextField {...getTextProps('title', 'title')} maxLength={LIMITS.titleLength} />
       <FieldRow>
-        <EventDateField {...scheduleProps} />
-        <TimeField {...scheduleProps} />
+        <EventDateField {...scheduleProps} isTimeOptional={isSaveTheDate} />
+        <TimeField {...scheduleProps} isTimeOptional={isSaveTheDate} />
       </FieldRow>
       <TextField
         {...getTextProps('location', 'location')}
@@ -65,7 +67,7 @@ export function InvitationForm({
           maxLength={LIMITS.nameLength}
           autoCapitalize="words"
         />
-        <DeadlineField {...scheduleProps} />
+        {!isSaveTheDate && <DeadlineField {...scheduleProps} />}
       </FieldRow>
       <TextField {...getTextProps('details', null)} maxLength={LIMITS.detailsLength} multiline />
     </FieldGroup>

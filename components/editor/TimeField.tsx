@@ -6,6 +6,7 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldGroup, FieldRow } from '@/components/ui/FieldGroup';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { formatTime, formatTimeRange } from '@/domain/dateFormat';
 import { changeSchedule, toLocalSchedule } from '@/domain/eventSchedule';
 import { toLocalDateTime } from '@/domain/localDateTime';
@@ -54,7 +55,8 @@ function StartAndEndFields({
 /** Shows the time range, and opens a sheet with the date, start, end and time zone. */
 export function TimeField(props: ScheduleFieldProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
-  const { schedule, errors, onChange } = props;
+  const { schedule, errors, isTimeOptional, onChange } = props;
+  const startsAt = schedule.allDayDate ? null : schedule.startsAt;
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
 
@@ -64,9 +66,9 @@ export function TimeField(props: ScheduleFieldProps): ReactElement {
         label={t('fields.time.label', {
           zone: getTimeZoneLabel(schedule.timeZone).replace(/ Time$/, ''),
         })}
-        placeholder={t('fields.time.placeholder')}
+        placeholder={t(isTimeOptional ? 'optional' : 'fields.time.placeholder')}
         icon={ClockIcon}
-        displayValue={schedule.startsAt && formatTimeRange(schedule)}
+        displayValue={startsAt && formatTimeRange(schedule)}
         error={errors.endsAt}
         onPress={() => setIsOpen(true)}
       />
@@ -78,7 +80,15 @@ export function TimeField(props: ScheduleFieldProps): ReactElement {
         >
           <FieldGroup>
             <EventDateField {...props} />
-            {schedule.startsAt && <StartAndEndFields {...props} startsAt={schedule.startsAt} />}
+            {isTimeOptional && schedule.startsAt !== null && (
+              <SwitchRow
+                title={t('time.hasTime')}
+                description={t('time.hasTimeDescription')}
+                value={startsAt !== null}
+                onChange={(hasTime) => onChange(changeSchedule(schedule, { isAllDay: !hasTime }))}
+              />
+            )}
+            {startsAt && <StartAndEndFields {...props} startsAt={startsAt} />}
             <TimeZoneField
               timeZone={schedule.timeZone}
               onChange={(timeZone) => onChange(changeSchedule(schedule, { timeZone }))}

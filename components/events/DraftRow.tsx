@@ -5,17 +5,15 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ItemThumbnail } from '@/components/designs/ItemCard';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/layout';
-import { formatZonedDate } from '@/domain/dateFormat';
-import type { DesignTemplate } from '@/domain/design';
 import { hasLocalChanges, type Draft } from '@/domain/draft';
 import { EventRowFrame } from './EventRow';
-import { InvitationCard } from './InvitationCard';
 
 const STATE_BADGES = {
   uploaded: { tone: 'primary', icon: PencilIcon },
@@ -25,7 +23,8 @@ const STATE_BADGES = {
 
 interface DraftRowProps {
   draft: Draft;
-  template: DesignTemplate | undefined;
+  title: string;
+  description: string;
   onPress: () => void;
   onDelete: () => void;
 }
@@ -35,22 +34,20 @@ function getUploadState(draft: Draft): keyof typeof STATE_BADGES {
   return hasLocalChanges(draft) ? 'localOnly' : 'uploaded';
 }
 
-export function DraftRow({ draft, template, onPress, onDelete }: DraftRowProps): ReactElement {
-  const { t } = useTranslation(['events', 'common']);
-  const { content, guests } = draft;
-  const title = content.title.trim() || t('draft.untitled');
-  const date = content.startsAt
-    ? formatZonedDate(content.startsAt, content.timeZone, 'short')
-    : t('draft.noDate');
-  const description = `${date} · ${t('common:guestCount', { count: guests.length })}`;
+export function DraftRow({
+  draft,
+  title,
+  description,
+  onPress,
+  onDelete,
+}: DraftRowProps): ReactElement {
+  const { t } = useTranslation('events');
   const state = getUploadState(draft);
 
   return (
     <View style={styles.row}>
       <Pressable aria-label={`${title}, ${t(`draft.${state}`)}, ${description}`} onPress={onPress}>
-        <EventRowFrame
-          card={<InvitationCard content={content} template={template} shadow="thumbnail" />}
-        >
+        <EventRowFrame card={<ItemThumbnail content={draft.content} />}>
           <Column style={styles.lines}>
             <Text variant="headline" numberOfLines={2}>
               {title}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ItemCard } from '@/components/designs/ItemCard';
 import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { Confetti } from '@/components/ui/Confetti';
 import { HeroGradient } from '@/components/ui/Gradients';
@@ -8,12 +9,11 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
-import { formatDateAtTime } from '@/domain/dateFormat';
+import { formatStart } from '@/domain/dateFormat';
 import { countDaysUntilStart } from '@/domain/eventStatus';
 import { useTheme } from '@/hooks/useTheme';
 import type { EventItemProps } from './EventRow';
-import { InvitationCard } from './InvitationCard';
-import { formatStatusCounts, RsvpSummaryView } from './RsvpSummaryView';
+import { describeSummary, RsvpSummaryView, SaveTheDateSummary } from './RsvpSummaryView';
 
 function Countdown({ dayCount }: { dayCount: number }): ReactElement {
   const { t } = useTranslation('events');
@@ -46,11 +46,11 @@ export function EventHero({
 }: EventItemProps): ReactElement {
   const { t } = useTranslation('events');
   const { colors, shadows } = useTheme();
-  const start = formatDateAtTime(event.startsAt, event.timeZone, 'short');
+  const start = formatStart(event, 'short');
 
   return (
     <Pressable
-      aria-label={[t('hero.overline'), event.title, start, ...formatStatusCounts(summary)].join(
+      aria-label={[t('hero.overline'), event.title, start, ...describeSummary(event, summary)].join(
         ', ',
       )}
       onPress={onPress}
@@ -60,7 +60,7 @@ export function EventHero({
         <View style={[styles.disc, { backgroundColor: colors.heroHighlight }]} />
         <Confetti arrangement="trailingEdge" />
         <View style={styles.card}>
-          <InvitationCard content={event} template={template} />
+          <ItemCard content={event} template={template} />
         </View>
         <Column fill gap="md" style={styles.details}>
           <Column gap="xs">
@@ -78,7 +78,11 @@ export function EventHero({
         </Column>
       </HeroGradient>
       <View style={styles.summary}>
-        <RsvpSummaryView summary={summary} />
+        {event.kind === 'saveTheDate' ? (
+          <SaveTheDateSummary summary={summary} />
+        ) : (
+          <RsvpSummaryView summary={summary} />
+        )}
       </View>
     </Pressable>
   );

@@ -3,6 +3,7 @@ import UsersIcon from 'lucide-react-native/icons/users-round';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ItemCard } from '@/components/designs/ItemCard';
 import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { Badge } from '@/components/ui/Badge';
 import { Pressable } from '@/components/ui/Pressable';
@@ -17,8 +18,7 @@ import { getCurrentStatus } from '@/domain/eventStatus';
 import { joinLines } from '@/domain/joinLines';
 import type { Instant } from '@/domain/primitives';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
-import { InvitationCard } from './InvitationCard';
-import { CompactRsvpSummary, formatStatusCounts } from './RsvpSummaryView';
+import { CompactRsvpSummary, describeSummary, SaveTheDateSummary } from './RsvpSummaryView';
 
 export interface EventItemProps {
   event: PublishedEvent;
@@ -57,6 +57,7 @@ export function EventRow({
 }: EventItemProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const isCancelled = event.status === 'cancelled';
+  const Summary = event.kind === 'saveTheDate' ? SaveTheDateSummary : CompactRsvpSummary;
   const title = joinLines(event.title);
   const date = formatZonedDate(
     event.startsAt,
@@ -68,13 +69,11 @@ export function EventRow({
       aria-label={[
         title,
         date,
-        ...(isCancelled ? [t('status.cancelled')] : formatStatusCounts(summary)),
+        ...(isCancelled ? [t('status.cancelled')] : describeSummary(event, summary)),
       ].join(', ')}
       onPress={onPress}
     >
-      <EventRowFrame
-        card={<InvitationCard content={event} template={template} shadow="thumbnail" />}
-      >
+      <EventRowFrame card={<ItemCard content={event} template={template} shadow="thumbnail" />}>
         <Row gap="sm">
           <Column fill>
             <Text variant="headline" numberOfLines={2}>
@@ -85,7 +84,7 @@ export function EventRow({
             {date}
           </Text>
         </Row>
-        {!isCancelled && <CompactRsvpSummary summary={summary} />}
+        {!isCancelled && <Summary summary={summary} />}
         {(isCancelled || isCoHost) && (
           <Row gap="xs">
             {isCancelled && (

@@ -1,12 +1,15 @@
+import CalendarHeartIcon from 'lucide-react-native/icons/calendar-heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Span, Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
+import type { PublishedEvent } from '@/domain/event';
 import { RSVP_STATUSES, type RsvpStatus } from '@/domain/rsvp';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
 import { useTheme } from '@/hooks/useTheme';
@@ -25,10 +28,34 @@ interface RsvpSummaryProps {
 }
 
 /** Returns "14 Yes", "2 Maybe", "3 No" and "5 Pending". */
-export function formatStatusCounts(summary: RsvpSummary | undefined): string[] {
+function formatStatusCounts(summary: RsvpSummary | undefined): string[] {
   return summary
     ? RSVP_STATUSES.map((status) => `${summary[status]} ${translate(`common:rsvp.${status}`)}`)
     : [];
+}
+
+/** Returns what a screen reader says of an event's replies. */
+export function describeSummary(
+  { kind }: PublishedEvent,
+  summary: RsvpSummary | undefined,
+): string[] {
+  return kind === 'saveTheDate'
+    ? [translate('dashboard:saveTheDate.label')]
+    : formatStatusCounts(summary);
+}
+
+export function SaveTheDateSummary({ summary }: RsvpSummaryProps): ReactElement {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'saveTheDate' });
+  return (
+    <Row style={styles.legend}>
+      <Badge label={t('label')} tone="orange" icon={CalendarHeartIcon} />
+      {summary && (
+        <Text variant="footnote" color="textMuted">
+          {t('sentTo', { count: summary.pending })}
+        </Text>
+      )}
+    </Row>
+  );
 }
 
 function RsvpBar({ summary, height }: RsvpSummaryProps & { height: number }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ItemThumbnail } from '@/components/designs/ItemCard';
 import { HeroGradient } from '@/components/ui/Gradients';
 import { Row } from '@/components/ui/Stack';
 import { RADII, SPACING } from '@/constants/layout';
 import type { PublishedEvent } from '@/domain/event';
-import { EventThumbnail } from './InvitationCard';
 
 /** The summary at the top of an event's tool, beside a thumbnail of its card. */
 export function ToolHero({
@@ -20,7 +20,7 @@ export function ToolHero({
         {children}
       </Row>
       <View style={styles.card}>
-        <EventThumbnail content={event} />
+        <ItemThumbnail content={event} />
       </View>
     </HeroGradient>
   );

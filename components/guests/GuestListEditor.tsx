@@ -61,6 +61,7 @@ export function GuestListEditor({
       {sheetTarget && (
         <RecipientSheets
           target={sheetTarget}
+          role="guest"
           actions={actions}
           onClose={() => setSheetTarget(undefined)}
         />

@@ -23,20 +23,30 @@ const RSVP_BADGES = {
   pending: { tone: 'neutral' },
 } as const;
 
-function GuestBadge({ guest: { rsvp, delivery, openedAt } }: { guest: Guest }): ReactElement {
+interface GuestRowProps {
+  guest: Guest;
+  /** False for a save-the-date, whose guests are never shown as pending. */
+  expectsReply?: boolean;
+}
+
+function GuestBadge({
+  guest: { rsvp, delivery, openedAt },
+  expectsReply = true,
+}: GuestRowProps): ReactElement {
   const { t } = useTranslation(['guests', 'common']);
   if (rsvp === 'pending' && delivery.status === 'queued')
     return <Badge label={t('sending')} tone="primary" />;
   if (rsvp === 'pending' && openedAt)
     return <Badge label={t('opened')} tone="lilac" icon={MailOpenIcon} />;
+  if (!expectsReply) return <Badge label={t('sent')} tone="neutral" />;
   return <Badge label={t(`common:rsvp.${rsvp}`)} {...RSVP_BADGES[rsvp]} />;
 }
 
 /** Returns what a screen reader says for a pressable `GuestRow`. */
-export function describeGuest(guest: Guest, region: string | null): string {
+export function describeGuest(guest: Guest, region: string | null, expectsReply = true): string {
   return [
     getDisplayName(guest, region),
-    translate(`common:rsvp.${guest.rsvp}`),
+    expectsReply && translate(`common:rsvp.${guest.rsvp}`),
     formatHeadcount(guest),
     guest.rsvp === 'pending' && guest.openedAt && translate('guests:opened'),
     guest.isOptedOut && translate('guests:optedOut'),
@@ -48,7 +58,10 @@ export function describeGuest(guest: Guest, region: string | null): string {
 }
 
 /** An invited guest with their reply and note, or the reason why a message did not arrive. */
-export const GuestRow = memo(function GuestRow({ guest }: { guest: Guest }): ReactElement {
+export const GuestRow = memo(function GuestRow({
+  guest,
+  expectsReply,
+}: GuestRowProps): ReactElement {
   const { t } = useTranslation('guests');
   const { region } = useDeviceLocale();
   const hasFailed = needsAttention(guest);
@@ -59,7 +72,7 @@ export const GuestRow = memo(function GuestRow({ guest }: { guest: Guest }): Rea
       subtitle={
         (!hasFailed && formatHeadcount(guest)) || (guest.name && formatAddress(guest, region))
       }
-      trailing={!hasFailed && <GuestBadge guest={guest} />}
+      trailing={!hasFailed && <GuestBadge guest={guest} expectsReply={expectsReply} />}
     >
       {hasFailed && (
         <Text variant="footnote" weight="semiBold" color="error">

@@ -8,6 +8,7 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Column } from '@/components/ui/Stack';
 import { formatDateAtTime } from '@/domain/dateFormat';
+import type { PublishedEvent } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
 import { formatAddress } from '@/domain/recipient';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
@@ -18,12 +19,18 @@ const HISTORY_ICONS = { lastSentAt: SendIcon, openedAt: MailOpenIcon, respondedA
 const HISTORY_FIELDS = ['lastSentAt', 'openedAt', 'respondedAt'] as const;
 
 /** A guest's reply, address and history. */
-export function GuestSummary({ guest }: { guest: Guest }): ReactElement {
+export function GuestSummary({
+  event,
+  guest,
+}: {
+  event: PublishedEvent;
+  guest: Guest;
+}): ReactElement {
   const { t } = useTranslation('guests');
   const { region, timeZone } = useDeviceLocale();
   return (
     <ListGroup hasLeading={false}>
-      <GuestRow guest={guest} />
+      <GuestRow guest={guest} expectsReply={event.kind === 'invitation'} />
       <Column gap="sm" style={styles.history}>
         <IconLabel icon={CHANNEL_ICONS[guest.channel].icon} label={formatAddress(guest, region)} />
         {HISTORY_FIELDS.map(

@@ -12,16 +12,19 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { CHANNELS } from '@/domain/contactChannels';
 import { LIMITS } from '@/domain/limits';
-import type { NewRecipient, RecipientFormValues } from '@/domain/recipientForm';
+import type { NewRecipient, RecipientRole } from '@/domain/recipient';
+import type { RecipientFormValues } from '@/domain/recipientForm';
 
 interface RecipientFieldsProps {
   control: Control<RecipientFormValues, unknown, NewRecipient>;
+  role: RecipientRole;
   autoFocus: boolean;
   onSubmit: () => void;
 }
 
 export function RecipientFields({
   control,
+  role,
   autoFocus,
   onSubmit,
 }: RecipientFieldsProps): ReactElement {
@@ -38,7 +41,7 @@ export function RecipientFields({
           control={control}
           name="name"
           label={t('form.name')}
-          placeholder={t('form.namePlaceholder')}
+          placeholder={t(`form.${role}.namePlaceholder`)}
           icon={UserIcon}
           maxLength={LIMITS.recipientNameLength}
           autoFocus={autoFocus}

@@ -8,16 +8,18 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { formatPhone } from '@/domain/contactChannels';
-import type { Recipient } from '@/domain/recipient';
 import {
-  createRecipientFormSchema,
+  getDisplayName,
   type NewRecipient,
-  type RecipientFormValues,
-} from '@/domain/recipientForm';
+  type Recipient,
+  type RecipientRole,
+} from '@/domain/recipient';
+import { createRecipientFormSchema, type RecipientFormValues } from '@/domain/recipientForm';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { RecipientFields } from './RecipientFields';
 
 interface RecipientSheetProps {
+  role: RecipientRole;
   /** Omitted to add a recipient. */
   recipient?: Recipient;
   /** Shown below the fields. */
@@ -41,6 +43,7 @@ function toFormValues(
 }
 
 export function RecipientSheet({
+  role,
   recipient,
   notice,
   onSave,
@@ -52,7 +55,9 @@ export function RecipientSheet({
   const [refusal, setRefusal] = useState<string | null>(null);
   const [addedName, setAddedName] = useState('');
   const { control, formState, handleSubmit, reset } = useForm({
-    resolver: zodResolver(createRecipientFormSchema(region)),
+    resolver: zodResolver(
+      createRecipientFormSchema(region, { isNameOptional: role === 'recipient' }),
+    ),
     defaultValues: toFormValues(recipient, region),
   });
 
@@ -64,8 +69,8 @@ export function RecipientSheet({
     })();
   }
 
-  function startNextRecipient({ name }: NewRecipient): void {
-    setAddedName(name);
+  function startNextRecipient(added: NewRecipient): void {
+    setAddedName(getDisplayName(added, region));
     reset();
   }
 
@@ -80,7 +85,7 @@ export function RecipientSheet({
         />
       )}
       <Button
-        label={t('form.save')}
+        label={t(`form.${role}.save`)}
         isLoading={formState.isSubmitting}
         onPress={() => submitForm(onClose)}
       />
@@ -89,7 +94,7 @@ export function RecipientSheet({
 
   return (
     <FormSheet
-      title={t(recipient ? 'form.editTitle' : 'form.addTitle')}
+      title={t(`form.${role}.${recipient ? 'editTitle' : 'addTitle'}`)}
       hasChanges={formState.isDirty}
       actions={actions}
       onClose={onClose}
@@ -100,6 +105,7 @@ export function RecipientSheet({
       )}
       <RecipientFields
         key={addedName}
+        role={role}
         control={control}
         autoFocus={!recipient}
         onSubmit={() => submitForm(onClose)}

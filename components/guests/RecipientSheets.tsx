@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ContactImportSheet } from '@/components/contacts/ContactImportSheet';
-import type { Recipient } from '@/domain/recipient';
-import type { NewRecipient } from '@/domain/recipientForm';
+import type { NewRecipient, Recipient, RecipientRole } from '@/domain/recipient';
 import type { RecipientActions } from '@/hooks/useRecipientActions';
 import { showToast } from '@/stores/toastStore';
 import { RecipientSheet } from './RecipientSheet';
@@ -11,12 +10,18 @@ export type RecipientSource = 'form' | 'contacts';
 interface RecipientSheetsProps {
   /** A source to add from, or a recipient to edit. */
   target: RecipientSource | Recipient;
+  role: RecipientRole;
   actions: RecipientActions;
   onClose: () => void;
 }
 
 /** The sheet in which people are added to a list, or one of them is edited. */
-export function RecipientSheets({ target, actions, onClose }: RecipientSheetsProps): ReactElement {
+export function RecipientSheets({
+  target,
+  role,
+  actions,
+  onClose,
+}: RecipientSheetsProps): ReactElement {
   function importRecipients(recipients: NewRecipient[]): void {
     const refusal = actions.addAll(recipients);
     if (refusal) showToast({ message: refusal });
@@ -25,12 +30,19 @@ export function RecipientSheets({ target, actions, onClose }: RecipientSheetsPro
 
   switch (target) {
     case 'contacts':
-      return <ContactImportSheet onImport={importRecipients} onClose={onClose} />;
+      return <ContactImportSheet role={role} onImport={importRecipients} onClose={onClose} />;
     case 'form':
-      return <RecipientSheet onSave={(values) => actions.addAll([values])} onClose={onClose} />;
+      return (
+        <RecipientSheet
+          role={role}
+          onSave={(values) => actions.addAll([values])}
+          onClose={onClose}
+        />
+      );
     default:
       return (
         <RecipientSheet
+          role={role}
           recipient={target}
           onRemove={() => {
             onClose();

@@ -22,6 +22,7 @@ const TYPE_ICONS = {
   reply: { icon: MailCheckIcon, tone: 'success' },
   post: { icon: MessageCircleIcon, tone: 'turquoise' },
   deliveryFailure: { icon: CircleAlertIcon, tone: 'error' },
+  cardFailure: { icon: CircleAlertIcon, tone: 'error' },
   coHostInvitation: { icon: UserPlusIcon, tone: 'yellow' },
 } as const;
 

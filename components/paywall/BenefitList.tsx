@@ -1,3 +1,4 @@
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import ChartBarBigIcon from 'lucide-react-native/icons/chart-bar-big';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MegaphoneOffIcon from 'lucide-react-native/icons/megaphone-off';
@@ -18,6 +19,7 @@ const FEATURE_ICONS = {
   photos: { icon: ImageIcon, tone: 'coral' },
   coHosts: { icon: UserPlusIcon, tone: 'turquoise' },
   polls: { icon: ChartBarBigIcon, tone: 'yellow' },
+  cardScheduling: { icon: CalendarClockIcon, tone: 'lilac' },
   noAds: { icon: MegaphoneOffIcon, tone: 'orange' },
   moreRecipients: { icon: UsersIcon, tone: 'turquoise' },
 } as const;
@@ -30,7 +32,10 @@ export function BenefitList({
   const { t } = useTranslation('paywall');
   const features = [
     leadingFeature,
-    ...PAID_FEATURES.filter((feature) => feature !== leadingFeature),
+    // The plans' rows state their recipient limits.
+    ...PAID_FEATURES.filter(
+      (feature) => feature !== leadingFeature && feature !== 'moreRecipients',
+    ),
   ];
   return (
     <Row gap="sm" style={styles.list}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/brand/Wren';
 import { EnvelopeScene } from '@/components/designs/EnvelopeScene';
-import { InvitationCard } from '@/components/events/InvitationCard';
+import { ItemCard } from '@/components/designs/ItemCard';
 import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
@@ -39,11 +39,11 @@ export function EmailPreview({ content, template }: PreviewProps): ReactElement 
       {template && (
         <Column gap="md" style={[styles.body, { backgroundColor: template.colors.tint }]}>
           <EnvelopeScene colors={template.colors} style={styles.scene}>
-            <InvitationCard content={content} template={template} />
+            <ItemCard content={content} template={template} />
           </EnvelopeScene>
           <View style={[styles.link, { backgroundColor: template.colors.envelope }]}>
             <Text variant="footnote" weight="semiBold" color="onHero">
-              {t('preview.link')}
+              {t(`preview.link.${content.kind}`)}
             </Text>
           </View>
         </Column>

@@ -13,7 +13,7 @@ import type { PreviewProps } from './EmailPreview';
 export function SmsPreview({ content, template }: PreviewProps): ReactElement {
   const { t } = useTranslation(['send', 'guestPage']);
   const { colors } = useTheme();
-  const linkTitle = t('guestPage:linkPreview.title');
+  const linkTitle = t(`guestPage:linkPreview.${content.kind}`);
 
   return (
     <Surface style={styles.thread}>

@@ -16,7 +16,7 @@ interface AvatarProps {
   background?: ColorName;
 }
 
-function selectTone(name: string): Tone {
+export function selectTone(name: string): Tone {
   const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return ACCENT_TONES[checksum % ACCENT_TONES.length] ?? 'primary';
 }

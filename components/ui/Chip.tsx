@@ -8,24 +8,37 @@ import { Pressable } from './Pressable';
 import { Row } from './Stack';
 import { Text } from './Text';
 
+const SELECTED_COLORS = {
+  radio: { foreground: 'onPrimary', background: 'primary' },
+  checkbox: { foreground: 'primary', background: 'primaryTint' },
+} as const;
+
 interface ChipProps {
   label: string;
   icon?: LucideIcon;
+  /** A `checkbox` is independent of the chips around it. */
+  role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** One of a set of exclusive filters. */
-export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon,
+  role = 'radio',
+  isSelected,
+  onPress,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
-  const foreground = isSelected ? 'onPrimary' : 'text';
+  const selected = SELECTED_COLORS[role];
+  const foreground = isSelected ? selected.foreground : 'text';
   const colorStyle = isSelected
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    ? { backgroundColor: colors[selected.background], borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.divider };
 
   return (
     <Pressable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}

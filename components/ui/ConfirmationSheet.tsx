@@ -10,6 +10,7 @@ interface ConfirmationSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   /** The request that `onConfirm` starts, if it needs the server. */
   action?: ActionState;
   onConfirm: () => void;
@@ -21,6 +22,7 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   action,
   onConfirm,
   onCancel,
@@ -30,7 +32,7 @@ export function ConfirmationSheet({
   const actions = (
     <>
       {action ? <SubmitButton {...confirmProps} action={action} /> : <Button {...confirmProps} />}
-      <Button label={t('cancel')} variant="text" onPress={onCancel} />
+      <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
     </>
   );
   return (

@@ -34,9 +34,13 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   ];
   return (
     <View style={!isStacked && styles.row}>
-      {Children.map(children, (child, index) => (
-        <View style={[!isStacked && styles.cell, index > 0 && dividerStyle]}>{child}</View>
-      ))}
+      {Children.map(
+        children,
+        (child, index) =>
+          child && (
+            <View style={[!isStacked && styles.cell, index > 0 && dividerStyle]}>{child}</View>
+          ),
+      )}
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Row } from './Stack';
 import type { ChoiceProps } from './Tabs';
@@ -16,7 +17,7 @@ export function SegmentedControl<Value extends string>({
   const selectedStyle = { backgroundColor: colors.surfaceRaised, boxShadow: shadows.surface };
   return (
     <Row role="radiogroup" style={[styles.track, { backgroundColor: colors.fill }]}>
-      {options.map(({ value, label }) => {
+      {options.map(({ value, label, icon }) => {
         const isSelected = value === selectedValue;
         return (
           <Pressable
@@ -28,6 +29,13 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
+              {icon && (
+                <Icon
+                  icon={icon}
+                  color={isSelected ? 'text' : 'textMuted'}
+                  size={SIZES.smallIcon}
+                />
+              )}{' '}
               <Text
                 variant="label"
                 weight={isSelected ? 'semiBold' : 'medium'}
@@ -47,6 +55,8 @@ const styles = StyleSheet.create({
   track: { borderRadius: RADII.md, paddingHorizontal: SPACING.xs },
   target: { flexGrow: 1, paddingVertical: SPACING.xs },
   segment: {
+    flexDirection: 'row',
+    gap: 6,
     minHeight: 36,
     minWidth: 68,
     paddingHorizontal: SPACING.md,

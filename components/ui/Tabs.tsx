@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '@/constants/layout';
@@ -7,7 +8,7 @@ import { Pressable } from './Pressable';
 import { Span, Text } from './Text';
 
 export interface ChoiceProps<Value extends string> {
-  options: { value: Value; label: string; count?: number }[];
+  options: { value: Value; label: string; count?: number; icon?: LucideIcon }[];
   value: Value;
   onChange: (value: Value) => void;
 }

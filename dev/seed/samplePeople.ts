@@ -1,4 +1,4 @@
-import type { NewRecipient } from '@/domain/recipientForm';
+import type { NewRecipient } from '@/domain/recipient';
 
 const NAMES = [
   'Aisha Bello',

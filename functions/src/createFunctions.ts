@@ -6,15 +6,19 @@ import { requestCode } from './auth/requestCode';
 import { verifyCode } from './auth/verifyCode';
 import { updateBoard } from './board/updateBoard';
 import { createCallableFactory, requireUser } from './callables/callable';
+import { prepareEventImages } from './cardImages/prepareEventImages';
+import { sendCard } from './cards/sendCard';
+import { updateCard } from './cards/updateCard';
 import { createCatalogueApp } from './catalogue/createCatalogueApp';
 import { updateCoHosts } from './coHosts/updateCoHosts';
+import { deleteAccount } from './deletion/deleteAccount';
 import type { DeliveryJob } from './deliveries/deliveryDocuments';
 import { WORKER_TIMEOUT_SECONDS } from './deliveries/queueSettings';
 import { runDeliveryJob } from './deliveries/worker';
 import type { Dependencies } from './dependencies';
 import { deleteDraft } from './drafts/deleteDraft';
+import { sendTest } from './drafts/sendTest';
 import { uploadDraft } from './drafts/uploadDraft';
-import { prepareEventImages } from './eventImages/prepareEventImages';
 import { updateEvent } from './events/updateEvent';
 import { createGuestPageApp } from './guestPages/createGuestPageApp';
 import { followUp } from './guests/followUp';
@@ -56,18 +60,23 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
     updatePolls: defineCallable('updatePolls', requireUser(updatePolls)),
     updateBoard: defineCallable('updateBoard', requireUser(updateBoard)),
     updateCoHosts: defineCallable('updateCoHosts', requireUser(updateCoHosts)),
+    sendTest: defineCallable('sendTest', requireUser(sendTest)),
+    sendCard: defineCallable('sendCard', requireUser(sendCard)),
+    updateCard: defineCallable('updateCard', requireUser(updateCard)),
+    deleteAccount: defineCallable('deleteAccount', requireUser(deleteAccount)),
     verifyReceipt: defineCallable('verifyReceipt', requireUser(verifyReceipt)),
     reportAd: defineCallable('reportAd', requireUser(reportAd)),
 
     guestPage: defineHttpFunction('guestPage', () => createGuestPageApp(getDependencies())),
     photos: defineHttpFunction('photos', () => createPhotoApp(getDependencies())),
-    site: defineHttpFunction('site', () => createSiteApp(getDependencies().settings)),
+    site: defineHttpFunction('site', () => createSiteApp(getDependencies())),
     catalogue: defineHttpFunction('catalogue', () => {
-      const { database, assetDirectory, settings } = getDependencies();
+      const { database, assetDirectory, settings, getNow } = getDependencies();
       return createCatalogueApp({
         firestore: database.firestore,
         assetDirectory,
         baseUrl: settings.CATALOGUE_URL,
+        getNow,
       });
     }),
 

@@ -1,10 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import { updateStoredIndex } from '@/functions/src/catalogue/storedIndex';
 import { readDesigns } from './readDesigns';
 
 /** Keeps each commit well below Firestore's request limit of 10 MiB. */
 const BATCH_SIZE = 200;
 
-/** Writes all built designs, or those in `designIds`, to `designs/`, and returns their count. */
+/** Writes all built designs, or those in `designIds`, with the index, and returns their count. */
 export async function publishDesigns(firestore: Firestore, designIds?: string[]): Promise<number> {
   const designs = readDesigns(designIds);
   for (let startIndex = 0; startIndex < designs.length; startIndex += BATCH_SIZE) {
@@ -14,5 +15,6 @@ export async function publishDesigns(firestore: Firestore, designIds?: string[])
     }
     await batch.commit();
   }
+  await updateStoredIndex(firestore, designs);
   return designs.length;
 }

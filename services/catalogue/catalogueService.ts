@@ -46,7 +46,11 @@ function createHttpQuery<Data>(
 }
 
 export function createCatalogueService(baseUrl: string): CatalogueService {
-  const designsQuery = createHttpQuery(baseUrl, 'designs.json', indexSchema);
+  // Android's AsyncStorage cannot read a value of the index's size.
+  const designsQuery = {
+    ...createHttpQuery(baseUrl, 'designs.json', indexSchema),
+    isMemoryOnly: true,
+  };
   const templateQueries = new Map<string, Query<DesignTemplate>>();
 
   return {

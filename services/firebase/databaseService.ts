@@ -1,14 +1,18 @@
 import {
+  arrayRemove,
+  arrayUnion,
   collection,
   doc,
   limit,
   orderBy,
   query,
   setDoc,
+  updateDoc,
   where,
   type Firestore,
 } from 'firebase/firestore';
 import type { z } from 'zod';
+import { cardRecipientSchema, cardSchema } from '@/domain/card';
 import { coHostInvitationSchema, coHostSchema } from '@/domain/coHost';
 import { eventSchema } from '@/domain/event';
 import { guestSchema } from '@/domain/guest';
@@ -24,6 +28,7 @@ import { createCollectionQuery, createDocumentQuery } from './firestoreQueries';
 export function createDatabaseService(firestore: Firestore): DatabaseService {
   const users = collection(firestore, 'users');
   const events = collection(firestore, 'events');
+  const cards = collection(firestore, 'cards');
   const coHostInvitations = collection(firestore, 'coHostInvitations');
 
   function queryOldestFirst<Item>(
@@ -36,13 +41,19 @@ export function createDatabaseService(firestore: Firestore): DatabaseService {
   }
 
   return {
-    queryUser: (userId) => createDocumentQuery(doc(users, userId), userSchema),
+    queryUser: (userId) => createDocumentQuery(doc(users, userId), userSchema.nullable()),
     queryEvents: (userId) =>
       createCollectionQuery(
         events.path,
         query(events, where('memberIds', 'array-contains', userId)),
         eventSchema,
       ),
+    queryCards: (userId) =>
+      createCollectionQuery(cards.path, query(cards, where('senderId', '==', userId)), cardSchema),
+    queryCardRecipients(cardId) {
+      const recipients = collection(cards, cardId, 'recipients');
+      return createCollectionQuery(recipients.path, recipients, cardRecipientSchema);
+    },
     queryGuests(eventId) {
       const guests = collection(events, eventId, 'guests');
       return createCollectionQuery(guests.path, guests, guestSchema);
@@ -66,6 +77,10 @@ export function createDatabaseService(firestore: Firestore): DatabaseService {
         query(coHostInvitations, where('email', '==', email)),
         coHostInvitationSchema,
       ),
+    setFavorite: (userId, designId, isFavorite) =>
+      updateDoc(doc(users, userId), {
+        favoriteDesignIds: isFavorite ? arrayUnion(designId) : arrayRemove(designId),
+      }),
     updateUser: (userId, settings) => setDoc(doc(users, userId), settings, { merge: true }),
   };
 }

@@ -36,7 +36,8 @@ export function createDocumentQuery<Data>(
       onSnapshot(
         reference,
         LISTEN_OPTIONS,
-        (snapshot) => reportSnapshot(observer, snapshot, () => schema.parse(snapshot.data())),
+        (snapshot) =>
+          reportSnapshot(observer, snapshot, () => schema.parse(snapshot.data() ?? null)),
         observer.onError,
       ),
   };

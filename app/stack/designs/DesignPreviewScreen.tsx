@@ -1,6 +1,6 @@
 import LockIcon from 'lucide-react-native/icons/lock';
 import MaximizeIcon from 'lucide-react-native/icons/maximize-2';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MainScreenProps } from '@/app/navigation/routes';
@@ -21,20 +21,22 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { BottomPanel } from '@/components/ui/Surface';
 import { CARD_ASPECT_RATIO, SPACING } from '@/constants/layout';
 import { useDesigns, useDesignTemplate } from '@/hooks/useDesigns';
-import { useCreateDraft, useDraftActions } from '@/hooks/useDrafts';
+import { useFavorite } from '@/hooks/useFavorite';
 import { useIsDesignLocked } from '@/hooks/useIsDesignLocked';
+import { recordRecentDesign } from '@/stores/preferenceStore';
+import { useApplyDesign } from './useApplyDesign';
 
 export function DesignPreviewScreen({
   navigation,
   route,
 }: MainScreenProps<'DesignPreview'>): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
-  const { designId, replacement } = route.params;
+  const { designId, target } = route.params;
   const designs = useDesigns().data ?? [];
   const template = useDesignTemplate(designId);
-  const isLocked = useIsDesignLocked(designId, replacement?.targetId);
-  const createDraft = useCreateDraft();
-  const { changeContent } = useDraftActions();
+  const isLocked = useIsDesignLocked(designId, target?.editor ? target.targetId : undefined);
+  const applyDesign = useApplyDesign(target);
+  const { isFavorite, toggleFavorite } = useFavorite(designId);
   const [isEnlarged, setIsEnlarged] = useState(false);
 
   const design = designs.find(({ id }) => id === designId);
@@ -49,17 +51,13 @@ export function DesignPreviewScreen({
     </AspectFit>
   );
 
-  function applyDesign(): void {
-    if (isLocked) {
-      navigation.navigate('Paywall', { feature: 'premiumDesigns' });
-    } else if (replacement?.editor === 'EditEvent') {
-      navigation.popTo('EditEvent', { eventId: replacement.targetId, designId });
-    } else if (replacement) {
-      changeContent(replacement.targetId, { designId });
-      navigation.popTo(replacement.editor, { draftId: replacement.targetId });
-    } else {
-      navigation.replace('InvitationEditor', { draftId: createDraft(designId) });
-    }
+  useEffect(() => {
+    if (design && template.isLive) recordRecentDesign(design);
+  }, [design, template.isLive]);
+
+  function chooseDesign(): void {
+    if (isLocked) navigation.navigate('Paywall', { feature: 'premiumDesigns' });
+    else if (design) applyDesign(design);
   }
 
   return (
@@ -90,6 +88,8 @@ export function DesignPreviewScreen({
             colorways={designs.filter(
               ({ compositionId }) => compositionId === design.compositionId,
             )}
+            isFavorite={isFavorite}
+            onToggleFavorite={toggleFavorite}
             onSelectColorway={({ id }) => navigation.setParams({ designId: id })}
           />
         )}
@@ -97,8 +97,8 @@ export function DesignPreviewScreen({
           <Button
             label={t('preview.use')}
             icon={isLocked ? LockIcon : undefined}
-            isDisabled={!card}
-            onPress={applyDesign}
+            isDisabled={!card || !design}
+            onPress={chooseDesign}
           />
         </ActionBar>
       </BottomPanel>

@@ -3,7 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import type { MainNavigation } from '@/app/navigation/routes';
 import { EventUnavailable } from '@/components/events/EventUnavailable';
 import { Screen } from '@/components/ui/Screen';
-import type { Draft } from '@/domain/draft';
+import { isEventDraft, type Draft } from '@/domain/draft';
+import type { EventContent } from '@/domain/event';
 import { useDraft } from '@/hooks/useDrafts';
 import { usePublishedEvent } from '@/hooks/useEvents';
 
@@ -17,7 +18,7 @@ export function resetToDashboard(navigation: Pick<MainNavigation, 'reset'>, even
 
 interface DraftGateProps {
   draftId: string;
-  children: (draft: Draft) => ReactElement;
+  children: (draft: Draft<EventContent>) => ReactElement;
 }
 
 function MissingDraft({ draftId }: { draftId: string }): ReactElement | null {
@@ -34,8 +35,12 @@ function MissingDraft({ draftId }: { draftId: string }): ReactElement | null {
   );
 }
 
-/** The screen around each step of a draft. The draft can be sent or deleted while it is open. */
+/** The screen around each step of an event's draft. The draft can be sent or deleted while it is open. */
 export function DraftGate({ draftId, children }: DraftGateProps): ReactElement {
   const draft = useDraft(draftId);
-  return <Screen>{draft ? children(draft) : <MissingDraft draftId={draftId} />}</Screen>;
+  return (
+    <Screen>
+      {draft && isEventDraft(draft) ? children(draft) : <MissingDraft draftId={draftId} />}
+    </Screen>
+  );
 }

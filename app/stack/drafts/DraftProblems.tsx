@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MainNavigation } from '@/app/navigation/routes';
+import { getEditorRoute, type MainNavigation } from '@/app/navigation/routes';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { Draft } from '@/domain/draft';
@@ -22,7 +22,7 @@ export function DraftProblems({ draft }: { draft: Draft }): ReactElement {
     const params = { draftId: keepAsNewDraft() };
     navigation.reset({
       index: 1,
-      routes: [{ name: 'Tabs' }, { name: 'InvitationEditor', params }],
+      routes: [{ name: 'Tabs' }, { name: getEditorRoute(draft.content.kind), params }],
     });
   }
 

@@ -1,20 +1,20 @@
 import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
-import CheckIcon from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainScreenProps } from '@/app/navigation/routes';
 import { EventEditor } from '@/components/editor/EventEditor';
 import { DraftSteps } from '@/components/events/DraftSteps';
 import { Button } from '@/components/ui/Button';
-import { IconLabel } from '@/components/ui/IconLabel';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { isUnedited, type Draft } from '@/domain/draft';
+import type { Draft } from '@/domain/draft';
+import type { EventContent } from '@/domain/event';
 import { getContentErrors } from '@/domain/eventValidation';
 import { useIsKeyboardVisible } from '@/hooks/useBottomInset';
-import { useDraftActions, useHasSaveFailed } from '@/hooks/useDrafts';
+import { useDraftActions } from '@/hooks/useDrafts';
 import { useNow } from '@/hooks/useNow';
 import { DraftGate } from './DraftGate';
 import { DraftProblems } from './DraftProblems';
+import { SavedMark } from './SavedMark';
 import { useDraftPhotoOptions } from './useDraftPhotoOptions';
 
 type ScreenProps = MainScreenProps<'InvitationEditor'>;
@@ -23,12 +23,12 @@ function InvitationEditor({
   navigation,
   route,
   draft,
-}: ScreenProps & { draft: Draft }): ReactElement {
+}: ScreenProps & { draft: Draft<EventContent> }): ReactElement {
   const { t } = useTranslation('editor');
   const { id: draftId, content } = draft;
   const photoOptions = useDraftPhotoOptions(draft);
   const { changeContent } = useDraftActions();
-  const isSaved = !useHasSaveFailed() && !isUnedited(draft);
+
   const isKeyboardVisible = useIsKeyboardVisible();
   const now = useNow();
 
@@ -45,10 +45,10 @@ function InvitationEditor({
   return (
     <>
       <ScreenHeader
-        title={t('title')}
+        title={t(`title.${content.kind}`)}
         subtitle={isKeyboardVisible ? t('stepSubtitle') : undefined}
         onExit={() => navigation.goBack()}
-        trailing={isSaved && <IconLabel icon={CheckIcon} label={t('saved')} variant="caption" />}
+        trailing={<SavedMark draft={draft} />}
       />
       {!isKeyboardVisible && <DraftSteps currentStep="details" />}
       <EventEditor
@@ -62,8 +62,9 @@ function InvitationEditor({
         }
         onChange={(changes) => changeContent(draftId, changes)}
         onChangeDesign={() =>
-          navigation.navigate('ChangeDesign', {
-            replacement: { editor: 'InvitationEditor', targetId: draftId },
+          navigation.navigate('ChooseDesign', {
+            kind: content.kind,
+            target: { editor: 'InvitationEditor', targetId: draftId },
           })
         }
       />

@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import type { Draft } from '@/domain/draft';
+import type { EventContent } from '@/domain/event';
 import { createSendableContentSchema } from '@/domain/eventValidation';
 import { LIMITS } from '@/domain/limits';
 import { countByChannel } from '@/domain/recipient';
@@ -23,13 +24,14 @@ import { useDraftActions } from '@/hooks/useDrafts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { usePhotoUpload } from '@/hooks/usePhotos';
-import { useSendInvitations } from '@/hooks/useSendInvitations';
+import { useSendDraft } from '@/hooks/useSendDraft';
 import { DraftGate, resetToDashboard } from './DraftGate';
 import { DraftProblems } from './DraftProblems';
+import { SendTestButton } from './SendTestButton';
 
 type ScreenProps = MainScreenProps<'Send'>;
 
-function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactElement {
+function Send({ navigation, draft }: ScreenProps & { draft: Draft<EventContent> }): ReactElement {
   const { t } = useTranslation('send');
   const { id: draftId, guests } = draft;
   const isOnline = useIsOnline();
@@ -39,9 +41,13 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
   const isPhotoNew = useDraftPhoto(draft).isNew;
   const photoUpload = usePhotoUpload(isPhotoNew ? draft.content.photo?.key : undefined);
   const counts = countByChannel(guests);
-  const send = useSendInvitations(draftId, () => {
-    if (navigation.isFocused()) resetToDashboard(navigation, draftId);
-  });
+  const send = useSendDraft(
+    draftId,
+    (callFunction, version) => callFunction('sendInvitations', { eventId: draftId, version }),
+    () => {
+      if (navigation.isFocused()) resetToDashboard(navigation, draftId);
+    },
+  );
 
   return (
     <>
@@ -53,11 +59,14 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
         {!send.isPending && <AllowanceBanner guestCount={guests.length} />}
         <ChannelCounts counts={counts} />
         {content ? (
-          <MessagePreview
-            content={content}
-            template={template}
-            initialChannel={counts.email > 0 ? 'email' : 'sms'}
-          />
+          <>
+            <MessagePreview
+              content={content}
+              template={template}
+              initialChannel={counts.email > 0 ? 'email' : 'sms'}
+            />
+            <SendTestButton draft={draft} />
+          </>
         ) : (
           <Banner tone="error" message={t('incomplete')}>
             <Button
@@ -87,7 +96,7 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
           readOnly={send.isPending}
         />
         <Button
-          label={t('send', { count: guests.length })}
+          label={t(`send.${draft.content.kind}`, { count: guests.length })}
           icon={SendIcon}
           isDisabled={!isOnline || !content || !!draft.conflict || guests.length === 0}
           isLoading={send.isPending}

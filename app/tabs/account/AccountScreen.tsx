@@ -8,24 +8,27 @@ import SunMoonIcon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabScreenProps } from '@/app/navigation/routes';
-import { TabLayout } from '@/app/tabs/TabLayout';
 import { PlanCard } from '@/components/account/PlanCard';
 import { ProfileRow } from '@/components/account/ProfileRow';
 import { MenuList, type MenuItem } from '@/components/ui/MenuList';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
 import { useSignedInUser } from '@/hooks/useAccount';
+import { useTabBarInset } from '@/hooks/useBottomInset';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useLinks } from '@/hooks/useLinks';
 import { useNow } from '@/hooks/useNow';
+import { useManageSubscription } from '@/hooks/usePurchases';
 import { useServices } from '@/hooks/useServices';
 import { usePreferenceStore } from '@/stores/preferenceStore';
-import { showToast } from '@/stores/toastStore';
+import { AccountExits } from './AccountExits';
 import { AppearanceSheet, NameSheet, NotificationsSheet } from './AccountSheets';
-import { SignOutRow } from './SignOutRow';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
-  const { t } = useTranslation(['account', 'common', 'paywall']);
-  const { billing, system } = useServices();
+  const { t } = useTranslation(['account', 'common']);
+  const { system } = useServices();
   const user = useSignedInUser();
   const { isSubscribed } = useEntitlement();
   const now = useNow();
@@ -33,15 +36,8 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
   const appearance = usePreferenceStore((preferences) => preferences.appearance);
   const [openSheet, setOpenSheet] = useState<'name' | 'notifications' | 'appearance' | null>(null);
 
-  function manageSubscription(): void {
-    if (user.tierStore && user.tierStore !== billing.storeId) {
-      showToast({ message: t(`paywall:otherStore.${user.tierStore}`) });
-    } else {
-      billing
-        .openManagement(user.tierProductId)
-        .catch(() => showToast({ message: t('common:linkFailed') }));
-    }
-  }
+  const manageSubscription = useManageSubscription();
+  const paddingBottom = useTabBarInset();
 
   const management: MenuItem = {
     title: t('manageSubscription'),
@@ -94,18 +90,23 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
   ];
 
   return (
-    <TabLayout title={t('common:tabs.Account')}>
-      <ProfileRow user={user} onEdit={() => setOpenSheet('name')} />
-      <PlanCard user={user} now={now} />
-      <MenuList items={settings} />
-      <MenuList items={pages} />
-      <SignOutRow />
-      <Text variant="caption" color="textMuted" align="center">
-        {t('version', { version: system.appVersion })}
-      </Text>
-      {openSheet === 'name' && <NameSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'notifications' && <NotificationsSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'appearance' && <AppearanceSheet onClose={() => setOpenSheet(null)} />}
-    </TabLayout>
+    <Screen>
+      <ScrollBody contentContainerStyle={{ paddingTop: SPACING.lg, paddingBottom }}>
+        <Text role="heading" variant="title1">
+          {t('common:tabs.Account')}
+        </Text>
+        <ProfileRow user={user} onEdit={() => setOpenSheet('name')} />
+        <PlanCard user={user} now={now} />
+        <MenuList items={settings} />
+        <MenuList items={pages} />
+        <AccountExits onDelete={() => navigation.navigate('DeleteAccount')} />
+        <Text variant="caption" color="textMuted" align="center">
+          {t('version', { version: system.appVersion })}
+        </Text>
+        {openSheet === 'name' && <NameSheet onClose={() => setOpenSheet(null)} />}
+        {openSheet === 'notifications' && <NotificationsSheet onClose={() => setOpenSheet(null)} />}
+        {openSheet === 'appearance' && <AppearanceSheet onClose={() => setOpenSheet(null)} />}
+      </ScrollBody>
+    </Screen>
   );
 }

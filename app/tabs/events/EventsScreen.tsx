@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TabScreenProps } from '@/app/navigation/routes';
+import { DraftItem } from '@/app/tabs/DraftItem';
 import { EventsEmptyState } from '@/components/events/EventsEmptyState';
 import { EventsSkeleton } from '@/components/events/EventsSkeleton';
 import { Greeting } from '@/components/events/Greeting';
@@ -15,6 +16,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
+import { isEventDraft } from '@/domain/draft';
 import { useSignedInUser } from '@/hooks/useAccount';
 import { useTabBarInset } from '@/hooks/useBottomInset';
 import { useCoHostInvitations } from '@/hooks/useCoHosts';
@@ -22,19 +24,19 @@ import { useVisibleDrafts } from '@/hooks/useDrafts';
 import { useEvents } from '@/hooks/useEvents';
 import { useNow } from '@/hooks/useNow';
 import { CoHostInvitationItem } from './CoHostInvitationItem';
-import { DraftItem, PublishedEventItem } from './EventItems';
 import { listEventItems, type EventListItem } from './eventListItems';
+import { PublishedEventItem } from './PublishedEventItem';
 
 export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactElement {
   const { t } = useTranslation('events');
   const { displayName } = useSignedInUser();
   const events = useEvents();
-  const drafts = useVisibleDrafts();
+  const drafts = useVisibleDrafts().filter(isEventDraft);
   const coHostInvitations = useCoHostInvitations();
   const now = useNow();
   const bottomInset = useTabBarInset();
   const items = listEventItems(events.data ?? [], drafts, now);
-  const openCatalogue = (): void => navigation.navigate('Catalogue');
+  const openCatalogue = (): void => navigation.navigate('Catalogue', { kind: 'invitation' });
 
   const header = (
     <Column gap="md" style={styles.header}>

@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { RefusalError } from '@/domain/refusal';
 import type { User } from '@/domain/user';
 import type { Database } from '@/functions/src/database/database';
+import { readDocument } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { FREE_TIER } from '@/functions/src/subscriptions/deriveTier';
 
@@ -25,19 +26,23 @@ export async function findOrCreateUser(
       recipientUsage: null,
       receivesDigest: true,
       boardReadTimes: {},
+      favoriteDesignIds: [],
+      deletion: null,
       createdAt: getNow(),
     });
   }
   return uid;
 }
 
+/** Refuses a user whose account is deleted or being deleted. Their ID token lasts another hour. */
 export async function readUser(
   { users }: Database,
   userId: string,
   transaction?: Transaction,
 ): Promise<User> {
   const reference = users.doc(userId);
-  const user = (await (transaction ? transaction.get(reference) : reference.get())).data();
-  if (!user) throw new RefusalError({ reason: 'signedOut' }, `${reference.path} does not exist`);
+  const user = await readDocument(reference, transaction);
+  if (!user || user.deletion)
+    throw new RefusalError({ reason: 'signedOut' }, `${reference.path} is deleted`);
   return user;
 }

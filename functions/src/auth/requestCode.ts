@@ -2,9 +2,9 @@ import { randomInt } from 'node:crypto';
 import type { CallableRequest } from '@/domain/callables';
 import { SIGN_IN_CODE } from '@/domain/limits';
 import { MINUTE_MS } from '@/domain/primitives';
-import { RefusalError } from '@/domain/refusal';
 import type { Caller } from '@/functions/src/callables/callable';
 import { createExpiry } from '@/functions/src/database/expiry';
+import { sendEmailNow } from '@/functions/src/deliveries/sendEmailNow';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { renderSignInCodeEmail } from '@/functions/src/emails/signInCodeEmail';
 import { consumeRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
@@ -33,12 +33,6 @@ export async function requestCode(
     expiresAt: createExpiry(getNow(), SIGN_IN_CODE.lifetimeMinutes * MINUTE_MS),
   });
 
-  const result = await mailer.sendEmail(
-    { name: '', address: email },
-    await renderSignInCodeEmail(code),
-  );
-  if (result.isAccepted) return null;
-  throw new RefusalError({
-    reason: result.reason === 'relayUnavailable' ? 'mailUnavailable' : 'addressRefused',
-  });
+  await sendEmailNow(mailer, email, await renderSignInCodeEmail(code));
+  return null;
 }

@@ -37,14 +37,22 @@ async function redeemCode(
     : { reason: 'codeVoid' };
 }
 
-export async function verifyCode(
+/** Uses up the code, or throws a refusal that says why it is not valid. */
+export async function consumeCode(
   dependencies: Dependencies,
   request: CallableRequest<'verifyCode'>,
-): Promise<CallableResponse<'verifyCode'>> {
+): Promise<void> {
   const refusal = await dependencies.database.firestore.runTransaction((transaction) =>
     redeemCode(dependencies, transaction, request),
   );
   if (refusal) throw new RefusalError(refusal);
+}
+
+export async function verifyCode(
+  dependencies: Dependencies,
+  request: CallableRequest<'verifyCode'>,
+): Promise<CallableResponse<'verifyCode'>> {
+  await consumeCode(dependencies, request);
   const userId = await findOrCreateUser(dependencies, request.email);
   return { token: await dependencies.auth.createCustomToken(userId) };
 }

@@ -41,6 +41,7 @@ export async function addPost(
       type: 'post',
       body: translate('notifications:post', { name: authorName, body: joinLines(body) }),
       postId: id,
+      actorId: authorUserId ?? authorGuestId ?? '',
     },
   );
 }

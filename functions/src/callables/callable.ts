@@ -13,7 +13,9 @@ import {
   type CallableResponse,
 } from '@/domain/callables';
 import { RefusalError, type RefusalReason } from '@/domain/refusal';
+import { readUser } from '@/functions/src/auth/accounts';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { getClientAddress } from '@/functions/src/http/clientAddress';
 
 export interface SignedInUser {
   id: string;
@@ -57,22 +59,21 @@ function parseRequest<Name extends CallableName>(name: Name, data: unknown): Cal
 }
 
 function getCaller({ auth, rawRequest }: FirebaseRequest<unknown>): Caller {
-  // Callers control the earlier entries. The platform appends the address that it saw.
-  const forwardedAddresses = String(rawRequest.headers['x-forwarded-for'] ?? '').split(',');
   return {
     user:
       auth?.token.email && auth.token.email_verified
         ? { id: auth.uid, email: auth.token.email }
         : null,
-    ipAddress: forwardedAddresses.at(-1)?.trim() ?? '',
+    ipAddress: getClientAddress(String(rawRequest.headers['x-forwarded-for'] ?? '')),
   };
 }
 
 export function requireUser<Request, Response>(
   handler: Handler<Request, Response, SignedInUser>,
 ): Handler<Request, Response, Caller> {
-  return (dependencies, request, { user }) => {
+  return async (dependencies, request, { user }) => {
     if (!user) throw new RefusalError({ reason: 'signedOut' });
+    await readUser(dependencies.database, user.id);
     return handler(dependencies, request, user);
   };
 }

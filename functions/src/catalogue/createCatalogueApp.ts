@@ -8,6 +8,7 @@ import {
   type DesignDocument,
   type DesignTemplate,
 } from '@/domain/design';
+import type { Instant } from '@/domain/primitives';
 import { compressResponse } from '@/functions/src/http/compressResponse';
 import { createDesignStore } from './designStore';
 import { getDesignFileUrl, getShortRevision, IMAGE_FILES, type ImageFile } from './designUrls';
@@ -19,12 +20,14 @@ interface CatalogueOptions {
   assetDirectory: string;
   /** The public address of this app, without a trailing slash. */
   baseUrl: string;
+  getNow: () => Instant;
 }
 
 const SHORT_CACHE_CONTROL = 'public, max-age=60';
 const IMMUTABLE_CACHE_CONTROL = 'public, max-age=31536000, immutable';
 const CONTENT_TYPES: Record<ImageFile, string> = {
   'thumbnail.webp': 'image/webp',
+  'portrait.webp': 'image/webp',
   'art.webp': 'image/webp',
   'overlay.webp': 'image/webp',
   'link-preview.jpg': 'image/jpeg',
@@ -45,8 +48,13 @@ function createTemplate(design: DesignDocument, baseUrl: string): DesignTemplate
 }
 
 /** Serves the public catalogue: its index, and each design's template and images. */
-export function createCatalogueApp({ firestore, assetDirectory, baseUrl }: CatalogueOptions): Hono {
-  const designStore = createDesignStore(firestore, baseUrl);
+export function createCatalogueApp({
+  firestore,
+  assetDirectory,
+  baseUrl,
+  getNow,
+}: CatalogueOptions): Hono {
+  const designStore = createDesignStore(firestore, baseUrl, getNow);
   const imageCache = createImageCache(assetDirectory);
   const app = new Hono();
 

@@ -1,42 +1,53 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
-import { designIdSchema, designSchema, type Design, type DesignDocument } from '@/domain/design';
-import { getDesignFileUrl, getShortRevision } from './designUrls';
+import {
+  designIdSchema,
+  isLicenseExpired,
+  type Design,
+  type DesignDocument,
+} from '@/domain/design';
+import type { Instant } from '@/domain/primitives';
+import { getDesignFileUrl, getShortRevision, type DesignFile } from './designUrls';
+import { readStoredIndex, type IndexEntry } from './storedIndex';
 
 interface DesignStore {
-  /** Returns the JSON of every `Design`, grouped by theme, which compresses best. */
+  /** Returns the JSON of every `Design` whose licence has not expired. */
   getIndexJson: () => Promise<string>;
   /** Reads Firestore again when the cached design does not have `shortRevision`. */
   getDesign: (designId: string, shortRevision?: string) => Promise<DesignDocument | undefined>;
 }
 
-type IndexedFields = Omit<Design, 'svgTemplateUrl' | 'thumbUrl'> & Pick<DesignDocument, 'revision'>;
-
 /** A newly published design is served after at most this delay. */
 const CACHE_TTL_MS = 60_000;
 const MAX_CACHED_DESIGN_COUNT = 500;
-const INDEXED_FIELDS = [
-  ...designSchema.omit({ svgTemplateUrl: true, thumbUrl: true }).keyof().options,
-  'revision',
-];
+function addUrls(
+  { revision, hasPortrait, colorway, placeholderColor, ...listing }: IndexEntry,
+  baseUrl: string,
+): Design {
+  const getUrl = (file: DesignFile): string =>
+    getDesignFileUrl(baseUrl, { id: listing.id, revision }, file);
+  return {
+    ...listing,
+    svgTemplateUrl: getUrl('template.json'),
+    thumbUrl: getUrl('thumbnail.webp'),
+    portraitUrl: hasPortrait ? getUrl('portrait.webp') : undefined,
+    colorway,
+    placeholderColor,
+  };
+}
 
-export function createDesignStore(firestore: Firestore, baseUrl: string): DesignStore {
+export function createDesignStore(
+  firestore: Firestore,
+  baseUrl: string,
+  getNow: () => Instant,
+): DesignStore {
   const designs = firestore.collection('designs');
 
   async function readIndex(): Promise<Design[]> {
-    const { docs } = await designs
-      .orderBy('theme')
-      .select(...INDEXED_FIELDS)
-      .get();
-    return docs.map((snapshot) => {
-      const design = snapshot.data() as IndexedFields;
-      // Parsing also fixes the key order, so that every instance computes the same ETag.
-      return designSchema.parse({
-        ...design,
-        svgTemplateUrl: getDesignFileUrl(baseUrl, design, 'template.json'),
-        thumbUrl: getDesignFileUrl(baseUrl, design, 'thumbnail.webp'),
-      });
-    });
+    const now = getNow();
+    return (await readStoredIndex(firestore))
+      .filter((entry) => !isLicenseExpired(entry, now))
+      .map((entry) => addUrls(entry, baseUrl));
   }
 
   const indexCache = new LRUCache<'index', string>({

@@ -4,6 +4,7 @@ type DesignRevision = Pick<DesignDocument, 'id' | 'revision'>;
 
 export const IMAGE_FILES = [
   'thumbnail.webp',
+  'portrait.webp',
   'art.webp',
   'overlay.webp',
   'link-preview.jpg',

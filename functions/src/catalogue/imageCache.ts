@@ -25,6 +25,8 @@ async function renderImage(
   switch (file) {
     case 'thumbnail.webp':
       return images.renderThumbnail(design, assetDirectory);
+    case 'portrait.webp':
+      return images.renderPortrait(design, assetDirectory);
     case 'art.webp':
       return images.renderArt(design, assetDirectory);
     case 'overlay.webp':

@@ -72,6 +72,7 @@ async function announceInvitation(
   if (!invitee) return;
   notifyUser(dependencies, transaction, invitee.id, {
     type: 'coHostInvitation',
+    actorId: userId,
     targetId: eventId,
     title: joinLines(title),
     body: translate('notifications:coHostInvitation', { name: inviterName }),
@@ -109,6 +110,7 @@ export async function inviteCoHost(
     const invitation = {
       id,
       email,
+      inviterId: user.id,
       inviterName: getFirstName(inviter.displayName),
       ...describeEventToInvitee(event),
     };

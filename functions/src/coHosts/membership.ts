@@ -20,7 +20,7 @@ export function deleteCoHostDocuments(
 }
 
 /** Revokes an invitation or a membership. It reads first, so `transaction` must not have written. */
-async function revokeCoHost(
+export async function revokeCoHost(
   database: Database,
   transaction: Transaction,
   coHost: CoHost,

@@ -9,10 +9,13 @@ import type {
   WithFieldValue,
 } from 'firebase-admin/firestore';
 import type { Ad } from '@/domain/ad';
+import type { CardDocument, CardRecipient } from '@/domain/card';
 import type { CoHost, CoHostInvitation } from '@/domain/coHost';
 import type { DesignDocument } from '@/domain/design';
+import type { DesignKind } from '@/domain/designCategories';
 import type { EventDocument } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
+import type { ItemDocument } from '@/domain/item';
 import type { Poll } from '@/domain/poll';
 import type { Post } from '@/domain/post';
 import type { PotluckItem } from '@/domain/potluck';
@@ -20,8 +23,8 @@ import type { RsvpSummary } from '@/domain/rsvpSummary';
 import type { User } from '@/domain/user';
 import type { Delivery, DeliveryJob } from '@/functions/src/deliveries/deliveryDocuments';
 import type {
-  DeletedEvent,
-  EventImage,
+  CardImage,
+  DeletedItem,
   Link,
   MediaChunk,
   Notification,
@@ -33,7 +36,7 @@ import type {
   Suppression,
 } from './documents';
 
-type Collection<Data extends DocumentData> = CollectionReference<Data, Data>;
+export type Collection<Data extends DocumentData> = CollectionReference<Data, Data>;
 type Document<Data extends DocumentData> = DocumentReference<Data, Data>;
 
 /** Every Firestore path, with the type of its documents. */
@@ -42,7 +45,13 @@ export interface Database {
   users: Collection<User>;
   designs: Collection<DesignDocument>;
   events: Collection<EventDocument>;
-  deletedEvents: Collection<DeletedEvent>;
+  cards: Collection<CardDocument>;
+  getItems: (kind: DesignKind) => Collection<ItemDocument>;
+  getDeletedItems: (kind: DesignKind) => Collection<DeletedItem>;
+  getCardRecipients: (cardId: string) => Collection<CardRecipient>;
+  getCardImages: (cardId: string) => Collection<CardImage>;
+  allCoHosts: Query<CoHost, CoHost>;
+  allPosts: Query<Post, Post>;
   links: Collection<Link>;
   photos: Collection<PhotoRecord>;
   media: Collection<MediaChunk>;
@@ -52,7 +61,7 @@ export interface Database {
   ads: Collection<Ad>;
   reports: Collection<Report>;
   getGuests: (eventId: string) => Collection<Guest>;
-  getEventImages: (eventId: string) => Collection<EventImage>;
+  getEventImages: (eventId: string) => Collection<CardImage>;
   coHostInvitations: Collection<CoHostInvitation>;
   allGuests: Query<Guest, Guest>;
   allNotifications: Query<Notification, Notification>;
@@ -94,7 +103,13 @@ export function createDatabase(firestore: Firestore): Database {
     users: getCollection('users'),
     designs: getCollection('designs'),
     events: getCollection('events'),
-    deletedEvents: getCollection('deletedEvents'),
+    cards: getCollection('cards'),
+    getItems: (kind) => getCollection(kind === 'card' ? 'cards' : 'events'),
+    getDeletedItems: (kind) => getCollection(kind === 'card' ? 'deletedCards' : 'deletedEvents'),
+    getCardRecipients: (cardId) => getCollection(`cards/${cardId}/recipients`),
+    getCardImages: (cardId) => getCollection(`cards/${cardId}/images`),
+    allCoHosts: getCollectionGroup('coHosts'),
+    allPosts: getCollectionGroup('posts'),
     links: getCollection('links'),
     photos: getCollection('photos'),
     media: getCollection('media'),

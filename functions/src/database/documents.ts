@@ -3,17 +3,21 @@ import type { Ad, AdReportReason } from '@/domain/ad';
 import type { PushMessage } from '@/domain/notification';
 import type { Post, PostReportReason } from '@/domain/post';
 import type { Instant } from '@/domain/primitives';
+import type { Recipient } from '@/domain/recipient';
 import type { StoreSubscription } from '@/functions/src/adapters/receiptVerifier';
 
 /** A `links/{token}` document. The last two kinds only serve an email's opt-out. */
 export type Link =
   | { targetType: 'guest'; eventId: string; guestId: string }
+  | { targetType: 'card'; cardId: string; recipientId: string }
+  | { targetType: 'eventTest'; eventId: string; recipient: Recipient }
+  | { targetType: 'cardTest'; cardId: string; recipient: Recipient }
   | { targetType: 'coHost'; eventId: string; email: string }
   | { targetType: 'digest'; userId: string };
 
-/** A `deletedEvents/{eventId}` document. It stops a late upload from creating the event again. */
-export interface DeletedEvent {
-  /** False until the scheduler has deleted everything that belonged to the event. */
+/** A `deletedEvents` or `deletedCards` document. It stops a late upload from recreating the item. */
+export interface DeletedItem {
+  /** False until the scheduler has deleted everything that belonged to the item. */
   isPurged: boolean;
   expiresAt: Timestamp;
 }
@@ -23,6 +27,8 @@ export interface Notification extends PushMessage {
   userId: string;
   /** The post that `body` quotes. */
   postId?: string;
+  /** The guest or user whom `body` names. */
+  actorId?: string;
   /** When the notification causes an email. Null once an email has listed it, or if none will. */
   digestAt: Instant | null;
   expiresAt: Timestamp;
@@ -46,8 +52,8 @@ export interface Suppression {
   createdAt: Instant;
 }
 
-/** An `events/{eventId}/images/{file}` document: one encoding of the event's card. */
-export interface EventImage {
+/** A document in an event's or a card's `images`: one encoding of its personalised front. */
+export interface CardImage {
   contentHash: string;
   bytes: Buffer;
 }

@@ -30,3 +30,10 @@ export async function queryDocuments<Data extends DocumentData>(
   const { docs } = await (transaction ? transaction.get(query) : query.get());
   return docs.map((snapshot) => snapshot.data());
 }
+
+export async function readDocument<Data extends DocumentData>(
+  reference: DocumentReference<Data, Data>,
+  transaction?: Transaction,
+): Promise<Data | undefined> {
+  return (await (transaction ? transaction.get(reference) : reference.get())).data();
+}

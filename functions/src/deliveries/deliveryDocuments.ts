@@ -15,6 +15,14 @@ export interface GuestTarget {
   snapshot: { event: PublishedEvent; guestName: string } | null;
 }
 
+export interface CardTarget {
+  targetType: 'card';
+  /** The recipient's id. */
+  targetId: string;
+  cardId: string;
+  linkToken: string;
+}
+
 /** An email from Wrenvite itself, to a user, a co-host invitee or the operator. */
 export interface NoticeTarget {
   targetType: 'notice';
@@ -23,7 +31,7 @@ export interface NoticeTarget {
   notice: Notice;
 }
 
-export type DeliveryRequest = (GuestTarget | NoticeTarget) & {
+export type DeliveryRequest = (GuestTarget | CardTarget | NoticeTarget) & {
   id: string;
   channel: Channel;
   address: string;

@@ -1,6 +1,7 @@
 import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import type { DeliveryState } from '@/domain/delivery';
 import type { SendResult } from '@/functions/src/adapters/messaging';
+import { createCardDeliveryHandler } from '@/functions/src/cards/cardDelivery';
 import { readDocuments, type GetData } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { createGuestDeliveryHandler } from '@/functions/src/guests/guestDelivery';
@@ -15,6 +16,8 @@ export interface DeliveryHandler {
   sendMessage: (getData: GetData) => Promise<SendResult>;
   /** Adds the writes that show `state` to the sender. */
   recordState?: (batch: WriteBatch, state: DeliveryState, getData: GetData) => void;
+  /** Runs after a final failure has been recorded. */
+  handleFailure?: () => Promise<void>;
   /** Whether nothing refers to the delivery any more, so that it is erased once it is final. */
   isOrphaned: (getData: GetData) => boolean;
 }
@@ -26,6 +29,8 @@ export function createDeliveryHandler(
   switch (delivery.targetType) {
     case 'guest':
       return createGuestDeliveryHandler(dependencies, delivery);
+    case 'card':
+      return createCardDeliveryHandler(dependencies, delivery);
     case 'notice':
       return createNoticeDeliveryHandler(dependencies, delivery);
   }

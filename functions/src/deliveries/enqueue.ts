@@ -26,12 +26,12 @@ export async function countQueuedByRequest(
   return (await transaction.get(deliveries.where('jobId', '==', requestId).select())).size;
 }
 
-/** Queues `requests` in the transaction that causes them, with one job that starts a worker. */
-export function enqueueDeliveries(
+/** Queues `requests` without starting a worker. */
+export function writeDeliveries(
   { database, getNow }: Dependencies,
   transaction: Transaction,
   requests: DeliveryRequest[],
-  { requestId: jobId = randomUUID(), eventId }: { requestId?: string; eventId?: string },
+  jobId: string,
 ): void {
   const now = getNow();
   for (const request of requests) {
@@ -47,8 +47,19 @@ export function enqueueDeliveries(
       error: null,
     });
   }
+}
+
+/** Queues `requests` in the transaction that causes them, with one job that starts a worker. */
+export function enqueueDeliveries(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  requests: DeliveryRequest[],
+  { requestId: jobId = randomUUID(), eventId }: { requestId?: string; eventId?: string } = {},
+): void {
+  const { database, getNow } = dependencies;
+  writeDeliveries(dependencies, transaction, requests, jobId);
   transaction.create(database.deliveryJobs.doc(jobId), {
     eventId: eventId ?? null,
-    createdAt: now,
+    createdAt: getNow(),
   });
 }

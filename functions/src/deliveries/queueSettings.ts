@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '@/domain/primitives';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/primitives';
+import type { Delivery } from './deliveryDocuments';
 
 // The five timeouts ascend, so that a running worker never loses its lease.
 /** Applies to each step of an SMTP session. */
@@ -18,5 +19,20 @@ export const GROUP_SIZE = 10;
 export const CONCURRENT_GROUP_COUNT = 5;
 
 /** The delays before the second and third attempts. */
-export const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS];
-export const MAX_ATTEMPT_COUNT = RETRY_DELAYS_MS.length + 1;
+const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS];
+/** A notice often reports an outage, which it must outlast, and no one can retry it by hand. */
+const NOTICE_RETRY_DELAYS_MS = [
+  ...RETRY_DELAYS_MS,
+  30 * MINUTE_MS,
+  2 * HOUR_MS,
+  8 * HOUR_MS,
+  DAY_MS,
+];
+
+export function getRetryDelaysMs({ targetType }: Delivery): number[] {
+  return targetType === 'notice' ? NOTICE_RETRY_DELAYS_MS : RETRY_DELAYS_MS;
+}
+
+export function getMaxAttemptCount(delivery: Delivery): number {
+  return getRetryDelaysMs(delivery).length + 1;
+}

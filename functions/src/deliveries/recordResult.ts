@@ -1,4 +1,4 @@
-import type { DeliveryState } from '@/domain/delivery';
+import { isUndelivered, type DeliveryState } from '@/domain/delivery';
 import { addDuration } from '@/domain/primitives';
 import type { SendResult } from '@/functions/src/adapters/messaging';
 import { isNotFoundError } from '@/functions/src/database/isNotFoundError';
@@ -6,7 +6,7 @@ import type { GetData } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import type { Delivery } from './deliveryDocuments';
 import { createDeliveryHandler, readDeliveryTargets } from './deliveryHandler';
-import { RETRY_DELAYS_MS } from './queueSettings';
+import { getRetryDelaysMs } from './queueSettings';
 
 function getDeliveryState(result: SendResult, hasAttemptsLeft: boolean): DeliveryState {
   if (result.isAccepted) return { status: 'sent', failureReason: null };
@@ -27,7 +27,7 @@ export async function recordResult(
 ): Promise<void> {
   const { database, getNow } = dependencies;
   const handler = createDeliveryHandler(dependencies, delivery);
-  const retryDelayMs = RETRY_DELAYS_MS[delivery.attemptCount];
+  const retryDelayMs = getRetryDelaysMs(delivery)[delivery.attemptCount];
   const state = getDeliveryState(result, retryDelayMs !== undefined);
   const reference = database.deliveries.doc(delivery.id);
   if (state.status !== 'queued' && handler.isOrphaned(getData)) {
@@ -45,6 +45,7 @@ export async function recordResult(
   handler.recordState?.(batch, state, getData);
   try {
     await batch.commit();
+    if (isUndelivered(state)) await handler.handleFailure?.();
   } catch (error) {
     if (!isNotFoundError(error)) throw error;
     // The target or the delivery was deleted during the attempt.

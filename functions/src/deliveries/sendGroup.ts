@@ -7,7 +7,7 @@ import type { Dependencies } from '@/functions/src/dependencies';
 import { redactLinkTokens } from '@/functions/src/links/links';
 import type { Delivery } from './deliveryDocuments';
 import { createDeliveryHandler, readDeliveryTargets } from './deliveryHandler';
-import { MAX_ATTEMPT_COUNT } from './queueSettings';
+import { getMaxAttemptCount } from './queueSettings';
 import { recordResult } from './recordResult';
 
 /** An error can quote the message that caused it. A gateway address has no leading `+`. */
@@ -22,7 +22,7 @@ async function attemptDelivery(
   getData: GetData,
 ): Promise<SendResult> {
   // The worker of the last attempt crashed before it recorded a result.
-  if (delivery.attemptCount >= MAX_ATTEMPT_COUNT)
+  if (delivery.attemptCount >= getMaxAttemptCount(delivery))
     return { isAccepted: false, reason: 'relayUnavailable' };
   try {
     return await createDeliveryHandler(dependencies, delivery).sendMessage(getData);

@@ -1,15 +1,16 @@
 import type { Query } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
-import { addDuration } from '@/domain/primitives';
+import { addDuration, type Instant } from '@/domain/primitives';
+import { queueDueCards } from '@/functions/src/cards/queueDueCards';
 import type { Dependencies } from '@/functions/src/dependencies';
 import type { Delivery } from './deliveryDocuments';
 import {
   CONCURRENT_GROUP_COUNT,
+  getMaxAttemptCount,
   GROUP_SIZE,
   LEASE_DURATION_MS,
   LEASE_SIZE,
-  MAX_ATTEMPT_COUNT,
   WORKER_CUTOFF_MS,
 } from './queueSettings';
 import { sendGroup } from './sendGroup';
@@ -30,7 +31,10 @@ function leaseDeliveries(
     for (const snapshot of docs) {
       transaction.update(snapshot.ref, {
         availableAt: addDuration(now, LEASE_DURATION_MS),
-        attemptCount: Math.min(snapshot.data().attemptCount + 1, MAX_ATTEMPT_COUNT),
+        attemptCount: Math.min(
+          snapshot.data().attemptCount + 1,
+          getMaxAttemptCount(snapshot.data()),
+        ),
       });
     }
     return docs.map((snapshot) => snapshot.data());
@@ -56,8 +60,9 @@ async function releaseDeliveries(
 async function* leaseGroups(
   dependencies: Dependencies,
   scope: Query<Delivery, Delivery>,
+  startedAt: Instant,
 ): AsyncGenerator<Delivery[]> {
-  const cutoff = addDuration(dependencies.getNow(), WORKER_CUTOFF_MS);
+  const cutoff = addDuration(startedAt, WORKER_CUTOFF_MS);
   let leased: Delivery[] = [];
   try {
     while (dependencies.getNow() < cutoff) {
@@ -74,11 +79,16 @@ async function* leaseGroups(
 async function drainQueue(
   dependencies: Dependencies,
   scope: Query<Delivery, Delivery>,
+  startedAt = dependencies.getNow(),
 ): Promise<void> {
-  await pMap(leaseGroups(dependencies, scope), (group) => sendGroup(dependencies, group), {
-    concurrency: CONCURRENT_GROUP_COUNT,
-    stopOnError: false,
-  });
+  await pMap(
+    leaseGroups(dependencies, scope, startedAt),
+    (group) => sendGroup(dependencies, group),
+    {
+      concurrency: CONCURRENT_GROUP_COUNT,
+      stopOnError: false,
+    },
+  );
 }
 
 export async function runDeliveryJob(dependencies: Dependencies, jobId: string): Promise<void> {
@@ -88,7 +98,10 @@ export async function runDeliveryJob(dependencies: Dependencies, jobId: string):
   );
 }
 
-/** Sends the retries that are due and the deliveries whose lease has expired. */
-export function sendAvailableDeliveries(dependencies: Dependencies): Promise<void> {
-  return drainQueue(dependencies, dependencies.database.deliveries);
+/** Sends due cards, due retries and the deliveries whose lease has expired. */
+export async function sendAvailableDeliveries(dependencies: Dependencies): Promise<void> {
+  const startedAt = dependencies.getNow();
+  await queueDueCards(dependencies).finally(() =>
+    drainQueue(dependencies, dependencies.database.deliveries, startedAt),
+  );
 }

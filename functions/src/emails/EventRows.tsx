@@ -5,11 +5,15 @@ import { formatHostedBy, formatReplyRequest } from '@/domain/guestText';
 import { joinLines } from '@/domain/joinLines';
 import { RSVP_ANSWERS } from '@/domain/rsvp';
 import { getTimeZoneLabel } from '@/domain/timeZones';
-import { getEventCard } from '@/functions/src/eventImages/eventCard';
+import { getEventFront } from '@/functions/src/cardImages/personalizedCard';
 import type { Theme } from '@/functions/src/guestPages/theme';
 import { translate } from '@/locales/i18n';
 import { ButtonCell, Lines, Link, Row, SERIF_FONTS, Table, Text } from './EmailParts';
-import { formatEmailGreeting, type EventEmailProps } from './eventEmailProps';
+import {
+  formatEmailGreeting,
+  formatSaveTheDateNote,
+  type EventEmailProps,
+} from './eventEmailProps';
 import * as urls from '@/functions/src/guestPages/guestUrls';
 
 type RowProps = EventEmailProps & { theme: Theme };
@@ -43,13 +47,15 @@ export function SummaryRow(props: RowProps): JSX.Element {
       <Text size={16} color={theme.text}>
         <b>{event.status === 'cancelled' ? <s>{schedule}</s> : schedule}</b>{' '}
         <span style={{ color: theme.muted, fontSize: '13px', whiteSpace: 'nowrap' }}>
-          {getTimeZoneLabel(event.timeZone)}
+          {!event.allDayDate && getTimeZoneLabel(event.timeZone)}
         </span>
         <br />
         <Lines text={joinLines(event.location, ', ')} />
       </Text>
       <Text size={16} color={theme.muted}>
         {formatHostedBy(event)}
+        <br />
+        {formatSaveTheDateNote(event)}
       </Text>
     </Row>
   );
@@ -88,7 +94,7 @@ export function CardRow({ event, design, pageUrl, theme }: RowProps): JSX.Elemen
     <Row style={{ backgroundColor: theme.backdrop }}>
       <a href={pageUrl} style={{ textDecoration: 'none' }}>
         <img
-          src={urls.getCardImageUrl(pageUrl, getEventCard(event, design), 'card.jpg')}
+          src={urls.getCardImageUrl(pageUrl, getEventFront(event, design), 'card.jpg')}
           alt={design.altText}
           width={CARD_WIDTH}
           style={{ ...CARD_STYLE, ...ITALIC_STYLE, color: theme.text }}
@@ -114,14 +120,16 @@ export function DetailsRow({ event, message, pageUrl, theme }: RowProps): JSX.El
       )}
       <Text size={14} color={theme.text}>
         <Link href={pageUrl} color={theme.envelope}>
-          {translate('email:event.open')}
+          {translate(`email:event.open.${event.kind}`)}
         </Link>{' '}
         <Link href={urls.getCalendarFileUrl(pageUrl)} color={theme.envelope}>
           {translate('guestPage:facts.addToCalendar')}
         </Link>{' '}
-        <Link href={urls.getDirectionsUrl(event)} color={theme.envelope}>
-          {translate('guestPage:facts.directions')}
-        </Link>
+        {event.location && (
+          <Link href={urls.getDirectionsUrl(event)} color={theme.envelope}>
+            {translate('guestPage:facts.directions')}
+          </Link>
+        )}
       </Text>
     </Row>
   );

@@ -22,3 +22,9 @@ export function formatEmailGreeting({ message, guestName }: EventEmailProps): st
 export function hasCalendarAttachment({ kind }: EventMessage): boolean {
   return kind === 'changeNotice' || kind === 'cancellation';
 }
+
+export function formatSaveTheDateNote({ kind, status }: PublishedEvent): string {
+  return kind === 'saveTheDate' && status === 'sent'
+    ? translate('email:event.invitationToFollow')
+    : '';
+}

@@ -1,11 +1,14 @@
-import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
+import { formatScheduleInZone, getGuestDateStyle } from '@/domain/dateFormat';
 import { formatEventChange } from '@/domain/eventChanges';
 import { formatHostedBy, formatHostName, formatReplyRequest } from '@/domain/guestText';
 import { joinLines } from '@/domain/joinLines';
 import { RSVP_ANSWERS } from '@/domain/rsvp';
-import { getTimeZoneLabel } from '@/domain/timeZones';
 import { translate } from '@/locales/i18n';
-import { formatEmailGreeting, type EventEmailProps } from './eventEmailProps';
+import {
+  formatEmailGreeting,
+  formatSaveTheDateNote,
+  type EventEmailProps,
+} from './eventEmailProps';
 import { formatLink, joinParagraphs } from './plainText';
 
 import * as urls from '@/functions/src/guestPages/guestUrls';
@@ -23,10 +26,12 @@ function listDetailParagraphs(props: EventEmailProps): string[][] {
   const { event, pageUrl, asksForReply } = props;
   return [
     [event.details],
+    [formatSaveTheDateNote(event)],
     asksForReply ? listReplyLines(props) : [],
     [
       formatLink(translate('guestPage:facts.addToCalendar'), urls.getCalendarFileUrl(pageUrl)),
-      formatLink(translate('guestPage:facts.directions'), urls.getDirectionsUrl(event)),
+      event.location &&
+        formatLink(translate('guestPage:facts.directions'), urls.getDirectionsUrl(event)),
     ],
   ];
 }
@@ -37,15 +42,12 @@ export function formatEventPlainText(props: EventEmailProps): string {
     [formatEmailGreeting(props)],
     [
       joinLines(event.title),
-      translate('email:event.scheduleInZone', {
-        schedule: formatSchedule(event, getGuestDateStyle(event)),
-        zone: getTimeZoneLabel(event.timeZone),
-      }),
+      formatScheduleInZone(event, getGuestDateStyle(event)),
       joinLines(event.location, ', '),
       formatHostedBy(event),
     ],
     message.changes?.map(formatEventChange) ?? [],
-    [formatLink(translate('email:event.open'), pageUrl)],
+    [formatLink(translate(`email:event.open.${event.kind}`), pageUrl)],
     [message.note],
     ...(message.kind === 'cancellation' ? [] : listDetailParagraphs(props)),
     [

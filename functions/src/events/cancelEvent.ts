@@ -34,7 +34,7 @@ export function cancelEvent(
     ]);
     const queueNotices = await checkGuestMessages(dependencies, transaction, {
       event,
-      guests: listCancellationRecipients(guests, includesPending),
+      guests: listCancellationRecipients(guests, includesPending || event.kind === 'saveTheDate'),
       links,
       message: getCurrentMessage(event),
       ignoresSendLimits: true,

@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import type { ActionRequest } from '@/domain/callables';
 import { describeEventToInvitee } from '@/domain/coHost';
-import { isSameContent, type PublishedEvent } from '@/domain/event';
+import type { PublishedEvent } from '@/domain/event';
 import { isMajorChange, listEventChanges, type EventChange } from '@/domain/eventChanges';
 import { getPastAt } from '@/domain/eventStatus';
 import { createSendableContentSchema } from '@/domain/eventValidation';
 import { isReachable } from '@/domain/guest';
+import { isSameContent } from '@/domain/item';
 import type { Instant } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
+import { loadUsableDesign } from '@/functions/src/catalogue/loadUsableDesign';
 import { queryDocuments } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { checkGuestMessages } from '@/functions/src/guests/guestMessages';
@@ -40,14 +42,20 @@ export async function editEvent(
   request: Request,
   user: SignedInUser,
 ): Promise<null> {
-  const { database, loadDesign, getNow } = dependencies;
+  const { database, getNow } = dependencies;
   const { eventId } = request;
-  await assertPaidItemsAllowed(dependencies, request, user.id);
-  const { supportsPhoto } = await loadDesign(request.content.designId);
+  await assertPaidItemsAllowed(dependencies, eventId, request.content, user.id);
 
   return runEventTransaction(dependencies, eventId, user, async (transaction, stored) => {
     const now = getNow();
     assertUpcoming(stored, now);
+    if (request.content.kind !== stored.kind)
+      throw new RefusalError({ reason: 'invalidRequest' }, 'content.kind cannot change');
+    const { supportsPhoto } = await loadUsableDesign(
+      dependencies,
+      request.content,
+      stored.designId,
+    );
     const parsed = createSendableContentSchema(now, stored).safeParse(request.content);
     if (!parsed.success)
       throw new RefusalError({ reason: 'eventIncomplete' }, z.prettifyError(parsed.error));

@@ -1,18 +1,21 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { EventDocument, PublishedEvent } from '@/domain/event';
+import type { PublishedEvent } from '@/domain/event';
 import { getCurrentStatus } from '@/domain/eventStatus';
+import type { ItemDocument } from '@/domain/item';
 import type { Instant } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Database } from '@/functions/src/database/database';
+import { readDocument } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 
 /** Gives a stranger the same refusal as a missing event, which reveals nothing about the id. */
-export function assertMember(
-  event: EventDocument | undefined,
+export function assertMember<Item extends ItemDocument>(
+  item: Item | undefined,
   userId: string,
-): asserts event is EventDocument {
-  if (!event?.memberIds.includes(userId)) throw new RefusalError({ reason: 'eventNotFound' });
+): asserts item is Item {
+  const memberIds = item?.kind === 'card' ? [item.senderId] : item?.memberIds;
+  if (!memberIds?.includes(userId)) throw new RefusalError({ reason: 'eventNotFound' });
 }
 
 export function assertUpcoming(event: PublishedEvent, now: Instant): void {
@@ -26,8 +29,7 @@ export async function readMemberEvent(
   user: SignedInUser,
   transaction?: Transaction,
 ): Promise<PublishedEvent> {
-  const reference = events.doc(eventId);
-  const event = (await (transaction ? transaction.get(reference) : reference.get())).data();
+  const event = await readDocument(events.doc(eventId), transaction);
   assertMember(event, user.id);
   if (event.status === 'draft') throw new RefusalError({ reason: 'eventNotFound' });
   return event;

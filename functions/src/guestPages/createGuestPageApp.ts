@@ -1,32 +1,42 @@
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { jsxRenderer } from 'hono/jsx-renderer';
+import { createCardImageCache } from '@/functions/src/cardImages/cardImageCache';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { compressResponse } from '@/functions/src/http/compressResponse';
-import { TOKEN_PATTERN } from '@/functions/src/links/links';
+import { PAGE_PATHS, TOKEN_PATTERN, type PageKind } from '@/functions/src/links/links';
+import { limitFormSize } from './formText';
 import { addPrivacyHeaders, createSecurityHeaders } from './responseHeaders';
+import { createCardRoutes } from './routes/cardRoutes';
 import { renderError, renderNotFound } from './routes/errorHandlers';
 import { createFileRoutes } from './routes/fileRoutes';
 import { createInvitationRoutes } from './routes/invitationRoutes';
-import { createLinkMiddleware } from './routes/linkContext';
+import { createLinkMiddleware, type LinkEnv } from './routes/linkContext';
 import { createOptOutRoutes } from './routes/optOutRoutes';
 import { createToolRoutes } from './routes/toolRoutes';
 
-const MAX_BODY_BYTES = 64 * 1024;
-
-/** Serves everything under a guest's link. Only a POST changes the guest's state. */
+/** Serves everything under a link. Only a POST changes a guest's or a recipient's state. */
 export function createGuestPageApp(dependencies: Dependencies): Hono {
-  const linkRoutes = new Hono()
-    .use(createLinkMiddleware(dependencies.settings))
-    .route('/', createInvitationRoutes(dependencies))
-    .route('/', createToolRoutes(dependencies))
-    .route('/', createOptOutRoutes(dependencies))
-    .route('/', createFileRoutes(dependencies));
-
+  const imageCache = createCardImageCache(dependencies);
   const app = new Hono({ strict: false });
   app.use(compressResponse, createSecurityHeaders(dependencies.settings), addPrivacyHeaders);
-  app.use(jsxRenderer(), bodyLimit({ maxSize: MAX_BODY_BYTES }));
-  app.route(`/:token{${TOKEN_PATTERN}}`, linkRoutes);
+  app.use(jsxRenderer(), limitFormSize);
+
+  function addLinkRoutes(pageKind: PageKind, routeGroups: Hono<LinkEnv>[]): void {
+    const routes = new Hono().use(createLinkMiddleware(dependencies.settings, pageKind));
+    for (const group of routeGroups) routes.route('/', group);
+    app.route(`${PAGE_PATHS[pageKind]}/:token{${TOKEN_PATTERN}}`, routes);
+  }
+
+  addLinkRoutes('invitation', [
+    createInvitationRoutes(dependencies),
+    createToolRoutes(dependencies),
+    createOptOutRoutes(dependencies),
+    createFileRoutes(dependencies, imageCache),
+  ]);
+  addLinkRoutes('card', [
+    createCardRoutes(dependencies, imageCache),
+    createOptOutRoutes(dependencies),
+  ]);
   app.notFound(renderNotFound);
   app.onError(renderError);
   return app;

@@ -1,4 +1,9 @@
+import { bodyLimit } from 'hono/body-limit';
 import { z } from 'zod';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export const limitFormSize = bodyLimit({ maxSize: MAX_BODY_BYTES });
 
 /** Accepts any form value. Browsers count a line break as one character, but submit it as CRLF. */
 export const formTextSchema = z

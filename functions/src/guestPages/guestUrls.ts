@@ -1,8 +1,7 @@
 import type { PublishedEvent } from '@/domain/event';
 import { joinLines } from '@/domain/joinLines';
 import type { RsvpAnswer } from '@/domain/rsvp';
-import type { EventCard } from '@/functions/src/eventImages/eventCard';
-import type { EventImageFile } from '@/functions/src/eventImages/imageVariants';
+import type { CardImageFile } from '@/functions/src/cardImages/imageVariants';
 
 /** The page at this URL preselects `answer` and saves nothing. */
 export function getAnswerUrl(pageUrl: string, answer: RsvpAnswer): string {
@@ -21,7 +20,11 @@ export function getOpenedUrl(pageUrl: string): string {
   return `${pageUrl}/opened`;
 }
 
-export function getCardImageUrl(pageUrl: string, card: EventCard, file: EventImageFile): string {
+export function getCardImageUrl(
+  pageUrl: string,
+  card: { contentHash: string },
+  file: CardImageFile,
+): string {
   return `${pageUrl}/images/${card.contentHash}/${file}`;
 }
 
@@ -30,9 +33,17 @@ export function getDirectionsUrl({ location }: PublishedEvent): string {
   return `https://www.google.com/maps/search/?${query}`;
 }
 
+export function getKeepsakeUrl(pageUrl: string): string {
+  return `${pageUrl}/card.jpg`;
+}
+
 export function getContactHostUrl({ hostEmail, title }: PublishedEvent, body = ''): string {
-  const address = hostEmail.split('@').map(encodeURIComponent).join('@');
-  const query = new URLSearchParams({ subject: joinLines(title) });
+  return getMailtoUrl(hostEmail, title, body);
+}
+
+export function getMailtoUrl(email: string, subject: string, body = ''): string {
+  const address = email.split('@').map(encodeURIComponent).join('@');
+  const query = new URLSearchParams({ subject: joinLines(subject) });
   if (body) query.set('body', body.replaceAll('\n', '\r\n'));
   // In a mailto URL, "+" is a plus sign and not a space.
   return `mailto:${address}?${query.toString().replaceAll('+', '%20')}`;

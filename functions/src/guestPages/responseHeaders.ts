@@ -13,7 +13,7 @@ export function createSecurityHeaders(settings: Settings): MiddlewareHandler {
       styleSrc: [NONCE],
       imgSrc: [origin, 'data:'],
       connectSrc: [origin],
-      formAction: [origin],
+      formAction: ["'self'", origin],
     },
     referrerPolicy: 'no-referrer',
     xFrameOptions: 'DENY',

@@ -1,12 +1,15 @@
 import { CARD_SIZE, type DesignDefinition } from '@/domain/design';
 import { translate } from '@/locales/i18n';
-import { drawOverlay } from './drawLayers';
+import { drawLayers, drawOverlay } from './drawLayers';
 import { drawLinkPreview, LINK_PREVIEW_CARD_BOX, LINK_PREVIEW_SIZE } from './drawLinkPreview';
 import { createPngUri, rasterizeSvg } from './rasterizeSvg';
 import { renderCard } from './renderCard';
 
 /** About 2.8 pixels per point on a 171-point tile. */
 const THUMBNAIL_WIDTH = 480;
+/** 3 pixels per point on a 72-point circle. */
+const PORTRAIT_WIDTH = 216;
+
 /** 3 pixels per point on a 360-point preview. */
 const ART_WIDTH = 1080;
 const ART_ENCODING = { quality: 86, effort: 2 };
@@ -19,6 +22,24 @@ export async function renderThumbnail(
   const text = design.sampleText;
   const card = await renderCard({ design, text, width: THUMBNAIL_WIDTH, assetDirectory });
   return card.webp({ quality: 78, effort: 2 }).toBuffer();
+}
+
+/** Returns a square, transparent WebP of the face of the design's lead character. */
+export async function renderPortrait(
+  { portraitLayer }: DesignDefinition,
+  assetDirectory: string,
+): Promise<Buffer> {
+  const { width } = CARD_SIZE;
+  const markup = await drawLayers(portraitLayer ? [portraitLayer] : [], {
+    assetDirectory,
+    scale: PORTRAIT_WIDTH / width,
+  });
+  const portrait = await rasterizeSvg(markup, {
+    viewBox: { width, height: width },
+    width: PORTRAIT_WIDTH,
+    isTransparent: true,
+  });
+  return portrait.webp(ART_ENCODING).toBuffer();
 }
 
 /** Returns a WebP of the design without text, and without the layers above its photo slot. */
@@ -53,7 +74,7 @@ export async function renderLinkPreview(
   design: DesignDefinition,
   assetDirectory: string,
 ): Promise<Buffer> {
-  const text = { title: translate('guestPage:linkPreview.title') };
+  const text = { title: translate(`guestPage:linkPreview.${design.kind}`) };
   const card = await renderCard({
     design,
     text,

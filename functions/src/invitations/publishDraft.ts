@@ -11,7 +11,6 @@ export function publishDraft(draft: DraftEvent, hostEmail: string, now: Instant)
   const content = createSendableContentSchema(now).safeParse(event);
   if (!content.success)
     throw new RefusalError({ reason: 'eventIncomplete' }, z.prettifyError(content.error));
-  if (draftGuests.length === 0) throw new RefusalError({ reason: 'noGuests' });
 
   return {
     ...event,

@@ -4,6 +4,7 @@ import { createInvitedGuest } from '@/domain/guest';
 import { RefusalError } from '@/domain/refusal';
 import { summarizeReplies } from '@/domain/rsvpSummary';
 import type { SignedInUser } from '@/functions/src/callables/callable';
+import { loadUsableDesign } from '@/functions/src/catalogue/loadUsableDesign';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
 import { checkGuestMessages } from '@/functions/src/guests/guestMessages';
@@ -27,11 +28,11 @@ export function sendInvitations(
     if (draft.version !== version) throw new RefusalError({ reason: 'versionConflict' });
 
     const event = publishDraft(draft, user.email, getNow());
+    if (draft.draftGuests.length === 0) throw new RefusalError({ reason: 'noGuests' });
     const guests = draft.draftGuests.map((guest) =>
       createInvitedGuest(guest, eventId, event.sentAt),
     );
-    const design = (await database.designs.doc(event.designId).get()).data();
-    if (!design) throw new RefusalError({ reason: 'designNotFound' });
+    const design = await loadUsableDesign(dependencies, event);
     // A draft keeps its photo across designs. A sent event keeps only one that it shows.
     const photo = design.supportsPhoto ? event.photo : null;
     const recordPhotoChange = await checkPhotoChange(dependencies, transaction, {

@@ -17,8 +17,15 @@ export function createLinkToken(): string {
   return randomBytes(TOKEN_BYTE_COUNT).toString('hex');
 }
 
-export function getGuestPageUrl(settings: Settings, linkToken: string): string {
-  return `${settings.GUEST_PAGE_URL}/${linkToken}`;
+export const PAGE_PATHS = { invitation: '', card: '/card' };
+export type PageKind = keyof typeof PAGE_PATHS;
+
+export function getGuestPageUrl(
+  settings: Settings,
+  linkToken: string,
+  pageKind: PageKind = 'invitation',
+): string {
+  return `${settings.GUEST_PAGE_URL}${PAGE_PATHS[pageKind]}/${linkToken}`;
 }
 
 export interface GuestLink {

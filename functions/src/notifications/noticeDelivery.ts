@@ -27,10 +27,7 @@ export function enqueueNotice(
   transaction: Transaction,
   request: Omit<NoticeTarget, 'targetType'> & { address: string },
 ): void {
-  enqueueDeliveries(
-    dependencies,
-    transaction,
-    [{ ...request, id: randomUUID(), targetType: 'notice', channel: 'email' }],
-    {},
-  );
+  enqueueDeliveries(dependencies, transaction, [
+    { ...request, id: randomUUID(), targetType: 'notice', channel: 'email' },
+  ]);
 }

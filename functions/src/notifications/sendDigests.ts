@@ -42,12 +42,23 @@ function createDigest(notifications: Notification[], optOutUrl: string): Notice 
   };
 }
 
+/** It has no opt-out, because a card must never fail silently. */
+function createCardFailureNotice(failures: Notification[]): Notice {
+  const { subject, footer } = translate('email:cardFailure', { returnObjects: true });
+  return {
+    subject,
+    heading: subject,
+    sections: [{ lines: failures.map(({ body }) => body) }],
+    footer,
+  };
+}
+
 /** Lists all that the user has not been emailed about, including what is not due yet. */
 function sendDigest(dependencies: Dependencies, userId: string): Promise<void> {
   const { database, settings } = dependencies;
   return database.firestore.runTransaction(async (transaction) => {
     const user = (await transaction.get(database.users.doc(userId))).data();
-    const notifications = await queryDocuments(
+    const pending = await queryDocuments(
       database.getNotifications(userId).where('digestAt', '!=', null),
       transaction,
     );
@@ -55,13 +66,20 @@ function sendDigest(dependencies: Dependencies, userId: string): Promise<void> {
       database.links.where('targetType', '==', 'digest').where('userId', '==', userId),
     );
 
-    for (const { id } of notifications)
+    for (const { id } of pending)
       transaction.update(database.getNotifications(userId).doc(id), { digestAt: null });
-    if (!user?.receivesDigest || notifications.length === 0) return;
+    if (!user || user.deletion) return;
+    const sendNotice = (notice: Notice): void =>
+      enqueueNotice(dependencies, transaction, { targetId: userId, address: user.email, notice });
+
+    const cardFailures = pending.filter(({ type }) => type === 'cardFailure');
+    if (cardFailures.length > 0) sendNotice(createCardFailureNotice(cardFailures));
+
+    const notifications = pending.filter(({ type }) => type !== 'cardFailure');
+    if (!user.receivesDigest || notifications.length === 0) return;
     const token = links.docs[0]?.id ?? createLinkToken();
     transaction.set(database.links.doc(token), { targetType: 'digest', userId });
-    const notice = createDigest(notifications, getOptOutUrl(getGuestPageUrl(settings, token)));
-    enqueueNotice(dependencies, transaction, { targetId: userId, address: user.email, notice });
+    sendNotice(createDigest(notifications, getOptOutUrl(getGuestPageUrl(settings, token))));
   });
 }
 

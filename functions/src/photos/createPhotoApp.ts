@@ -1,9 +1,10 @@
-import type { Auth } from 'firebase-admin/auth';
+import { auth } from '@googleapis/androidpublisher';
 import { logger } from 'firebase-functions/logger';
 import { Hono, type HonoRequest } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { idSchema } from '@/domain/primitives';
 import { RefusalError, type RefusalReason } from '@/domain/refusal';
+import { readUser } from '@/functions/src/auth/accounts';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { readPhoto } from './readPhoto';
 import { uploadPhoto } from './uploadPhoto';
@@ -17,11 +18,14 @@ const STATUS_CODES: Partial<Record<RefusalReason, ContentfulStatusCode>> = {
   mediaUnavailable: 503,
 };
 
-async function authenticateUser(auth: Auth, request: HonoRequest): Promise<string> {
+async function authenticateUser(
+  { auth, database }: Dependencies,
+  request: HonoRequest,
+): Promise<string> {
   const idToken = request.header('Authorization')?.replace(/^Bearer /, '') ?? '';
   const claims = await auth.verifyIdToken(idToken).catch(() => null);
   if (!claims?.email_verified) throw new RefusalError({ reason: 'signedOut' });
-  return claims.uid;
+  return (await readUser(database, claims.uid)).id;
 }
 
 function parseKey(key: string): string {
@@ -31,11 +35,11 @@ function parseKey(key: string): string {
 
 /** Takes and serves users' photos. A refusal is the JSON body of an error response. */
 export function createPhotoApp(dependencies: Dependencies): Hono {
-  const { auth, mediaStore } = dependencies;
+  const { mediaStore } = dependencies;
   const app = new Hono();
 
   app.put('/:key', async (context) => {
-    const userId = await authenticateUser(auth, context.req);
+    const userId = await authenticateUser(dependencies, context.req);
     const key = parseKey(context.req.param('key'));
     const bytes = Buffer.from(await context.req.arrayBuffer());
     await uploadPhoto(dependencies, { key, bytes, userId });
@@ -43,7 +47,7 @@ export function createPhotoApp(dependencies: Dependencies): Hono {
   });
 
   app.get('/:key', async (context) => {
-    const userId = await authenticateUser(auth, context.req);
+    const userId = await authenticateUser(dependencies, context.req);
     const bytes = await readPhoto(dependencies, parseKey(context.req.param('key')), userId);
     return context.body(new Uint8Array(bytes), 200, {
       'Content-Type': 'image/jpeg',

@@ -2,7 +2,7 @@ import pMap from 'p-map';
 import { addDuration, MINUTE_MS } from '@/domain/primitives';
 import { WORKER_TIMEOUT_SECONDS } from '@/functions/src/deliveries/queueSettings';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { queryEventsUsing } from './photoUsage';
+import { isPhotoUsed } from './photoUsage';
 
 /** A larger backlog is finished by the next runs. */
 const MAX_PHOTOS_PER_RUN = 100;
@@ -17,8 +17,7 @@ function leaseForDeletion({ database, getNow }: Dependencies, key: string): Prom
     const usageCheckAt = (await transaction.get(reference)).data()?.usageCheckAt;
     if (!usageCheckAt || usageCheckAt > getNow()) return false;
 
-    const events = await transaction.get(queryEventsUsing(database, key).select().limit(1));
-    if (!events.empty) {
+    if (await isPhotoUsed(database, transaction, key)) {
       transaction.update(reference, { usageCheckAt: null });
       return false;
     }

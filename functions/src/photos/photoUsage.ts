@@ -20,17 +20,39 @@ export function queryEventsUsing({ events }: Database, key: string): Query<Event
   return events.where('photo.key', '==', key);
 }
 
+export async function isPhotoUsed(
+  database: Database,
+  transaction: Transaction,
+  key: string,
+): Promise<boolean> {
+  const results = await Promise.all(
+    [database.events, database.cards].map((items) =>
+      transaction.get(items.where('photo.key', '==', key).select().limit(1)),
+    ),
+  );
+  return results.some(({ empty }) => !empty);
+}
+
+/** Has the scheduler check later whether anything still uses the photo. */
+export function releasePhoto(
+  { database, getNow }: Dependencies,
+  transaction: Transaction,
+  key: string,
+): void {
+  transaction.update(database.photos.doc(key), { usageCheckAt: getUsageCheckTime(getNow()) });
+}
+
 /**
  * Throws the refusal `photoNotFound` unless a new photo is stored and `userId` uploaded it. A
  * transaction must read before it writes, so the change is recorded by the returned function.
  */
 export async function checkPhotoChange(
-  { database, getNow }: Dependencies,
+  dependencies: Dependencies,
   transaction: Transaction,
   { previousKey, nextKey, userId }: PhotoChange,
 ): Promise<() => void> {
   if (nextKey === previousKey) return () => undefined;
-  const { photos } = database;
+  const { photos } = dependencies.database;
   if (nextKey) {
     const record = (await transaction.get(photos.doc(nextKey))).data();
     if (record?.status !== 'stored' || record.uploaderId !== userId)
@@ -38,7 +60,6 @@ export async function checkPhotoChange(
   }
   return () => {
     if (nextKey) transaction.update(photos.doc(nextKey), { usageCheckAt: null });
-    if (previousKey)
-      transaction.update(photos.doc(previousKey), { usageCheckAt: getUsageCheckTime(getNow()) });
+    if (previousKey) releasePhoto(dependencies, transaction, previousKey);
   };
 }

@@ -22,7 +22,8 @@ export const RATE_LIMITS = {
   textsPerDeployment: { maxCount: 20_000, windowMs: DAY_MS, reason: 'textLimitReached' },
   photosPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
   formsPerLink: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
-  newEventsPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
+  testsPerUser: { maxCount: 20, windowMs: HOUR_MS, reason: 'rateLimited' },
+  newDraftsPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
   /** Each receipt costs a request to a store. */
   receiptsPerUser: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
   postsPerUser: { maxCount: 120, windowMs: HOUR_MS, reason: 'rateLimited' },

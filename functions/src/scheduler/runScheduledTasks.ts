@@ -1,8 +1,9 @@
+import { finishAccountDeletions } from '@/functions/src/deletion/deleteAccount';
+import { purgeDeletedItems } from '@/functions/src/deletion/purgeDeletedItems';
 import { processBounces } from '@/functions/src/deliveries/processBounces';
 import { sendAvailableDeliveries } from '@/functions/src/deliveries/worker';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { markPastEvents } from '@/functions/src/events/markPastEvents';
-import { purgeDeletedEvents } from '@/functions/src/events/purgeDeletedEvents';
 import { sendDigests } from '@/functions/src/notifications/sendDigests';
 import { deleteUnusedPhotos } from '@/functions/src/photos/deleteUnusedPhotos';
 import { recheckDueSubscriptions } from '@/functions/src/subscriptions/recheckDueSubscriptions';
@@ -14,7 +15,8 @@ const TASKS = [
   deleteUnusedPhotos,
   processBounces,
   sendDigests,
-  purgeDeletedEvents,
+  purgeDeletedItems,
+  finishAccountDeletions,
 ];
 
 /** Runs every minute. Runs can overlap, and a task that fails does not stop the others. */

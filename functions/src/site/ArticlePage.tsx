@@ -69,6 +69,9 @@ export function ArticlePage({ page, settings }: ArticlePageProps): JSX.Element {
         </section>
       </main>
       <footer>
+        <small>
+          <a href="delete-account">{translate('account:deletion.web.heading')}</a>
+        </small>
         <small>{translate('site:operator', operator)}</small>
         <small>
           {translate('site:emojiCredit')}{' '}

@@ -2,15 +2,18 @@
 import { Hono } from 'hono';
 import { jsxRenderer } from 'hono/jsx-renderer';
 import { SITE_PAGES } from '@/domain/sitePages';
+import type { Dependencies } from '@/functions/src/dependencies';
 import { createSecurityHeaders } from '@/functions/src/guestPages/responseHeaders';
+import { renderError } from '@/functions/src/guestPages/routes/errorHandlers';
 import { MessagePage } from '@/functions/src/guestPages/views/MessagePage';
 import { compressResponse } from '@/functions/src/http/compressResponse';
-import type { Settings } from '@/functions/src/settings';
 import { translate } from '@/locales/i18n';
 import { ArticlePage } from './ArticlePage';
+import { createDeletionRoutes } from './deletionRoutes';
 
-/** Serves the public help, privacy and terms pages. */
-export function createSiteApp(settings: Settings): Hono {
+/** Serves the public help, privacy, terms and account deletion pages. */
+export function createSiteApp(dependencies: Dependencies): Hono {
+  const { settings } = dependencies;
   const app = new Hono();
   app.use(compressResponse, createSecurityHeaders(settings), jsxRenderer());
   for (const page of SITE_PAGES) {
@@ -20,6 +23,9 @@ export function createSiteApp(settings: Settings): Hono {
     // The pages link to each other relatively, which a trailing slash would break.
     app.get(`/${page}/`, (context) => context.redirect(`../${page}`, 301));
   }
+  app.route('/delete-account', createDeletionRoutes(dependencies));
+  app.get('/delete-account/', (context) => context.redirect('../delete-account', 301));
+  app.onError(renderError);
   app.notFound((context) => {
     context.status(404);
     return context.render(

@@ -1,21 +1,26 @@
-import type { EventContent } from '@/domain/event';
+import { getOwnerId, type ItemContent } from '@/domain/item';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertMember } from '@/functions/src/events/eventAccess';
 import { assertOwnerSubscribed } from './assertSubscribed';
 
-/** A photo or a premium design needs the owner's subscription, unless the event already has it. */
+/** A photo or a premium design needs the owner's subscription, unless the item already has it. */
 export async function assertPaidItemsAllowed(
   dependencies: Dependencies,
-  { eventId, content: { designId, photo } }: { eventId: string; content: EventContent },
+  itemId: string,
+  { kind, designId, photo }: ItemContent,
   userId: string,
 ): Promise<void> {
-  const { events, designs } = dependencies.database;
-  const event = (await events.doc(eventId).get()).data();
-  if (event) assertMember(event, userId);
+  const { database } = dependencies;
+  const item = (await database.getItems(kind).doc(itemId).get()).data();
+  if (item) assertMember(item, userId);
 
-  const hasNewPhoto = photo !== null && photo.key !== event?.photo?.key;
+  const hasNewPhoto = photo !== null && photo.key !== item?.photo?.key;
   const newDesign =
-    designId === event?.designId ? null : (await designs.doc(designId).get()).data();
+    designId === item?.designId ? null : (await database.designs.doc(designId).get()).data();
   if (hasNewPhoto || newDesign?.premium)
-    await assertOwnerSubscribed(dependencies, event ?? { ownerId: userId }, userId);
+    await assertOwnerSubscribed(
+      dependencies,
+      { ownerId: item ? getOwnerId(item) : userId },
+      userId,
+    );
 }

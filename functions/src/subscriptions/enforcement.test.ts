@@ -103,7 +103,7 @@ describe('sending with two recipients left of the free allowance', () => {
 
 describe('the daily limit on new events', () => {
   it('refuses another event', async () => {
-    await exhaustRateLimit(server, 'newEventsPerUser', HOST.id);
+    await exhaustRateLimit(server, 'newDraftsPerUser', HOST.id);
 
     await expectRefusal(createDraft(server), { reason: 'rateLimited' });
   });
@@ -113,7 +113,7 @@ describe('the daily limit on new events', () => {
 
     await uploadEdit(eventId, 'dino-roar');
 
-    const counter = await server.database.getRateLimitCounter(`newEventsPerUser:${HOST.id}`).get();
+    const counter = await server.database.getRateLimitCounter(`newDraftsPerUser:${HOST.id}`).get();
     expect(counter.data()?.count).toBe(1);
   });
 });

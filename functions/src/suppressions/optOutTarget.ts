@@ -1,6 +1,7 @@
 import type { Channel } from '@/domain/contactChannels';
 import { getAddress } from '@/domain/recipient';
 import { readUser } from '@/functions/src/auth/accounts';
+import { readAddressedCard } from '@/functions/src/cards/readAddressedCard';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { readLink } from '@/functions/src/links/links';
 import { readLinkedInvitation } from '@/functions/src/rsvp/readInvitation';
@@ -42,6 +43,19 @@ export async function readOptOutTarget(
         hasPage: true,
       };
     }
+    case 'card': {
+      const { recipient } = await readAddressedCard(dependencies, link);
+      return {
+        ...(await readAddressTarget(dependencies, recipient.channel, getAddress(recipient))),
+        hasPage: true,
+      };
+    }
+    case 'eventTest':
+    case 'cardTest':
+      return {
+        ...(await readAddressTarget(dependencies, 'email', getAddress(link.recipient))),
+        hasPage: true,
+      };
     case 'coHost':
       return { ...(await readAddressTarget(dependencies, 'email', link.email)), hasPage: false };
     case 'digest':

@@ -5,7 +5,7 @@ import { createEventScreen, type EventScreenProps } from '@/app/stack/events/Eve
 import { PostBubble } from '@/components/board/PostBubble';
 import { PostDivider } from '@/components/board/PostDivider';
 import { WrenMessage } from '@/components/brand/WrenMessage';
-import { EventThumbnail } from '@/components/events/InvitationCard';
+import { ItemThumbnail } from '@/components/designs/ItemCard';
 import { PeopleSkeleton } from '@/components/guests/PeopleSkeleton';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
@@ -68,7 +68,7 @@ function Board({ navigation, event }: EventScreenProps<'Board'>): ReactElement {
         onExit={() => navigation.goBack()}
         trailing={
           <View style={styles.thumbnail}>
-            <EventThumbnail content={event} />
+            <ItemThumbnail content={event} />
           </View>
         }
       />

@@ -7,17 +7,18 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import type { PublishedEvent } from '@/domain/event';
 import { listCancellationRecipients, type Guest } from '@/domain/guest';
 import { useCallable } from '@/hooks/useCallable';
 
 interface CancelEventSheetProps {
-  eventId: string;
+  event: PublishedEvent;
   guests: Guest[];
   onClose: () => void;
 }
 
 export function CancelEventSheet({
-  eventId,
+  event: { id: eventId, kind },
   guests,
   onClose,
 }: CancelEventSheetProps): ReactElement {
@@ -25,7 +26,7 @@ export function CancelEventSheet({
   const [note, setNote] = useState('');
   const [includesPending, setIncludesPending] = useState(true);
   const cancel = useCallable('updateEvent', onClose);
-  const repliedCount = listCancellationRecipients(guests, false).length;
+  const repliedCount = listCancellationRecipients(guests, kind === 'saveTheDate').length;
   const pendingCount = listCancellationRecipients(guests, true).length - repliedCount;
 
   const actions = (
@@ -41,7 +42,9 @@ export function CancelEventSheet({
   );
   return (
     <FormSheet title={t('title')} hasChanges={note !== ''} actions={actions} onClose={onClose}>
-      <Text color="textMuted">{t('message', { count: repliedCount })}</Text>
+      <Text color="textMuted">
+        {kind === 'saveTheDate' ? t('everyoneMessage') : t('message', { count: repliedCount })}
+      </Text>
       <NoteField
         label={t('note')}
         placeholder={t('notePlaceholder')}

@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import ChartBarBigIcon from 'lucide-react-native/icons/chart-bar-big';
 import CookingPotIcon from 'lucide-react-native/icons/cooking-pot';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
-import UsersIcon from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainNavigation } from '@/app/navigation/routes';
 import { Tile, TileGrid } from '@/components/ui/Tile';
 import type { PublishedEvent } from '@/domain/event';
-import { needsAttention, type Guest } from '@/domain/guest';
+import type { Guest } from '@/domain/guest';
 import { listUnreadPosts } from '@/domain/post';
 import { summarizePotluck } from '@/domain/potluck';
 import { useBoard } from '@/hooks/useBoard';
 import { useHasPaidAccess } from '@/hooks/useEntitlement';
 import { usePolls, usePotluckItems } from '@/hooks/useEventTools';
 import { useSession } from '@/hooks/useSession';
+import { GuestsTile } from './GuestsTile';
 
 export function DashboardTiles({
   event,
@@ -31,7 +31,7 @@ export function DashboardTiles({
   const polls = usePolls(event.id).data ?? [];
   const hasPaidAccess = useHasPaidAccess(event);
   const params = { eventId: event.id };
-  const undeliveredCount = guests.filter(needsAttention).length;
+
   const unreadCount = listUnreadPosts(posts.data ?? [], userId, readAt).length;
 
   function describeBoard(): string {
@@ -50,18 +50,7 @@ export function DashboardTiles({
 
   return (
     <TileGrid>
-      <Tile
-        title={t('guests')}
-        caption={
-          undeliveredCount > 0
-            ? t('undelivered', { count: undeliveredCount })
-            : t('invited', { count: guests.length })
-        }
-        captionColor={undeliveredCount > 0 ? 'error' : undefined}
-        icon={UsersIcon}
-        tone="lilac"
-        onPress={() => navigation.navigate('GuestList', params)}
-      />
+      <GuestsTile eventId={event.id} guests={guests} />
       <Tile
         title={t('messages')}
         caption={describeBoard()}

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
-import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
@@ -16,11 +15,10 @@ import {
   DashboardToolbar,
 } from '@/components/dashboard/DashboardCover';
 import { DeliveryProgressCard } from '@/components/dashboard/DeliveryProgressCard';
-import { LatestReplies } from '@/components/dashboard/LatestReplies';
+import { OpenedCard } from '@/components/dashboard/OpenedCard';
 import { CardViewer } from '@/components/designs/CardViewer';
-import { InvitationCard } from '@/components/events/InvitationCard';
+import { ItemCard } from '@/components/designs/ItemCard';
 import { PeopleSkeleton } from '@/components/guests/PeopleSkeleton';
-import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView, StaleDataBanner } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -32,9 +30,10 @@ import { useDesignTemplate } from '@/hooks/useDesigns';
 import { useRsvpSummary } from '@/hooks/useEvents';
 import { useGuests } from '@/hooks/useGuests';
 import { useNow } from '@/hooks/useNow';
-import { DashboardTiles } from './DashboardTiles';
 import { EventMenu } from './EventMenu';
 import { FollowUpBar } from './FollowUpBar';
+import { InvitationSection } from './InvitationSection';
+import { SaveTheDateSection } from './SaveTheDateSection';
 
 function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'>): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
@@ -47,7 +46,15 @@ function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'
   const [overlay, setOverlay] = useState<'card' | 'menu' | null>(null);
   const isUpcoming = getCurrentStatus(event, now) === 'sent';
   const params = { eventId: event.id };
-  const card = <InvitationCard content={event} template={template} />;
+  const card = <ItemCard content={event} template={template} />;
+
+  const Section = event.kind === 'saveTheDate' ? SaveTheDateSection : InvitationSection;
+
+  function renderSummary(): ReactElement {
+    if (event.status === 'cancelled') return <CancellationCard event={event} />;
+    if (event.kind === 'saveTheDate') return <OpenedCard guests={guests.data} />;
+    return <AttendanceCard summary={summary.data} isLive={summary.isLive && isUpcoming} />;
+  }
 
   return (
     <Screen extendsUnderStatusBar>
@@ -84,36 +91,22 @@ function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'
           )}
         </DashboardCover>
         <Column gap="md" style={styles.body}>
-          {event.status === 'cancelled' ? (
-            <CancellationCard event={event} />
-          ) : (
-            <AttendanceCard summary={summary.data} isLive={summary.isLive && isUpcoming} />
-          )}
+          {renderSummary()}
           <QueryView query={guests} skeleton={<PeopleSkeleton />}>
             {(data) => (
               <>
                 <StaleDataBanner query={guests} />
-                {getCurrentStatus(event, now) === 'past' && (
-                  <Banner
-                    tone="yellow"
-                    icon={PartyPopperIcon}
-                    title={t('past.title')}
-                    message={t('past.message')}
-                  />
-                )}
+
                 <DeliveryProgressCard event={event} guests={data} isUpcoming={isUpcoming} />
-                <DashboardTiles event={event} guests={data} />
-                <LatestReplies
-                  guests={data}
-                  isUpcoming={isUpcoming}
-                  onSeeAll={() => navigation.navigate('GuestList', params)}
-                />
+                <Section event={event} guests={data} isUpcoming={isUpcoming} />
               </>
             )}
           </QueryView>
         </Column>
       </ScrollView>
-      {isUpcoming && guests.data && <FollowUpBar event={event} guests={guests.data} now={now} />}
+      {isUpcoming && event.kind === 'invitation' && guests.data && (
+        <FollowUpBar event={event} guests={guests.data} now={now} />
+      )}
       {overlay === 'card' && <CardViewer onClose={() => setOverlay(null)}>{card}</CardViewer>}
       {overlay === 'menu' && (
         <EventMenu

@@ -41,7 +41,7 @@ export function EventMenu({ event, guests, isUpcoming, onClose }: EventMenuProps
 
   switch (step) {
     case 'cancel':
-      return <CancelEventSheet eventId={eventId} guests={guests ?? []} onClose={onClose} />;
+      return <CancelEventSheet event={event} guests={guests ?? []} onClose={onClose} />;
     case 'leave':
       return <LeaveEventSheet eventId={eventId} onClose={onClose} />;
     case 'delete':

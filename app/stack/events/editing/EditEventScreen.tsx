@@ -8,9 +8,9 @@ import { EventEditor } from '@/components/editor/EventEditor';
 import { SubmitButton } from '@/components/ui/ActionControls';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { isSameContent } from '@/domain/event';
 import { listEventChanges } from '@/domain/eventChanges';
 import { createSendableContentSchema, getContentErrors } from '@/domain/eventValidation';
+import { isSameContent } from '@/domain/item';
 import { useHasPaidAccess } from '@/hooks/useEntitlement';
 import { useEventEdits } from '@/hooks/useEventEdits';
 import { useSaveEvent } from '@/hooks/useEvents';
@@ -74,8 +74,9 @@ function EditEvent({ navigation, route, event }: EventScreenProps<'EditEvent'>):
         }
         onChange={edits.applyChanges}
         onChangeDesign={() =>
-          navigation.navigate('ChangeDesign', {
-            replacement: { editor: 'EditEvent', targetId: event.id },
+          navigation.navigate('ChooseDesign', {
+            kind: content.kind,
+            target: { editor: 'EditEvent', targetId: event.id },
           })
         }
       />

@@ -46,7 +46,7 @@ export function GuestDetailsSheet({
 
   return (
     <Sheet title={t('title')} onClose={onClose}>
-      <GuestSummary guest={guest} />
+      <GuestSummary event={event} guest={guest} />
       <ActionBanner action={update.failure ? update : share} />
       <MenuList
         isBusy={update.isPending || share.isPending}

@@ -19,6 +19,7 @@ import type { GuestSheetStep } from './GuestSheets';
 
 interface GuestListItemProps {
   guest: Guest;
+  expectsReply: boolean;
   canEdit: boolean;
   canRetry: boolean;
   onOpen: (step: GuestSheetStep) => void;
@@ -68,17 +69,17 @@ function FailedGuestItem({ guest, canRetry, onOpen }: GuestListItemProps): React
 export function GuestListItem(props: GuestListItemProps): ReactElement {
   const { t } = useTranslation('guests');
   const { region } = useDeviceLocale();
-  const { guest, canEdit, onOpen } = props;
+  const { guest, expectsReply, canEdit, onOpen } = props;
   if (needsAttention(guest)) return <FailedGuestItem {...props} />;
   return (
     <SwipeableRow
-      label={describeGuest(guest, region)}
+      label={describeGuest(guest, region, expectsReply)}
       hint={t('detailsHint')}
       onPress={() => onOpen('details')}
       onEdit={canEdit ? () => onOpen('edit') : undefined}
       onRemove={() => onOpen('remove')}
     >
-      <GuestRow guest={guest} />
+      <GuestRow guest={guest} expectsReply={expectsReply} />{' '}
     </SwipeableRow>
   );
 }

@@ -56,15 +56,17 @@ function GuestList({ navigation, event }: EventScreenProps<'GuestList'>): ReactE
         {(data) => (
           <>
             <Column gap="md" style={styles.filters}>
-              <Tabs
-                options={FILTERS.map((value) => ({
-                  value,
-                  label: t(`common:rsvp.${value}`),
-                  count: filterGuests(data, value).length,
-                }))}
-                value={filter}
-                onChange={setFilter}
-              />
+              {event.kind === 'invitation' && (
+                <Tabs
+                  options={FILTERS.map((value) => ({
+                    value,
+                    label: t(`common:rsvp.${value}`),
+                    count: filterGuests(data, value).length,
+                  }))}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              )}
               {guests.problem && (
                 <View style={styles.gutter}>
                   <StaleDataBanner query={guests} />
@@ -77,6 +79,7 @@ function GuestList({ navigation, event }: EventScreenProps<'GuestList'>): ReactE
               renderRow={(guest) => (
                 <GuestListItem
                   guest={guest}
+                  expectsReply={event.kind === 'invitation'}
                   canEdit={isUpcoming}
                   canRetry={event.pastAt > now}
                   onOpen={(step) => setSheet({ guestId: guest.id, step })}

@@ -7,8 +7,7 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { getErrorMessage } from '@/domain/errorMessage';
 import type { PublishedEvent } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
-import { getDisplayName } from '@/domain/recipient';
-import type { NewRecipient } from '@/domain/recipientForm';
+import { getDisplayName, type NewRecipient } from '@/domain/recipient';
 import { useCallable } from '@/hooks/useCallable';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useServices } from '@/hooks/useServices';
@@ -57,6 +56,7 @@ export function GuestSheets({
     case 'edit':
       return (
         <RecipientSheet
+          role="guest"
           recipient={guest}
           notice={<Banner tone="primary" icon={SendIcon} message={t('details.editNotice')} />}
           onSave={(values) => saveGuest(values).catch(getErrorMessage)}

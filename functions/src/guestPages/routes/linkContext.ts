@@ -1,5 +1,5 @@
 import type { MiddlewareHandler } from 'hono';
-import { getGuestPageUrl } from '@/functions/src/links/links';
+import { getGuestPageUrl, type PageKind } from '@/functions/src/links/links';
 import type { Settings } from '@/functions/src/settings';
 
 export interface LinkEnv {
@@ -10,11 +10,14 @@ export interface LinkEnv {
   };
 }
 
-export function createLinkMiddleware(settings: Settings): MiddlewareHandler<LinkEnv, '/:token'> {
+export function createLinkMiddleware(
+  settings: Settings,
+  pageKind: PageKind,
+): MiddlewareHandler<LinkEnv, '/:token'> {
   return async (context, next) => {
     const token = context.req.param('token');
     context.set('token', token);
-    context.set('pageUrl', getGuestPageUrl(settings, token));
+    context.set('pageUrl', getGuestPageUrl(settings, token, pageKind));
     await next();
   };
 }

@@ -3,18 +3,19 @@ import type { Dependencies } from '@/functions/src/dependencies';
 import { readEventTools } from '@/functions/src/guestPages/readEventTools';
 import type { InvitationView } from '@/functions/src/guestPages/views/viewModels';
 import { readLink } from '@/functions/src/links/links';
-import { readLinkedInvitation } from '@/functions/src/rsvp/readInvitation';
+import { readViewedInvitation } from '@/functions/src/rsvp/readInvitation';
 import type { LinkEnv } from './linkContext';
 
 export async function loadInvitationView(
-  { database, loadDesign, settings, getNow }: Dependencies,
+  dependencies: Dependencies,
   { token, pageUrl }: LinkEnv['Variables'],
   postCursor?: string,
 ): Promise<InvitationView> {
+  const { database, loadDesign, settings, getNow } = dependencies;
   const link = await readLink(database, token);
-  if (link.targetType !== 'guest') throw new RefusalError({ reason: 'eventNotFound' });
+  if (!('eventId' in link)) throw new RefusalError({ reason: 'eventNotFound' });
   const [invitation, tools] = await Promise.all([
-    readLinkedInvitation(database, link),
+    readViewedInvitation(dependencies, link),
     readEventTools(database, link.eventId, postCursor),
   ]);
   const design = await loadDesign(invitation.event.designId);

@@ -8,6 +8,8 @@ export const BASE_STYLES = css`
   :root {
     color-scheme: only light;
     --serif: ui-serif, P052, Palatino, 'Palatino Linotype', serif;
+    /* The calligraphic fonts of Apple systems, Linux, Windows and Android. */
+    --script: 'Snell Roundhand', Z003, Gabriola, cursive;
     --texture: url(${TEXTURE_URI}) 0 0 / 40px;
   }
   * {

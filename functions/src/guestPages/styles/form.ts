@@ -18,6 +18,15 @@ export const FORM_STYLES = css`
     background: var(--envelope);
     color: #fff;
   }
+  .compact {
+    flex: none;
+    width: auto;
+    min-width: 104px;
+    min-height: 44px;
+    margin-left: auto;
+    padding: 0 16px;
+    font-size: 0.875rem;
+  }
   @media (hover: hover) {
     .button:hover,
     .choice:hover span {
@@ -70,6 +79,7 @@ export const FORM_STYLES = css`
     background: var(--tint);
   }
   .stepper input,
+  .field input,
   textarea {
     border: 1px solid #85857e;
     border-radius: 12px;
@@ -92,6 +102,14 @@ export const FORM_STYLES = css`
   .field label {
     font-size: 0.875rem;
   }
+  [type='checkbox'],
+  .row [type='radio'] {
+    flex: none;
+    width: 20px;
+    height: 20px;
+    accent-color: var(--envelope);
+  }
+  .field input,
   textarea {
     display: block;
     width: 100%;

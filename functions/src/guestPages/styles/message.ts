@@ -32,6 +32,26 @@ export const MESSAGE_STYLES = css`
     color: var(--muted);
     text-align: center;
   }
+  .steps {
+    display: grid;
+    gap: 12px;
+  }
+  .steps .field {
+    margin: 0;
+  }
+  .steps li {
+    margin-top: 8px;
+  }
+  .notice {
+    padding: 12px 14px;
+    border-radius: 16px;
+    background: #ffefd4;
+    font-size: 0.875rem;
+  }
+  .destructive {
+    border-color: var(--error);
+    background: var(--error);
+  }
   .link {
     justify-self: center;
     margin: -6px 0 -12px;

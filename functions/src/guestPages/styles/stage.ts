@@ -63,12 +63,8 @@ export const STAGE_STYLES = css`
     display: grid;
     place-content: center;
     color: var(--liner);
-    /* The calligraphic fonts of Apple systems, Linux, Windows and Android. */
-    font:
-      calc(var(--card-height) * var(--font-scale)) / 1.15 'Snell Roundhand',
-      Z003,
-      Gabriola,
-      cursive;
+
+    font: calc(var(--card-height) * var(--font-scale)) / 1.15 var(--script);
     text-align: center;
     text-wrap: balance;
   }

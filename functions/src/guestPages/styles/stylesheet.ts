@@ -4,6 +4,7 @@ import { ANIMATION_STYLES } from './animation';
 import { BASE_STYLES } from './base';
 import { CONTENT_STYLES } from './content';
 import { FORM_STYLES } from './form';
+import { LETTER_STYLES } from './letter';
 import { REPLY_STYLES } from './reply';
 import { STAGE_STYLES } from './stage';
 import { TOOL_STYLES } from './tools';
@@ -20,14 +21,14 @@ export function createStylesheet(theme: Theme, pageStyles: string): string {
   return `:root{${declarations.join(';')}}${BASE_STYLES}${FORM_STYLES}${pageStyles}`;
 }
 
-export function createInvitationStyles({ placeholderUri }: DesignDocument): string {
-  const placeholderStyles = `.card{background-image:url(${placeholderUri})}`;
-  return (
-    STAGE_STYLES +
-    ANIMATION_STYLES +
-    CONTENT_STYLES +
-    REPLY_STYLES +
-    TOOL_STYLES +
-    placeholderStyles
-  );
+function createStageStyles({ placeholderUri }: DesignDocument): string {
+  return `${STAGE_STYLES}${ANIMATION_STYLES}${CONTENT_STYLES}.card{background-image:url(${placeholderUri})}`;
+}
+
+export function createInvitationStyles(design: DesignDocument): string {
+  return createStageStyles(design) + REPLY_STYLES + TOOL_STYLES;
+}
+
+export function createCardPageStyles(design: DesignDocument): string {
+  return createStageStyles(design) + LETTER_STYLES;
 }

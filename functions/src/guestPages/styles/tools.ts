@@ -14,15 +14,7 @@ export const TOOL_STYLES = css`
   .tool .poll {
     scroll-margin-top: 15vh;
   }
-  .compact {
-    flex: none;
-    width: auto;
-    min-width: 104px;
-    min-height: 44px;
-    margin-left: auto;
-    padding: 0 16px;
-    font-size: 0.875rem;
-  }
+
   .item {
     gap: 8px;
     margin: 6px -10px 0;
@@ -76,12 +68,7 @@ export const TOOL_STYLES = css`
     height: 100%;
     fill: var(--tint);
   }
-  .option input {
-    flex: none;
-    width: 20px;
-    height: 20px;
-    accent-color: var(--envelope);
-  }
+
   .option small {
     flex: none;
   }

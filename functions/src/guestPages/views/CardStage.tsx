@@ -1,29 +1,34 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { CARD_SIZE } from '@/domain/design';
-import { isAcceptingReplies } from '@/domain/eventStatus';
-import { getEventCard } from '@/functions/src/eventImages/eventCard';
+import type { PersonalizedCard } from '@/functions/src/cardImages/personalizedCard';
 import { getCardImageUrl } from '@/functions/src/guestPages/guestUrls';
 import { DESKTOP_QUERY } from '@/functions/src/guestPages/styles/css';
-import { translate } from '@/locales/i18n';
 import { EnvelopeBack, EnvelopeOverlay } from './EnvelopeBack';
 import { EnvelopeFront } from './EnvelopeFront';
-import type { InvitationView } from './viewModels';
+
+interface CardStageProps {
+  card: Pick<PersonalizedCard, 'design' | 'contentHash'>;
+  pageUrl: string;
+  /** Written on the envelope. */
+  address: string;
+  /** Whether the envelope starts closed and opens. */
+  isAnimated: boolean;
+  /** Stamped across the card. */
+  banner?: string;
+}
 
 export function CardStage({
-  event,
-  guest,
-  design,
+  card,
   pageUrl,
-  now,
-  refusedReply,
-}: InvitationView): JSX.Element {
-  const card = getEventCard(event, design);
-  const isAnimated = guest.rsvp === 'pending' && isAcceptingReplies(event, now) && !refusedReply;
+  address,
+  isAnimated,
+  banner,
+}: CardStageProps): JSX.Element {
   return (
     <div class="stage">
       <div class={isAnimated ? 'scene animated' : 'scene'}>
-        {isAnimated && <EnvelopeFront guestName={guest.name} />}
+        {isAnimated && <EnvelopeFront address={address} />}
         <div class="reverse">
           <EnvelopeBack />
           {isAnimated && <EnvelopeOverlay />}
@@ -37,13 +42,11 @@ export function CardStage({
             <img
               {...CARD_SIZE}
               src={getCardImageUrl(pageUrl, card, 'card.jpg')}
-              alt={design.altText}
+              alt={card.design.altText}
               fetchpriority="high"
             />
           </picture>
-          {event.status === 'cancelled' && (
-            <p class="banner">{translate('guestPage:closed.cancelled.banner')}</p>
-          )}
+          {banner && <p class="banner">{banner}</p>}
         </div>
       </div>
     </div>

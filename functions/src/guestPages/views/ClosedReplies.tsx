@@ -2,7 +2,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { getCurrentStatus } from '@/domain/eventStatus';
 import { formatHostName, formatReply } from '@/domain/guestText';
-import { getContactHostUrl } from '@/functions/src/guestPages/guestUrls';
+import { getCalendarFileUrl, getContactHostUrl } from '@/functions/src/guestPages/guestUrls';
 import { parseReply, type ReplyFormValues } from '@/functions/src/rsvp/replyForm';
 import { translate } from '@/locales/i18n';
 import { FormAlert } from './FormFields';
@@ -15,8 +15,27 @@ function formatUnsentReply(values: ReplyFormValues): string {
 }
 
 /** Replaces the form. A reply that came too late is shown, and fills in an email to the host. */
-export function ClosedReplies({ event, guest, now, refusedReply }: InvitationView): JSX.Element {
+export function ClosedReplies({
+  event,
+  guest,
+  now,
+  pageUrl,
+  refusedReply,
+}: InvitationView): JSX.Element {
   const status = getCurrentStatus(event, now);
+  if (status === 'sent' && event.kind === 'saveTheDate') {
+    return (
+      <StatusPanel
+        icon="calendar"
+        heading={translate('guestPage:saveTheDate.heading')}
+        description={translate('guestPage:saveTheDate.body')}
+      >
+        <a class="button primary" href={getCalendarFileUrl(pageUrl)}>
+          {translate('guestPage:saveTheDate.addToCalendar')}
+        </a>
+      </StatusPanel>
+    );
+  }
   const reason = status === 'sent' ? 'deadlinePassed' : status;
   const savedReply = guest.rsvp !== 'pending' && formatReply({ ...guest, rsvp: guest.rsvp });
   const unsentReply = refusedReply && formatUnsentReply(refusedReply.values);

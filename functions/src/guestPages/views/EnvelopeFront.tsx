@@ -1,7 +1,5 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { joinLines } from '@/domain/joinLines';
-import { translate } from '@/locales/i18n';
 import { Logo } from './Logo';
 
 function getAddressSize({ length }: string): 'large' | 'medium' | 'small' {
@@ -36,8 +34,7 @@ function Postmark(): JSX.Element {
   );
 }
 
-export function EnvelopeFront({ guestName }: { guestName: string }): JSX.Element {
-  const address = joinLines(guestName) || translate('guestPage:envelopeWithoutName');
+export function EnvelopeFront({ address }: { address: string }): JSX.Element {
   return (
     <div class="envelope front" aria-hidden="true">
       <svg viewBox="0 0 350 250">

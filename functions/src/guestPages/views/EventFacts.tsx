@@ -8,11 +8,11 @@ import { getGoogleCalendarUrl } from '@/functions/src/calendar/googleCalendarUrl
 import { getCalendarFileUrl, getDirectionsUrl } from '@/functions/src/guestPages/guestUrls';
 import { translate } from '@/locales/i18n';
 import { Icon } from './Icon';
-import type { InvitationView } from './viewModels';
+import type { EventView } from './viewModels';
 
 const LOCATION_SEPARATOR = ', ';
 
-function CalendarMenu({ event, pageUrl }: InvitationView): JSX.Element {
+function CalendarMenu({ event, pageUrl }: EventView): JSX.Element {
   return (
     <details class="menu">
       <summary class="link">{translate('guestPage:facts.addToCalendar')}</summary>
@@ -44,7 +44,7 @@ function LocationText({ location }: { location: string }): JSX.Element {
   );
 }
 
-export function EventFacts(view: InvitationView): JSX.Element {
+export function EventFacts(view: EventView): JSX.Element {
   const { event, now } = view;
   const status = getCurrentStatus(event, now);
   const date = formatZonedDate(event.startsAt, event.timeZone, getGuestDateStyle(event));
@@ -56,19 +56,23 @@ export function EventFacts(view: InvitationView): JSX.Element {
         <Icon name="calendar" />
         <div>
           <b>{status === 'cancelled' ? <s>{date}</s> : date}</b>{' '}
-          <small>{translate('guestPage:facts.timeInZone', { time, zone })}</small>
+          {!event.allDayDate && (
+            <small>{translate('guestPage:facts.timeInZone', { time, zone })}</small>
+          )}
         </div>
         {status === 'sent' && <CalendarMenu {...view} />}
       </li>
-      <li class="row">
-        <Icon name="pin" />
-        <LocationText location={event.location} />
-        {status === 'sent' && (
-          <a class="link" href={getDirectionsUrl(event)} target="_blank" rel="noreferrer">
-            {translate('guestPage:facts.directions')}
-          </a>
-        )}
-      </li>
+      {event.location && (
+        <li class="row">
+          <Icon name="pin" />
+          <LocationText location={event.location} />
+          {status === 'sent' && (
+            <a class="link" href={getDirectionsUrl(event)} target="_blank" rel="noreferrer">
+              {translate('guestPage:facts.directions')}
+            </a>
+          )}
+        </li>
+      )}
     </ul>
   );
 }

@@ -106,3 +106,22 @@ export function NoteField({ label, value, error }: FieldProps & { label: string 
     </div>
   );
 }
+
+interface InputFieldProps extends FieldProps {
+  name: string;
+  label: string;
+  inputmode?: 'email' | 'numeric' | 'tel';
+  autocomplete?: string;
+  maxlength?: number;
+}
+
+export function InputField({ label, error, ...attributes }: InputFieldProps): JSX.Element {
+  const { name } = attributes;
+  return (
+    <div class="field">
+      <label for={name}>{label}</label>
+      <input id={name} dir="auto" {...attributes} {...getErrorAttributes(name, error)} />
+      <FieldError name={name} error={error} />
+    </div>
+  );
+}

@@ -2,9 +2,9 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { formatHostedBy, formatHostName } from '@/domain/guestText';
 import { translate } from '@/locales/i18n';
-import type { InvitationView } from './viewModels';
+import type { EventView } from './viewModels';
 
-export function HostSection({ event }: InvitationView): JSX.Element {
+export function HostSection({ event }: EventView): JSX.Element {
   const { note, details } = event;
   const heading =
     note || details

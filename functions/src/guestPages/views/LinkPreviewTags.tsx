@@ -1,25 +1,32 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
-import { joinLines } from '@/domain/joinLines';
+import type { DesignDocument } from '@/domain/design';
 import { getLinkPreviewUrl } from '@/functions/src/catalogue/designUrls';
 import { LINK_PREVIEW_SIZE } from '@/functions/src/images/drawLinkPreview';
 import { translate } from '@/locales/i18n';
-import type { InvitationView } from './viewModels';
 
-/** Messaging services fetch and keep these, so they name neither the guest nor the location. */
+interface LinkPreviewTagsProps {
+  title: string;
+  description: string;
+  design: DesignDocument;
+  pageUrl: string;
+  catalogueUrl: string;
+}
+
+/** Messaging services fetch and keep these, so they must hold no guest, location or photo. */
 export function LinkPreviewTags({
-  event,
+  title,
+  description,
   design,
   pageUrl,
   catalogueUrl,
-}: InvitationView): JSX.Element {
+}: LinkPreviewTagsProps): JSX.Element {
   return (
     <>
       <meta property="og:type" content="website" />
       <meta property="og:site_name" content={translate('guestPage:brandName')} />
-      <meta property="og:title" content={joinLines(event.title)} />
-      <meta property="og:description" content={formatSchedule(event, getGuestDateStyle(event))} />
+      <meta property="og:title" content={title} />
+      <meta property="og:description" content={description} />
       <meta property="og:url" content={pageUrl} />
       <meta property="og:image" content={getLinkPreviewUrl(catalogueUrl, design)} />
       <meta property="og:image:width" content={String(LINK_PREVIEW_SIZE.width)} />

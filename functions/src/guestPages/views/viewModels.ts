@@ -1,4 +1,5 @@
 import type { DesignDocument } from '@/domain/design';
+import type { PublishedEvent } from '@/domain/event';
 import type { Instant } from '@/domain/primitives';
 import type { EventTools, ToolSectionId } from '@/functions/src/guestPages/readEventTools';
 import type { Invitation } from '@/functions/src/rsvp/readInvitation';
@@ -20,12 +21,17 @@ export interface RefusedAction {
   body: string;
 }
 
-/** The props of the invitation page and of each of its sections. */
-export interface InvitationView extends Invitation, EventTools {
+/** What every page of an event shows, whoever reads it. */
+export interface EventView {
+  event: PublishedEvent;
   design: DesignDocument;
   pageUrl: string;
   catalogueUrl: string;
   now: Instant;
+}
+
+/** The props of a guest's own page and of each of its sections. */
+export interface InvitationView extends EventView, Invitation, EventTools {
   /** The `rsvp` query parameter, not yet validated. */
   preselectedAnswer?: string;
   refusedReply?: RefusedReply;

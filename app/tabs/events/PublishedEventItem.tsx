@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { MainNavigation } from '@/app/navigation/routes';
+import { EventHero } from '@/components/events/EventHero';
+import { EventRow } from '@/components/events/EventRow';
+import type { PublishedEvent } from '@/domain/event';
+import type { Instant } from '@/domain/primitives';
+import { useDesignTemplate } from '@/hooks/useDesigns';
+import { useRsvpSummary } from '@/hooks/useEvents';
+import { useSession } from '@/hooks/useSession';
+
+interface PublishedEventItemProps {
+  event: PublishedEvent;
+  now: Instant;
+  isNext: boolean;
+}
+
+/** Each item loads its own summary, so only the events on screen have a listener. */
+export function PublishedEventItem({ event, now, isNext }: PublishedEventItemProps): ReactElement {
+  const navigation = useNavigation<MainNavigation>();
+  const template = useDesignTemplate(event.designId).data;
+  const summary = useRsvpSummary(event.id).data;
+  const { userId } = useSession();
+  const Item = isNext ? EventHero : EventRow;
+
+  return (
+    <Item
+      event={event}
+      template={template}
+      summary={summary}
+      now={now}
+      isCoHost={event.ownerId !== userId}
+      onPress={() => navigation.navigate('EventDashboard', { eventId: event.id })}
+    />
+  );
+}
