@@ -119,3 +119,6 @@ export const CONFETTI_COLORS = {
 
 /** Darkens or lightens folded paper of any colour. */
 export const PAPER_SHADING = { shadow: '#00000024', highlight: '#ffffff14' };
+
+/** A QR code is dark on light in both themes, because many scanners read no other. */
+export const QR_CODE_COLORS = { dark: '#27145c', light: '#ffffff' };

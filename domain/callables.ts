@@ -70,6 +70,8 @@ interface CallableResponses {
   deleteAccount: null;
   sendInvitations: null;
   followUp: { recipientCount: number };
+  messageGuests: { recipientCount: number };
+  updateEventLink: null;
   getGuestLink: { url: string };
   updateEvent: null;
   updateGuests: { invitedCount: number; mergedCount: number } | null;

@@ -29,6 +29,16 @@ export const cardContentSchema = z.object({
   sendAt: scheduleSchema.shape.startsAt,
   /** The zone in which the sender picked `sendAt`. */
   timeZone: scheduleSchema.shape.timeZone,
+  /** Set if the card thanks an event's guests. Its recipients then have their guest ids. */
+  thankYou: z
+    .object({
+      eventId: idSchema,
+      /** The personal line of each recipient, by id. */
+      lines: z
+        .record(idSchema, z.string().max(LIMITS.thankYouLineLength))
+        .refine((lines) => Object.keys(lines).length <= LIMITS.guestsPerEvent),
+    })
+    .nullable(),
 });
 export type CardContent = z.infer<typeof cardContentSchema>;
 
@@ -86,7 +96,9 @@ export function getCardLetter(
       'guestPage:card.salutation',
       getGreetingOptions(getAddresseeName(content, recipient)),
     ),
-    body: content.message.trim(),
+    body: [content.message.trim(), content.thankYou?.lines[recipient.id]?.trim()]
+      .filter(Boolean)
+      .join('\n\n'),
   };
 }
 

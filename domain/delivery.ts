@@ -13,9 +13,9 @@ const DELIVERY_FAILURE_REASONS = [
 ] as const;
 export type DeliveryFailureReason = (typeof DELIVERY_FAILURE_REASONS)[number];
 
-/** `sent` means that the relay accepted the message. */
+/** `sent` means that the relay accepted the message. An `unsent` guest has had no invitation. */
 export const deliveryStateSchema = z.object({
-  status: z.enum(['queued', 'sent', 'failed', 'bounced']),
+  status: z.enum(['unsent', 'queued', 'sent', 'failed', 'bounced']),
   failureReason: z.enum(DELIVERY_FAILURE_REASONS).nullable(),
 });
 export type DeliveryState = z.infer<typeof deliveryStateSchema>;

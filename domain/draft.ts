@@ -5,6 +5,7 @@ import type { DraftEvent, EventContent } from './event';
 import { itemContentSchema, type ItemContent, type ItemDocument } from './item';
 import { idSchema, instantSchema, type Instant } from './primitives';
 import { recipientSchema } from './recipient';
+import { createDefaultReplyOptions } from './replyOptions';
 import { draftRevisionSchema } from './storedItem';
 
 /** The refusals which mean that the event has changed, been sent or been deleted elsewhere. */
@@ -41,12 +42,20 @@ export function isEventDraft(draft: Draft): draft is Draft<EventContent> {
 }
 
 export function createEmptyContent(
-  { id: designId, kind }: Pick<Design, 'id' | 'kind'>,
+  { id: designId, kind, subcategory }: Pick<Design, 'id' | 'kind' | 'subcategory'>,
   { name, timeZone }: { name: string; timeZone: string },
 ): ItemContent {
   const shared = { designId, timeZone, wording: {}, photo: null };
   if (kind === 'card')
-    return { ...shared, kind, recipientName: '', senderName: name, message: '', sendAt: null };
+    return {
+      ...shared,
+      kind,
+      recipientName: '',
+      senderName: name,
+      message: '',
+      sendAt: null,
+      thankYou: null,
+    };
   return {
     ...shared,
     kind,
@@ -58,6 +67,7 @@ export function createEmptyContent(
     rsvpDeadline: null,
     location: '',
     details: '',
+    replyOptions: createDefaultReplyOptions(subcategory),
     note: '',
   };
 }

@@ -6,6 +6,7 @@ import { scheduleSchema } from './eventSchedule';
 import { LIMITS } from './limits';
 import { photoSchema } from './photo';
 import { idSchema, instantSchema } from './primitives';
+import { replyOptionsSchema } from './replyOptions';
 import { storedDraftSchema, storedItemSchema } from './storedItem';
 
 /** Everything that a host writes. In a draft, any text may still be empty. */
@@ -20,6 +21,7 @@ export const eventContentSchema = scheduleSchema.extend({
   wording: wordingSchema,
   /** It is kept, but not shown, while the design has no photo slot. */
   photo: photoSchema.nullable(),
+  replyOptions: replyOptionsSchema,
   /** Added to the invitation email and text. */
   note: z.string().max(LIMITS.sendNoteLength),
 });
@@ -46,6 +48,13 @@ const publishedEventSchema = storedEventSchema.extend({
   /** The latest change to each field that the guest page points out. */
   changes: z.array(eventChangeSchema.extend({ changedAt: instantSchema })),
   cancellationNote: z.string(),
+  /** The link through which anyone can reply. Null until a host has turned it on. */
+  shareLink: z.object({ url: z.string(), isOpen: z.boolean() }).nullable(),
+  /** When each automatic reminder is due. Null if it is off, too late or already sent. */
+  reminderTimes: z.object({
+    pending: instantSchema.nullable(),
+    attending: instantSchema.nullable(),
+  }),
 });
 
 /** An event whose invitations have been sent. */

@@ -7,7 +7,14 @@ import { joinLines } from './joinLines';
 
 /** What a delivery tells a guest about an event. */
 export interface EventMessage {
-  kind: EventContent['kind'] | 'followUp' | 'changeNotice' | 'cancellation';
+  kind:
+    | EventContent['kind']
+    | 'followUp'
+    | 'changeNotice'
+    | 'cancellation'
+    | 'hostMessage'
+    | 'reminder'
+    | 'personalLink';
   /** The host's own words, or an empty string. */
   note: string;
   changes?: EventChange[];

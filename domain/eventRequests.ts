@@ -2,12 +2,14 @@
 import { z } from 'zod';
 import { CHANNELS, emailInputSchema } from './contactChannels';
 import { eventContentSchema } from './event';
+import { AUDIENCES } from './guest';
 import { LIMITS } from './limits';
 import { pollInputSchema } from './poll';
 import { POST_REPORT_REASONS, postBodySchema } from './post';
 import { potluckItemInputSchema } from './potluck';
-import { idSchema } from './primitives';
+import { idSchema, instantSchema } from './primitives';
 import { recipientInputSchema, recipientListSchema } from './recipientInput';
+import { replySchema } from './rsvp';
 
 const eventRequestSchema = z.object({ eventId: idSchema });
 const hostNoteSchema = z.string().trim().max(LIMITS.hostMessageLength);
@@ -21,6 +23,18 @@ function defineAction<Action extends string, Shape extends z.ZodRawShape>(
 
 export const EVENT_REQUEST_SCHEMAS = {
   followUp: eventRequestSchema.extend({ requestId: idSchema, note: hostNoteSchema }),
+  messageGuests: eventRequestSchema.extend({
+    requestId: idSchema,
+    audiences: z.array(z.enum(AUDIENCES)).min(1).max(AUDIENCES.length),
+    note: hostNoteSchema.min(1),
+  }),
+  updateEventLink: z.discriminatedUnion('action', [
+    // `version` is that of the draft which the host reviewed.
+    defineAction('publish', { version: z.int() }),
+    defineAction('open', {}),
+    defineAction('close', {}),
+    defineAction('replace', { previousUrl: z.string().max(LIMITS.urlLength) }),
+  ]),
   getGuestLink: eventRequestSchema.extend({ guestId: idSchema }),
   updateEvent: z.discriminatedUnion('action', [
     defineAction('edit', {
@@ -37,6 +51,22 @@ export const EVENT_REQUEST_SCHEMAS = {
     defineAction('remove', { guestId: idSchema }),
     defineAction('resend', { guestId: idSchema, channel: z.enum(CHANNELS) }),
     defineAction('mute', { guestId: idSchema, isMuted: z.boolean() }),
+    // `respondedAt` is that of the reply which the host saw.
+    defineAction('recordReply', {
+      guestId: idSchema,
+      reply: replySchema,
+      respondedAt: instantSchema.nullable(),
+    }),
+    defineAction('settleDuplicate', {
+      guestId: idSchema,
+      otherGuestId: idSchema,
+      isSameChild: z.boolean(),
+    }),
+    defineAction('markArrival', { guestId: idSchema, arrivedAt: instantSchema.nullable() }),
+    defineAction('noteGift', {
+      guestId: idSchema,
+      giftNote: z.string().trim().max(LIMITS.giftNoteLength),
+    }),
   ]),
   updatePotluck: z.discriminatedUnion('action', [
     defineAction('add', { itemId: idSchema, item: potluckItemInputSchema }),

@@ -51,7 +51,10 @@ export function partitionEvents(
 
 /** Returns whether guests can use the potluck, the polls and the message board. */
 export function areToolsOpen(event: PublishedEvent, now: Instant): boolean {
-  return isAcceptingReplies(event, now);
+  return isAcceptingReplies(
+    event.replyOptions.keepsToolsOpen ? { ...event, rsvpDeadline: null } : event,
+    now,
+  );
 }
 
 export function listUpcomingEventsOf(

@@ -1,4 +1,4 @@
-import { isReachable, type Guest } from './guest';
+import { isReachable, isUninvited, type Guest } from './guest';
 import { addDuration, DAY_MS, type Instant } from './primitives';
 
 const FOLLOW_UP_INTERVAL_MS = DAY_MS;
@@ -17,7 +17,7 @@ export function getFollowUpTime({ lastSentAt, invitedAt }: Guest): Instant {
 }
 
 export function planFollowUp(guests: Guest[], now: Instant): FollowUpPlan {
-  const pending = guests.filter(({ rsvp }) => rsvp === 'pending');
+  const pending = guests.filter((guest) => guest.rsvp === 'pending' && !isUninvited(guest));
   const reachable = pending.filter(isReachable);
   const recentlyContacted = reachable.filter((guest) => getFollowUpTime(guest) > now);
   return {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { answersSchema, EMPTY_ANSWERS } from './answers';
 import { deliveryStateSchema, isUndelivered } from './delivery';
 import { idSchema, instantSchema, type Instant } from './primitives';
 import { recipientSchema, type Recipient } from './recipient';
@@ -10,6 +11,10 @@ export const guestSchema = recipientSchema.extend({
   adults: z.int(),
   kids: z.int(),
   note: z.string(),
+  answers: answersSchema,
+  isHostEntered: z.boolean(),
+  /** `kidCount` of this guest's `kids` are counted with `guestId`. It is 0 for mere namesakes. */
+  duplicateOf: z.object({ guestId: idSchema, kidCount: z.int() }).nullable(),
   invitedAt: instantSchema,
   respondedAt: instantSchema.nullable(),
   /** When the latest invitation or follow-up was queued. */
@@ -21,6 +26,13 @@ export const guestSchema = recipientSchema.extend({
   isOptedOut: z.boolean(),
   /** A muted guest cannot post on the message board. */
   isMuted: z.boolean(),
+  /** Whether a link exists that was handed out without proof of the address. */
+  hasUnverifiedLink: z.boolean(),
+  arrivedAt: instantSchema.nullable(),
+  /** A host's private note. */
+  giftNote: z.string(),
+  /** The thank-you cards that have been delivered to the guest. */
+  thankYouCardIds: z.array(idSchema),
 });
 
 /** An `events/{eventId}/guests/{id}` document. */
@@ -34,6 +46,9 @@ export function createInvitedGuest(recipient: Recipient, eventId: string, now: I
     adults: 0,
     kids: 0,
     note: '',
+    answers: EMPTY_ANSWERS,
+    isHostEntered: false,
+    duplicateOf: null,
     invitedAt: now,
     respondedAt: null,
     lastSentAt: now,
@@ -42,12 +57,21 @@ export function createInvitedGuest(recipient: Recipient, eventId: string, now: I
     latestDeliveryId: null,
     isOptedOut: false,
     isMuted: false,
+    hasUnverifiedLink: false,
+    arrivedAt: null,
+    giftNote: '',
+    thankYouCardIds: [],
   };
 }
 
-/** Returns false if a message to the guest's address is certain to fail. */
-export function isReachable({ isOptedOut, delivery }: Guest): boolean {
-  return !isOptedOut && delivery.status !== 'bounced';
+/** Returns whether the guest is on the list, but has not heard of the event. */
+export function isUninvited({ delivery, rsvp }: Guest): boolean {
+  return delivery.status === 'unsent' && rsvp === 'pending';
+}
+
+/** Returns false if a message to the guest's address is certain to fail, or would be their first. */
+export function isReachable(guest: Guest): boolean {
+  return !guest.isOptedOut && guest.delivery.status !== 'bounced' && !isUninvited(guest);
 }
 
 /** Returns whether the latest message failed for a reason that the host can act on. */
@@ -56,5 +80,20 @@ export function needsAttention({ isOptedOut, delivery }: Guest): boolean {
 }
 
 export function listCancellationRecipients(guests: Guest[], includesPending: boolean): Guest[] {
-  return guests.filter(({ rsvp }) => rsvp !== 'no' && (includesPending || rsvp !== 'pending'));
+  return guests
+    .filter((guest) => !isUninvited(guest))
+    .filter(({ rsvp }) => rsvp !== 'no' && (includesPending || rsvp !== 'pending'));
+}
+
+/** `notArrived` are the guests who said yes and have not been ticked off. */
+export const AUDIENCES = [...RSVP_STATUSES, 'notArrived'] as const;
+
+export type Audience = (typeof AUDIENCES)[number];
+
+export function listAudience(guests: Guest[], audiences: Audience[]): Guest[] {
+  return guests.filter(
+    ({ rsvp, arrivedAt }) =>
+      audiences.includes(rsvp) ||
+      (audiences.includes('notArrived') && rsvp === 'yes' && !arrivedAt),
+  );
 }

@@ -54,6 +54,9 @@ const REFUSAL_REASONS = [
   'sendTimeTooSoon',
   'sendTimeTooLate',
   'testOnly',
+  'linkClosed',
+  'addressUnverified',
+  'eventFull',
   'coHostInvitationNotFound',
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { answersSchema } from './answers';
 import { LIMITS } from './limits';
+import { getAskedFields, type ReplyOptions } from './replyOptions';
 
 export const RSVP_ANSWERS = ['yes', 'maybe', 'no'] as const;
 export type RsvpAnswer = (typeof RSVP_ANSWERS)[number];
@@ -21,12 +23,14 @@ export const replySchema = z
         adults: headcountSchema,
         kids: headcountSchema,
         note: noteSchema,
+        answers: answersSchema,
       }),
       z.object({
         rsvp: z.literal('no'),
         adults: ignoredHeadcountSchema,
         kids: ignoredHeadcountSchema,
         note: noteSchema,
+        answers: answersSchema,
       }),
     ],
     'answerRequired',
@@ -36,3 +40,24 @@ export const replySchema = z
     error: 'attendeeRequired',
   });
 export type Reply = z.infer<typeof replySchema>;
+
+/** Adds the host's limits, which do not bind a reply that a host records. */
+export function createGuestReplySchema(options: ReplyOptions): z.ZodType<Reply> {
+  return replySchema
+    .refine(({ kids }) => !options.isAdultsOnly || kids === 0, {
+      path: ['adults'],
+      error: 'adultsOnly',
+    })
+    .refine(({ adults, kids }) => adults + kids <= (options.maxPerFamily ?? Infinity), {
+      path: ['adults'],
+      error: 'overFamilyLimit',
+    })
+    .refine(
+      ({ rsvp, answers }) =>
+        rsvp === 'no' ||
+        !getAskedFields(options).supervision ||
+        answers.supervision !== 'dropOff' ||
+        answers.dayPhone !== null,
+      { path: ['dayPhone'], error: 'dayPhoneRequired' },
+    );
+}

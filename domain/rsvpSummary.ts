@@ -20,6 +20,7 @@ interface Attendance {
   rsvp: RsvpStatus;
   adults: number;
   kids: number;
+  duplicateOf?: { kidCount: number } | null;
 }
 
 export function summarizeReplies(replies: Attendance[]): RsvpSummary {
@@ -33,11 +34,11 @@ export function summarizeReplies(replies: Attendance[]): RsvpSummary {
     maybeAdults: 0,
     maybeKids: 0,
   };
-  for (const { rsvp, adults, kids } of replies) {
+  for (const { rsvp, adults, kids, duplicateOf } of replies) {
     summary[rsvp] += 1;
     if (rsvp === 'yes') {
       summary.adults += adults;
-      summary.kids += kids;
+      summary.kids += kids - (duplicateOf?.kidCount ?? 0);
     } else if (rsvp === 'maybe') {
       summary.maybeAdults += adults;
       summary.maybeKids += kids;

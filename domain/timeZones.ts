@@ -39,6 +39,11 @@ export function getTimeZoneLabel(timeZone: string): string {
   return findZone(timeZone)?.alternativeName ?? timeZone;
 }
 
+/** Returns the ISO 3166 code of the zone's country. */
+export function getTimeZoneRegion(timeZone: string): string | null {
+  return findZone(timeZone)?.countryCode ?? null;
+}
+
 export function listTimeZoneOptions(): TimeZoneOption[] {
   return zones.map((zone) => ({
     id: zone.name,

@@ -55,10 +55,23 @@ export interface PushService {
   onMessage: (handler: (message: PushMessage) => void) => Unsubscribe;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string;
+  encoding: 'utf8' | 'base64';
+}
+
 export interface SharingService {
   copyText: (text: string) => Promise<void>;
   /** Opens the phone's own composer. Rejects if the phone cannot send texts. */
   composeSms: (phoneE164: string, text: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** Opens the system's print dialog. It also resolves if the user cancels. */
+  printHtml: (html: string) => Promise<void>;
+  /** Resolves to null if the user cancels. */
+  pickTextFile: () => Promise<{ byteCount: number; readText: () => Promise<string> } | null>;
 }
 
 export interface AdService {

@@ -1,6 +1,7 @@
 import { createStorage, type Storage } from '@/services/device/storage';
 import { createPhotoClient } from '@/services/photos/photoClient';
 import type { CallFunction, Services } from '@/services/services';
+import { loadArrivalStore, type ArrivalStore } from './arrivalStore';
 import { loadDraftStore } from './draftPersistence';
 import type { DraftStore } from './draftStore';
 import { createDraftUploader, type UploadDraft } from './draftUploader';
@@ -12,6 +13,7 @@ import { evictOldSnapshots } from './snapshotEviction';
 /** The state that belongs to one signed-in user. */
 export interface Session {
   userId: string;
+  arrivalStore: ArrivalStore;
   draftStore: DraftStore;
   uploadDraft: UploadDraft;
   photoStore: PhotoStore;
@@ -56,6 +58,7 @@ export async function loadSession(
 
   return {
     userId,
+    arrivalStore: await loadArrivalStore(storage, callFunction),
     draftStore,
     uploadDraft: createDraftUploader(draftStore, callFunction, photoStore.getState().uploadPhoto),
     photoStore,

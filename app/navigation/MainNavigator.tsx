@@ -5,6 +5,7 @@ import { CardEditorScreen } from '@/app/stack/cards/CardEditorScreen';
 import { CardSendScreen } from '@/app/stack/cards/CardSendScreen';
 import { EditCardScreen } from '@/app/stack/cards/EditCardScreen';
 import { RescheduleCardScreen } from '@/app/stack/cards/RescheduleCardScreen';
+import { ThankYouLinesScreen } from '@/app/stack/cards/ThankYouLinesScreen';
 import { DeleteAccountScreen } from '@/app/stack/DeleteAccountScreen';
 import { CharacterScreen } from '@/app/stack/designs/CharacterScreen';
 import { CharactersScreen } from '@/app/stack/designs/CharactersScreen';
@@ -20,8 +21,11 @@ import { EventDashboardScreen } from '@/app/stack/events/dashboard/EventDashboar
 import { EditEventScreen } from '@/app/stack/events/editing/EditEventScreen';
 import { AddGuestsScreen } from '@/app/stack/events/guests/AddGuestsScreen';
 import { GuestListScreen } from '@/app/stack/events/guests/GuestListScreen';
+import { PartyDayScreen } from '@/app/stack/events/partyDay/PartyDayScreen';
 import { PollsScreen } from '@/app/stack/events/polls/PollsScreen';
 import { PotluckScreen } from '@/app/stack/events/potluck/PotluckScreen';
+import { ShareLinkScreen } from '@/app/stack/events/share/ShareLinkScreen';
+import { ThankYousScreen } from '@/app/stack/events/thankYous/ThankYousScreen';
 import { PaywallScreen } from '@/app/stack/PaywallScreen';
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -46,6 +50,9 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="Polls" component={PollsScreen} />
       <Stack.Screen name="Board" component={BoardScreen} getId={getEventId} />
       <Stack.Screen name="CoHosts" component={CoHostsScreen} />
+      <Stack.Screen name="PartyDay" component={PartyDayScreen} />
+      <Stack.Screen name="ThankYous" component={ThankYousScreen} />
+      <Stack.Screen name="ThankYouLines" component={ThankYouLinesScreen} />
       <Stack.Screen name="CardEditor" component={CardEditorScreen} />
       <Stack.Screen name="CardSend" component={CardSendScreen} />
       <Stack.Screen name="CardDetails" component={CardDetailsScreen} />
@@ -59,6 +66,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="DesignPreview" component={DesignPreviewScreen} />
         <Stack.Screen name="ChooseDesign" component={ChooseDesignScreen} />
 
+        <Stack.Screen name="ShareLink" component={ShareLinkScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>

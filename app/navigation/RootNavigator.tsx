@@ -10,6 +10,7 @@ import { LaunchScreen } from '@/app/LaunchScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useDeletionSignOut, useUser } from '@/hooks/useAccount';
+import { useArrivalSync } from '@/hooks/useArrivals';
 import { useAuthState } from '@/hooks/useAuthState';
 import { useCacheCleanup } from '@/hooks/useCacheCleanup';
 import { useDraftSync } from '@/hooks/useDraftSync';
@@ -24,6 +25,7 @@ import type { MainRoutes } from './routes';
 /** A component of its own, so that a keystroke in a draft does not render the navigator. */
 function BackgroundSync(): null {
   useDraftSync();
+  useArrivalSync();
   usePurchaseSync();
   useCacheCleanup();
   useDeletionSignOut();

@@ -57,6 +57,10 @@ export type MainRoutes = {
   Polls: { eventId: string };
   Board: { eventId: string };
   CoHosts: { eventId: string };
+  ShareLink: { eventId: string };
+  PartyDay: { eventId: string };
+  ThankYous: { eventId: string };
+  ThankYouLines: { draftId: string };
   Paywall: { feature: PaidFeature } | undefined;
 };
 

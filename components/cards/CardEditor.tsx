@@ -23,14 +23,16 @@ export function CardEditor({
     return (
       <FieldGroup>
         <FieldRow>
-          <TextField
-            {...nameProps}
-            label={t('editor.to')}
-            placeholder={t('editor.toPlaceholder')}
-            value={content.recipientName}
-            onChangeText={(recipientName) => onChange({ recipientName })}
-            onFocus={() => onFocusField('recipient')}
-          />
+          {!content.thankYou && (
+            <TextField
+              {...nameProps}
+              label={t('editor.to')}
+              placeholder={t('editor.toPlaceholder')}
+              value={content.recipientName}
+              onChangeText={(recipientName) => onChange({ recipientName })}
+              onFocus={() => onFocusField('recipient')}
+            />
+          )}
           <TextField
             {...nameProps}
             label={t('editor.from')}

@@ -1,6 +1,7 @@
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReplyOptionsField } from '@/components/replies/ReplyOptionsField';
 import { FieldGroup, FieldRow } from '@/components/ui/FieldGroup';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { TextField as CardField } from '@/domain/cardText';
@@ -70,6 +71,12 @@ export function InvitationForm({
         {!isSaveTheDate && <DeadlineField {...scheduleProps} />}
       </FieldRow>
       <TextField {...getTextProps('details', null)} maxLength={LIMITS.detailsLength} multiline />
+      {!isSaveTheDate && (
+        <ReplyOptionsField
+          content={content}
+          onChange={(replyOptions) => onChange({ replyOptions })}
+        />
+      )}
     </FieldGroup>
   );
 }

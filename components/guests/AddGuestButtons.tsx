@@ -1,10 +1,12 @@
 import BookUserIcon from 'lucide-react-native/icons/book-user';
+import ListPlusIcon from 'lucide-react-native/icons/list-plus';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Stack';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
 import type { RecipientSource } from './RecipientSheets';
 
 interface AddGuestButtonsProps {
@@ -18,29 +20,32 @@ export function AddGuestButtons({
   onPress,
 }: AddGuestButtonsProps): ReactElement {
   const { t } = useTranslation('guests');
-  const buttonProps = isProminent
-    ? {}
-    : ({ variant: 'tinted', size: 'small', style: styles.button } as const);
+  const contactsProps = {
+    label: t('importContacts'),
+    icon: BookUserIcon,
+    onPress: () => onPress('contacts'),
+  };
+  const secondaryProps = isProminent
+    ? ({ variant: 'outline' } as const)
+    : ({ variant: 'tinted', size: 'small' } as const);
+
   return (
-    <Column gap="sm" style={!isProminent && styles.row}>
-      <Button
-        label={t('importContacts')}
-        icon={BookUserIcon}
-        {...buttonProps}
-        onPress={() => onPress('contacts')}
-      />
-      <Button
-        label={t('addGuest')}
-        icon={UserPlusIcon}
-        variant="outline"
-        {...buttonProps}
-        onPress={() => onPress('form')}
-      />
-    </Column>
+    <>
+      {isProminent && <Button {...contactsProps} />}
+      <Row gap="sm">
+        <Column fill>
+          <ButtonRow>
+            {!isProminent && <Button {...contactsProps} {...secondaryProps} />}
+            <Button
+              label={t('addGuest')}
+              icon={UserPlusIcon}
+              {...secondaryProps}
+              onPress={() => onPress('form')}
+            />
+          </ButtonRow>
+        </Column>
+        <IconButton label={t('moreWays')} icon={ListPlusIcon} onPress={() => onPress('menu')} />
+      </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
-  button: { flexGrow: 1 },
-});

@@ -18,6 +18,7 @@ interface GuestListEditorProps extends Omit<RecipientListState, 'limitMessage'> 
   banner: ReactNode;
   /** The main button, shown once the list has guests. */
   action: ReactNode;
+  emptyAction?: ReactNode;
 }
 
 /** Builds a list of guests who have not been invited yet. */
@@ -26,6 +27,7 @@ export function GuestListEditor({
   emptyTitle,
   banner,
   action,
+  emptyAction,
   ...list
 }: GuestListEditorProps): ReactElement {
   const { t } = useTranslation('guests');
@@ -56,7 +58,7 @@ export function GuestListEditor({
             {t('listFull', { limitMessage })}
           </Text>
         )}
-        {hasGuests && action}
+        {hasGuests ? action : emptyAction}
       </ActionBar>
       {sheetTarget && (
         <RecipientSheets

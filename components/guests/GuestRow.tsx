@@ -1,6 +1,9 @@
 import BellOffIcon from 'lucide-react-native/icons/bell-off';
 import CheckIcon from 'lucide-react-native/icons/check';
+import ClipboardPenIcon from 'lucide-react-native/icons/clipboard-pen';
 import MailOpenIcon from 'lucide-react-native/icons/mail-open';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import UsersIcon from 'lucide-react-native/icons/users-round';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
@@ -8,8 +11,9 @@ import { Badge } from '@/components/ui/Badge';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { EMPTY_ANSWERS } from '@/domain/answers';
 import { formatDeliveryFailure } from '@/domain/delivery';
-import { needsAttention, type Guest } from '@/domain/guest';
+import { isUninvited, needsAttention, type Guest } from '@/domain/guest';
 import { formatHeadcount } from '@/domain/guestListing';
 import { formatAddress, getDisplayName } from '@/domain/recipient';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
@@ -34,6 +38,8 @@ function GuestBadge({
   expectsReply = true,
 }: GuestRowProps): ReactElement {
   const { t } = useTranslation(['guests', 'common']);
+  if (rsvp === 'pending' && delivery.status === 'unsent')
+    return <Badge label={t('uninvited')} tone="orange" />;
   if (rsvp === 'pending' && delivery.status === 'queued')
     return <Badge label={t('sending')} tone="primary" />;
   if (rsvp === 'pending' && openedAt)
@@ -48,6 +54,10 @@ export function describeGuest(guest: Guest, region: string | null, expectsReply 
     getDisplayName(guest, region),
     expectsReply && translate(`common:rsvp.${guest.rsvp}`),
     formatHeadcount(guest),
+    guest.answers.childNames,
+    guest.answers.allergies,
+    guest.isHostEntered && translate('replies:record.enteredByHost'),
+    isUninvited(guest) && translate('guests:uninvited'),
     guest.rsvp === 'pending' && guest.openedAt && translate('guests:opened'),
     guest.isOptedOut && translate('guests:optedOut'),
     needsAttention(guest) && formatDeliveryFailure(guest.delivery),
@@ -62,22 +72,32 @@ export const GuestRow = memo(function GuestRow({
   guest,
   expectsReply,
 }: GuestRowProps): ReactElement {
-  const { t } = useTranslation('guests');
+  const { t } = useTranslation(['guests', 'replies']);
   const { region } = useDeviceLocale();
   const hasFailed = needsAttention(guest);
+  const { childNames, allergies } = guest.rsvp === 'no' ? EMPTY_ANSWERS : guest.answers;
+  const party = [formatHeadcount(guest), childNames].filter(Boolean).join(' · ');
   return (
     <ListRow
       leading={hasFailed ? <FailedAvatar name={guest.name} /> : <Avatar name={guest.name} />}
       title={getDisplayName(guest, region)}
-      subtitle={
-        (!hasFailed && formatHeadcount(guest)) || (guest.name && formatAddress(guest, region))
-      }
+      subtitle={(!hasFailed && party) || (guest.name && formatAddress(guest, region))}
       trailing={!hasFailed && <GuestBadge guest={guest} expectsReply={expectsReply} />}
     >
       {hasFailed && (
         <Text variant="footnote" weight="semiBold" color="error">
           {formatDeliveryFailure(guest.delivery)}
         </Text>
+      )}
+      {!!allergies && <IconLabel icon={TriangleAlertIcon} label={allergies} color="error" />}
+      {guest.isHostEntered && (
+        <IconLabel icon={ClipboardPenIcon} label={t('replies:record.enteredByHost')} />
+      )}
+      {!!guest.duplicateOf?.kidCount && (
+        <IconLabel
+          icon={UsersIcon}
+          label={t('replies:duplicate.counted', { count: guest.duplicateOf.kidCount })}
+        />
       )}
       {guest.isOptedOut && <IconLabel icon={BellOffIcon} label={t('optedOut')} color="warning" />}
       {guest.note !== '' && <Text variant="subhead">{t('quotedNote', { note: guest.note })}</Text>}

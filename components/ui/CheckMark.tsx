@@ -1,19 +1,26 @@
 import CheckIcon from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 
 /** The visible state of a row that acts as a checkbox or a radio button. */
-export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
+export function CheckMark({
+  isChecked,
+  color = 'primary',
+}: {
+  isChecked: boolean;
+  color?: ColorName;
+}): ReactElement {
   const { colors } = useTheme();
   return (
     <View
       style={[
         styles.mark,
         isChecked
-          ? { backgroundColor: colors.primary }
+          ? { backgroundColor: colors[color] }
           : { borderColor: colors.inputBorder, borderWidth: 1.5 },
       ]}
     >

@@ -19,10 +19,12 @@ import type { Dependencies } from './dependencies';
 import { deleteDraft } from './drafts/deleteDraft';
 import { sendTest } from './drafts/sendTest';
 import { uploadDraft } from './drafts/uploadDraft';
+import { updateEventLink } from './eventLinks/updateEventLink';
 import { updateEvent } from './events/updateEvent';
 import { createGuestPageApp } from './guestPages/createGuestPageApp';
 import { followUp } from './guests/followUp';
 import { getGuestLink } from './guests/getGuestLink';
+import { messageGuests } from './guests/messageGuests';
 import { updateGuests } from './guests/updateGuests';
 import { defineHttpFunction } from './http/httpFunction';
 import { sendInvitations } from './invitations/sendInvitations';
@@ -53,6 +55,8 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
     deleteDraft: defineCallable('deleteDraft', requireUser(deleteDraft)),
     sendInvitations: defineCallable('sendInvitations', requireUser(sendInvitations)),
     followUp: defineCallable('followUp', requireUser(followUp)),
+    messageGuests: defineCallable('messageGuests', requireUser(messageGuests)),
+    updateEventLink: defineCallable('updateEventLink', requireUser(updateEventLink)),
     getGuestLink: defineCallable('getGuestLink', requireUser(getGuestLink)),
     updateEvent: defineCallable('updateEvent', requireUser(updateEvent)),
     updateGuests: defineCallable('updateGuests', requireUser(updateGuests)),

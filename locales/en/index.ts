@@ -18,12 +18,16 @@ import guestPage from './guestPage.json';
 import guests from './guests.json';
 import invitation from './invitation.json';
 import notifications from './notifications.json';
+import partyDay from './partyDay.json';
 import paywall from './paywall.json';
 import photos from './photos.json';
 import polls from './polls.json';
 import potluck from './potluck.json';
+import replies from './replies.json';
 import send from './send.json';
+import share from './share.json';
 import site from './site.json';
+import thankYous from './thankYous.json';
 import validation from './validation.json';
 
 export const en = {
@@ -47,11 +51,15 @@ export const en = {
   guests,
   invitation,
   notifications,
+  partyDay,
   paywall,
   photos,
   polls,
   potluck,
+  replies,
   send,
+  share,
   site,
+  thankYous,
   validation,
 };

@@ -20,7 +20,7 @@ function DraftCardEditor({
   navigation,
   draft,
 }: ScreenProps & { draft: Draft<CardContent> }): ReactElement {
-  const { t } = useTranslation('cards', { keyPrefix: 'editor' });
+  const { t } = useTranslation(['cards', 'thankYous']);
   const { id: draftId, content } = draft;
   const photoOptions = useDraftPhotoOptions(draft);
   const { changeContent } = useDraftActions();
@@ -30,13 +30,13 @@ function DraftCardEditor({
     if (!hasSenderName(content)) return setRefusalCount(refusalCount + 1);
     // A card is complete without any typing. An edit makes the draft one that is kept.
     if (isUnedited(draft)) changeContent(draftId, {});
-    navigation.navigate('CardSend', { draftId });
+    navigation.navigate(content.thankYou ? 'ThankYouLines' : 'CardSend', { draftId });
   }
 
   return (
     <>
       <ScreenHeader
-        title={t('title')}
+        title={t('editor.title')}
         onExit={() => navigation.goBack()}
         trailing={<SavedMark draft={draft} />}
       />
@@ -46,7 +46,13 @@ function DraftCardEditor({
         scrollResetKey={refusalCount}
         banners={<DraftProblems draft={draft} />}
         photoOptions={photoOptions}
-        action={<Button label={t('next')} trailingIcon={ArrowRightIcon} onPress={continueToSend} />}
+        action={
+          <Button
+            label={t(content.thankYou ? 'thankYous:lines.next' : 'editor.next')}
+            trailingIcon={ArrowRightIcon}
+            onPress={continueToSend}
+          />
+        }
         onChange={(changes) => changeContent(draftId, changes)}
         onChangeDesign={() =>
           navigation.navigate('ChooseDesign', {

@@ -24,10 +24,11 @@ export function CardMenu({ card }: { card: SubmittedCard }): ReactElement {
   const cardId = card.id;
 
   function copyToDraft(): void {
-    const draftId = createFilledDraft(
-      { ...cardContentSchema.parse(card), sendAt: null },
-      card.status === 'sent' ? [] : card.recipients,
-    );
+    const content = { ...cardContentSchema.parse(card), sendAt: null };
+    const draftId =
+      card.status === 'sent'
+        ? createFilledDraft({ ...content, thankYou: null }, [])
+        : createFilledDraft(content, card.recipients);
     navigation.navigate('CardEditor', { draftId });
   }
 

@@ -9,11 +9,18 @@ import { useDraft } from '@/hooks/useDrafts';
 import { usePublishedEvent } from '@/hooks/useEvents';
 
 /** Replaces the steps of a draft, so that "back" from the dashboard leads to the Events tab. */
-export function resetToDashboard(navigation: Pick<MainNavigation, 'reset'>, eventId: string): void {
-  navigation.reset({
-    index: 1,
-    routes: [{ name: 'Tabs' }, { name: 'EventDashboard', params: { eventId } }],
-  });
+export function resetToDashboard(
+  navigation: Pick<MainNavigation, 'reset'>,
+  eventId: string,
+  { showsLink = false } = {},
+): void {
+  const params = { eventId };
+  const routes = [
+    { name: 'Tabs' },
+    { name: 'EventDashboard', params },
+    { name: 'ShareLink', params },
+  ] as const;
+  navigation.reset({ routes: routes.slice(0, showsLink ? 3 : 2) });
 }
 
 interface DraftGateProps {
@@ -24,11 +31,13 @@ interface DraftGateProps {
 function MissingDraft({ draftId }: { draftId: string }): ReactElement | null {
   const navigation = useNavigation<MainNavigation>();
   const isFocused = useIsFocused();
-  const isSent = !!usePublishedEvent(draftId).data;
+  const event = usePublishedEvent(draftId).data;
+  const isSent = !!event;
+  const showsLink = !!event?.shareLink;
 
   useEffect(() => {
-    if (isSent && isFocused) resetToDashboard(navigation, draftId);
-  }, [isSent, isFocused, navigation, draftId]);
+    if (isSent && isFocused) resetToDashboard(navigation, draftId, { showsLink });
+  }, [isSent, showsLink, isFocused, navigation, draftId]);
 
   return isSent ? null : (
     <EventUnavailable onExit={() => navigation.popTo('Tabs', { screen: 'Events' })} />

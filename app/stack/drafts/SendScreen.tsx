@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MainScreenProps } from '@/app/navigation/routes';
 import { AllowanceBanner } from '@/app/stack/AllowanceBanner';
 import { DraftSteps } from '@/components/events/DraftSteps';
+import { ReminderSwitches } from '@/components/replies/ReminderSwitches';
 import { ChannelCounts } from '@/components/send/ChannelCounts';
 import { MessagePreview } from '@/components/send/MessagePreview';
 import { NoteField } from '@/components/send/NoteField';
@@ -13,6 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
 import type { Draft } from '@/domain/draft';
 import type { EventContent } from '@/domain/event';
 import { createSendableContentSchema } from '@/domain/eventValidation';
@@ -53,7 +55,7 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft<EventContent> 
     <>
       <ScreenHeader title={t('title')} onExit={() => navigation.goBack()} />
       <DraftSteps currentStep="send" />
-      <ScrollBody>
+      <ScrollBody contentContainerStyle={{ paddingBottom: SPACING.sm }}>
         {!isOnline && <OfflineBanner message={t('offline')} />}
         <DraftProblems draft={draft} />
         {!send.isPending && <AllowanceBanner guestCount={guests.length} />}
@@ -66,6 +68,12 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft<EventContent> 
               initialChannel={counts.email > 0 ? 'email' : 'sms'}
             />
             <SendTestButton draft={draft} />
+            {content.kind === 'invitation' && (
+              <ReminderSwitches
+                content={content}
+                onChange={(replyOptions) => changeContent(draftId, { replyOptions })}
+              />
+            )}
           </>
         ) : (
           <Banner tone="error" message={t('incomplete')}>

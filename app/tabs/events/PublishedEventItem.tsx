@@ -7,6 +7,7 @@ import type { PublishedEvent } from '@/domain/event';
 import type { Instant } from '@/domain/primitives';
 import { useDesignTemplate } from '@/hooks/useDesigns';
 import { useRsvpSummary } from '@/hooks/useEvents';
+import { useGuestPrefetch } from '@/hooks/useGuests';
 import { useSession } from '@/hooks/useSession';
 
 interface PublishedEventItemProps {
@@ -21,6 +22,7 @@ export function PublishedEventItem({ event, now, isNext }: PublishedEventItemPro
   const template = useDesignTemplate(event.designId).data;
   const summary = useRsvpSummary(event.id).data;
   const { userId } = useSession();
+  useGuestPrefetch(event, now);
   const Item = isNext ? EventHero : EventRow;
 
   return (

@@ -14,6 +14,7 @@ import { getGuestPageUrl } from '@/functions/src/links/links';
 import { notifyUser } from '@/functions/src/notifications/notify';
 import { translate } from '@/locales/i18n';
 import type { AddressedCard } from './readAddressedCard';
+import { createThankYouMark } from './thankYouMark';
 
 type CardDelivery = Delivery & CardTarget;
 
@@ -48,11 +49,17 @@ export function createCardDeliveryHandler(
   const cardReference = database.cards.doc(delivery.cardId);
   const recipientReference = database.getCardRecipients(delivery.cardId).doc(delivery.targetId);
   const suppression = database.getSuppression(delivery.address);
+  const thankYouMark = createThankYouMark(database, delivery);
   const hasWhollyFailed = (card: CardDocument | undefined): boolean =>
     card?.status === 'sent' && card.failedRecipientIds.length === card.recipients.length;
 
   return {
-    references: [cardReference, recipientReference, suppression],
+    references: [
+      cardReference,
+      recipientReference,
+      suppression,
+      ...(thankYouMark?.references ?? []),
+    ],
     async sendMessage(getData) {
       const card = getData(cardReference);
       const recipient = getData(recipientReference);
@@ -65,6 +72,7 @@ export function createCardDeliveryHandler(
       const recipient = getData(recipientReference);
       if (!card || recipient?.latestDeliveryId !== delivery.id) return;
       batch.update(recipientReference, { delivery: state });
+      thankYouMark?.recordState(batch, state, card, getData);
       if (!isUndelivered(state)) return;
       batch.update(cardReference, 'failedRecipientIds', FieldValue.arrayUnion(recipient.id));
       const body = translate('notifications:cardFailure', {

@@ -5,18 +5,22 @@ import { getAddress, type Recipient } from '@/domain/recipient';
 import type { Database } from '@/functions/src/database/database';
 import type { DeliveryRequest } from '@/functions/src/deliveries/deliveryDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { createLinkToken } from '@/functions/src/links/links';
+import { createLink } from '@/functions/src/links/links';
 
 /** Writes each of `recipients` with a new link, and returns the deliveries to queue for them. */
 export function writeCardRecipients(
   database: Database,
   transaction: Transaction,
-  cardId: string,
+  { id: cardId, thankYou }: SubmittedCard,
   recipients: Recipient[],
 ): DeliveryRequest[] {
   return recipients.map((recipient) => {
     const id = randomUUID();
-    const linkToken = createLinkToken();
+    const linkToken = createLink(database, transaction, {
+      targetType: 'card',
+      cardId,
+      recipientId: recipient.id,
+    });
     transaction.set(database.getCardRecipients(cardId).doc(recipient.id), {
       ...recipient,
       cardId,
@@ -24,17 +28,14 @@ export function writeCardRecipients(
       delivery: { status: 'queued', failureReason: null },
       latestDeliveryId: id,
     });
-    transaction.create(database.links.doc(linkToken), {
-      targetType: 'card',
-      cardId,
-      recipientId: recipient.id,
-    });
+
     return {
       id,
       targetType: 'card',
       targetId: recipient.id,
       cardId,
       linkToken,
+      thankedEventId: thankYou?.eventId ?? null,
       channel: recipient.channel,
       address: getAddress(recipient),
     };
@@ -48,5 +49,5 @@ export function dispatchCard(
   card: SubmittedCard,
 ): DeliveryRequest[] {
   transaction.set(database.cards.doc(card.id), { ...card, status: 'sent', updatedAt: getNow() });
-  return writeCardRecipients(database, transaction, card.id, card.recipients);
+  return writeCardRecipients(database, transaction, card, card.recipients);
 }

@@ -44,7 +44,7 @@ export function resendCard(
     enqueueDeliveries(
       dependencies,
       transaction,
-      writeCardRecipients(database, transaction, cardId, retried),
+      writeCardRecipients(database, transaction, card, retried),
     );
   });
 }

@@ -19,7 +19,7 @@ import {
   runEventTransaction,
 } from '@/functions/src/events/eventAccess';
 import { getOptOutUrl } from '@/functions/src/guestPages/guestUrls';
-import { createLinkToken, getGuestPageUrl } from '@/functions/src/links/links';
+import { createLink, getGuestPageUrl } from '@/functions/src/links/links';
 import { enqueueNotice } from '@/functions/src/notifications/noticeDelivery';
 import { notifyUser } from '@/functions/src/notifications/notify';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
@@ -65,8 +65,7 @@ async function announceInvitation(
   ]);
 
   recordUsages();
-  const token = createLinkToken();
-  transaction.create(database.links.doc(token), { targetType: 'coHost', eventId, email });
+  const token = createLink(database, transaction, { targetType: 'coHost', eventId, email });
   const notice = createInvitationNotice(invitation, getOptOutUrl(getGuestPageUrl(settings, token)));
   enqueueNotice(dependencies, transaction, { targetId: userId, address: email, notice });
   if (!invitee) return;

@@ -23,6 +23,7 @@ import type { RsvpSummary } from '@/domain/rsvpSummary';
 import type { User } from '@/domain/user';
 import type { Delivery, DeliveryJob } from '@/functions/src/deliveries/deliveryDocuments';
 import type {
+  Attendees,
   CardImage,
   DeletedItem,
   Link,
@@ -71,6 +72,7 @@ export interface Database {
   getPolls: (eventId: string) => Collection<Poll>;
   getPosts: (eventId: string) => Collection<Post>;
   getRsvpSummary: (eventId: string) => Document<RsvpSummary>;
+  getAttendees: (eventId: string) => Document<Attendees>;
   getSignInCode: (email: string) => Document<SignInCode>;
   getRateLimitCounter: (key: string) => Document<RateLimitCounter>;
   getSuppression: (address: string) => Document<Suppression>;
@@ -130,6 +132,8 @@ export function createDatabase(firestore: Firestore): Database {
     getPosts: (eventId) => getCollection(`events/${eventId}/posts`),
     getRsvpSummary: (eventId) =>
       getCollection<RsvpSummary>(`events/${eventId}/summaries`).doc('rsvp'),
+    getAttendees: (eventId) =>
+      getCollection<Attendees>(`events/${eventId}/summaries`).doc('attendees'),
     getSignInCode: (email) => getByHashedKey('signInCodes', email),
     getRateLimitCounter: (key) => getByHashedKey('rateLimits', key),
     getSuppression: (address) => getByHashedKey('suppressions', address),

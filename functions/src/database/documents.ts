@@ -8,7 +8,9 @@ import type { StoreSubscription } from '@/functions/src/adapters/receiptVerifier
 
 /** A `links/{token}` document. The last two kinds only serve an email's opt-out. */
 export type Link =
-  | { targetType: 'guest'; eventId: string; guestId: string }
+  // A link with `unverifiedFormId` went to whoever submitted that form, not to the guest's address.
+  | { targetType: 'guest'; eventId: string; guestId: string; unverifiedFormId?: string }
+  | { targetType: 'event'; eventId: string }
   | { targetType: 'card'; cardId: string; recipientId: string }
   | { targetType: 'eventTest'; eventId: string; recipient: Recipient }
   | { targetType: 'cardTest'; cardId: string; recipient: Recipient }
@@ -32,6 +34,11 @@ export interface Notification extends PushMessage {
   /** When the notification causes an email. Null once an email has listed it, or if none will. */
   digestAt: Instant | null;
   expiresAt: Timestamp;
+}
+
+/** The `events/{eventId}/summaries/attendees` document: who said yes, by guest id. */
+export interface Attendees {
+  publicNames: Record<string, string>;
 }
 
 /** A `signInCodes/{address hash}` document. */

@@ -21,6 +21,8 @@ export interface CardTarget {
   targetId: string;
   cardId: string;
   linkToken: string;
+  /** The event whose guest `targetId` the card thanks. */
+  thankedEventId: string | null;
 }
 
 /** An email from Wrenvite itself, to a user, a co-host invitee or the operator. */

@@ -9,6 +9,7 @@ import { isReachable } from '@/domain/guest';
 import { isSameContent } from '@/domain/item';
 import type { Instant } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
+import { scheduleReminders } from '@/domain/reminders';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import { loadUsableDesign } from '@/functions/src/catalogue/loadUsableDesign';
 import { queryDocuments } from '@/functions/src/database/readDocuments';
@@ -69,6 +70,7 @@ export async function editEvent(
       ...content,
       changes: recordChanges(stored, changes, request, now),
       pastAt: getPastAt(content),
+      reminderTimes: scheduleReminders(content, now, stored),
       version: stored.version + 1,
       updatedAt: now,
     };

@@ -10,3 +10,6 @@ export const formTextSchema = z
   .string()
   .catch('')
   .transform((text) => text.replace(/\r\n?/g, '\n'));
+
+/** Accepts any form body, so that a refused form can be shown again as it was typed. */
+export const formValuesSchema = z.record(z.string(), formTextSchema);

@@ -2,14 +2,14 @@ import { isDeepStrictEqual } from 'node:util';
 import type { CallableResponse } from '@/domain/callables';
 import type { PublishedEvent } from '@/domain/event';
 import { createInvitationMessage } from '@/domain/eventMessage';
-import { createInvitedGuest, type Guest } from '@/domain/guest';
+import { createInvitedGuest, isUninvited, type Guest } from '@/domain/guest';
 import type { Instant } from '@/domain/primitives';
 import { getAddress, hasAddress, type Recipient } from '@/domain/recipient';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import { queryDocuments } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertUpcoming, runEventTransaction } from '@/functions/src/events/eventAccess';
-import { readGuestLinks } from '@/functions/src/links/links';
+import { readGuestLinks, type GuestLink } from '@/functions/src/links/links';
 import { updateSummaries } from '@/functions/src/rsvp/updateSummaries';
 import { checkRecipientAllowance } from '@/functions/src/subscriptions/checkRecipientAllowance';
 import { checkGuestRemoval } from './checkGuestRemoval';
@@ -25,7 +25,8 @@ function applyRecipient(
   if (!stored)
     return { guest: createInvitedGuest(recipient, event.id, now), needsInvitation: true };
   const guest = { ...stored, ...recipient };
-  if (getAddress(guest) === getAddress(stored)) return { guest, needsInvitation: false };
+  if (getAddress(guest) === getAddress(stored) || isUninvited(stored))
+    return { guest, needsInvitation: false };
   return {
     guest: {
       ...guest,
@@ -41,9 +42,13 @@ function applyRecipient(
  * A link follows the address to which it was sent. It is revoked if no guest has that address any
  * more, because it may have reached a stranger.
  */
-function findLinkHolder(stored: Guest | undefined, guests: Guest[]): Guest | undefined {
+function findLinkHolder(
+  { unverifiedFormId }: GuestLink,
+  stored: Guest | undefined,
+  guests: Guest[],
+): Guest | undefined {
   const holders = guests.filter((guest) => stored && hasAddress(guest, getAddress(stored)));
-  return holders.find(({ id }) => id === stored?.id) ?? holders[0];
+  return holders.find(({ id }) => id === stored?.id) ?? (unverifiedFormId ? undefined : holders[0]);
 }
 
 /** Replaces the guest list by the result of `getRecipients`, and invites each new address. */
@@ -74,7 +79,7 @@ export function changeGuestList(
     );
     const links = storedLinks.map((link) => ({
       ...link,
-      holderId: findLinkHolder(storedById.get(link.guestId), guests)?.id,
+      holderId: findLinkHolder(link, storedById.get(link.guestId), guests)?.id,
     }));
 
     const removeGuests = await checkGuestRemoval(database, transaction, eventId, removedGuests);
@@ -87,8 +92,8 @@ export function changeGuestList(
     const queueInvitations = await checkGuestMessages(dependencies, transaction, {
       event,
       guests: invitedGuests,
-      links: links.flatMap(({ token, holderId }) =>
-        holderId ? [{ token, guestId: holderId }] : [],
+      links: links.flatMap(({ holderId, ...link }) =>
+        holderId ? [{ ...link, guestId: holderId }] : [],
       ),
       message: createInvitationMessage(event),
     });

@@ -1,9 +1,9 @@
 import type { CallableRequest, CallableResponse } from '@/domain/callables';
-import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { runEventTransaction } from '@/functions/src/events/eventAccess';
-import { getGuestPageUrl, readGuestLinks } from '@/functions/src/links/links';
+import { createLink, getGuestPageUrl, readGuestLinks } from '@/functions/src/links/links';
+import { readGuest } from './readGuest';
 
 export function getGuestLink(
   dependencies: Dependencies,
@@ -12,8 +12,12 @@ export function getGuestLink(
 ): Promise<CallableResponse<'getGuestLink'>> {
   const { database, settings } = dependencies;
   return runEventTransaction(dependencies, request.eventId, user, async (transaction) => {
-    const [link] = await readGuestLinks(database, transaction, request);
-    if (!link) throw new RefusalError({ reason: 'guestNotFound' });
-    return { url: getGuestPageUrl(settings, link.token) };
+    await readGuest(database, transaction, request);
+    const link = (await readGuestLinks(database, transaction, request)).find(
+      ({ unverifiedFormId }) => !unverifiedFormId,
+    );
+    const token =
+      link?.token ?? createLink(database, transaction, { targetType: 'guest', ...request });
+    return { url: getGuestPageUrl(settings, token) };
   });
 }

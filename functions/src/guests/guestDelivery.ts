@@ -30,6 +30,7 @@ function findAddressee(
   if (!event || event.status === 'draft' || getCurrentStatus(event, now) !== 'sent') return null;
   if (!guest || getAddress(guest) !== address) return null;
   if (message.kind === 'followUp' && guest.rsvp !== 'pending') return null;
+  if (message.kind === 'reminder' && guest.rsvp !== 'yes') return null;
   return {
     event,
     guestName: guest.name,

@@ -7,7 +7,7 @@ import { getAddress } from '@/domain/recipient';
 import type { DeliveryRequest } from '@/functions/src/deliveries/deliveryDocuments';
 import { enqueueDeliveries, listSendUsages } from '@/functions/src/deliveries/enqueue';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { createLinkToken, type GuestLink } from '@/functions/src/links/links';
+import { createLink, type GuestLink } from '@/functions/src/links/links';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
 
 interface GuestMessages {
@@ -38,13 +38,11 @@ export async function checkGuestMessages(
     transaction,
     ignoresSendLimits ? [] : listSendUsages(event.ownerId, guests),
   );
-  const tokensByGuestId = new Map(links.map(({ guestId, token }) => [guestId, token]));
-
-  function createLink(guestId: string): string {
-    const token = createLinkToken();
-    transaction.create(database.links.doc(token), { targetType: 'guest', eventId, guestId });
-    return token;
-  }
+  const tokensByGuestId = new Map(
+    links
+      .filter(({ unverifiedFormId }) => !unverifiedFormId)
+      .map(({ guestId, token }) => [guestId, token]),
+  );
 
   function writeGuest(guest: Guest): DeliveryRequest {
     const id = randomUUID();
@@ -60,7 +58,9 @@ export async function checkGuestMessages(
       eventId,
       channel: guest.channel,
       address: getAddress(guest),
-      linkToken: tokensByGuestId.get(guest.id) ?? createLink(guest.id),
+      linkToken:
+        tokensByGuestId.get(guest.id) ??
+        createLink(database, transaction, { targetType: 'guest', eventId, guestId: guest.id }),
       message,
       snapshot: message.kind === 'cancellation' ? { event, guestName: guest.name } : null,
     };

@@ -5,6 +5,8 @@ import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { runEventTransaction } from '@/functions/src/events/eventAccess';
 import { readGuestLinks } from '@/functions/src/links/links';
+import { checkDuplicateReset, settleDuplicate } from '@/functions/src/rsvp/duplicateMarks';
+import { recordReply } from '@/functions/src/rsvp/recordReply';
 import { changeGuestList } from './changeGuestList';
 import { checkGuestRemoval } from './checkGuestRemoval';
 import { readGuest } from './readGuest';
@@ -22,7 +24,9 @@ function removeGuest(
     if (!guest) return null;
     const links = await readGuestLinks(database, transaction, { eventId, guestId });
     const deleteGuest = await checkGuestRemoval(database, transaction, eventId, [guest]);
+    const resetDuplicates = await checkDuplicateReset(database, transaction, eventId, [guestId]);
     deleteGuest();
+    resetDuplicates();
     for (const { token } of links) transaction.delete(database.links.doc(token));
     return null;
   });
@@ -60,6 +64,14 @@ export function updateGuests(
       return removeGuest(dependencies, request, user);
     case 'resend':
       return resendMessage(dependencies, request, user);
+    case 'recordReply':
+      return recordReply(dependencies, request, user);
+    case 'settleDuplicate':
+      return settleDuplicate(dependencies, request, user);
+    case 'markArrival':
+      return setGuestFields(dependencies, request, user, { arrivedAt: request.arrivedAt });
+    case 'noteGift':
+      return setGuestFields(dependencies, request, user, { giftNote: request.giftNote });
     case 'mute':
       return setGuestFields(dependencies, request, user, { isMuted: request.isMuted });
   }

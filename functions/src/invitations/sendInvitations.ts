@@ -1,64 +1,67 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableRequest } from '@/domain/callables';
+import type { PublishedEvent } from '@/domain/event';
 import { createInvitationMessage } from '@/domain/eventMessage';
-import { createInvitedGuest } from '@/domain/guest';
 import { RefusalError } from '@/domain/refusal';
-import { summarizeReplies } from '@/domain/rsvpSummary';
 import type { SignedInUser } from '@/functions/src/callables/callable';
-import { loadUsableDesign } from '@/functions/src/catalogue/loadUsableDesign';
+import { queryDocuments, readDocument } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { assertMember } from '@/functions/src/events/eventAccess';
+import { assertMember, assertUpcoming } from '@/functions/src/events/eventAccess';
 import { checkGuestMessages } from '@/functions/src/guests/guestMessages';
-import { checkPhotoChange } from '@/functions/src/photos/photoUsage';
-import { checkRecipientAllowance } from '@/functions/src/subscriptions/checkRecipientAllowance';
-import { publishDraft } from './publishDraft';
+import { readGuestLinks } from '@/functions/src/links/links';
+import { checkPublication } from './publishDraft';
 
-/** Marks a draft as sent and queues its invitations atomically. A repeated call has no effect. */
-export function sendInvitations(
+/** An event that was published through its link can have guests who have had no invitation. */
+async function inviteRemainingGuests(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  event: PublishedEvent,
+): Promise<void> {
+  const { database, getNow } = dependencies;
+  const guests = await queryDocuments(
+    database.getGuests(event.id).where('delivery.status', '==', 'unsent'),
+    transaction,
+  );
+  if (guests.length === 0) return;
+
+  const now = getNow();
+  assertUpcoming(event, now);
+  const queueInvitations = await checkGuestMessages(dependencies, transaction, {
+    event,
+    guests: guests.map((guest) => ({ ...guest, invitedAt: now, lastSentAt: now })),
+    links: await readGuestLinks(database, transaction, { eventId: event.id }),
+    message: createInvitationMessage(event),
+  });
+  queueInvitations();
+}
+
+/** Marks a draft as sent, and invites each guest who has not been invited. Both are atomic. */
+export async function sendInvitations(
   dependencies: Dependencies,
   { eventId, version }: CallableRequest<'sendInvitations'>,
   user: SignedInUser,
 ): Promise<null> {
-  const { database, getNow } = dependencies;
-  const reference = database.events.doc(eventId);
+  const { database } = dependencies;
+  await database.firestore.runTransaction(async (transaction) => {
+    const stored = await readDocument(database.events.doc(eventId), transaction);
+    assertMember(stored, user.id);
+    if (stored.status !== 'draft') return inviteRemainingGuests(dependencies, transaction, stored);
 
-  return database.firestore.runTransaction(async (transaction) => {
-    const draft = (await transaction.get(reference)).data();
-    assertMember(draft, user.id);
-    if (draft.status !== 'draft') return null;
-    if (draft.version !== version) throw new RefusalError({ reason: 'versionConflict' });
-
-    const event = publishDraft(draft, user.email, getNow());
-    if (draft.draftGuests.length === 0) throw new RefusalError({ reason: 'noGuests' });
-    const guests = draft.draftGuests.map((guest) =>
-      createInvitedGuest(guest, eventId, event.sentAt),
-    );
-    const design = await loadUsableDesign(dependencies, event);
-    // A draft keeps its photo across designs. A sent event keeps only one that it shows.
-    const photo = design.supportsPhoto ? event.photo : null;
-    const recordPhotoChange = await checkPhotoChange(dependencies, transaction, {
-      previousKey: event.photo?.key,
-      nextKey: photo?.key,
-      userId: user.id,
-    });
-    const recordRecipients = await checkRecipientAllowance(
+    const { event, guests, writeEvent } = await checkPublication(
       dependencies,
       transaction,
-      event.ownerId,
-      guests.length,
+      { draft: stored, version },
+      user,
     );
+    if (guests.length === 0) throw new RefusalError({ reason: 'noGuests' });
     const queueInvitations = await checkGuestMessages(dependencies, transaction, {
       event,
       guests,
       links: [],
       message: createInvitationMessage(event),
     });
-
-    recordRecipients();
     queueInvitations();
-    recordPhotoChange();
-    transaction.set(reference, { ...event, photo });
-    transaction.create(database.getRsvpSummary(eventId), summarizeReplies(guests));
-
-    return null;
+    writeEvent();
   });
+  return null;
 }

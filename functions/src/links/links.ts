@@ -17,7 +17,7 @@ export function createLinkToken(): string {
   return randomBytes(TOKEN_BYTE_COUNT).toString('hex');
 }
 
-export const PAGE_PATHS = { invitation: '', card: '/card' };
+export const PAGE_PATHS = { invitation: '', card: '/card', event: '/event' };
 export type PageKind = keyof typeof PAGE_PATHS;
 
 export function getGuestPageUrl(
@@ -28,9 +28,17 @@ export function getGuestPageUrl(
   return `${settings.GUEST_PAGE_URL}${PAGE_PATHS[pageKind]}/${linkToken}`;
 }
 
+/** Returns the token of the new link. */
+export function createLink({ links }: Database, transaction: Transaction, link: Link): string {
+  const token = createLinkToken();
+  transaction.create(links.doc(token), link);
+  return token;
+}
+
 export interface GuestLink {
   token: string;
   guestId: string;
+  unverifiedFormId?: string;
 }
 
 /** Returns the links of an event's guests, or of one. A merged guest can have several. */
@@ -45,7 +53,9 @@ export async function readGuestLinks(
   );
   return docs.flatMap((snapshot) => {
     const link = snapshot.data();
-    return link.targetType === 'guest' ? [{ token: snapshot.id, guestId: link.guestId }] : [];
+    return link.targetType === 'guest'
+      ? [{ token: snapshot.id, guestId: link.guestId, unverifiedFormId: link.unverifiedFormId }]
+      : [];
   });
 }
 

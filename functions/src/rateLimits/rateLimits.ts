@@ -22,6 +22,10 @@ export const RATE_LIMITS = {
   textsPerDeployment: { maxCount: 20_000, windowMs: DAY_MS, reason: 'textLimitReached' },
   photosPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
   formsPerLink: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
+  joinsPerEventLink: { maxCount: 200, windowMs: HOUR_MS, reason: 'rateLimited' },
+  /** Counted for each link. A whole class can be on one school's network. */
+  joinsPerIpAddress: { maxCount: 40, windowMs: HOUR_MS, reason: 'rateLimited' },
+  linkResendsPerGuest: { maxCount: 3, windowMs: HOUR_MS, reason: 'rateLimited' },
   testsPerUser: { maxCount: 20, windowMs: HOUR_MS, reason: 'rateLimited' },
   newDraftsPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
   /** Each receipt costs a request to a store. */

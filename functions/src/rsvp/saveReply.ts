@@ -1,34 +1,45 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from 'firebase-admin/firestore';
 import { isAcceptingReplies } from '@/domain/eventStatus';
 import { formatReply } from '@/domain/guestText';
 import { getDisplayName } from '@/domain/recipient';
 import { RefusalError } from '@/domain/refusal';
+import { parseGuestReply, type ReplyFormValues } from '@/domain/replyForm';
 import type { Reply } from '@/domain/rsvp';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { notifyMembers } from '@/functions/src/notifications/notify';
-import { checkClaimRelease } from '@/functions/src/potluck/claims';
 import { translate } from '@/locales/i18n';
+import { applyReply } from './applyReply';
 import { runGuestTransaction } from './guestTransaction';
-import { updateSummaries } from './updateSummaries';
+import type { Invitation } from './readInvitation';
 
-export function saveReply(dependencies: Dependencies, token: string, reply: Reply): Promise<void> {
-  const { database, getNow } = dependencies;
+export function notifyOfReply(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  { event, guest }: Invitation,
+  reply: Reply,
+): void {
+  const body = translate('notifications:reply', {
+    name: getDisplayName(guest, null),
+    reply: formatReply(reply),
+  });
+  notifyMembers(dependencies, transaction, event, { type: 'reply', body });
+}
+
+/** Saves a guest's own reply. Rejects with a `ZodError` if `values` are invalid. */
+export function saveReply(
+  dependencies: Dependencies,
+  token: string,
+  values: ReplyFormValues,
+): Promise<void> {
   return runGuestTransaction(dependencies, token, async (transaction, { event, guest }) => {
-    const now = getNow();
-    if (!isAcceptingReplies(event, now)) throw new RefusalError({ reason: 'repliesClosed' });
+    if (!isAcceptingReplies(event, dependencies.getNow()))
+      throw new RefusalError({ reason: 'repliesClosed' });
+    const { data: reply, error } = parseGuestReply(values, event, guest.answers);
+    if (error) throw error;
     if (isDeepStrictEqual({ ...guest, ...reply }, guest)) return;
-    if (reply.rsvp === 'no') {
-      const releaseClaims = await checkClaimRelease(database, transaction, event.id, [guest.id]);
-      releaseClaims();
-    }
 
-    const replied = { ...guest, ...reply, respondedAt: now, openedAt: guest.openedAt ?? now };
-    transaction.set(database.getGuests(event.id).doc(guest.id), replied);
-    updateSummaries(database, transaction, event.id, { before: [guest], after: [replied] });
-    const body = translate('notifications:reply', {
-      name: getDisplayName(guest, null),
-      reply: formatReply(reply),
-    });
-    notifyMembers(dependencies, transaction, event, { type: 'reply', body });
+    await applyReply(dependencies, transaction, guest, reply, { token });
+    notifyOfReply(dependencies, transaction, { event, guest }, reply);
   });
 }

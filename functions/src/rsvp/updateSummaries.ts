@@ -1,11 +1,19 @@
+import { isDeepStrictEqual } from 'node:util';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Guest } from '@/domain/guest';
+import { getPublicName } from '@/domain/guestText';
 import { getSummaryDelta } from '@/domain/rsvpSummary';
 import type { Database } from '@/functions/src/database/database';
 
+function listAttendeeNames(guests: Guest[]): Record<string, string> {
+  return Object.fromEntries(
+    guests.filter(({ rsvp }) => rsvp === 'yes').map(({ id, name }) => [id, getPublicName(name)]),
+  );
+}
+
 /**
- * Records that the guests `before` became those `after`. The summary is incremented and never read,
- * so that simultaneous replies do not deadlock on it.
+ * Records that the guests `before` became those `after`. The summaries are never read here, so
+ * that simultaneous replies do not deadlock on them.
  */
 export function updateSummaries(
   database: Database,
@@ -17,4 +25,14 @@ export function updateSummaries(
     ([field, amount]): [string, FieldValue] => [field, FieldValue.increment(amount)],
   );
   transaction.update(database.getRsvpSummary(eventId), Object.fromEntries(increments));
+
+  const oldNames = listAttendeeNames(before);
+  const newNames = listAttendeeNames(after);
+  if (isDeepStrictEqual(oldNames, newNames)) return;
+  const removals = Object.fromEntries(Object.keys(oldNames).map((id) => [id, FieldValue.delete()]));
+  transaction.set(
+    database.getAttendees(eventId),
+    { publicNames: { ...removals, ...newNames } },
+    { merge: true },
+  );
 }

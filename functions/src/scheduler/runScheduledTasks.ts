@@ -6,10 +6,12 @@ import type { Dependencies } from '@/functions/src/dependencies';
 import { markPastEvents } from '@/functions/src/events/markPastEvents';
 import { sendDigests } from '@/functions/src/notifications/sendDigests';
 import { deleteUnusedPhotos } from '@/functions/src/photos/deleteUnusedPhotos';
+import { sendDueReminders } from '@/functions/src/reminders/sendDueReminders';
 import { recheckDueSubscriptions } from '@/functions/src/subscriptions/recheckDueSubscriptions';
 
 const TASKS = [
   sendAvailableDeliveries,
+  sendDueReminders,
   markPastEvents,
   recheckDueSubscriptions,
   deleteUnusedPhotos,

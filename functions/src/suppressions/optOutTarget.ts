@@ -1,5 +1,6 @@
 import type { Channel } from '@/domain/contactChannels';
 import { getAddress } from '@/domain/recipient';
+import { RefusalError } from '@/domain/refusal';
 import { readUser } from '@/functions/src/auth/accounts';
 import { readAddressedCard } from '@/functions/src/cards/readAddressedCard';
 import type { Dependencies } from '@/functions/src/dependencies';
@@ -36,7 +37,10 @@ export async function readOptOutTarget(
   const { database } = dependencies;
   const link = await readLink(database, token);
   switch (link.targetType) {
+    case 'event':
+      throw new RefusalError({ reason: 'eventNotFound' });
     case 'guest': {
+      if (link.unverifiedFormId) throw new RefusalError({ reason: 'addressUnverified' });
       const { guest } = await readLinkedInvitation(database, link);
       return {
         ...(await readAddressTarget(dependencies, guest.channel, getAddress(guest))),

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import ShareIcon from 'lucide-react-native/icons/share';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +38,7 @@ import { InvitationSection } from './InvitationSection';
 import { SaveTheDateSection } from './SaveTheDateSection';
 
 function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'>): ReactElement {
-  const { t } = useTranslation(['dashboard', 'common']);
+  const { t } = useTranslation(['dashboard', 'common', 'partyDay', 'share']);
   const template = useDesignTemplate(event.designId).data;
   const summary = useRsvpSummary(event.id);
   const guests = useGuests(event.id);
@@ -45,6 +47,7 @@ function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'
   const paddingBottom = useBottomInset();
   const [overlay, setOverlay] = useState<'card' | 'menu' | null>(null);
   const isUpcoming = getCurrentStatus(event, now) === 'sent';
+  const isUpcomingInvitation = isUpcoming && event.kind === 'invitation';
   const params = { eventId: event.id };
   const card = <ItemCard content={event} template={template} />;
 
@@ -60,6 +63,14 @@ function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'
     <Screen extendsUnderStatusBar>
       {isFocused && overlay !== 'card' && <StatusBar style="light" />}
       <DashboardToolbar onExit={() => navigation.goBack()}>
+        {isUpcomingInvitation && (
+          <IconButton
+            label={t('share:title')}
+            icon={ShareIcon}
+            variant="hero"
+            onPress={() => navigation.navigate('ShareLink', params)}
+          />
+        )}
         {isUpcoming && (
           <IconButton
             label={t('editDetails')}
@@ -82,6 +93,13 @@ function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'
           card={card}
           onEnlargeCard={() => setOverlay('card')}
         >
+          {event.kind === 'invitation' && event.status !== 'cancelled' && (
+            <CoverButton
+              label={t('partyDay:title')}
+              icon={ClipboardCheckIcon}
+              onPress={() => navigation.navigate('PartyDay', params)}
+            />
+          )}
           {isUpcoming && (
             <CoverButton
               label={t('coHost')}
@@ -104,7 +122,7 @@ function EventDashboard({ navigation, event }: EventScreenProps<'EventDashboard'
           </QueryView>
         </Column>
       </ScrollView>
-      {isUpcoming && event.kind === 'invitation' && guests.data && (
+      {isUpcomingInvitation && guests.data && (
         <FollowUpBar event={event} guests={guests.data} now={now} />
       )}
       {overlay === 'card' && <CardViewer onClose={() => setOverlay(null)}>{card}</CardViewer>}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
+import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -8,6 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainNavigation } from '@/app/navigation/routes';
 import { LeaveEventSheet } from '@/app/stack/events/coHosts/LeaveEventSheet';
+import { MessageGuestsSheet } from '@/app/stack/events/guests/MessageGuestsSheet';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { MenuList } from '@/components/ui/MenuList';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import type { PublishedEvent } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
 import { joinLines } from '@/domain/joinLines';
+import { RSVP_STATUSES } from '@/domain/rsvp';
 import { useCallable } from '@/hooks/useCallable';
 import { useSession } from '@/hooks/useSession';
 import { CancelEventSheet } from './CancelEventSheet';
@@ -30,7 +33,7 @@ export function EventMenu({ event, guests, isUpcoming, onClose }: EventMenuProps
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation<MainNavigation>();
   const isOwner = useSession().userId === event.ownerId;
-  const [step, setStep] = useState<'menu' | 'cancel' | 'delete' | 'leave'>('menu');
+  const [step, setStep] = useState<'menu' | 'message' | 'cancel' | 'delete' | 'leave'>('menu');
   const remove = useCallable('updateEvent', () => navigation.popTo('Tabs'));
   const eventId = event.id;
 
@@ -40,6 +43,15 @@ export function EventMenu({ event, guests, isUpcoming, onClose }: EventMenuProps
   }
 
   switch (step) {
+    case 'message':
+      return (
+        <MessageGuestsSheet
+          eventId={eventId}
+          guests={guests ?? []}
+          offeredAudiences={event.kind === 'invitation' ? RSVP_STATUSES : ['pending']}
+          onClose={onClose}
+        />
+      );
     case 'cancel':
       return <CancelEventSheet event={event} guests={guests ?? []} onClose={onClose} />;
     case 'leave':
@@ -64,6 +76,13 @@ export function EventMenu({ event, guests, isUpcoming, onClose }: EventMenuProps
                 tone: 'lilac',
                 onPress: () => openScreen('EditEvent'),
               },
+              isUpcoming &&
+                guests !== undefined && {
+                  title: t('menu.message'),
+                  icon: MegaphoneIcon,
+                  tone: 'orange',
+                  onPress: () => setStep('message'),
+                },
               {
                 title: t('menu.coHosts'),
                 icon: UserPlusIcon,

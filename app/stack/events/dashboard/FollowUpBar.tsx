@@ -26,7 +26,8 @@ export function FollowUpBar({ event, guests, now }: FollowUpBarProps): ReactElem
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
   const plan = planFollowUp(guests, now);
-  const pendingCount = guests.filter(({ rsvp }) => rsvp === 'pending').length;
+  const pendingCount =
+    plan.recipients.length + plan.recentlyContacted.length + plan.unreachable.length;
   const canReply = isAcceptingReplies(event, now);
   if (pendingCount === 0) return null;
 

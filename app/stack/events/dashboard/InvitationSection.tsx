@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MainNavigation } from '@/app/navigation/routes';
 import { LatestReplies } from '@/components/dashboard/LatestReplies';
-import { Banner } from '@/components/ui/Banner';
 import type { PublishedEvent } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
+import { DuplicateChildNotice, ThankYouPrompt, UninvitedNotice } from './DashboardNotices';
 import { DashboardTiles } from './DashboardTiles';
 
 export function InvitationSection({
@@ -18,19 +16,15 @@ export function InvitationSection({
   guests: Guest[];
   isUpcoming: boolean;
 }): ReactElement {
-  const { t } = useTranslation('dashboard');
   const navigation = useNavigation<MainNavigation>();
 
   return (
     <>
       {!isUpcoming && event.status !== 'cancelled' && (
-        <Banner
-          tone="yellow"
-          icon={PartyPopperIcon}
-          title={t('past.title')}
-          message={t('past.message')}
-        />
+        <ThankYouPrompt eventId={event.id} guests={guests} />
       )}
+      {isUpcoming && <UninvitedNotice event={event} guests={guests} />}
+      {isUpcoming && <DuplicateChildNotice guests={guests} />}
       <DashboardTiles event={event} guests={guests} />
       <LatestReplies
         guests={guests}

@@ -1,9 +1,11 @@
+import ClipboardPenIcon from 'lucide-react-native/icons/clipboard-pen';
 import LinkIcon from 'lucide-react-native/icons/link';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import TrashIcon from 'lucide-react-native/icons/trash';
+import UsersIcon from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CHANNEL_ICONS } from '@/components/guests/channelIcons';
@@ -39,6 +41,7 @@ export function GuestDetailsSheet({
   const update = useCallable('updateGuests', onClose);
   const share = useShareGuestLink(event, guest);
   const target = { eventId: event.id, guestId: guest.id };
+  const { duplicateOf } = guest;
   const otherChannel = guest.channel === 'email' ? 'sms' : 'email';
   const canResend = needsAttention(guest) && event.pastAt > now;
   const hasOtherChannel = getAddress({ ...guest, channel: otherChannel }) !== '';
@@ -65,6 +68,26 @@ export function GuestDetailsSheet({
               hasChevron: false,
               onPress: () => resend(otherChannel),
             },
+          event.kind === 'invitation' &&
+            event.status !== 'cancelled' && {
+              title: t(guest.rsvp === 'pending' ? 'recordReply' : 'changeReply'),
+              icon: ClipboardPenIcon,
+              tone: 'success',
+              onPress: () => onSelectStep('reply'),
+            },
+          !!duplicateOf?.kidCount && {
+            title: t('countSeparately'),
+            icon: UsersIcon,
+            tone: 'yellow',
+            hasChevron: false,
+            onPress: () =>
+              update.run({
+                action: 'settleDuplicate',
+                ...target,
+                otherGuestId: duplicateOf.guestId,
+                isSameChild: false,
+              }),
+          },
           getCurrentStatus(event, now) === 'sent' && {
             title: t('edit'),
             icon: PencilIcon,

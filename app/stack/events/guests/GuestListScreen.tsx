@@ -1,3 +1,4 @@
+import FileDownIcon from 'lucide-react-native/icons/file-down';
 import UsersIcon from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { AddGuestButtons } from '@/components/guests/AddGuestButtons';
 import { PeopleSkeleton } from '@/components/guests/PeopleSkeleton';
 import { SearchableList } from '@/components/guests/SearchableList';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { IconButton } from '@/components/ui/IconButton';
 import { Message } from '@/components/ui/Message';
 import { QueryView, StaleDataBanner } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -17,11 +19,14 @@ import { Tabs } from '@/components/ui/Tabs';
 import { GUTTER, SPACING } from '@/constants/layout';
 import { getCurrentStatus } from '@/domain/eventStatus';
 import type { Guest } from '@/domain/guest';
+import { formatGuestCsv } from '@/domain/guestExport';
 import { listGuests } from '@/domain/guestListing';
 import { RSVP_STATUSES } from '@/domain/rsvp';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useGuests } from '@/hooks/useGuests';
 import { useNow } from '@/hooks/useNow';
+import { useSharing } from '@/hooks/useSharing';
 import { GuestListItem } from './GuestListItem';
 import { GuestSheets, type GuestSheetStep } from './GuestSheets';
 
@@ -42,9 +47,28 @@ function GuestList({ navigation, event }: EventScreenProps<'GuestList'>): ReactE
   const selectedGuest = guests.data?.find(({ id }) => id === sheet?.guestId);
   const isUpcoming = getCurrentStatus(event, now) === 'sent';
 
+  const { region } = useDeviceLocale();
+  const share = useSharing();
+
+  function exportGuests(): void {
+    const content = formatGuestCsv(event, guests.data ?? [], region);
+    share(({ shareFile }) =>
+      shareFile({ name: t('export.fileName'), mimeType: 'text/csv', content, encoding: 'utf8' }),
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader title={t('title')} subtitle={event.title} onExit={() => navigation.goBack()} />
+      <ScreenHeader
+        title={t('title')}
+        subtitle={event.title}
+        onExit={() => navigation.goBack()}
+        trailing={
+          !!guests.data?.length && (
+            <IconButton label={t('export.open')} icon={FileDownIcon} onPress={exportGuests} />
+          )
+        }
+      />
       <QueryView
         query={guests}
         skeleton={

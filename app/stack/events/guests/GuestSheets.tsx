@@ -13,8 +13,9 @@ import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useServices } from '@/hooks/useServices';
 import { showToast } from '@/stores/toastStore';
 import { GuestDetailsSheet } from './GuestDetailsSheet';
+import { RecordReplySheet } from './RecordReplySheet';
 
-export type GuestSheetStep = 'details' | 'edit' | 'remove';
+export type GuestSheetStep = 'details' | 'reply' | 'edit' | 'remove';
 
 interface GuestSheetsProps {
   event: PublishedEvent;
@@ -53,6 +54,8 @@ export function GuestSheets({
       return (
         <GuestDetailsSheet event={event} guest={guest} onSelectStep={setStep} onClose={onClose} />
       );
+    case 'reply':
+      return <RecordReplySheet event={event} guest={guest} onClose={onClose} />;
     case 'edit':
       return (
         <RecipientSheet

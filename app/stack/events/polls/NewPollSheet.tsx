@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '@/components/ui/ActionControls';
-import { Button } from '@/components/ui/Button';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { TextField } from '@/components/ui/TextField';
+import { TextListField } from '@/components/ui/TextListField';
 import { LIMITS } from '@/domain/limits';
 import { pollInputSchema } from '@/domain/poll';
 import { useCallable } from '@/hooks/useCallable';
@@ -57,30 +55,17 @@ export function NewPollSheet({ eventId, onAdded, onClose }: NewPollSheetProps): 
           autoFocus
         />
       </FieldGroup>
-      <FieldGroup>
-        {options.map((option, index) => (
-          <TextField
-            key={index}
-            label={t('form.option', { number: index + 1 })}
-            value={option}
-            maxLength={LIMITS.pollOptionLength}
-            error={index === options.length - 1 ? optionsError : undefined}
-            autoFocus={index >= LIMITS.minPollOptions}
-            onChangeText={(text) =>
-              setOptions(options.map((other, otherIndex) => (otherIndex === index ? text : other)))
-            }
-          />
-        ))}
-      </FieldGroup>
-      {options.length < LIMITS.maxPollOptions && (
-        <Button
-          label={t('form.addOption')}
-          icon={PlusIcon}
-          variant="tinted"
-          size="small"
-          onPress={() => setOptions([...options, ''])}
-        />
-      )}
+      <TextListField
+        values={options}
+        maxCount={LIMITS.maxPollOptions}
+        addLabel={t('form.addOption')}
+        onChange={setOptions}
+        getFieldProps={(_option, index) => ({
+          label: t('form.option', { number: index + 1 }),
+          maxLength: LIMITS.pollOptionLength,
+          error: index === options.length - 1 ? optionsError : undefined,
+        })}
+      />
     </FormSheet>
   );
 }

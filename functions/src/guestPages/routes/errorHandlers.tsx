@@ -2,7 +2,11 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { getRefusalReason } from '@/domain/refusal';
-import { NotFoundPage, ServerErrorPage } from '@/functions/src/guestPages/views/ErrorPages';
+import {
+  NotFoundPage,
+  RefusalPage,
+  ServerErrorPage,
+} from '@/functions/src/guestPages/views/ErrorPages';
 import { logError } from './logError';
 
 export async function renderNotFound(context: Context): Promise<Response> {
@@ -12,7 +16,12 @@ export async function renderNotFound(context: Context): Promise<Response> {
 
 export async function renderError(error: Error, context: Context): Promise<Response> {
   if (error instanceof HTTPException) return error.getResponse();
-  if (getRefusalReason(error) === 'eventNotFound') return renderNotFound(context);
+  const reason = getRefusalReason(error);
+  if (reason === 'eventNotFound') return renderNotFound(context);
+  if (reason === 'linkClosed' || reason === 'addressUnverified') {
+    context.status(403);
+    return context.render(<RefusalPage reason={reason} />);
+  }
   logError(error);
   context.status(500);
   return context.render(<ServerErrorPage />);

@@ -3,20 +3,20 @@ import type { PublishedEvent } from '@/domain/event';
 import { createCalendarFile } from '@/functions/src/calendar/calendarFile';
 import type { CardImageCache } from '@/functions/src/cardImages/cardImageCache';
 import { personalizeEvent } from '@/functions/src/cardImages/personalizedCard';
+import type { Link } from '@/functions/src/database/documents';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { readLink } from '@/functions/src/links/links';
-import { readViewedInvitation } from '@/functions/src/rsvp/readInvitation';
 import { createImageRoutes } from './imageRoutes';
 import type { LinkEnv } from './linkContext';
 
-/** Serves an event's calendar file and card images. */
+/** Serves the calendar file and card images of the event that `readLinkedEvent` finds. */
 export function createFileRoutes(
-  dependencies: Dependencies,
+  { database, loadDesign }: Dependencies,
   imageCache: CardImageCache,
+  readLinkedEvent: (link: Link) => Promise<PublishedEvent>,
 ): Hono<LinkEnv> {
-  const { database, loadDesign } = dependencies;
   const readEvent = async (token: string): Promise<PublishedEvent> =>
-    (await readViewedInvitation(dependencies, await readLink(database, token))).event;
+    readLinkedEvent(await readLink(database, token));
 
   const routes = createImageRoutes(imageCache, async (token) => {
     const event = await readEvent(token);

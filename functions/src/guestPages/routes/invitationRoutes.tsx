@@ -1,42 +1,14 @@
 /** @jsxImportSource hono/jsx */
 import { Hono } from 'hono';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { formValuesSchema } from '@/functions/src/guestPages/formText';
 import { UnsavedReplyPage } from '@/functions/src/guestPages/views/ErrorPages';
 import { InvitationPage } from '@/functions/src/guestPages/views/InvitationPage';
 import { markOpened } from '@/functions/src/rsvp/markOpened';
-import {
-  getFieldErrors,
-  parseReply,
-  replyFormSchema,
-  type ReplyFormErrors,
-  type ReplyFormValues,
-} from '@/functions/src/rsvp/replyForm';
 import { saveReply } from '@/functions/src/rsvp/saveReply';
-import { translate } from '@/locales/i18n';
-import { handleFormError, type FormFailure } from './formFailure';
+import { handleFormError } from './formFailure';
 import type { LinkEnv } from './linkContext';
 import { loadInvitationView } from './loadInvitationView';
-
-type ReplyFailure = FormFailure & { fieldErrors?: ReplyFormErrors };
-
-/** Returns null if the reply was saved. */
-async function submitReply(
-  dependencies: Dependencies,
-  token: string,
-  values: ReplyFormValues,
-): Promise<ReplyFailure | null> {
-  const reply = parseReply(values);
-  if (!reply.success) {
-    const fieldErrors = getFieldErrors(reply.error);
-    return { status: 422, message: translate('guestPage:refusal.invalid'), fieldErrors };
-  }
-  try {
-    await saveReply(dependencies, token, reply.data);
-    return null;
-  } catch (error) {
-    return handleFormError(error);
-  }
-}
 
 export function createInvitationRoutes(dependencies: Dependencies): Hono<LinkEnv> {
   const routes = new Hono<LinkEnv>();
@@ -50,8 +22,8 @@ export function createInvitationRoutes(dependencies: Dependencies): Hono<LinkEnv
 
   routes.post('/', async (context) => {
     const { token, pageUrl } = context.var;
-    const values = replyFormSchema.parse(await context.req.parseBody());
-    const failure = await submitReply(dependencies, token, values);
+    const values = formValuesSchema.parse(await context.req.parseBody());
+    const failure = await saveReply(dependencies, token, values).then(() => null, handleFormError);
     if (!failure) return context.redirect(`${pageUrl}#reply`, 303);
 
     const refusedReply = { ...failure, values };

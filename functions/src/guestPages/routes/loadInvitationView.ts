@@ -1,4 +1,5 @@
 import { RefusalError } from '@/domain/refusal';
+import { readDocument } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { readEventTools } from '@/functions/src/guestPages/readEventTools';
 import type { InvitationView } from '@/functions/src/guestPages/views/viewModels';
@@ -18,10 +19,15 @@ export async function loadInvitationView(
     readViewedInvitation(dependencies, link),
     readEventTools(database, link.eventId, postCursor),
   ]);
-  const design = await loadDesign(invitation.event.designId);
+  const { id, designId, replyOptions } = invitation.event;
+  const [design, attendees] = await Promise.all([
+    loadDesign(designId),
+    replyOptions.showsAttendees ? readDocument(database.getAttendees(id)) : undefined,
+  ]);
   return {
     ...invitation,
     ...tools,
+    attendeeNames: Object.values(attendees?.publicNames ?? {}).sort(new Intl.Collator().compare),
     design,
     pageUrl,
     catalogueUrl: settings.CATALOGUE_URL,

@@ -4,7 +4,7 @@ function closeMenu() {
   document.querySelector('.menu')?.removeAttribute('open');
 }
 function closeSheet() {
-  const input = document.querySelector('.sheet :checked');
+  const input = document.querySelector('.sheet .choice :checked');
   if (!input) return;
   input.checked = false;
   input.focus();

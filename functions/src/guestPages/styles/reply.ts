@@ -14,8 +14,27 @@ export const REPLY_STYLES = css`
     text-align: center;
   }
   .close,
-  .sheet:not(:has(:checked, .alert)) .fields,
-  .sheet:has(:checked, .alert) .request {
+  .sheet:not(:has(.choice :checked, .alert)) .fields,
+  .sheet:has(.choice :checked, .alert) .request {
+    display: none;
+  }
+  .allergies .field {
+    margin-bottom: 0;
+  }
+  .supervision legend {
+    font: inherit;
+    font-size: 0.875rem;
+    text-align: left;
+  }
+  .options {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 24px;
+  }
+  .supervision .field {
+    margin: 0;
+  }
+  .supervision:not(:has([value='dropOff']:checked, [aria-invalid])) .field {
     display: none;
   }
   .panel {
@@ -64,14 +83,14 @@ export const REPLY_STYLES = css`
   }
   @media ${PHONE_QUERY} {
     /* Choosing an answer turns the form into a bottom sheet. */
-    .sheet:has(:checked) {
+    .sheet:has(.choice :checked) {
       position: fixed;
       z-index: 2;
       inset: 0;
       display: flex;
       background: #0005;
     }
-    .sheet:has(:checked) form {
+    .sheet:has(.choice :checked) form {
       position: relative;
       width: 100%;
       max-width: 560px;
@@ -83,13 +102,13 @@ export const REPLY_STYLES = css`
       border-radius: 22px 22px 0 0;
       background: var(--paper);
     }
-    .sheet:has(:checked) legend {
+    .sheet:has(.choice :checked) form > fieldset legend {
       padding: 0 30px;
     }
-    .sheet:has(:checked) .alert {
+    .sheet:has(.choice :checked) .alert {
       margin-right: 36px;
     }
-    .sheet:has(:checked) .close {
+    .sheet:has(.choice :checked) .close {
       position: absolute;
       top: 12px;
       right: 10px;

@@ -97,6 +97,24 @@ export const TOOL_STYLES = css`
     background: var(--envelope);
     color: #fff;
   }
+  .attendees {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px;
+    margin-top: 12px;
+  }
+  .attendees li {
+    padding: 5px 14px;
+    border-radius: 18px;
+    background: var(--tint);
+  }
+  .gift {
+    margin-top: 12px;
+    padding: 4px 16px;
+    border-radius: 16px;
+    background: var(--tint);
+    text-decoration: none;
+  }
   .changes {
     margin-bottom: 16px;
     padding: 12px 16px;

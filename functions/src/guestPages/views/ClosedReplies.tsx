@@ -2,16 +2,19 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { getCurrentStatus } from '@/domain/eventStatus';
 import { formatHostName, formatReply } from '@/domain/guestText';
+import { readReplyForm, type ReplyFormValues } from '@/domain/replyForm';
+import { replySchema } from '@/domain/rsvp';
 import { getCalendarFileUrl, getContactHostUrl } from '@/functions/src/guestPages/guestUrls';
-import { parseReply, type ReplyFormValues } from '@/functions/src/rsvp/replyForm';
 import { translate } from '@/locales/i18n';
 import { FormAlert } from './FormFields';
 import { StatusPanel } from './StatusPanel';
-import type { InvitationView } from './viewModels';
+import type { EventView, InvitationView } from './viewModels';
 
 function formatUnsentReply(values: ReplyFormValues): string {
-  const reply = parseReply(values).data;
-  return [reply && formatReply(reply), values.note].filter(Boolean).join('\n');
+  const reply = replySchema.safeParse(readReplyForm(values)).data;
+  return [reply && formatReply(reply), values.childNames, values.allergies, values.note]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** Replaces the form. A reply that came too late is shown, and fills in an email to the host. */
@@ -21,7 +24,7 @@ export function ClosedReplies({
   now,
   pageUrl,
   refusedReply,
-}: InvitationView): JSX.Element {
+}: EventView & Partial<InvitationView>): JSX.Element {
   const status = getCurrentStatus(event, now);
   if (status === 'sent' && event.kind === 'saveTheDate') {
     return (
@@ -37,7 +40,8 @@ export function ClosedReplies({
     );
   }
   const reason = status === 'sent' ? 'deadlinePassed' : status;
-  const savedReply = guest.rsvp !== 'pending' && formatReply({ ...guest, rsvp: guest.rsvp });
+  const savedReply =
+    guest && guest.rsvp !== 'pending' && formatReply({ ...guest, rsvp: guest.rsvp });
   const unsentReply = refusedReply && formatUnsentReply(refusedReply.values);
   return (
     <StatusPanel

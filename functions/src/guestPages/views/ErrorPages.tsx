@@ -18,6 +18,18 @@ export function NotFoundPage(): JSX.Element {
   );
 }
 
+export function RefusalPage({
+  reason,
+}: {
+  reason: 'linkClosed' | 'addressUnverified';
+}): JSX.Element {
+  return (
+    <MessagePage heading={translate(`guestPage:refusalHeadings.${reason}`)}>
+      <p class="description">{translate(`errors:refusals.${reason}`)}</p>
+    </MessagePage>
+  );
+}
+
 export function ServerErrorPage(): JSX.Element {
   return (
     <MessagePage heading={translate('guestPage:serverError.heading')}>
@@ -34,12 +46,7 @@ export function ServerErrorPage(): JSX.Element {
 export function UnsavedReplyPage({ pageUrl, refusedReply }: UnsavedReplyPageProps): JSX.Element {
   return (
     <MessagePage heading={translate('guestPage:serverError.heading')}>
-      <ReplyForm
-        {...refusedReply}
-        pageUrl={pageUrl}
-        guestName=""
-        hostName={translate('guestPage:host.unknownName')}
-      />
+      <ReplyForm {...refusedReply} pageUrl={pageUrl} guestName="" event={undefined} />
     </MessagePage>
   );
 }

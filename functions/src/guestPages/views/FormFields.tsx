@@ -6,7 +6,7 @@ import { translate } from '@/locales/i18n';
 import { Icon } from './Icon';
 
 interface FieldProps {
-  value: string;
+  value: string | undefined;
   error?: string;
 }
 
@@ -113,15 +113,17 @@ interface InputFieldProps extends FieldProps {
   inputmode?: 'email' | 'numeric' | 'tel';
   autocomplete?: string;
   maxlength?: number;
+  required?: boolean;
+  hint?: string;
 }
 
-export function InputField({ label, error, ...attributes }: InputFieldProps): JSX.Element {
+export function InputField({ label, hint, error, ...attributes }: InputFieldProps): JSX.Element {
   const { name } = attributes;
   return (
     <div class="field">
       <label for={name}>{label}</label>
-      <input id={name} dir="auto" {...attributes} {...getErrorAttributes(name, error)} />
-      <FieldError name={name} error={error} />
+      <input id={name} dir="auto" {...attributes} {...getErrorAttributes(name, error)} />{' '}
+      {hint && <small>{hint}</small>} <FieldError name={name} error={error} />
     </div>
   );
 }

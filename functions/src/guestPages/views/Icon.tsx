@@ -8,6 +8,7 @@ const ICON_PATHS = {
   question: 'M8 8.5a4 4 0 116 3.5q-2 1-2 3M12 19.5h0',
   cross: 'M7 7l10 10M17 7L7 17',
   clock: 'M3 12a9 9 0 1018 0 9 9 0 10-18 0M12 7v5l3 2',
+  gift: 'M3 8h18v4H3zM5 12v9h14v-9M12 8v13M12 8C10 1 4 4 8 8m4 0c2-7 8-4 4 0',
   minus: 'M6 12h12',
   plus: 'M6 12h12M12 6v12',
 };

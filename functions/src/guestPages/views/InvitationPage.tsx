@@ -2,6 +2,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { getCurrentStatus, isAcceptingReplies } from '@/domain/eventStatus';
 import { ActionAlert } from './ActionAlert';
+import { AttendeesSection } from './AttendeesSection';
 import { BoardSection } from './BoardSection';
 import { ChangeList } from './ChangeList';
 import { EventPage } from './EventPage';
@@ -16,7 +17,7 @@ function ToolSections(view: InvitationView): JSX.Element {
     <>
       {view.event.status !== 'cancelled' && (
         <>
-          <PotluckSection {...view} />
+          <AttendeesSection {...view} /> <PotluckSection {...view} />
           <PollsSection {...view} />
         </>
       )}

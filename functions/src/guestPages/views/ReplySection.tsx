@@ -1,18 +1,13 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { isAcceptingReplies } from '@/domain/eventStatus';
-import {
-  formatHostName,
-  formatReply,
-  formatReplyRequest,
-  getGreetingOptions,
-} from '@/domain/guestText';
+import { formatReply, getGreetingOptions } from '@/domain/guestText';
+import { getInitialValues } from '@/domain/replyForm';
 import type { RsvpAnswer } from '@/domain/rsvp';
-import { getInitialValues } from '@/functions/src/rsvp/replyForm';
 import { translate } from '@/locales/i18n';
 import { ClosedReplies } from './ClosedReplies';
-import { Icon, type IconName } from './Icon';
-import { ReplyForm } from './ReplyForm';
+import type { IconName } from './Icon';
+import { ReplyForm, ReplySheet } from './ReplyForm';
 import { StatusPanel } from './StatusPanel';
 import type { InvitationView } from './viewModels';
 
@@ -26,22 +21,11 @@ function ReplyState(view: InvitationView): JSX.Element {
   const formProps = {
     pageUrl,
     guestName: guest.name,
-    hostName: formatHostName(event),
+    event,
     values: getInitialValues(guest, preselectedAnswer),
     ...refusedReply,
   };
-  if (rsvp === 'pending') {
-    return (
-      <div class="sheet">
-        <ReplyForm {...formProps}>
-          <small class="request">{formatReplyRequest(event)}</small>
-          <a class="close" href={pageUrl} aria-label={translate('guestPage:reply.close')}>
-            <Icon name="cross" />
-          </a>
-        </ReplyForm>
-      </div>
-    );
-  }
+  if (rsvp === 'pending') return <ReplySheet {...formProps} />;
 
   return (
     <StatusPanel
@@ -52,6 +36,12 @@ function ReplyState(view: InvitationView): JSX.Element {
       })}
     >
       {guest.note && <p class="quote">{guest.note}</p>}
+      {guest.isHostEntered && (
+        <p class="quote">{translate('guestPage:confirmation.enteredByHost')}</p>
+      )}
+      {guest.hasUnverifiedLink && (
+        <p class="quote">{translate('guestPage:confirmation.personalLink')}</p>
+      )}
       <details open={refusedReply !== undefined || formProps.values.rsvp !== rsvp}>
         <summary>{translate('guestPage:reply.change')}</summary>
         <ReplyForm {...formProps} />

@@ -1,9 +1,9 @@
 import type { DesignDocument } from '@/domain/design';
 import type { PublishedEvent } from '@/domain/event';
 import type { Instant } from '@/domain/primitives';
+import type { ReplyFormErrors, ReplyFormValues } from '@/domain/replyForm';
 import type { EventTools, ToolSectionId } from '@/functions/src/guestPages/readEventTools';
 import type { Invitation } from '@/functions/src/rsvp/readInvitation';
-import type { ReplyFormErrors, ReplyFormValues } from '@/functions/src/rsvp/replyForm';
 import type { OptOutTarget } from '@/functions/src/suppressions/optOutTarget';
 
 /** A submitted reply that was not saved. */
@@ -32,6 +32,8 @@ export interface EventView {
 
 /** The props of a guest's own page and of each of its sections. */
 export interface InvitationView extends EventView, Invitation, EventTools {
+  /** Empty unless the host shows who is coming. */
+  attendeeNames: string[];
   /** The `rsvp` query parameter, not yet validated. */
   preselectedAnswer?: string;
   refusedReply?: RefusedReply;
