@@ -57,18 +57,41 @@ function foldDuplicates(
     .map((recipient) => (recipient.id === primary.id ? merged : recipient));
 }
 
-function addRecipient(recipients: Recipient[], addition: Recipient): Recipient[] {
-  const [primary, ...duplicates] = recipients.filter((recipient) =>
-    isDuplicate(recipient, addition),
-  );
-  return primary
-    ? foldDuplicates(recipients, primary, [...duplicates, addition])
-    : [...recipients, addition];
+function listAddresses({ email, phoneE164 }: Recipient): string[] {
+  return [email, phoneE164].filter((address) => address !== null);
 }
 
 /** Appends `additions`, merging each one that shares an email or a phone number with an entry. */
 export function addRecipients(existing: Recipient[], additions: Recipient[]): MergeResult {
-  const recipients = additions.reduce(addRecipient, existing);
+  /** An entry becomes null when it is merged into an earlier one, so that indexes stay valid. */
+  const entries: (Recipient | null)[] = [];
+  const indexesByAddress = new Map<string, Set<number>>();
+
+  function setEntry(index: number, recipient: Recipient | null): void {
+    const previous = entries[index];
+    for (const address of previous ? listAddresses(previous) : []) {
+      indexesByAddress.get(address)?.delete(index);
+    }
+    for (const address of recipient ? listAddresses(recipient) : []) {
+      indexesByAddress.set(
+        address,
+        (indexesByAddress.get(address) ?? new Set<number>()).add(index),
+      );
+    }
+    entries[index] = recipient;
+  }
+
+  existing.forEach((recipient, index) => setEntry(index, recipient));
+  for (const addition of additions) {
+    const matches = listAddresses(addition).flatMap((address) => [
+      ...(indexesByAddress.get(address) ?? []),
+    ]);
+    const indexes = [...new Set(matches)].sort((first, second) => first - second);
+    const duplicates = indexes.flatMap((index) => entries[index] ?? []);
+    indexes.forEach((index) => setEntry(index, null));
+    setEntry(indexes[0] ?? entries.length, [...duplicates, addition].reduce(mergePair));
+  }
+  const recipients = entries.filter((entry) => entry !== null);
   return { recipients, mergedCount: existing.length + additions.length - recipients.length };
 }
 
