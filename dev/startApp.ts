@@ -1,11 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { MINUTE_MS } from '@/domain/primitives';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { createLocalDependencies } from './functions/localDependencies';
 import { seedEmulators } from './seed/seed';
 import { runMain } from './stack/prerequisites';
 import { getCurrentStack, getInboxUrl, LOOPBACK_HOST, type Stack } from './stack/stack';
+
+const SCHEDULER_INTERVAL_MS = 15_000;
 
 function printAddresses(stack: Stack): void {
   const { host, ports } = stack;
@@ -29,7 +30,7 @@ runMain(async () => {
     Promise.resolve(runScheduledTasks.run({ scheduleTime: dependencies.getNow() })).catch(
       console.error,
     );
-  }, MINUTE_MS);
+  }, SCHEDULER_INTERVAL_MS);
 
   printAddresses(stack);
   const hostFlag = stack.host === LOOPBACK_HOST ? '--localhost' : '--lan';

@@ -5,6 +5,7 @@ import { getCurrentStack, getMediaServerUrl } from '@/dev/stack/stack';
 import { getCurrentInstant } from '@/domain/primitives';
 import { createDependencies, type Dependencies } from '@/functions/src/dependencies';
 import type { Settings } from '@/functions/src/settings';
+import { createFakeBounceSource } from './fakeBounceSource';
 import { createFakeReceiptVerifier } from './fakeReceiptVerifier';
 import { createLocalSettings } from './localSettings';
 
@@ -19,6 +20,9 @@ export function createLocalDependencies(
   const dependencies = { ...createDependencies(app, settings, assetDirectory), getNow };
   return {
     ...dependencies,
+    bounceSource: settings.BOUNCE_ADDRESS
+      ? dependencies.bounceSource
+      : createFakeBounceSource(dependencies.database),
     mediaStore: createFakeMediaStore({
       serverUrl: getMediaServerUrl(getCurrentStack()),
       photosUrl: settings.PHOTOS_URL,

@@ -9,7 +9,10 @@ export interface SampleEvent extends Pick<
   daysUntilStart: number;
   guestCounts: Record<RsvpStatus, number>;
   /** `queued` invitations reach the inbox. By default they are only recorded as sent. */
-  state?: 'draft' | 'queued';
+  state?: 'draft' | 'queued' | 'cancelled';
+  kind?: EventContent['kind'];
+  /** Its replies name children and allergies. */
+  isChildParty?: boolean;
 }
 
 export const FREE_HOST_EVENTS: SampleEvent[] = [
@@ -21,6 +24,7 @@ export const FREE_HOST_EVENTS: SampleEvent[] = [
     daysUntilStart: 12,
     guestCounts: { yes: 14, maybe: 2, no: 3, pending: 5 },
     state: 'queued',
+    isChildParty: true,
   },
   {
     designId: 'over-the-moon',
@@ -47,6 +51,24 @@ export const FREE_HOST_EVENTS: SampleEvent[] = [
     guestCounts: { yes: 9, maybe: 0, no: 2, pending: 1 },
   },
   {
+    designId: 'hand-tied',
+    kind: 'saveTheDate',
+    title: 'Kate and Rob',
+    location: '',
+    details: '',
+    daysUntilStart: 240,
+    guestCounts: { yes: 0, maybe: 0, no: 0, pending: 18 },
+  },
+  {
+    designId: 'under-the-sea',
+    title: 'Splash park playdate',
+    location: 'Heron Lake',
+    details: '',
+    daysUntilStart: 20,
+    guestCounts: { yes: 3, maybe: 1, no: 0, pending: 2 },
+    state: 'cancelled',
+  },
+  {
     designId: 'folk-garden',
     title: 'Street picnic',
     location: 'Elm Park',
@@ -64,6 +86,7 @@ export const SUBSCRIBED_HOST_EVENTS: SampleEvent[] = [
     location: 'Maple Hall, 12 Orchard Road',
     details: 'A magic show at three, then candles and cake.',
     daysUntilStart: 9,
+    isChildParty: true,
     guestCounts: { yes: 12, maybe: 2, no: 2, pending: 4 },
   },
   {
@@ -92,6 +115,7 @@ export const LAPSED_HOST_EVENTS: SampleEvent[] = [
     location: 'The Boathouse, Heron Lake',
     details: 'A treasure hunt by the water. Bring boots!',
     daysUntilStart: 16,
+    isChildParty: true,
     guestCounts: { yes: 7, maybe: 2, no: 1, pending: 5 },
   },
   {
@@ -109,4 +133,31 @@ export const REPLY_NOTES = {
   yes: ['Yay! No peanuts for Zara.', '', 'We can’t wait!', '', ''],
   maybe: ['Depends on swim class!', ''],
   no: ['So sorry, we’re away that weekend.', ''],
+};
+
+/** By guest index. */
+export const CHILD_NAMES = [
+  'Zara',
+  'Finn',
+  'Léa and Hugo',
+  'Nico',
+  'Luca',
+  'Sami',
+  'Noah and Mia',
+  'Ada',
+  'Kai',
+  'Isla',
+  'Hana and Ren',
+  'Gia',
+  'Rhea',
+  'Otis',
+  'Layla',
+  'Dev',
+];
+
+/** By guest index. Other guests answered "none". */
+export const ALLERGIES: Record<number, string | null> = {
+  0: 'Peanuts',
+  6: 'Dairy (Noah)',
+  11: null,
 };

@@ -1,3 +1,5 @@
+import { BOUNCING_ADDRESS } from '@/dev/functions/fakeBounceSource';
+import { getFirstName } from '@/domain/personNames';
 import type { NewRecipient } from '@/domain/recipient';
 
 const NAMES = [
@@ -27,13 +29,19 @@ const NAMES = [
   'Yusuf Demir',
 ];
 
-/** Invented people. Every third one has a phone number instead of an email address. */
+function getEmail(name: string): string {
+  return name === NAMES.at(-1)
+    ? BOUNCING_ADDRESS
+    : `${getFirstName(name).toLowerCase()}@example.com`;
+}
+
+/** Invented people. Every third one has a phone number, and the last one's address bounces. */
 export const SAMPLE_PEOPLE: NewRecipient[] = NAMES.map((name, index) =>
   index % 3 === 1
     ? { name, email: null, phoneE164: `+12025550${110 + index}`, channel: 'sms' }
     : {
         name,
-        email: `${name.replace(/ .*/, '').toLowerCase()}@example.com`,
+        email: getEmail(name),
         phoneE164: null,
         channel: 'email',
       },

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { EMPTY_ANSWERS } from '@/domain/answers';
 import type { DraftEvent } from '@/domain/event';
 import { changeSchedule } from '@/domain/eventSchedule';
 import { createInvitedGuest, type Guest } from '@/domain/guest';
 import { addCalendarDays, toLocalDateTime } from '@/domain/localDateTime';
 import { getFirstName } from '@/domain/personNames';
 import { addDuration, DAY_MS, HOUR_MS, type Instant } from '@/domain/primitives';
+import { createDefaultReplyOptions } from '@/domain/replyOptions';
 import { RSVP_STATUSES, type RsvpStatus } from '@/domain/rsvp';
 import { summarizeReplies } from '@/domain/rsvpSummary';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { publishDraft } from '@/functions/src/invitations/publishDraft';
 import { sendInvitations } from '@/functions/src/invitations/sendInvitations';
-import { REPLY_NOTES, type SampleEvent } from './sampleEvents';
+import { ALLERGIES, CHILD_NAMES, REPLY_NOTES, type SampleEvent } from './sampleEvents';
 import { SAMPLE_PEOPLE } from './samplePeople';
 import type { TestAccount } from './testAccounts';
 
@@ -19,28 +21,56 @@ const EMPTY_SCHEDULE = {
   endsAt: null,
   timeZone: 'America/New_York',
   rsvpDeadline: null,
+  allDayDate: null,
 };
 
-type SampleReply = Pick<Guest, 'rsvp' | 'adults' | 'kids' | 'note' | 'respondedAt'>;
+type SampleReply = Pick<Guest, 'rsvp' | 'adults' | 'kids' | 'note' | 'respondedAt'> &
+  Partial<Guest>;
 
 function listStatuses({ guestCounts }: SampleEvent): RsvpStatus[] {
   return RSVP_STATUSES.flatMap((status) => Array<RsvpStatus>(guestCounts[status]).fill(status));
 }
 
-function createReply(rsvp: RsvpStatus, index: number, sentAt: Instant): SampleReply {
-  if (rsvp === 'pending') return { rsvp, adults: 0, kids: 0, note: '', respondedAt: null };
+function createReply(
+  rsvp: RsvpStatus,
+  index: number,
+  { createdAt: sentAt, replyOptions }: DraftEvent,
+): SampleReply {
+  const openedAt = addDuration(sentAt, HOUR_MS);
+  if (rsvp === 'pending')
+    return {
+      rsvp,
+      adults: 0,
+      kids: 0,
+      note: '',
+      respondedAt: null,
+      openedAt: index % 2 === 0 ? openedAt : null,
+    };
+
+  const { [index]: allergies = '' } = ALLERGIES;
   const notes = REPLY_NOTES[rsvp];
   return {
     rsvp,
     adults: rsvp === 'no' ? 0 : 2 - (index % 2),
     kids: rsvp === 'no' ? 0 : 1 + Number(index % 4 === 2),
     note: notes[index % notes.length] ?? '',
+    answers: replyOptions.asksChildNames
+      ? { ...EMPTY_ANSWERS, childNames: CHILD_NAMES[index] ?? '', allergies }
+      : EMPTY_ANSWERS,
+    openedAt,
     respondedAt: addDuration(sentAt, (40 - ((index * 11) % 19)) * HOUR_MS),
   };
 }
 
 function createDraftEvent(sample: SampleEvent, host: TestAccount, now: Instant): DraftEvent {
-  const { daysUntilStart, guestCounts, state, ...content } = sample;
+  const {
+    daysUntilStart,
+    guestCounts,
+    state,
+    isChildParty,
+    kind = 'invitation',
+    ...content
+  } = sample;
   const date = addCalendarDays(toLocalDateTime(now, EMPTY_SCHEDULE.timeZone).date, daysUntilStart);
   const createdAt = addDuration(now, Math.min(-2, daysUntilStart - 14) * DAY_MS);
   return {
@@ -49,8 +79,11 @@ function createDraftEvent(sample: SampleEvent, host: TestAccount, now: Instant):
       date,
       startTime: '14:00',
       endTime: '16:00',
-      deadlineDate: addCalendarDays(date, -7),
+      isAllDay: kind === 'saveTheDate',
+      deadlineDate: kind === 'invitation' ? addCalendarDays(date, -7) : null,
     }),
+    kind,
+    replyOptions: createDefaultReplyOptions(isChildParty ? 'childBirthday' : undefined),
     hostName: getFirstName(host.displayName),
     wording: {},
     photo: null,
@@ -75,9 +108,7 @@ async function recordReplies(
   draft: DraftEvent,
   sample: SampleEvent,
 ): Promise<void> {
-  const replies = listStatuses(sample).map((status, index) =>
-    createReply(status, index, draft.createdAt),
-  );
+  const replies = listStatuses(sample).map((status, index) => createReply(status, index, draft));
   const batch = database.firestore
     .batch()
     .set(database.getRsvpSummary(draft.id), summarizeReplies(replies));
@@ -92,7 +123,6 @@ async function sendThroughQueue(
   draft: DraftEvent,
   host: TestAccount,
 ): Promise<void> {
-  await dependencies.database.events.doc(draft.id).set(draft);
   await sendInvitations(
     { ...dependencies, getNow: () => draft.createdAt },
     { eventId: draft.id, version: draft.version },
@@ -118,19 +148,20 @@ async function writeAsDelivered(
   await batch.commit();
 }
 
-export async function seedEvents(
+/** Returns the event as it was before it was sent. */
+export async function seedEvent(
   dependencies: Dependencies,
   host: TestAccount,
-  samples: SampleEvent[],
-): Promise<void> {
-  for (const sample of samples) {
-    const draft = createDraftEvent(sample, host, dependencies.getNow());
-    if (sample.state === 'draft') {
-      await dependencies.database.events.doc(draft.id).set(draft);
-    } else {
-      const sendDraft = sample.state === 'queued' ? sendThroughQueue : writeAsDelivered;
-      await sendDraft(dependencies, draft, host);
-      await recordReplies(dependencies, draft, sample);
-    }
-  }
+  sample: SampleEvent,
+): Promise<DraftEvent> {
+  const draft = createDraftEvent(sample, host, dependencies.getNow());
+  const reference = dependencies.database.events.doc(draft.id);
+  await reference.set(draft);
+  if (sample.state === 'draft') return draft;
+
+  const sendDraft = sample.state === 'queued' ? sendThroughQueue : writeAsDelivered;
+  await sendDraft(dependencies, draft, host);
+  await recordReplies(dependencies, draft, sample);
+  if (sample.state === 'cancelled') await reference.update({ status: 'cancelled' });
+  return draft;
 }

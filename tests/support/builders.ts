@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { CallableRequest } from '@/domain/callables';
+import type { CardContent } from '@/domain/card';
 import type { DraftEvent, EventContent, PublishedEvent } from '@/domain/event';
 import { getPastAt } from '@/domain/eventStatus';
 import { createInvitedGuest, type Guest } from '@/domain/guest';
 import type { Recipient } from '@/domain/recipient';
+import { createDefaultReplyOptions, type ReplyOptions } from '@/domain/replyOptions';
 import type { User } from '@/domain/user';
 import { FREE_TIER } from '@/functions/src/subscriptions/deriveTier';
 
@@ -17,7 +19,36 @@ export function buildUser(overrides: Partial<User> = {}): User {
     displayName: 'Dana Whitlock',
     ...FREE_TIER,
     recipientUsage: null,
+    receivesDigest: true,
+    boardReadTimes: {},
+    favoriteDesignIds: [],
+    deletion: null,
     createdAt: TEST_NOW,
+    ...overrides,
+  };
+}
+
+/** Everything is off by default, the reminders too. */
+export function buildReplyOptions(overrides: Partial<ReplyOptions> = {}): ReplyOptions {
+  return {
+    ...createDefaultReplyOptions(),
+    reminders: { pending: false, attending: false },
+    ...overrides,
+  };
+}
+
+export function buildCardContent(overrides: Partial<CardContent> = {}): CardContent {
+  return {
+    kind: 'card',
+    designId: 'cake-for-you',
+    recipientName: 'Ivy',
+    senderName: 'Auntie Dana',
+    message: 'One whole year of you!',
+    wording: {},
+    photo: null,
+    sendAt: null,
+    timeZone: 'America/New_York',
+    thankYou: null,
     ...overrides,
   };
 }
@@ -25,6 +56,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
 /** Saturday, May 15, 2027, 2 to 4 PM in New York. */
 export function buildContent(overrides: Partial<EventContent> = {}) {
   return {
+    kind: 'invitation',
     designId: 'dino-roar',
     title: 'Theo is turning 4',
     hostName: 'Dana',
@@ -34,6 +66,8 @@ export function buildContent(overrides: Partial<EventContent> = {}) {
     location: '48 Fernhollow Lane',
     details: 'Dino dig in the garden, then cake.',
     rsvpDeadline: null,
+    allDayDate: null,
+    replyOptions: buildReplyOptions(),
     wording: {},
     photo: null,
     note: '',
@@ -77,7 +111,7 @@ export function buildUploadRequest(
   overrides: Partial<CallableRequest<'uploadDraft'>> = {},
 ): CallableRequest<'uploadDraft'> {
   return {
-    eventId: randomUUID(),
+    draftId: randomUUID(),
     baseVersion: 0,
     revision: { copyId: randomUUID(), editCount: 1 },
     content: buildContent(),
@@ -116,6 +150,10 @@ export function buildPublishedEvent(overrides: Partial<PublishedEvent> = {}): Pu
     sentAt: TEST_NOW,
     pastAt: getPastAt(event),
     hostEmail: 'dana@example.com',
+    changes: [],
+    cancellationNote: '',
+    shareLink: null,
+    reminderTimes: { pending: null, attending: null },
     ...event,
   };
 }

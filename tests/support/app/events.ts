@@ -19,7 +19,7 @@ export async function createDraft(host: Host, { guests, ...content }: EventOptio
     guests: guests ?? [buildEmailRecipient({ email: createEmailAddress() })],
   });
   const { version } = await callFunctionAs(host, 'uploadDraft', request);
-  return { eventId: request.eventId, version, content: request.content, guests: request.guests };
+  return { eventId: request.draftId, version, content: request.content, guests: request.guests };
 }
 
 /** Like `createDraft`, and then sends it. Deliveries may still be queued when this resolves. */

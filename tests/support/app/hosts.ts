@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { getCurrentStack, getFunctionUrl } from '@/dev/stack/stack';
 import type { CallableName, CallableRequest, CallableResponse } from '@/domain/callables';
 import type { User } from '@/domain/user';
+import { buildUser } from '@/tests/support/builders';
 import { ADMIN_TOKEN, writeDocuments } from './database';
 import { createEmailAddress } from './inbox';
 import { postJson } from './network';
@@ -16,19 +16,11 @@ const AUTH_URL = `http://${stack.host}:${stack.ports.auth}/identitytoolkit.googl
 
 /** Creates an account directly, because sign-in codes are rate-limited per IP address. */
 export async function createHost(overrides: Partial<User> = {}): Promise<Host> {
-  const user: User = {
-    id: randomUUID(),
+  const user = buildUser({
     email: createEmailAddress(),
     displayName: 'Dana Whitfield',
-    tier: 'free',
-    tierProductId: null,
-    tierExpiresAt: null,
-    tierStore: null,
-    tierRenewal: null,
-    recipientUsage: null,
-    createdAt: new Date().toISOString(),
     ...overrides,
-  };
+  });
   const account = { localId: user.id, email: user.email, emailVerified: true };
   await postJson(`${AUTH_URL}/projects/${stack.projectId}/accounts`, account, ADMIN_TOKEN);
   await writeDocuments({ [`users/${user.id}`]: user });

@@ -31,7 +31,8 @@ function createClock() {
 
 /**
  * Runs the functions in this process, with an emulator project, an SMTP relay and a clock of their
- * own. `HOST` exists as a free user. Triggers and the scheduler run only when a test runs them.
+ * own. `HOST` and `STRANGER` exist as free users. Triggers and the scheduler run only when a test
+ * runs them.
  */
 export async function createTestServer(settingOverrides: Record<string, string> = {}) {
   const relay = await startTestRelay();
@@ -54,7 +55,11 @@ export async function createTestServer(settingOverrides: Record<string, string> 
   const { database } = dependencies;
   dependencies.mediaStore = createFirestoreMediaStore(database, settings.PHOTOS_URL);
   const functions = createFunctions(() => dependencies);
-  await database.users.doc(HOST.id).create(buildUser(HOST));
+  await database.firestore
+    .batch()
+    .create(database.users.doc(HOST.id), buildUser(HOST))
+    .create(database.users.doc(STRANGER.id), buildUser({ ...STRANGER, displayName: 'Sam Okafor' }))
+    .commit();
 
   return {
     dependencies,

@@ -14,7 +14,7 @@ export async function createDraft(
 ) {
   const { database } = server;
   const request = buildUploadRequest({ content: buildContent(overrides), guests });
-  const { eventId } = request;
+  const eventId = request.draftId;
   await publishDesigns(server.firestore, [request.content.designId]);
   const { version } = await server.call('uploadDraft', request);
 
