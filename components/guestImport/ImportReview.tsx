@@ -42,7 +42,7 @@ function RejectedRowView({
         leading={
           <IconTile icon={CircleAlertIcon} tone="error" background="surface" size={SIZES.avatar} />
         }
-        title={text}
+        title={text || t('wholeList')}
       >
         <Text variant="footnote" color="error">
           {t('line', { lineNumber, reason: t(`reasons.${reason}`) })}

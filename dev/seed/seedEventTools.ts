@@ -4,7 +4,7 @@ import { getPublicName } from '@/domain/guestText';
 import { addDuration, HOUR_MS } from '@/domain/primitives';
 import { acceptInvitation } from '@/functions/src/coHosts/membership';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { inviteCoHost } from '@/tests/support/server/coHosts';
+import { inviteCoHost } from '@/functions/src/coHosts/inviteCoHost';
 import { TEST_ACCOUNTS } from './testAccounts';
 
 const POTLUCK = [

@@ -2,7 +2,7 @@ import { STRANGER, type TestServer } from './createTestServer';
 import { setSubscription } from './subscriptions';
 
 /** Subscribes `HOST`, who invites `STRANGER` to co-host the event. Returns the invitation's id. */
-export async function inviteCoHost(server: TestServer, eventId: string) {
+export async function createCoHostInvitation(server: TestServer, eventId: string) {
   await setSubscription(server, 'subscribed');
   await server.call('updateCoHosts', { action: 'invite', eventId, email: STRANGER.email });
   const { docs } = await server.database
@@ -12,9 +12,9 @@ export async function inviteCoHost(server: TestServer, eventId: string) {
   return docs[0].id;
 }
 
-/** Like `inviteCoHost`, and `STRANGER` accepts. */
+/** Like `createCoHostInvitation`, and `STRANGER` accepts. */
 export async function addCoHost(server: TestServer, eventId: string) {
-  const coHostId = await inviteCoHost(server, eventId);
+  const coHostId = await createCoHostInvitation(server, eventId);
   await server.call('updateCoHosts', { action: 'accept', eventId }, STRANGER);
   return coHostId;
 }
