@@ -13,8 +13,10 @@ export const guestSchema = recipientSchema.extend({
   note: z.string(),
   answers: answersSchema,
   isHostEntered: z.boolean(),
-  /** `kidCount` of this guest's `kids` are counted with `guestId`. It is 0 for mere namesakes. */
+  /** `kidCount` of this guest's `kids` are counted with `guestId`. */
   duplicateOf: z.object({ guestId: idSchema, kidCount: z.int() }).nullable(),
+  /** The guests whose children a host has marked as different, although they share a name. */
+  namesakeGuestIds: z.array(idSchema),
   invitedAt: instantSchema,
   respondedAt: instantSchema.nullable(),
   /** When the latest invitation or follow-up was queued. */
@@ -49,6 +51,7 @@ export function createInvitedGuest(recipient: Recipient, eventId: string, now: I
     answers: EMPTY_ANSWERS,
     isHostEntered: false,
     duplicateOf: null,
+    namesakeGuestIds: [],
     invitedAt: now,
     respondedAt: null,
     lastSentAt: now,

@@ -7,6 +7,7 @@ import type { PublishedEvent } from './event';
 import type { Guest } from './guest';
 import { listRecipients } from './guestListing';
 import { toLocalDateTime } from './localDateTime';
+
 /** Excel reads a file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';
 
@@ -30,8 +31,12 @@ function createRow(
     guest.note,
     guest.arrivedAt ? formatTime(toLocalDateTime(guest.arrivedAt, timeZone).time) : '',
     guest.giftNote,
-    ...answerLabels.map(
-      (label) => answerLines.find((line) => line.label === label && line.value)?.value ?? '',
+    // Questions that have the same text share a column.
+    ...answerLabels.map((label) =>
+      answerLines
+        .filter((line) => line.label === label && line.value)
+        .map(({ value }) => value)
+        .join('; '),
     ),
   ];
 }

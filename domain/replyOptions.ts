@@ -58,7 +58,7 @@ export function getAskedFields(
 
 /** Returns the web address in `input`, which may lack a scheme or be part of a sentence, or null. */
 export function normalizeGiftLink(input: string): string | null {
-  const url = /https?:\/\/\S+/i.exec(input)?.[0] ?? `https://${input.trim()}`;
+  const url = /https?:\/\/\S*[^\s.,;!?]/i.exec(input)?.[0] ?? `https://${input.trim()}`;
   return /\s|^https?:\/\/[^/]*@/i.test(url) ? null : (giftLinkSchema.safeParse(url).data ?? null);
 }
 

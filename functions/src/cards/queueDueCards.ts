@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { queryDocuments } from '@/functions/src/database/readDocuments';
+import { queryDocuments, readDocuments } from '@/functions/src/database/readDocuments';
 import { writeDeliveries } from '@/functions/src/deliveries/enqueue';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { dispatchCard } from './dispatchCard';
@@ -20,9 +20,19 @@ function queueNextCards(dependencies: Dependencies): Promise<number> {
         .limit(CARDS_PER_TRANSACTION),
       transaction,
     );
-    const requests = cards.flatMap((card) =>
-      card.status === 'scheduled' ? dispatchCard(dependencies, transaction, card) : [],
+    if (cards.length === 0) return 0;
+
+    // An interrupted account deletion can leave scheduled cards. This read takes no locks.
+    const getData = await readDocuments(
+      database.firestore,
+      cards.map(({ senderId }) => database.users.doc(senderId)),
     );
+    const requests = cards.flatMap((card) => {
+      if (card.status === 'scheduled' && !getData(database.users.doc(card.senderId))?.deletion)
+        return dispatchCard(dependencies, transaction, card);
+      transaction.update(database.cards.doc(card.id), { status: 'cancelled' });
+      return [];
+    });
     writeDeliveries(dependencies, transaction, requests, randomUUID());
     return cards.length;
   });

@@ -55,9 +55,11 @@ async function deleteOwnItems(dependencies: Dependencies, user: User): Promise<v
 
 async function removeFromOtherEvents(
   { database }: Dependencies,
-  { id, email }: User,
+  { id, email, deletion }: User,
 ): Promise<void> {
   for (const coHost of await queryDocuments(database.allCoHosts.where('email', '==', email))) {
+    // A later invitation is for a new account with the same address.
+    if (deletion && coHost.userId !== id && coHost.createdAt > deletion.requestedAt) continue;
     await database.firestore.runTransaction(async (transaction) => {
       if ((await transaction.get(database.events.doc(coHost.eventId))).exists)
         await revokeCoHost(database, transaction, coHost);
@@ -85,7 +87,10 @@ async function releasePhotos({ database, getNow }: Dependencies, userId: string)
       for (const file of CARD_IMAGE_FILES) batch.delete(database.getEventImages(id).doc(file));
       await batch.commit();
     }
-    if (photo.data().status !== 'deleting') await photo.ref.update({ usageCheckAt: getNow() });
+    const { status, usageCheckAt } = photo.data();
+    // `deleteUnusedPhotos` can delete the record of a due photo at any time.
+    const isDue = status === 'deleting' || (usageCheckAt !== null && usageCheckAt <= getNow());
+    if (!isDue) await photo.ref.update({ usageCheckAt: getNow() });
   }
 }
 

@@ -62,8 +62,10 @@ export async function sendTest(
   const design = await loadUsableDesign(dependencies, draft);
   await consumeRateLimits(dependencies, [{ limitName: 'testsPerUser', subject: user.id }]);
 
-  // The test is addressed as the first recipient's copy is.
-  const { id = user.id, name = '' } = draft.draftGuests[0] ?? {};
+  // The test is addressed as the first recipient's copy is. A card needs that recipient's id for
+  // the personal line, whereas an event's page would show that guest's votes and claims.
+  const { id: firstId = user.id, name = '' } = draft.draftGuests[0] ?? {};
+  const id = draft.kind === 'card' ? firstId : user.id;
   const recipient: Recipient = { id, name, email: user.email, phoneE164: null, channel: 'email' };
   const link: Link =
     draft.kind === 'card'

@@ -19,13 +19,19 @@ import { checkGuestMessages } from '@/functions/src/guests/guestMessages';
 import { createLink, readGuestLinks, readLink } from '@/functions/src/links/links';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
 import type { Invitation } from '@/functions/src/rsvp/readInvitation';
-import { notifyOfReply } from '@/functions/src/rsvp/saveReply';
+import { applyGuestReply, notifyOfReply } from '@/functions/src/rsvp/saveReply';
 import { updateSummaries } from '@/functions/src/rsvp/updateSummaries';
 import { checkRecipientAllowance } from '@/functions/src/subscriptions/checkRecipientAllowance';
 import { readSharedEvent } from './readSharedEvent';
 
 /** A new guest gets a link at once. A known guest gets theirs only at their own address. */
 export type JoinResult = { token: string } | { resentBy: Channel };
+
+interface Submission {
+  recipient: NewRecipient;
+  reply: Reply;
+  formId: string;
+}
 
 /** The owner's limits are no business of a guest's. */
 const CAPACITY_REASONS: (RefusalReason | null)[] = ['recipientLimitReached', 'sendLimitReached'];
@@ -36,7 +42,7 @@ async function addGuest(
   dependencies: Dependencies,
   transaction: Transaction,
   event: PublishedEvent,
-  { recipient, reply, formId }: { recipient: NewRecipient; reply: Reply; formId: string },
+  { recipient, reply, formId }: Submission,
 ): Promise<JoinResult> {
   const { database, getNow } = dependencies;
   const { count } = (await transaction.get(database.getGuests(event.id).count())).data();
@@ -76,18 +82,22 @@ async function addGuest(
   };
 }
 
-async function resendLink(
+/** Resends the guest's link. Only the form that added the guest can change their reply. */
+async function handleKnownGuest(
   dependencies: Dependencies,
   transaction: Transaction,
   { event, guest }: Invitation,
-  formId: string,
+  { reply, formId }: Submission,
 ): Promise<JoinResult> {
   const links = await readGuestLinks(dependencies.database, transaction, {
     eventId: event.id,
     guestId: guest.id,
   });
-  const linkOfSameForm = links.find(({ unverifiedFormId }) => unverifiedFormId === formId);
-  if (linkOfSameForm) return { token: linkOfSameForm.token };
+  const token = links.find(({ unverifiedFormId }) => unverifiedFormId === formId)?.token;
+  if (token) {
+    await applyGuestReply(dependencies, transaction, { event, guest }, reply, token);
+    return { token };
+  }
 
   const recordUsages = await checkRateLimits(dependencies, transaction, [
     { limitName: 'linkResendsPerGuest', subject: guest.id },
@@ -133,13 +143,10 @@ export async function joinEvent(
           .where(recipient.data.email ? 'email' : 'phoneE164', '==', getAddress(recipient.data)),
         transaction,
       );
+      const submission = { recipient: recipient.data, reply: reply.data, formId };
       const result = guest
-        ? await resendLink(dependencies, transaction, { event, guest }, formId)
-        : await addGuest(dependencies, transaction, event, {
-            recipient: recipient.data,
-            reply: reply.data,
-            formId,
-          });
+        ? await handleKnownGuest(dependencies, transaction, { event, guest }, submission)
+        : await addGuest(dependencies, transaction, event, submission);
       recordUsages();
       return result;
     })

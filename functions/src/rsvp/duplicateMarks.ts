@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ActionRequest } from '@/domain/callables';
-import { listSharedChildNames } from '@/domain/duplicateChildren';
+import { listDuplicateChain, listSharedChildNames } from '@/domain/duplicateChildren';
+import type { Guest } from '@/domain/guest';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Database } from '@/functions/src/database/database';
 import { queryDocuments } from '@/functions/src/database/readDocuments';
@@ -34,6 +35,30 @@ export async function checkDuplicateReset(
   };
 }
 
+function markAsNamesakes(guest: Guest, otherGuestId: string): Guest {
+  return {
+    ...guest,
+    duplicateOf: guest.duplicateOf?.guestId === otherGuestId ? null : guest.duplicateOf,
+    namesakeGuestIds: [...new Set([...guest.namesakeGuestIds, otherGuestId])],
+  };
+}
+
+/** Returns `guest` unchanged if the mark would close a cycle, in which no reply counts the child. */
+function markAsDuplicate(guest: Guest, otherGuest: Guest, markedGuests: Guest[]): Guest {
+  const kidCount = Math.min(
+    guest.kids,
+    otherGuest.kids,
+    listSharedChildNames(guest, otherGuest).length,
+  );
+  const chain = listDuplicateChain(otherGuest, [guest, ...markedGuests]);
+  if (kidCount === 0 || chain.some(({ id }) => id === guest.id)) return guest;
+  return {
+    ...guest,
+    duplicateOf: { guestId: otherGuest.id, kidCount },
+    namesakeGuestIds: guest.namesakeGuestIds.filter((id) => id !== otherGuest.id),
+  };
+}
+
 /** Records whether two replies that share children's names bring the same children. */
 export function settleDuplicate(
   dependencies: Dependencies,
@@ -41,22 +66,20 @@ export function settleDuplicate(
   user: SignedInUser,
 ): Promise<null> {
   const { database } = dependencies;
+  const guests = database.getGuests(eventId);
   return runEventTransaction(dependencies, eventId, user, async (transaction) => {
     const guest = await readGuest(database, transaction, { eventId, guestId });
     const otherGuest = await readGuest(database, transaction, { eventId, guestId: otherGuestId });
-    if (guestId === otherGuestId || otherGuest.duplicateOf?.guestId === guestId) return null;
-
-    const sharedCount = Math.min(
-      guest.kids,
-      otherGuest.kids,
-      listSharedChildNames(guest, otherGuest).length,
+    const markedGuests = await queryDocuments(
+      guests.where('duplicateOf.kidCount', '>', 0),
+      transaction,
     );
-    const duplicateOf = { guestId: otherGuestId, kidCount: isSameChild ? sharedCount : 0 };
-    transaction.update(database.getGuests(eventId).doc(guestId), { duplicateOf });
-    updateSummaries(database, transaction, eventId, {
-      before: [guest],
-      after: [{ ...guest, duplicateOf }],
-    });
+
+    const settled = isSameChild
+      ? markAsDuplicate(guest, otherGuest, markedGuests)
+      : markAsNamesakes(guest, otherGuestId);
+    transaction.set(guests.doc(guestId), settled);
+    updateSummaries(database, transaction, eventId, { before: [guest], after: [settled] });
     return null;
   });
 }

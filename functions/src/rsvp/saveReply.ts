@@ -26,6 +26,19 @@ export function notifyOfReply(
   notifyMembers(dependencies, transaction, event, { type: 'reply', body });
 }
 
+/** Applies a reply that came through `token` and tells the hosts, unless it changes nothing. */
+export async function applyGuestReply(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  { event, guest }: Invitation,
+  reply: Reply,
+  token: string,
+): Promise<void> {
+  if (isDeepStrictEqual({ ...guest, ...reply }, guest)) return;
+  await applyReply(dependencies, transaction, guest, reply, { token });
+  notifyOfReply(dependencies, transaction, { event, guest }, reply);
+}
+
 /** Saves a guest's own reply. Rejects with a `ZodError` if `values` are invalid. */
 export function saveReply(
   dependencies: Dependencies,
@@ -37,9 +50,6 @@ export function saveReply(
       throw new RefusalError({ reason: 'repliesClosed' });
     const { data: reply, error } = parseGuestReply(values, event, guest.answers);
     if (error) throw error;
-    if (isDeepStrictEqual({ ...guest, ...reply }, guest)) return;
-
-    await applyReply(dependencies, transaction, guest, reply, { token });
-    notifyOfReply(dependencies, transaction, { event, guest }, reply);
+    await applyGuestReply(dependencies, transaction, { event, guest }, reply, token);
   });
 }
