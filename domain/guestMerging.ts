@@ -1,7 +1,7 @@
 // Changes to the guest list of a sent event. A merge never discards a reply.
 import type { Guest } from './guest';
 import { LIMITS } from './limits';
-import type { Recipient } from './recipient';
+import { getAddress, hasAddress, recipientSchema, type Recipient } from './recipient';
 import { addRecipients, replaceRecipient } from './recipientMerging';
 import { RefusalError } from './refusal';
 
@@ -20,27 +20,65 @@ function sortRepliedFirst(guests: Guest[]): Guest[] {
   return [...guests.filter(hasReplied), ...guests.filter((guest) => !hasReplied(guest))];
 }
 
-/** Returns the whole list after the addition. A guest who is already on it keeps their channel. */
-export function addToGuestList(guests: Guest[], additions: Recipient[]): Recipient[] {
+/** A merge must not move one of `guests` to another channel, which would invite them again. */
+function restoreChannels(recipients: Recipient[], guests: Guest[]): Recipient[] {
   const channelsById = new Map(guests.map(({ id, channel }) => [id, channel]));
-  const { recipients } = addRecipients(
-    sortRepliedFirst(guests),
-    additions.filter(({ id }) => !channelsById.has(id)),
-  );
-  assertValidChange(guests, recipients);
   return recipients.map((recipient) => ({
     ...recipient,
     channel: channelsById.get(recipient.id) ?? recipient.channel,
   }));
 }
 
-/** Returns the whole list after the guest with the id of `edited` has taken its values. */
-export function editGuestList(guests: Guest[], edited: Recipient): Recipient[] {
+/** Returns the whole list after the addition. */
+export function addToGuestList(guests: Guest[], additions: Recipient[]): Recipient[] {
+  const guestIds = new Set(guests.map(({ id }) => id));
+  const { recipients } = addRecipients(
+    sortRepliedFirst(guests),
+    additions.filter(({ id }) => !guestIds.has(id)),
+  );
+  assertValidChange(guests, recipients);
+  return restoreChannels(recipients, guests);
+}
+
+function hasSameValues(first: Recipient, second: Recipient): boolean {
+  return recipientSchema.keyof().options.every((field) => first[field] === second[field]);
+}
+
+/**
+ * Returns the whole list after the guest with the id of `edited` has taken its values. The edit is
+ * refused if that guest no longer has the values of `previous`.
+ */
+export function editGuestList(
+  guests: Guest[],
+  edited: Recipient,
+  previous?: Recipient,
+): Recipient[] {
   const guest = guests.find(({ id }) => id === edited.id);
   if (!guest) throw new RefusalError({ reason: 'guestNotFound' });
+  if (previous && !hasSameValues(guest, previous) && !hasSameValues(guest, edited))
+    throw new RefusalError({ reason: 'versionConflict' });
+  const otherGuests = guests.filter((other) => other !== guest);
   const { recipients } = hasReplied(guest)
     ? replaceRecipient(guests, edited)
-    : addRecipients(sortRepliedFirst(guests.filter((other) => other !== guest)), [edited]);
+    : addRecipients(sortRepliedFirst(otherGuests), [edited]);
   assertValidChange(guests, recipients);
-  return recipients;
+  return restoreChannels(recipients, otherGuests);
+}
+
+/** Who holds a guest's claims and votes after a change, by guest id. Null if no one does. */
+export type Successors = Map<string, Recipient | null>;
+
+/** Lists the renamed and the merged guests. A merged guest's successor has their address. */
+export function findSuccessors(before: Recipient[], after: Recipient[]): Successors {
+  const recipientsById = new Map(after.map((recipient) => [recipient.id, recipient]));
+  return new Map(
+    before
+      .filter(({ id, name }) => recipientsById.get(id)?.name !== name)
+      .map((guest) => [
+        guest.id,
+        recipientsById.get(guest.id) ??
+          after.find((recipient) => hasAddress(recipient, getAddress(guest))) ??
+          null,
+      ]),
+  );
 }

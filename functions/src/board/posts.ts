@@ -51,7 +51,9 @@ export async function deletePost(
   database: Database,
   { eventId, id }: Pick<Post, 'eventId' | 'id'>,
 ): Promise<void> {
-  await deleteDocuments(database.allNotifications.where('postId', '==', id));
+  await deleteDocuments(
+    database.allNotifications.where('targetId', '==', eventId).where('postId', '==', id),
+  );
   await database.getPosts(eventId).doc(id).delete();
 }
 

@@ -37,13 +37,14 @@ export async function sendGroup(dependencies: Dependencies, deliveries: Delivery
   const getData = await readDeliveryTargets(dependencies, deliveries);
   await pMap(
     deliveries,
-    async (delivery) =>
-      recordResult(
-        dependencies,
-        delivery,
-        await attemptDelivery(dependencies, delivery, getData),
-        getData,
-      ),
+    async (delivery) => {
+      const result = await attemptDelivery(dependencies, delivery, getData);
+      // A failure can take until a timeout, by when a later delivery may have replaced this one.
+      const getCurrentData = result.isAccepted
+        ? getData
+        : await readDeliveryTargets(dependencies, [delivery]);
+      await recordResult(dependencies, delivery, result, getCurrentData);
+    },
     { stopOnError: false },
   );
 }

@@ -3,6 +3,7 @@ import type { CallableResponse } from '@/domain/callables';
 import type { PublishedEvent } from '@/domain/event';
 import { createInvitationMessage } from '@/domain/eventMessage';
 import { createInvitedGuest, isUninvited, type Guest } from '@/domain/guest';
+import { findSuccessors } from '@/domain/guestMerging';
 import type { Instant } from '@/domain/primitives';
 import { getAddress, hasAddress, type Recipient } from '@/domain/recipient';
 import type { SignedInUser } from '@/functions/src/callables/callable';
@@ -25,16 +26,16 @@ function applyRecipient(
   if (!stored)
     return { guest: createInvitedGuest(recipient, event.id, now), needsInvitation: true };
   const guest = { ...stored, ...recipient };
-  if (getAddress(guest) === getAddress(stored) || isUninvited(stored))
-    return { guest, needsInvitation: false };
+  if (getAddress(guest) === getAddress(stored)) return { guest, needsInvitation: false };
+  const needsInvitation = !isUninvited(stored);
   return {
     guest: {
       ...guest,
-      lastSentAt: now,
+      lastSentAt: needsInvitation ? now : guest.lastSentAt,
       isOptedOut: false,
       openedAt: guest.respondedAt && guest.openedAt,
     },
-    needsInvitation: true,
+    needsInvitation,
   };
 }
 
@@ -82,7 +83,13 @@ export function changeGuestList(
       holderId: findLinkHolder(link, storedById.get(link.guestId), guests)?.id,
     }));
 
-    const removeGuests = await checkGuestRemoval(database, transaction, eventId, removedGuests);
+    const removeGuests = await checkGuestRemoval(
+      database,
+      transaction,
+      eventId,
+      removedGuests,
+      findSuccessors(storedGuests, guests),
+    );
     const recordRecipients = await checkRecipientAllowance(
       dependencies,
       transaction,
