@@ -1,29 +1,16 @@
-import { collection, deleteDoc, doc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 import { SAMPLE_ADS } from '@/dev/seed/sampleAds';
-import { expectAllowed, expectDenied, setUpRulesTest } from '@/tests/support/setUpRulesTest';
+import { listAllowedOperations, setUpRulesTest, USER_ROLES } from '@/tests/support/setUpRulesTest';
 
 const [ad] = SAMPLE_ADS;
 const AD_PATH = `ads/${ad.id}`;
 const clients = setUpRulesTest({ [AD_PATH]: ad });
 
-describe('ads', () => {
-  it('can be listed by a signed-in user', async () => {
-    await expectAllowed(getDocs(collection(clients.stranger, 'ads')));
+describe('an ad', () => {
+  it.each(USER_ROLES)('is read-only for the %s', async (role) => {
+    expect(await listAllowedOperations(clients[role], AD_PATH, ad)).toEqual(['get', 'list']);
   });
 
-  it('cannot be listed by a signed-out user', async () => {
-    await expectDenied(getDocs(collection(clients['signed-out user'], 'ads')));
-  });
-
-  it('cannot be created by a user', async () => {
-    await expectDenied(setDoc(doc(clients.stranger, 'ads/new'), ad));
-  });
-
-  it('cannot be changed by a user', async () => {
-    await expectDenied(updateDoc(doc(clients.stranger, AD_PATH), { headline: 'Changed' }));
-  });
-
-  it('cannot be deleted by a user', async () => {
-    await expectDenied(deleteDoc(doc(clients.stranger, AD_PATH)));
+  it('is inaccessible to a signed-out client', async () => {
+    expect(await listAllowedOperations(clients['signed-out client'], AD_PATH, ad)).toEqual([]);
   });
 });

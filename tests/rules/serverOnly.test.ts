@@ -1,7 +1,15 @@
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
-import { expectDenied, ROLES, setUpRulesTest, USER_IDS } from '@/tests/support/setUpRulesTest';
+import {
+  getRoleEmail,
+  listAllowedOperations,
+  ROLES,
+  setUpRulesTest,
+  USER_IDS,
+} from '@/tests/support/setUpRulesTest';
 
 const COLLECTION_PATHS = [
+  'cards/birthday/images',
+  'catalogue',
+  'deletedCards',
   'deletedEvents',
   'deliveries',
   'deliveryJobs',
@@ -23,33 +31,29 @@ const COLLECTION_PATHS = [
 const OWNED_DATA = {
   userId: USER_IDS.owner,
   ownerId: USER_IDS.owner,
-  memberIds: [USER_IDS.owner],
+  senderId: USER_IDS.owner,
+  uploaderId: USER_IDS.owner,
+  email: getRoleEmail('owner'),
+  memberIds: [USER_IDS.owner, USER_IDS['accepted co-host']],
   eventId: 'party',
 };
 
+// Each document has the id of `catalogue/index`.
 const clients = setUpRulesTest({
   'events/party': OWNED_DATA,
-  ...Object.fromEntries(COLLECTION_PATHS.map((path) => [`${path}/existing`, OWNED_DATA])),
+  'cards/birthday': OWNED_DATA,
+  ...Object.fromEntries(COLLECTION_PATHS.map((path) => [`${path}/index`, OWNED_DATA])),
 });
 
 describe.each(COLLECTION_PATHS)('a document in %s', (path) => {
-  it.each(ROLES)('cannot be read by the %s', async (role) => {
-    await expectDenied(getDoc(doc(clients[role], path, 'existing')));
-  });
+  it('is inaccessible to every role', async () => {
+    const operationsByRole = await Promise.all(
+      ROLES.map(async (role) => [
+        role,
+        await listAllowedOperations(clients[role], `${path}/index`, OWNED_DATA),
+      ]),
+    );
 
-  it.each(ROLES)('cannot be listed by the %s', async (role) => {
-    await expectDenied(getDocs(collection(clients[role], path)));
-  });
-
-  it.each(ROLES)('cannot be created by the %s', async (role) => {
-    await expectDenied(setDoc(doc(clients[role], path, 'new'), OWNED_DATA));
-  });
-
-  it('cannot be changed by the owner', async () => {
-    await expectDenied(updateDoc(doc(clients.owner, path, 'existing'), { count: 0 }));
-  });
-
-  it('cannot be deleted by the owner', async () => {
-    await expectDenied(deleteDoc(doc(clients.owner, path, 'existing')));
+    expect(operationsByRole).toEqual(ROLES.map((role) => [role, []]));
   });
 });

@@ -5,29 +5,108 @@ import {
   type RulesTestContext,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  writeBatch,
+} from 'firebase/firestore';
+import { buildUser, TEST_NOW } from './builders';
 
-export const USER_IDS = { owner: randomUUID(), 'co-host': randomUUID(), stranger: randomUUID() };
-export const ROLES = ['owner', 'stranger', 'signed-out user'] as const;
-export const OUTSIDER_ROLES = ['stranger', 'signed-out user'] as const;
+export const USER_IDS = {
+  owner: randomUUID(),
+  'accepted co-host': randomUUID(),
+  'invited co-host': randomUUID(),
+  'removed co-host': randomUUID(),
+  stranger: randomUUID(),
+  'user being deleted': randomUUID(),
+  /** Has a valid ID token but no `users` document. */
+  'deleted user': randomUUID(),
+};
 
-type Clients = Record<
-  keyof typeof USER_IDS | 'signed-out user',
-  ReturnType<RulesTestContext['firestore']>
->;
+type UserRole = keyof typeof USER_IDS;
+export type Role = UserRole | 'signed-out client';
+type Client = ReturnType<RulesTestContext['firestore']>;
+type Clients = Record<Role | 'unverified invitee', Client>;
+
+export const USER_ROLES = Object.keys(USER_IDS) as UserRole[];
+export const ROLES: Role[] = [...USER_ROLES, 'signed-out client'];
+
+export function listRolesExcept(...excludedRoles: Role[]) {
+  return ROLES.filter((role) => !excludedRoles.includes(role));
+}
+
+export function getRoleEmail(role: UserRole) {
+  return `${USER_IDS[role]}@example.com`;
+}
+
+/** Rejects if `request` fails for any reason other than the rules. */
+function isAllowed(request: Promise<unknown>) {
+  return request.then(
+    () => true,
+    (error) => {
+      if (error.code !== 'permission-denied') throw error;
+      return false;
+    },
+  );
+}
 
 export async function expectAllowed(request: Promise<unknown>) {
-  await expect(request.then(() => 'allowed')).resolves.toBe('allowed');
+  expect(await isAllowed(request)).toBe(true);
 }
 
 export async function expectDenied(request: Promise<unknown>) {
-  await expect(request).rejects.toMatchObject({ code: 'permission-denied' });
+  expect(await isAllowed(request)).toBe(false);
 }
 
-/** Loads firestore.rules, writes `documentsByPath` once, and returns a client for each role. */
+/** Tries each operation on the document at `path`, whose content is `data`, or on its collection. */
+export async function listAllowedOperations(client: Client, path: string, data: object) {
+  const reference = doc(client, path);
+  const operations = {
+    get: () => getDoc(reference),
+    list: () => getDocs(collection(client, reference.parent.path)),
+    create: () => setDoc(doc(client, `${path}-new`), data),
+    update: () => updateDoc(reference, data),
+    delete: () => deleteDoc(reference),
+  };
+  const allowedOperations = [];
+  for (const [name, sendRequest] of Object.entries(operations)) {
+    if (await isAllowed(sendRequest())) allowedOperations.push(name);
+  }
+  return allowedOperations;
+}
+
+function buildUserDocuments() {
+  return Object.fromEntries(
+    USER_ROLES.filter((role) => role !== 'deleted user').map((role) => [
+      `users/${USER_IDS[role]}`,
+      buildUser({
+        id: USER_IDS[role],
+        email: getRoleEmail(role),
+        deletion:
+          role === 'user being deleted' ? { requestedAt: TEST_NOW, cancelsEvents: false } : null,
+      }),
+    ]),
+  );
+}
+
+/** Loads firestore.rules, writes the users and `documentsByPath` once, and returns each role's client. */
 export function setUpRulesTest(documentsByPath: Record<string, object>): Clients {
   const clients = {} as Clients;
   let environment: RulesTestEnvironment;
+
+  const createClient = (role: UserRole, isVerified = true) =>
+    environment
+      .authenticatedContext(USER_IDS[role], {
+        email: getRoleEmail(role),
+        email_verified: isVerified,
+      })
+      .firestore();
 
   beforeAll(async () => {
     // The SDK logs a warning for every denied write.
@@ -38,14 +117,14 @@ export function setUpRulesTest(documentsByPath: Record<string, object>): Clients
     });
     await environment.withSecurityRulesDisabled(async (context) => {
       const firestore = context.firestore();
-      await Promise.all(
-        Object.entries(documentsByPath).map(([path, data]) => setDoc(doc(firestore, path), data)),
-      );
+      const batch = writeBatch(firestore);
+      for (const [path, data] of Object.entries({ ...buildUserDocuments(), ...documentsByPath }))
+        batch.set(doc(firestore, path), data);
+      await batch.commit();
     });
-    for (const [role, userId] of Object.entries(USER_IDS)) {
-      clients[role as keyof Clients] = environment.authenticatedContext(userId).firestore();
-    }
-    clients['signed-out user'] = environment.unauthenticatedContext().firestore();
+    for (const role of USER_ROLES) clients[role] = createClient(role);
+    clients['unverified invitee'] = createClient('invited co-host', false);
+    clients['signed-out client'] = environment.unauthenticatedContext().firestore();
   });
   afterAll(() => environment.cleanup());
 
