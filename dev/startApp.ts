@@ -1,10 +1,10 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { createLocalDependencies } from './functions/localDependencies';
 import { seedEmulators } from './seed/seed';
 import { runMain } from './stack/prerequisites';
-import { getCurrentStack, getInboxUrl, LOOPBACK_HOST, type Stack } from './stack/stack';
+import { getCurrentStack, getInboxUrl, type Stack } from './stack/stack';
+import { startExpo } from './stack/startExpo';
 
 const SCHEDULER_INTERVAL_MS = 15_000;
 
@@ -33,20 +33,7 @@ runMain(async () => {
   }, SCHEDULER_INTERVAL_MS);
 
   printAddresses(stack);
-  const hostFlag = stack.host === LOOPBACK_HOST ? '--localhost' : '--lan';
-  const expo = spawn(
-    'expo',
-    ['start', 'dev', '--go', hostFlag, '--port', String(stack.ports.expo)],
-    {
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        NODE_OPTIONS: '--dns-result-order=ipv4first',
-      },
-      stdio: 'inherit',
-    },
-  );
+  const expo = startExpo(stack);
   await once(expo, 'exit');
   return expo.exitCode ?? 0;
 });

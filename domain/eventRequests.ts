@@ -8,6 +8,7 @@ import { pollInputSchema } from './poll';
 import { POST_REPORT_REASONS, postBodySchema } from './post';
 import { potluckItemInputSchema } from './potluck';
 import { idSchema, instantSchema } from './primitives';
+import { recipientSchema } from './recipient';
 import { recipientInputSchema, recipientListSchema } from './recipientInput';
 import { replySchema } from './rsvp';
 
@@ -47,7 +48,8 @@ export const EVENT_REQUEST_SCHEMAS = {
   ]),
   updateGuests: z.discriminatedUnion('action', [
     defineAction('add', { guests: recipientListSchema.min(1) }),
-    defineAction('edit', { guest: recipientInputSchema }),
+    // `previous` is the guest as the host saw them before the edit.
+    defineAction('edit', { guest: recipientInputSchema, previous: recipientSchema.optional() }),
     defineAction('remove', { guestId: idSchema }),
     defineAction('resend', { guestId: idSchema, channel: z.enum(CHANNELS) }),
     defineAction('mute', { guestId: idSchema, isMuted: z.boolean() }),

@@ -32,8 +32,8 @@ export function HostRow({ name, email, role, onPress }: HostRowProps): ReactElem
   const row = (
     <ListRow
       leading={<Avatar name={name} />}
-      title={name || email}
-      subtitle={name && email}
+      title={name || t('awaiting')}
+      subtitle={email}
       trailing={
         <Row gap="xs">
           <Badge label={roleName} {...ROLE_BADGES[role]} />

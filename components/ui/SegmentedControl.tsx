@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string>({
                   color={isSelected ? 'text' : 'textMuted'}
                   size={SIZES.smallIcon}
                 />
-              )}{' '}
+              )}
               <Text
                 variant="label"
                 weight={isSelected ? 'semiBold' : 'medium'}

@@ -8,6 +8,7 @@ export const BOUNCING_ADDRESS = 'bounce@example.com';
 
 function createNotification({ address, providerId }: Delivery): string {
   return `From: MAILER-DAEMON@example.com
+To: invitations@wrenvite.example
 Subject: Undelivered Mail Returned to Sender
 Content-Type: multipart/report; report-type=delivery-status; boundary=part
 

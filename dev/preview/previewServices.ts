@@ -1,3 +1,4 @@
+import './preview.css';
 import { useFaults } from '@/dev/client/faults';
 import { systemService } from '@/services/device/systemService';
 import type { ConnectivityService, DeviceServices } from '@/services/services';

@@ -55,7 +55,12 @@ function createReply(
     kids: rsvp === 'no' ? 0 : 1 + Number(index % 4 === 2),
     note: notes[index % notes.length] ?? '',
     answers: replyOptions.asksChildNames
-      ? { ...EMPTY_ANSWERS, childNames: CHILD_NAMES[index] ?? '', allergies }
+      ? {
+          ...EMPTY_ANSWERS,
+          childNames: CHILD_NAMES[index] ?? '',
+          allergies,
+          dayPhone: allergies ? `+12025550${160 + index}` : null,
+        }
       : EMPTY_ANSWERS,
     openedAt,
     respondedAt: addDuration(sentAt, (40 - ((index * 11) % 19)) * HOUR_MS),

@@ -13,14 +13,19 @@ const PURCHASES: FakePurchase[] = [
   { userId: lapsed.id, productId: getProductId('plus', 'monthly'), state: 'expired' },
 ];
 
+export async function seedPurchase(
+  dependencies: Dependencies,
+  purchase: FakePurchase,
+): Promise<void> {
+  const { store, token } = createFakeReceipt(purchase);
+  const verifier = await dependencies.loadReceiptVerifier(store);
+  await saveSubscription(dependencies, {
+    checkedAt: dependencies.getNow(),
+    status: await verifier.verifyReceipt(token),
+    claimantId: purchase.userId,
+  });
+}
+
 export async function seedSubscriptions(dependencies: Dependencies): Promise<void> {
-  for (const purchase of PURCHASES) {
-    const { store, token } = createFakeReceipt(purchase);
-    const verifier = await dependencies.loadReceiptVerifier(store);
-    await saveSubscription(dependencies, {
-      checkedAt: dependencies.getNow(),
-      status: await verifier.verifyReceipt(token),
-      claimantId: purchase.userId,
-    });
-  }
+  for (const purchase of PURCHASES) await seedPurchase(dependencies, purchase);
 }

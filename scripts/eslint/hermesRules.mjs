@@ -21,6 +21,14 @@ export const hermesRules = {
       ...MISSING_INTL_APIS.map((property) => ({ object: 'Intl', property })),
     ].map((restriction) => ({ ...restriction, message: MISSING_API_MESSAGE })),
   ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'JSXElement:not([openingElement.name.name=/^(Text|Span)$/]) > JSXExpressionContainer > Literal[value=" "]',
+      message: 'A string outside <Text> crashes on a phone.',
+    },
+  ],
   'no-restricted-globals': [
     'error',
     { name: '__DEV__', message: 'Pass development behaviour in from the entry in dev/.' },

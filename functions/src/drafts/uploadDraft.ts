@@ -23,7 +23,7 @@ function isAlreadyApplied({ revision }: Request, { draftRevision }: StoredDraft)
   return revision.copyId === draftRevision.copyId && revision.editCount <= draftRevision.editCount;
 }
 
-function createStoredDraft(
+export function createStoredDraft(
   { draftId, content, guests, revision }: Request,
   userId: string,
   stored: StoredDraft | undefined,

@@ -58,7 +58,7 @@ export function updateGuests(
       );
     case 'edit':
       return changeGuestList(dependencies, request.eventId, user, (guests) =>
-        editGuestList(guests, request.guest),
+        editGuestList(guests, request.guest, request.previous),
       );
     case 'remove':
       return removeGuest(dependencies, request, user);

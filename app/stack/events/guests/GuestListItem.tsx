@@ -79,7 +79,7 @@ export function GuestListItem(props: GuestListItemProps): ReactElement {
       onEdit={canEdit ? () => onOpen('edit') : undefined}
       onRemove={() => onOpen('remove')}
     >
-      <GuestRow guest={guest} expectsReply={expectsReply} />{' '}
+      <GuestRow guest={guest} expectsReply={expectsReply} />
     </SwipeableRow>
   );
 }

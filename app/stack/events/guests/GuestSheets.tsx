@@ -7,7 +7,7 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { getErrorMessage } from '@/domain/errorMessage';
 import type { PublishedEvent } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
-import { getDisplayName, type NewRecipient } from '@/domain/recipient';
+import { getDisplayName, recipientSchema, type NewRecipient } from '@/domain/recipient';
 import { useCallable } from '@/hooks/useCallable';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useServices } from '@/hooks/useServices';
@@ -36,6 +36,7 @@ export function GuestSheets({
   const { region } = useDeviceLocale();
   const [step, setStep] = useState(initialStep);
   const remove = useCallable('updateGuests', onClose);
+  const [previous] = useState(() => recipientSchema.parse(guest));
   const eventId = event.id;
 
   async function saveGuest(values: NewRecipient): Promise<null> {
@@ -43,6 +44,7 @@ export function GuestSheets({
       action: 'edit',
       eventId,
       guest: { ...values, id: guest.id },
+      previous,
     });
     if (response?.mergedCount) showToast({ message: t('merged', { count: response.mergedCount }) });
     else if (response?.invitedCount) showToast({ message: t('details.reinvited') });
@@ -60,7 +62,7 @@ export function GuestSheets({
       return (
         <RecipientSheet
           role="guest"
-          recipient={guest}
+          recipient={previous}
           notice={<Banner tone="primary" icon={SendIcon} message={t('details.editNotice')} />}
           onSave={(values) => saveGuest(values).catch(getErrorMessage)}
           onClose={onClose}
