@@ -82,6 +82,13 @@ describe('correcting an address', () => {
     expect((await fetch(pageUrl)).status).toBe(404);
   });
 
+  it('is not reverted by another host’s edit of the old values', async () => {
+    const event = await createHostedEvent(server);
+    await event.editGuest({ email: 'aisha.bello@example.com' });
+
+    await expectRefusal(event.editGuest({ name: 'Ayesha' }), { reason: 'versionConflict' });
+  });
+
   it('clears the opt-out mark of an uninvited guest without inviting them', async () => {
     const event = await createHostedEvent(server);
     await server.database
