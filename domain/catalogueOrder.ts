@@ -6,12 +6,15 @@ import { countDaysUntilOccasions, SEASON_LENGTH_DAYS } from './seasons';
 const GOLDEN_RATIO = 0.618034;
 
 /** A design's priority starts between 0 and 1. Lower comes first. */
-const PRIORITY_OFFSETS = { featured: -1, inSeason: -0.5, seasonOpener: -3, outOfSeason: 2 };
+const PRIORITY_OFFSETS = { featured: -1, inSeason: -0.5, outOfSeason: 2 };
+
+/** One design of each coming occasion precedes all others, the nearest occasion first. */
+const SEASON_OPENER_PRIORITY = -2 - SEASON_LENGTH_DAYS;
 
 const DAYS_PER_PRIORITY_STEP = 60;
 
-/** In a grid of two columns, a tile is beside, below or diagonal to this many earlier ones. */
-const NEIGHBOR_COUNT = 3;
+/** A shared layout is more obvious than a shared theme, and a shared edge than a shared corner. */
+const SIMILARITY_WEIGHTS = { theme: 1, layout: 2, sharedEdge: 4 };
 
 const LOOKAHEAD_COUNT = 12;
 
@@ -21,24 +24,22 @@ function assignPriorities(designs: Design[], today: LocalDate): Map<string, numb
   const priorities = new Map<string, number>();
   const openedSeasons = new Set<string>();
 
-  function getSeasonOffset({ kind, category, subcategory }: Design): number {
+  function getPriority({ kind, category, subcategory, isFeatured }: Design): number {
+    const spread = (priorities.size * GOLDEN_RATIO) % 1;
+    const priority = spread + (isFeatured ? PRIORITY_OFFSETS.featured : 0);
     const dayCount = daysUntilOccasions[subcategory ?? category];
-    if (dayCount === undefined) return 0;
+    if (dayCount === undefined) return priority;
     if (dayCount > SEASON_LENGTH_DAYS)
-      return PRIORITY_OFFSETS.outOfSeason + dayCount / DAYS_PER_PRIORITY_STEP;
+      return priority + PRIORITY_OFFSETS.outOfSeason + dayCount / DAYS_PER_PRIORITY_STEP;
     const season = [kind, category, subcategory].join();
-    if (openedSeasons.has(season)) return PRIORITY_OFFSETS.inSeason;
+    if (openedSeasons.has(season)) return priority + PRIORITY_OFFSETS.inSeason;
     openedSeasons.add(season);
-    return PRIORITY_OFFSETS.seasonOpener;
+    return SEASON_OPENER_PRIORITY + dayCount;
   }
 
   for (const design of [...designs.filter(({ isFeatured }) => isFeatured), ...designs]) {
-    if (priorities.has(design.compositionId)) continue;
-    const spread = (priorities.size * GOLDEN_RATIO) % 1;
-    priorities.set(
-      design.compositionId,
-      spread + getSeasonOffset(design) + (design.isFeatured ? PRIORITY_OFFSETS.featured : 0),
-    );
+    if (!priorities.has(design.compositionId))
+      priorities.set(design.compositionId, getPriority(design));
   }
   return priorities;
 }
@@ -52,15 +53,27 @@ export function rankDesigns(designs: Design[], today: LocalDate): Design[] {
     .map(({ design }) => design);
 }
 
-function findDistinctIndex(candidates: Design[], neighbors: Design[]): number {
-  const index = candidates.findIndex(({ theme, layout }) =>
-    neighbors.every((neighbor) => neighbor.theme !== theme && neighbor.layout !== layout),
+function getSimilarity(design: Design, neighbor: Design | undefined): number {
+  return (
+    (design.theme === neighbor?.theme ? SIMILARITY_WEIGHTS.theme : 0) +
+    (design.layout === neighbor?.layout ? SIMILARITY_WEIGHTS.layout : 0)
   );
+}
+
+/** Finds the first candidate that is least like the next tile's neighbours in a two-column grid. */
+function findDistinctIndex(candidates: Design[], arranged: Design[]): number {
+  const isRightColumn = arranged.length % 2 === 1;
+  const left = isRightColumn ? arranged.at(-1) : undefined;
+  const above = arranged.at(-2);
+  const diagonal = arranged.at(isRightColumn ? -3 : -1);
+  const getCost = (design: Design): number =>
+    (getSimilarity(design, left) + getSimilarity(design, above)) * SIMILARITY_WEIGHTS.sharedEdge +
+    getSimilarity(design, diagonal);
+
+  const index = candidates.findIndex((design) => getCost(design) === 0);
   if (index >= 0) return index;
-  return Math.max(
-    0,
-    candidates.findIndex(({ layout }) => neighbors.every((neighbor) => neighbor.layout !== layout)),
-  );
+  const costs = candidates.map(getCost);
+  return costs.indexOf(Math.min(...costs));
 }
 
 /** Moves a design back if it would touch one with the same theme or layout. */
@@ -69,9 +82,7 @@ export function separateLookAlikes(designs: Design[]): Design[] {
   const arranged: Design[] = [];
   while (candidates.length > 0) {
     const nextCandidate = designs[arranged.length + LOOKAHEAD_COUNT];
-    arranged.push(
-      ...candidates.splice(findDistinctIndex(candidates, arranged.slice(-NEIGHBOR_COUNT)), 1),
-    );
+    arranged.push(...candidates.splice(findDistinctIndex(candidates, arranged), 1));
     if (nextCandidate) candidates.push(nextCandidate);
   }
   return arranged;

@@ -1,56 +1,65 @@
-import { filterCompositions, type CatalogueFilter } from './catalogueFilter';
+import { buildDesign, listIds } from '@/tests/support/buildDesign';
 import { createDesignSearch } from './catalogueSearch';
-import type { Design } from './design';
 
-function buildDesign(id: string, overrides: Partial<Design>) {
-  const defaults = { kind: 'invitation', category: 'birthday', collection: null, tags: [] };
-  return { id, compositionId: id, ...defaults, ...overrides } as Design;
-}
-
-const dino = { title: 'Dino Roar', compositionId: 'dino', tags: ['dinosaur', 'garden'] };
+const child = { subcategory: 'childBirthday' } as const;
+const roar = { ...child, title: 'Big Roar', compositionId: 'roar', tags: ['dinosaur', 'garden'] };
 const DESIGNS = [
-  buildDesign('dino', dino),
-  buildDesign('dino-midnight', {
-    ...dino,
+  buildDesign('roar', roar),
+  buildDesign('roar-midnight', {
+    ...roar,
     colorway: { name: 'Midnight', swatch: ['#000000', '#ffffff'] },
   }),
-  buildDesign('garden', {
-    title: 'Garden Fête',
-    category: 'babyShower',
-    collection: 'watercolour',
-  }),
+  buildDesign('tale', { ...child, tags: ['unicorn', 'princess'], characters: ['Sorbetta'] }),
+  buildDesign('five', { ...child, tags: ['5', 'excavator', 'fire truck'] }),
+  buildDesign('six', { ...child, tags: ['6', 'superhero'] }),
+  buildDesign('frog', { subcategory: 'firstBirthday', tags: ['prince', 'rabbit'] }),
+  buildDesign('sixteen', { title: 'Sweet Sixteen', subcategory: 'teenBirthday' }),
+  buildDesign('toast', { subcategory: 'adultBirthday' }),
+  buildDesign('fete', { title: 'Garden Fête', category: 'babyShower', collection: 'watercolour' }),
+  buildDesign('posies', { category: 'babyShower', tags: ['girl'] }),
   buildDesign('peony', { title: 'Peony', kind: 'saveTheDate', category: 'wedding' }),
-];
+].map((design) => ({ ...design, theme: '' }));
+const DINOSAUR_IDS = ['roar', 'roar-midnight'];
+const searchDesigns = createDesignSearch(DESIGNS);
 
 describe('createDesignSearch', () => {
-  const searchDesigns = createDesignSearch(DESIGNS);
-
   it.each([
     ['a prefix', 'peo', ['peony']],
-    ['a title without its accent', 'FETE', ['garden']],
-    ['a category', 'baby shower', ['garden']],
-    ['the American spelling of a collection', 'watercolor', ['garden']],
-    ['a plural', 'dinosaurs', ['dino', 'dino-midnight']],
-    ['every word of a query', 'midnight dino', ['dino-midnight']],
-    ['a phrase with stop words', 'a dinosaur party invitation', ['dino', 'dino-midnight']],
-    ['a title before a tag', 'garden', ['garden', 'dino', 'dino-midnight']],
-    ['nothing for a near miss of a short word', 'pony', []],
-    ['everything for punctuation', ' ?! ', DESIGNS.map(({ id }) => id)],
+    ['a title without its accent', 'FETE', ['fete']],
+    ['a character', 'sorbetta', ['tale']],
+    ['a kind', 'save the date', ['peony']],
+    ['the American spelling of a collection', 'watercolor', ['fete']],
+    ['a plural', 'peonies', ['peony']],
+    ['a synonym', 'diggers', ['five']],
+    ['every word of a query', 'midnight dino', ['roar-midnight']],
+    ['a phrase with stop words', 'a dinosaur party invitation', DINOSAUR_IDS],
+    ['a title before a tag', 'garden', ['fete', ...DINOSAUR_IDS]],
+    ['a whole word before a longer one', 'princes', ['frog', 'tale']],
+    ['swapped letters', 'unicron', ['tale']],
+    ['two typos in a long word', 'dinasour', DINOSAUR_IDS],
+    ['a compound that is typed as two words', 'super heroes', ['six']],
+    ['two words that are typed as one', 'firetruck', ['five']],
+    ['an ordinal', '1st birthday', ['frog']],
+    ['a number in digits', 'sweet 16', ['sixteen']],
+    ['an age’s numeral, then its age group', '5 year old', ['five', ...DINOSAUR_IDS, 'tale']],
+    ['an age that has no numeral', '60th birthday', ['toast']],
+    ['a gender first, without excluding the rest', 'baby shower girl', ['posies', 'fete']],
+    ['nothing for a known word that resembles another', 'pony', []],
+    ['nothing for two typos in a short word', 'gordon', []],
+    ['everything for punctuation', ' ?! ', listIds(DESIGNS)],
   ])('matches %s', (_, query, expectedIds) => {
-    expect(searchDesigns(query).map(({ id }) => id)).toEqual(expectedIds);
+    expect(listIds(searchDesigns(query))).toEqual(expectedIds);
   });
-});
 
-describe('filterCompositions', () => {
-  it.each<[Partial<CatalogueFilter>, string[]]>([
-    [{}, ['dino', 'garden']],
-    [{ kind: 'saveTheDate' }, ['peony']],
-    [{ category: 'birthday' }, ['dino']],
-    [{ collection: 'watercolour' }, ['garden']],
-    [{ category: 'birthday', collection: 'watercolour' }, []],
-  ])('keeps one colourway of each match of %j', (overrides, expectedIds) => {
-    const filter = { kind: 'invitation', category: null, collection: null, ...overrides } as const;
+  it.each([
+    ['unicorn party invitations', 'tale'],
+    ['5 year old boy', 'five'],
+    ['1st birthday bunny', 'frog'],
+  ])('keeps its match at every keystroke of "%s"', (query, expectedId) => {
+    const prefixes = [...query].map((_, index) => query.slice(0, index + 1));
 
-    expect(filterCompositions(DESIGNS, filter).map(({ id }) => id)).toEqual(expectedIds);
+    expect(
+      prefixes.filter((prefix) => !listIds(searchDesigns(prefix)).includes(expectedId)),
+    ).toEqual([]);
   });
 });

@@ -1,115 +1,161 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { translate } from '@/locales/i18n';
+import { createSearchIndex, splitWords, stemWord, type SearchIndex } from './catalogueSearchIndex';
 import type { Design } from './design';
-import { normalizeSearchText } from './searchText';
+import type { DesignSubcategory } from './designCategories';
+
 /** These describe nearly every design, so they would only exclude those that do not list them. */
-const STOP_WORDS = new Set([
-  'a',
-  'and',
-  'for',
-  'the',
-  'with',
-  'party',
-  'theme',
-  'themed',
-  'invite',
-  'invitation',
-  'card',
-  'old',
-  'turning',
-]);
+const STOP_WORDS = [
+  ...['an', 'and', 'for', 'in', 'my', 'of', 'the', 'to', 'with'],
+  ...['party', 'theme', 'themed', 'invite', 'invitation', 'card', 'old', 'turning'],
+];
 
-const MIN_FUZZY_TERM_LENGTH = 4;
+/** Few of the designs that suit these words list them, so they put their matches first and exclude nothing. */
+const OPTIONAL_WORDS = ['boy', 'girl', 'son', 'daughter', 'toddler', 'little', 'cute', 'eve'];
 
-/** Two swapped letters count as two edits. */
-const MIN_TWO_EDIT_TERM_LENGTH = 5;
+const AGE_UNITS = ['years', 'yrs', 'yo', 'old'];
+const MIN_TEEN_AGE = 13;
+const MIN_ADULT_AGE = 20;
+const MAX_AGE = 110;
+const NUMBER_PATTERN = /^\d+$/;
+const SINGLE_LETTER_PATTERN = /^[a-z]$/;
 
-const PLURAL_SUFFIX = /(\w{3})s$/;
+const MIN_ONE_TYPO_LENGTH = 4;
+const MIN_TWO_TYPO_LENGTH = 8;
 
-/** Matches "5th", "5 year" and "5yo". */
-const AGE_PATTERN = /\b(\d+)(?:st|nd|rd|th|[\s-]*(?:years?|yrs?|yo))\b/g;
+/** What one word of a query adds to a design's score. */
+const SCORES = { primary: 4, secondary: 3, primaryPrefix: 2, secondaryPrefix: 1, ageGroup: 1 };
 
-function splitTerms(text: string, synonyms: Map<string, string>): string[] {
-  return normalizeSearchText(text)
-    .replace(AGE_PATTERN, '$1')
-    .split(/[^\p{L}\d]+/u)
-    .map((term) => term.replace(PLURAL_SUFFIX, '$1'))
-    .map((term) => synonyms.get(term) ?? term)
-    .filter((term) => term !== '' && !STOP_WORDS.has(term));
+/** A score for each design, by its index. 0 is no match. */
+type Scores = Uint8Array;
+
+function sortLetters(word: string): string {
+  return word.split('').sort().join('');
 }
 
-function listKeywords(design: Design, labels: Record<string, string>): string[] {
-  const {
-    title,
-    theme,
-    tags,
-    characters,
-    category,
-    subcategory,
-    collection,
-    colorway,
-    supportsPhoto,
-  } = design;
-  const labelKeys = [category, subcategory, collection, supportsPhoto && 'photo'];
-  return [
-    title,
-    theme,
-    ...tags,
-    ...characters,
-    colorway?.name ?? '',
-    ...labelKeys.map((key) => (key && labels[key]) || ''),
-  ];
+/** Returns the terms of the nearest indexed words. Two swapped letters count as one typo. */
+function findCorrections({ termsByWord }: SearchIndex, word: string): string[] {
+  if (word.length < MIN_ONE_TYPO_LENGTH) return [];
+  // A tree of every word would take longer to build than a keystroke may.
+  const candidates = new SearchableMap<string>();
+  termsByWord.forEach((term, candidate) => {
+    const hasSimilarStart = candidate[0] === word[0] || candidate.endsWith(word.slice(2));
+    if (hasSimilarStart && Math.abs(candidate.length - word.length) <= 2)
+      candidates.set(candidate, term);
+  });
+  const matches = [...candidates.fuzzyGet(word, 2)];
+  const nearest = matches.filter(
+    ([candidate, [, editCount]]) => editCount === 1 || sortLetters(candidate) === sortLetters(word),
+  );
+  const corrections = nearest.length > 0 || word.length < MIN_TWO_TYPO_LENGTH ? nearest : matches;
+  return corrections.map(([, [term]]) => term);
 }
 
-function indexDesigns(designs: Design[], synonyms: Map<string, string>): SearchableMap<Design[]> {
-  const labels = {
-    ...translate('catalogue:categories', { returnObjects: true }),
-    ...translate('catalogue:subcategories', { returnObjects: true }),
-    ...translate('catalogue:collections', { returnObjects: true }),
-    photo: translate('catalogue:filters.photo'),
-  };
-  // Most keywords are shared by many designs, so each is split once.
-  const designsByKeyword = new Map<string, Design[]>();
-  for (const design of designs) {
-    for (const keyword of listKeywords(design, labels)) {
-      if (!designsByKeyword.has(keyword)) designsByKeyword.set(keyword, []);
-      designsByKeyword.get(keyword)?.push(design);
+function findCompletions({ termsByWord }: SearchIndex, prefix: string): string[] {
+  const terms = new Set<string>();
+  termsByWord.forEach((term, word) => {
+    if (word.startsWith(prefix)) terms.add(term);
+  });
+  return [...terms];
+}
+
+function getAgeGroup(age: number): DesignSubcategory {
+  if (age <= 1) return 'firstBirthday';
+  if (age < MIN_TEEN_AGE) return 'childBirthday';
+  return age < MIN_ADULT_AGE ? 'teenBirthday' : 'adultBirthday';
+}
+
+/** Matches the birthday designs that suit `age` and show no numeral. */
+function scoreAgeGroup(designs: Design[], age: number, scores: Scores): void {
+  if (age > MAX_AGE) return;
+  const ageGroup = getAgeGroup(age);
+  designs.forEach(({ subcategory, tags }, designIndex) => {
+    if (subcategory === ageGroup && !tags.some((tag) => Number(tag) > 0))
+      scores[designIndex] ||= SCORES.ageGroup;
+  });
+}
+
+/** Matches the whole word, words that start with it, and failing both, its nearest spellings. */
+function scoreWord(designs: Design[], index: SearchIndex, word: string, isLast: boolean): Scores {
+  const scores = new Uint8Array(designs.length);
+
+  function addMatches(terms: string[], primaryScore: number, secondaryScore: number): void {
+    for (const posting of terms.flatMap((term) => index.postingsByTerm.get(term) ?? [])) {
+      const score = posting.isPrimary ? primaryScore : secondaryScore;
+      posting.designIndexes.forEach((designIndex) => {
+        if (score > (scores[designIndex] ?? 0)) scores[designIndex] = score;
+      });
     }
   }
 
-  const index = new SearchableMap<Design[]>();
-  for (const [keyword, members] of designsByKeyword) {
-    for (const term of splitTerms(keyword, synonyms)) index.fetch(term, () => []).push(...members);
+  const term = index.getTerm(word);
+  addMatches([term], SCORES.primary, SCORES.secondary);
+  if (NUMBER_PATTERN.test(term)) {
+    scoreAgeGroup(designs, Number(term), scores);
+    return scores;
   }
-  return index;
+  const isIndexed = index.postingsByTerm.has(term);
+  const completions = isLast || !isIndexed ? findCompletions(index, word) : [];
+  addMatches(completions, SCORES.primaryPrefix, SCORES.secondaryPrefix);
+  if (!isIndexed && completions.length === 0)
+    addMatches(findCorrections(index, word), SCORES.primary, SCORES.secondary);
+  return scores;
 }
 
-/** Tries the whole word, then words that start with `term`, then the nearest misspellings. */
-function findByTerm(index: SearchableMap<Design[]>, term: string): Design[] {
-  const exactMatches = index.get(term);
-  if (exactMatches) return exactMatches;
-  const prefixMatches = [...index.atPrefix(term).values()].flat();
-  if (prefixMatches.length > 0 || term.length < MIN_FUZZY_TERM_LENGTH) return prefixMatches;
-
-  const findNear = (editCount: number): Design[] =>
-    [...index.fuzzyGet(term, editCount).values()].flatMap(([designs]) => designs);
-  const nearMatches = findNear(1);
-  return nearMatches.length > 0 || term.length < MIN_TWO_EDIT_TERM_LENGTH
-    ? nearMatches
-    : findNear(2);
+/** Drops the words that select nothing, and joins the halves of a compound such as "super hero". */
+function parseQuery(words: string[], index: SearchIndex): string[] {
+  const queryWords: string[] = [];
+  for (const word of words) {
+    const previousWord = queryWords.at(-1) ?? '';
+    const isAgeUnit =
+      NUMBER_PATTERN.test(index.getTerm(previousWord)) &&
+      AGE_UNITS.some((unit) => unit.startsWith(word));
+    if (isAgeUnit || SINGLE_LETTER_PATTERN.test(word) || STOP_WORDS.includes(stemWord(word)))
+      continue;
+    if (previousWord && index.singleWordTerms.has(index.getTerm(previousWord + word)))
+      queryWords.splice(-1, 1, previousWord + word);
+    else queryWords.push(word);
+  }
+  return queryWords;
 }
 
-/** Returns a function that keeps the designs which match every word of a query, in their order. */
+/** Keeps the designs that match every required word. Those with equal scores keep their order. */
+function rankMatches(
+  designs: Design[],
+  words: { scores: Scores; isOptional: boolean }[],
+): Design[] {
+  const designsByScore: Design[][] = [];
+  designs.forEach((design, designIndex) => {
+    let totalScore = 0;
+    const isMatch = words.every(({ scores, isOptional }) => {
+      const score = scores[designIndex] ?? 0;
+      totalScore += score;
+      return score > 0 || isOptional;
+    });
+    if (isMatch) (designsByScore[totalScore] ??= []).push(design);
+  });
+  return designsByScore.reverse().flat();
+}
+
+/** Returns a function that finds the designs which match a query, the closest first. */
 export function createDesignSearch(designs: Design[]): (query: string) => Design[] {
-  const synonyms = new Map(
-    Object.entries(translate('catalogue:synonyms', { returnObjects: true })),
-  );
-  let index: SearchableMap<Design[]> | undefined;
+  // Indexing takes a few frames, so it must not wait for the first keystroke.
+  const index = createSearchIndex(designs);
 
-  return (query) =>
-    splitTerms(query, synonyms).reduce((matches, term) => {
-      index ??= indexDesigns(designs, synonyms);
-      const termMatches = new Set(findByTerm(index, term));
-      return matches.filter((design) => termMatches.has(design));
-    }, designs);
+  return (query) => {
+    const typedWords = splitWords(query);
+    const words = parseQuery(typedWords, index);
+    const lastWord = words.at(-1);
+    if (!lastWord) return designs;
+    const scoredWords = words.map((word) => ({
+      scores: scoreWord(designs, index, word, word === typedWords.at(-1)),
+      isOptional: OPTIONAL_WORDS.includes(stemWord(word)),
+    }));
+    const matches = rankMatches(designs, scoredWords);
+    if (matches.length > 0) return matches;
+    // "unicorn par" is about to become "unicorn party".
+    const isUnfinished = [...STOP_WORDS, ...OPTIONAL_WORDS].some((word) =>
+      word.startsWith(lastWord),
+    );
+    return isUnfinished ? rankMatches(designs, scoredWords.slice(0, -1)) : matches;
+  };
 }

@@ -1,18 +1,50 @@
+import { readStoredIndex } from '@/functions/src/catalogue/storedIndex';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
-import { publishDesigns } from './publishDesigns';
 import { readDesigns } from './readDesigns';
+
+const BUILT_DESIGN_IDS = ['dino-roar', 'give-thanks'];
+jest.doMock('./readDesigns', () => ({
+  readDesigns: (designIds = BUILT_DESIGN_IDS) => readDesigns(designIds),
+}));
 
 const server = setUpTestServer();
 
-test('only the listed designs are published', async () => {
-  expect(await publishDesigns(server.firestore, ['dino-roar'])).toBe(1);
-  const { docs } = await server.firestore.collection('designs').get();
-  expect(docs.map((snapshot) => snapshot.data())).toEqual(readDesigns(['dino-roar']));
+async function publishDesigns(designIds?: string[]) {
+  return (await import('./publishDesigns')).publishDesigns(server.firestore, designIds);
+}
+
+async function listIndexedIds() {
+  return (await readStoredIndex(server.firestore)).map(({ id }) => id).sort();
+}
+
+describe('publishing the listed designs', () => {
+  it('stores only those', async () => {
+    await publishDesigns(['dino-roar']);
+
+    const { docs } = await server.database.designs.get();
+    expect(docs.map((snapshot) => snapshot.data())).toEqual(readDesigns(['dino-roar']));
+  });
+
+  it('replaces their index entries and keeps the others', async () => {
+    await publishDesigns();
+
+    await publishDesigns(['around-the-sun', 'dino-roar']);
+
+    expect(await listIndexedIds()).toEqual(['around-the-sun', ...BUILT_DESIGN_IDS]);
+  });
 });
 
-test('every built design is published when none is listed', async () => {
-  const publishedCount = await publishDesigns(server.firestore);
-  const snapshot = await server.firestore.collection('designs').count().get();
-  expect(publishedCount).toBe(readDesigns().length);
-  expect(snapshot.data().count).toBe(publishedCount);
+describe('publishing all designs after one was dropped from the build', () => {
+  beforeEach(async () => {
+    await publishDesigns(['around-the-sun']);
+    await publishDesigns();
+  });
+
+  it('removes it from the index', async () => {
+    expect(await listIndexedIds()).toEqual(BUILT_DESIGN_IDS);
+  });
+
+  it('keeps its document', async () => {
+    expect((await server.database.designs.doc('around-the-sun').get()).exists).toBe(true);
+  });
 });

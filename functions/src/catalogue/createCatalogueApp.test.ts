@@ -1,10 +1,14 @@
 import type { Hono } from 'hono';
 import sharp from 'sharp';
 import { designSchema, designTemplateSchema, type DesignDocument } from '@/domain/design';
+import { publishDesigns } from '@/scripts/catalogue/publishDesigns';
 import { readDesigns } from '@/scripts/catalogue/readDesigns';
+import { buildUploadRequest, TEST_NOW } from '@/tests/support/builders';
+import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 import { createCatalogueApp } from './createCatalogueApp';
 import { getDesignFileUrl, getLinkPreviewUrl } from './designUrls';
+import { updateStoredIndex } from './storedIndex';
 
 const BASE_URL = 'https://catalogue.example.com';
 const [design] = readDesigns(['dino-roar']);
@@ -14,24 +18,28 @@ let app: Hono;
 async function storeDesign(overrides: Partial<DesignDocument> = {}): Promise<DesignDocument> {
   const document = { ...design, ...overrides };
   await server.firestore.collection('designs').doc(document.id).set(document);
+  await updateStoredIndex(server.firestore, [document]);
   return document;
+}
+
+async function fetchIndex() {
+  return (await app.request('/designs.json')).json();
 }
 
 beforeEach(async () => {
   const { firestore } = server;
-  app = createCatalogueApp({ firestore, assetDirectory: 'artwork/generated', baseUrl: BASE_URL });
+  app = createCatalogueApp({
+    firestore,
+    assetDirectory: 'artwork/generated',
+    baseUrl: BASE_URL,
+    getNow: () => TEST_NOW,
+  });
   await storeDesign();
 });
 
 describe('the index', () => {
-  test('lists designs by their sort index', async () => {
-    await storeDesign({ id: 'zebra', sortIndex: -1 });
-    const index = await (await app.request('/designs.json')).json();
-    expect(index.map(({ id }) => id)).toEqual(['zebra', design.id]);
-  });
-
   test('holds only the fields of a Design, with absolute URLs', async () => {
-    const [entry] = await (await app.request('/designs.json')).json();
+    const [entry] = await fetchIndex();
     expect(entry).toEqual(designSchema.parse(entry));
     expect(entry.thumbUrl).toBe(
       `${BASE_URL}/designs/dino-roar/${design.revision.slice(0, 6)}/thumbnail.webp`,
@@ -46,7 +54,53 @@ describe('the index', () => {
   test('is held in memory between requests', async () => {
     await app.request('/designs.json');
     await storeDesign({ id: 'zebra' });
-    expect(await (await app.request('/designs.json')).json()).toHaveLength(1);
+    expect(await fetchIndex()).toHaveLength(1);
+  });
+});
+
+describe('a licensed design', () => {
+  const credit = 'Art by Noor Haddad';
+
+  test('is listed with its credit line until its licence expires', async () => {
+    const { license } = await storeDesign({
+      license: { credit, expiresAt: '2027-05-02T00:00:00.000Z' },
+    });
+    expect(await fetchIndex()).toMatchObject([{ license }]);
+  });
+
+  test('leaves the index at expiry', async () => {
+    await storeDesign({ license: { credit, expiresAt: TEST_NOW } });
+    expect(await fetchIndex()).toEqual([]);
+  });
+
+  test('keeps its template after expiry, for the items that were sent with it', async () => {
+    await storeDesign({ license: { credit, expiresAt: TEST_NOW } });
+    expect((await app.request('/designs/dino-roar/template.json')).status).toBe(200);
+  });
+
+  test('cannot be sent after expiry', async () => {
+    await storeDesign({ license: { credit, expiresAt: TEST_NOW } });
+    const request = buildUploadRequest();
+    const { version } = await server.call('uploadDraft', request);
+    await expectRefusal(server.call('sendInvitations', { eventId: request.draftId, version }), {
+      reason: 'designNotFound',
+    });
+  });
+});
+
+describe('a character’s portrait', () => {
+  test('is a square image at the URL in the index', async () => {
+    await storeDesign({ portraitLayer: design.layers.find((layer) => layer.type === 'bitmap') });
+    const [{ portraitUrl }] = await fetchIndex();
+    const bytes = await (await app.request(portraitUrl)).arrayBuffer();
+    const metadata = await sharp(Buffer.from(bytes)).metadata();
+    expect(metadata).toMatchObject({ format: 'webp', height: metadata.width });
+  });
+
+  test('is not found for a design without one', async () => {
+    await publishDesigns(server.firestore, ['give-thanks']);
+    const url = getDesignFileUrl(BASE_URL, readDesigns(['give-thanks'])[0], 'portrait.webp');
+    expect((await app.request(url)).status).toBe(404);
   });
 });
 

@@ -79,7 +79,7 @@ export function createCatalogueApp({
     app.get(`/designs/:designId/:revision/${file}`, async (context) => {
       const { designId, revision } = context.req.param();
       const design = await designStore.getDesign(designId, revision);
-      if (!design) return context.notFound();
+      if (!design || (file === 'portrait.webp' && !design.portraitLayer)) return context.notFound();
       if (getShortRevision(design) !== revision) {
         return context.redirect(getDesignFileUrl(baseUrl, design, file));
       }

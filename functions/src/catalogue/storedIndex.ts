@@ -1,7 +1,8 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { designSchema, type DesignDocument } from '@/domain/design';
+
 const indexEntrySchema = designSchema
   .omit({ svgTemplateUrl: true, thumbUrl: true, portraitUrl: true })
   .extend({ revision: z.string(), hasPortrait: z.boolean() });
@@ -11,26 +12,47 @@ export type IndexEntry = z.infer<typeof indexEntrySchema>;
 /** One document lists every design, so that serving the index costs one read. It holds gzipped JSON. */
 const INDEX_PATH = 'catalogue/index';
 
-export async function readStoredIndex(firestore: Firestore): Promise<IndexEntry[]> {
-  const bytes = (await firestore.doc(INDEX_PATH).get()).get('bytes') as Buffer | undefined;
+function parseEntries(snapshot: DocumentSnapshot): IndexEntry[] {
+  const bytes = snapshot.get('bytes') as Buffer | undefined;
   return bytes ? (JSON.parse(gunzipSync(bytes).toString()) as IndexEntry[]) : [];
 }
 
-/** Adds or replaces the entries of `designs`. Entries are ordered by theme, which compresses best. */
+/** Orders the entries by theme, which compresses best. */
+function serializeEntries(entries: IndexEntry[]): { bytes: Buffer } {
+  const getSortKey = ({ theme, id }: IndexEntry): string => `${theme} ${id}`;
+  const sortedEntries = [...entries].sort((first, second) =>
+    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  );
+  return { bytes: gzipSync(JSON.stringify(sortedEntries)) };
+}
+
+function createEntry(design: DesignDocument): IndexEntry {
+  return indexEntrySchema.parse({ ...design, hasPortrait: design.portraitLayer !== undefined });
+}
+
+export async function readStoredIndex(firestore: Firestore): Promise<IndexEntry[]> {
+  return parseEntries(await firestore.doc(INDEX_PATH).get());
+}
+
+/** Makes `designs` the whole catalogue. */
+export async function replaceStoredIndex(
+  firestore: Firestore,
+  designs: DesignDocument[],
+): Promise<void> {
+  await firestore.doc(INDEX_PATH).set(serializeEntries(designs.map(createEntry)));
+}
+
+/** Adds or replaces the entries of `designs`, and keeps all others. */
 export async function updateStoredIndex(
   firestore: Firestore,
   designs: DesignDocument[],
 ): Promise<void> {
-  const entriesById = new Map((await readStoredIndex(firestore)).map((entry) => [entry.id, entry]));
-  for (const design of designs)
-    entriesById.set(
-      design.id,
-      indexEntrySchema.parse({ ...design, hasPortrait: design.portraitLayer !== undefined }),
+  const reference = firestore.doc(INDEX_PATH);
+  const designIds = new Set(designs.map(({ id }) => id));
+  await firestore.runTransaction(async (transaction) => {
+    const keptEntries = parseEntries(await transaction.get(reference)).filter(
+      ({ id }) => !designIds.has(id),
     );
-
-  const getSortKey = ({ theme, id }: IndexEntry): string => `${theme} ${id}`;
-  const entries = [...entriesById.values()].sort((first, second) =>
-    getSortKey(first) < getSortKey(second) ? -1 : 1,
-  );
-  await firestore.doc(INDEX_PATH).set({ bytes: gzipSync(JSON.stringify(entries)) });
+    transaction.set(reference, serializeEntries([...keptEntries, ...designs.map(createEntry)]));
+  });
 }
