@@ -23,9 +23,15 @@ import { applyGuestReply, notifyOfReply } from '@/functions/src/rsvp/saveReply';
 import { updateSummaries } from '@/functions/src/rsvp/updateSummaries';
 import { checkRecipientAllowance } from '@/functions/src/subscriptions/checkRecipientAllowance';
 import { readSharedEvent } from './readSharedEvent';
+import { runSerially } from './runSerially';
 
 /** A new guest gets a link at once. A known guest gets theirs only at their own address. */
 export type JoinResult = { token: string } | { resentBy: Channel };
+
+interface JoinSource {
+  token: string;
+  ipAddress: string;
+}
 
 interface Submission {
   recipient: NewRecipient;
@@ -113,10 +119,9 @@ async function handleKnownGuest(
   return { resentBy: guest.channel };
 }
 
-/** Takes a reply through an event's shared link. Rejects with a `ZodError` if `values` are invalid. */
-export async function joinEvent(
+async function runJoinTransaction(
   dependencies: Dependencies,
-  { token, ipAddress }: { token: string; ipAddress: string },
+  { token, ipAddress }: JoinSource,
   values: ReplyFormValues,
 ): Promise<JoinResult> {
   const { database, getNow } = dependencies;
@@ -155,4 +160,14 @@ export async function joinEvent(
         ? new RefusalError({ reason: 'eventFull' })
         : error;
     });
+}
+
+/** Takes a reply through an event's shared link. Rejects with a `ZodError` if `values` are invalid. */
+export function joinEvent(
+  dependencies: Dependencies,
+  source: JoinSource,
+  values: ReplyFormValues,
+): Promise<JoinResult> {
+  // Each join reads and writes the same counters, so a burst of concurrent transactions deadlocks.
+  return runSerially(source.token, () => runJoinTransaction(dependencies, source, values));
 }
