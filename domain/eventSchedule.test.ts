@@ -111,6 +111,7 @@ describe('changing the time zone', () => {
       startTime: '14:00',
       endTime: '16:00',
       deadlineDate: '2027-05-10',
+      isAllDay: false,
       timeZone: 'Asia/Tokyo',
     });
   });

@@ -1,7 +1,21 @@
 import { buildContent, buildPublishedEvent } from '@/tests/support/builders';
 import { evaluateInTimeZone } from '@/tests/support/evaluateInTimeZone';
-import { formatSenderName } from './eventMessage';
-import { formatInvitationSms, formatInvitationSubject, getCardText } from './invitationText';
+import {
+  createInvitationMessage,
+  formatMessageSms,
+  formatMessageSubject,
+  formatSenderName,
+} from './eventMessage';
+import type { SendableContent } from './eventValidation';
+import { getCardText } from './invitationText';
+
+function formatInvitationSubject(content: SendableContent) {
+  return formatMessageSubject(content, createInvitationMessage(content));
+}
+
+function formatInvitationSms(content: SendableContent) {
+  return formatMessageSms(content, createInvitationMessage(content));
+}
 
 describe.each(['UTC', 'Asia/Tokyo', 'Pacific/Honolulu'])(
   'a party on June 12 at 18:00 in Los Angeles, with the server in %s',
@@ -11,7 +25,8 @@ describe.each(['UTC', 'Asia/Tokyo', 'Pacific/Honolulu'])(
     beforeAll(() => {
       result = evaluateInTimeZone(
         processTimeZone,
-        `import { formatInvitationSms, getCardText } from '@/domain/invitationText';
+        `import { createInvitationMessage, formatMessageSms } from '@/domain/eventMessage';
+         import { getCardText } from '@/domain/invitationText';
          import { buildContent } from '@/tests/support/builders';
          import { buildSchedule } from '@/tests/support/buildSchedule';
          const content = buildContent(
@@ -19,7 +34,7 @@ describe.each(['UTC', 'Asia/Tokyo', 'Pacific/Honolulu'])(
          );
          export const startsAt = content.startsAt;
          export const cardDateTime = getCardText(content, {}).dateTime;
-         export const sms = formatInvitationSms(content);`,
+         export const sms = formatMessageSms(content, createInvitationMessage(content));`,
       );
     });
 
@@ -41,7 +56,7 @@ describe.each([
   'Zoë "Zo" O\'Hara / Ng & Co',
   'Ava & Mia <3 🎉',
   'Bring $$ & $& for pizza',
-  '$t(invitation:sms.linkPrompt)',
+  '$t(invitation:messages.invitation.linkPrompt)',
 ])('the name or title %s', (text) => {
   const content = buildContent({ hostName: text, title: text });
 
@@ -54,7 +69,7 @@ describe.each([
   });
 
   it('is exact in the sender name', () => {
-    expect(formatSenderName(content)).toBe(`${text} via Wrenvite`);
+    expect(formatSenderName(text)).toBe(`${text} via Wrenvite`);
   });
 
   it('is exact in the text message', () => {

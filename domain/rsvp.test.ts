@@ -1,7 +1,15 @@
+import { EMPTY_ANSWERS } from './answers';
 import { replySchema } from './rsvp';
 
 function parseReply(overrides: object) {
-  return replySchema.safeParse({ rsvp: 'yes', adults: 2, kids: 1, note: '', ...overrides });
+  return replySchema.safeParse({
+    rsvp: 'yes',
+    adults: 2,
+    kids: 1,
+    note: '',
+    answers: EMPTY_ANSWERS,
+    ...overrides,
+  });
 }
 
 describe('a "no" reply', () => {

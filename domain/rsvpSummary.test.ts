@@ -41,7 +41,7 @@ describe('getSummaryDelta', () => {
         const summary = summarizeReplies(replies);
         for (const [unboundedIndex, reply] of changes) {
           const index = unboundedIndex % replies.length;
-          const delta = getSummaryDelta(replies[index], reply);
+          const delta = getSummaryDelta([replies[index]], [reply]);
           for (const field of Object.keys(delta) as (keyof RsvpSummary)[])
             summary[field] += delta[field];
           replies[index] = reply;

@@ -1,11 +1,15 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createEmptyContent } from '@/domain/draft';
 import { createStorage } from '@/services/device/storage';
 import { buildEmailRecipient } from '@/tests/support/builders';
 import { loadDraftStore } from './draftPersistence';
 import type { DraftStore } from './draftStore';
 
-const INITIAL_CONTENT = { designId: 'dino-roar', hostName: 'Dana', timeZone: 'America/New_York' };
+const INITIAL_CONTENT = createEmptyContent(
+  { id: 'dino-roar', kind: 'invitation' },
+  { name: 'Dana', timeZone: 'America/New_York' },
+);
 const guests = [buildEmailRecipient()];
 
 function loadStore() {

@@ -78,7 +78,7 @@ describe('uploading a deletion', () => {
 
     await uploadDraft();
 
-    expect(callFunction).toHaveBeenCalledWith('deleteDraft', { eventId: 'a' });
+    expect(callFunction).toHaveBeenCalledWith('deleteDraft', { draftId: 'a', kind: 'invitation' });
     expect(getDrafts()).toEqual([]);
   });
 

@@ -1,6 +1,6 @@
 import { idSchema, DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/primitives';
 import { captureLogs } from '@/tests/support/server/captureLogs';
-import { HOST } from '@/tests/support/server/createTestServer';
+import { HOST, STRANGER } from '@/tests/support/server/createTestServer';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 
@@ -30,7 +30,7 @@ async function submitWrongCodesInTurn(code: string, count: number) {
 }
 
 async function listUsers() {
-  const { docs } = await server.database.users.where('id', '!=', HOST.id).get();
+  const { docs } = await server.database.users.where('id', 'not-in', [HOST.id, STRANGER.id]).get();
   return docs.map((snapshot) => snapshot.data());
 }
 

@@ -8,9 +8,9 @@ import {
 } from '@/tests/support/builders';
 import { HOST } from '@/tests/support/server/createTestServer';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
-import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
+import { setUpSharedTestServer } from '@/tests/support/server/setUpTestServer';
 
-const server = setUpTestServer();
+const server = setUpSharedTestServer();
 
 function expectInvalidRequest(name: CallableName, data: unknown) {
   return expectRefusal(server.call(name, data), { reason: 'invalidRequest' });
@@ -19,7 +19,7 @@ function expectInvalidRequest(name: CallableName, data: unknown) {
 describe('a signed-out caller', () => {
   it.each([
     ['uploadDraft', buildUploadRequest()],
-    ['deleteDraft', { eventId: randomUUID() }],
+    ['deleteDraft', { draftId: randomUUID(), kind: 'invitation' }],
     ['sendInvitations', { eventId: randomUUID(), version: 1 }],
   ] as const)('is refused by %s', async (name, data) => {
     await expectRefusal(server.call(name, data, null), { reason: 'signedOut' });
@@ -49,7 +49,7 @@ describe('a malformed request', () => {
   it.each([
     ['requestCode', { email: ['pat@example.com'] }],
     ['verifyCode', { email: 'pat@example.com', code: '12345a' }],
-    ['deleteDraft', { eventId: 'a/guests/b' }],
+    ['deleteDraft', { draftId: 'a/guests/b', kind: 'invitation' }],
     ['sendInvitations', { eventId: HOST.id, version: '1' }],
   ] as const)('is refused by %s when it is %j', async (name, data) => {
     await expectInvalidRequest(name, data);
@@ -61,7 +61,7 @@ describe('a malformed request', () => {
     { startsAt: '2027-05-15T14:00:00.000-04:00' },
     { startsAt: '9999-12-31T23:00:00.000Z' },
     { designId: 'a/b' },
-    { wording: { title: 'Picnic' } },
+    { wording: { footer: ['Picnic'] } },
   ])('is refused by uploadDraft when its content has %j', async (overrides) => {
     await expectInvalidRequest(
       'uploadDraft',
@@ -102,7 +102,14 @@ describe('an oversized request', () => {
     async (name) => {
       const text = '@example.com'.padStart(1_000_000, 'a');
 
-      await expectInvalidRequest(name, { email: text, eventId: text, code: '123456', version: 1 });
+      await expectInvalidRequest(name, {
+        email: text,
+        eventId: text,
+        draftId: text,
+        kind: 'invitation',
+        code: '123456',
+        version: 1,
+      });
     },
   );
 });

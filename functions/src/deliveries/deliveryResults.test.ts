@@ -97,12 +97,7 @@ describe('a queued invitation that is no longer due', () => {
       'the event is cancelled',
       (eventId) => server.database.events.doc(eventId).update({ status: 'cancelled' }),
     ],
-    ['the event is deleted', (eventId) => server.database.events.doc(eventId).delete()],
     ['the event has ended', () => server.clock.advance(15 * DAY_MS)],
-    [
-      'the guest is removed',
-      (eventId) => server.firestore.recursiveDelete(server.database.getGuests(eventId)),
-    ],
   ])('is not sent after %s', async (_variant, changeEvent) => {
     const { eventId } = await createQueuedEvent(server);
     await changeEvent(eventId);
@@ -110,6 +105,18 @@ describe('a queued invitation that is no longer due', () => {
     await server.runDeliveryJobs();
 
     await expectNotSent('noLongerDue');
+  });
+
+  it.each<[string, (eventId: string) => unknown]>([
+    ['event', (eventId) => server.database.events.doc(eventId).delete()],
+    ['guest', (eventId) => server.firestore.recursiveDelete(server.database.getGuests(eventId))],
+  ])('is erased unsent after its %s is deleted', async (_variant, deleteTarget) => {
+    const { eventId } = await createQueuedEvent(server);
+    await deleteTarget(eventId);
+
+    await server.runDeliveryJobs();
+
+    expect([server.relay.messages, await listDeliveries(server)]).toEqual([[], []]);
   });
 
   it.each([buildEmailRecipient(), buildSmsRecipient()])(

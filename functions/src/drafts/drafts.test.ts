@@ -14,7 +14,8 @@ const server = setUpTestServer();
 const firstUpload = buildUploadRequest({
   content: buildContent({ wording: { footer: 'Wear boots' } }),
 });
-const { eventId } = firstUpload;
+const { draftId } = firstUpload;
+const deletion = { draftId, kind: 'invitation' };
 const OTHER_PHONE = { copyId: randomUUID() };
 
 function uploadEdit({
@@ -32,7 +33,7 @@ function uploadEdit({
 }
 
 async function readEvent() {
-  return (await server.database.events.doc(eventId).get()).data();
+  return (await server.database.events.doc(draftId).get()).data();
 }
 
 describe('the first upload of a draft', () => {
@@ -96,7 +97,7 @@ describe('the first upload of a draft', () => {
   });
 
   it('is refused when it arrives after the deletion of the draft', async () => {
-    await server.call('deleteDraft', { eventId });
+    await server.call('deleteDraft', deletion);
 
     await expectRefusal(server.call('uploadDraft', firstUpload), { reason: 'eventNotFound' });
   });
@@ -144,20 +145,22 @@ describe('an uploaded draft', () => {
   });
 
   it('can be deleted by its owner', async () => {
-    await server.call('deleteDraft', { eventId });
+    await server.call('deleteDraft', deletion);
 
     expect(await readEvent()).toBeUndefined();
   });
 
   it.each(['uploadDraft', 'deleteDraft'] as const)('refuses %s from a stranger', async (name) => {
-    await expectRefusal(server.call(name, firstUpload, STRANGER), { reason: 'eventNotFound' });
+    await expectRefusal(server.call(name, { ...firstUpload, ...deletion }, STRANGER), {
+      reason: 'eventNotFound',
+    });
   });
 
   describe('once it is deleted', () => {
-    beforeEach(() => server.call('deleteDraft', { eventId }));
+    beforeEach(() => server.call('deleteDraft', deletion));
 
     it('accepts a repeat of the deletion', async () => {
-      expect(await server.call('deleteDraft', { eventId })).toBeNull();
+      expect(await server.call('deleteDraft', deletion)).toBeNull();
     });
 
     it('refuses an edit', async () => {
@@ -173,7 +176,7 @@ describe('an uploaded draft', () => {
 describe('a draft that has been sent', () => {
   it.each(['uploadDraft', 'deleteDraft'] as const)('refuses %s', async (name) => {
     const event = await createQueuedEvent(server);
-    const request = buildUploadRequest({ eventId: event.eventId, baseVersion: 1 });
+    const request = { ...firstUpload, ...deletion, draftId: event.eventId, baseVersion: 1 };
 
     await expectRefusal(server.call(name, request), { reason: 'alreadySent' });
   });

@@ -79,21 +79,20 @@ describe('an invitation email with images off', () => {
 });
 
 describe('a mail scanner that follows every link', () => {
-  it.each(['HEAD', 'GET'])(
-    'leaves the guest pending, unopened and subscribed with %s',
-    async (method) => {
-      const { emailPage, page, pageUrl, readGuest } = await deliverInvitation();
-      const ownUrls = [emailPage, page].flatMap(listUrls).filter((url) => url.startsWith(pageUrl));
+  it('leaves the guest pending, unopened and subscribed with HEAD and GET', async () => {
+    const { emailPage, page, pageUrl, readGuest } = await deliverInvitation();
+    const ownUrls = [emailPage, page].flatMap(listUrls).filter((url) => url.startsWith(pageUrl));
 
-      const responses = await Promise.all(ownUrls.map((url) => fetch(url, { method })));
+    const responses = await Promise.all(
+      ['HEAD', 'GET'].flatMap((method) => ownUrls.map((url) => fetch(url, { method }))),
+    );
 
-      expect({
-        ...(await readGuest()),
-        statuses: [...new Set(responses.map(({ status }) => status))],
-        isOptedOut: (await server.database.getSuppression('aisha@example.com').get()).exists,
-      }).toMatchObject({ statuses: [200], rsvp: 'pending', openedAt: null, isOptedOut: false });
-    },
-  );
+    expect({
+      ...(await readGuest()),
+      statuses: [...new Set(responses.map(({ status }) => status))],
+      isOptedOut: (await server.database.getSuppression('aisha@example.com').get()).exists,
+    }).toMatchObject({ statuses: [200], rsvp: 'pending', openedAt: null, isOptedOut: false });
+  });
 });
 
 describe('the host Zoë "Zo" O\'Hara / Ng & Co', () => {

@@ -25,7 +25,7 @@ async function readEvent(eventId: string = EVENT_ID) {
 async function saveDraft(nextPhoto: Photo | null, eventId: string = EVENT_ID) {
   const baseVersion = (await readEvent(eventId))?.version ?? 0;
   const content = buildContent({ photo: nextPhoto });
-  return server.call('uploadDraft', buildUploadRequest({ eventId, baseVersion, content }));
+  return server.call('uploadDraft', buildUploadRequest({ draftId: eventId, baseVersion, content }));
 }
 
 function runSchedulerAfter(durationMs: number) {
@@ -103,7 +103,10 @@ describe('the scheduler', () => {
   it.each([
     ['was replaced', async () => saveDraft(await createPhoto(server))],
     ['was removed', () => saveDraft(null)],
-    ['belonged to a deleted draft', () => server.call('deleteDraft', { eventId: EVENT_ID })],
+    [
+      'belonged to a deleted draft',
+      () => server.call('deleteDraft', { draftId: EVENT_ID, kind: 'invitation' }),
+    ],
   ])('deletes a photo that %s', async (_, releasePhoto) => {
     await saveDraft(photo);
     await releasePhoto();
@@ -116,7 +119,7 @@ describe('the scheduler', () => {
   it('keeps the photo of a deleted draft while a copy of the draft uses it', async () => {
     await saveDraft(photo);
     await saveDraft(photo, randomUUID());
-    await server.call('deleteDraft', { eventId: EVENT_ID });
+    await server.call('deleteDraft', { draftId: EVENT_ID, kind: 'invitation' });
 
     await runSchedulerAfter(30 * DAY_MS);
 

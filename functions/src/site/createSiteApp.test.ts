@@ -1,16 +1,19 @@
-import { createLocalSettings } from '@/dev/functions/localSettings';
-import { getCurrentStack } from '@/dev/stack/stack';
+import type { Hono } from 'hono';
 import { SITE_PAGES } from '@/domain/sitePages';
 import { getText, parseResponse } from '@/tests/support/server/guestPages';
+import { setUpSharedTestServer } from '@/tests/support/server/setUpTestServer';
 import { createSiteApp } from './createSiteApp';
 
-const app = createSiteApp(
-  createLocalSettings(getCurrentStack(), {
-    OPERATOR_NAME: 'Finch & <Sons>',
-    OPERATOR_ADDRESS: '9 Mill Road, Leeds',
-    OPERATOR_JURISDICTION: 'England and Wales',
-  }),
-);
+const server = setUpSharedTestServer({
+  OPERATOR_NAME: 'Finch & <Sons>',
+  OPERATOR_ADDRESS: '9 Mill Road, Leeds',
+  OPERATOR_JURISDICTION: 'England and Wales',
+});
+let app: Hono;
+
+beforeAll(() => {
+  app = createSiteApp(server.dependencies);
+});
 
 async function requestPage(path: string) {
   return parseResponse(await app.request(`/${path}`));

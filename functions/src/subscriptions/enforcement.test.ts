@@ -13,7 +13,11 @@ const server = setUpTestServer();
 
 function uploadEdit(eventId: string, designId: string, user = HOST) {
   const content = buildContent({ designId, title: 'Edited' });
-  return server.call('uploadDraft', buildUploadRequest({ eventId, baseVersion: 1, content }), user);
+  return server.call(
+    'uploadDraft',
+    buildUploadRequest({ draftId: eventId, baseVersion: 1, content }),
+    user,
+  );
 }
 
 describe('a premium design', () => {

@@ -9,3 +9,13 @@ export function setUpTestServer(settingOverrides?: Record<string, string>): Test
   afterEach(() => server.close());
   return server;
 }
+
+/** Like `setUpTestServer`, with one server for a block whose tests change no data. */
+export function setUpSharedTestServer(settingOverrides?: Record<string, string>): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await createTestServer(settingOverrides));
+  });
+  afterAll(() => server.close());
+  return server;
+}
