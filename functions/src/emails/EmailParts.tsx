@@ -118,3 +118,15 @@ export function ButtonCell({
     </td>
   );
 }
+
+export function PrimaryButton({ href, color, children }: LinkProps): JSX.Element {
+  return (
+    <Table style={{ maxWidth: '260px' }}>
+      <tr>
+        <ButtonCell href={href} width="100%" color="#ffffff" fillColor={color} borderColor={color}>
+          {children}
+        </ButtonCell>
+      </tr>
+    </Table>
+  );
+}

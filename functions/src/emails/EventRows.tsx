@@ -8,7 +8,16 @@ import { getTimeZoneLabel } from '@/domain/timeZones';
 import { getEventFront } from '@/functions/src/cardImages/personalizedCard';
 import type { Theme } from '@/functions/src/guestPages/theme';
 import { translate } from '@/locales/i18n';
-import { ButtonCell, Lines, Link, Row, SERIF_FONTS, Table, Text } from './EmailParts';
+import {
+  ButtonCell,
+  Lines,
+  Link,
+  PrimaryButton,
+  Row,
+  SERIF_FONTS,
+  Table,
+  Text,
+} from './EmailParts';
 import {
   formatEmailGreeting,
   formatSaveTheDateNote,
@@ -54,18 +63,22 @@ export function SummaryRow(props: RowProps): JSX.Element {
       </Text>
       <Text size={16} color={theme.muted}>
         {formatHostedBy(event)}
-        <br />
-        {formatSaveTheDateNote(event)}
       </Text>
     </Row>
   );
 }
 
-export function AnswerRow({ event, pageUrl, theme }: RowProps): JSX.Element {
+export function AnswerRow({ event, message, pageUrl, theme }: RowProps): JSX.Element {
+  const isAskedByGreeting = message.kind === 'invitation' || message.kind === 'followUp';
   const primary = { width: '42%', color: '#ffffff', fillColor: theme.envelope };
   const secondary = { width: '29%', color: theme.envelope, fillColor: theme.paper };
   return (
     <Row style={{ padding: '0 17px 24px' }}>
+      {!isAskedByGreeting && (
+        <Text size={19} color={theme.text} style={{ margin: '0 0 10px', fontFamily: SERIF_FONTS }}>
+          {translate('guestPage:reply.question')}
+        </Text>
+      )}
       <Table style={{ maxWidth: `${CARD_WIDTH}px` }}>
         <tr>
           {RSVP_ANSWERS.map((answer) => (
@@ -88,6 +101,23 @@ export function AnswerRow({ event, pageUrl, theme }: RowProps): JSX.Element {
   );
 }
 
+/** The main action of a message that asks for no reply. */
+export function PageLinkRow({ event, pageUrl, theme }: RowProps): JSX.Element {
+  const note = formatSaveTheDateNote(event);
+  return (
+    <Row style={{ padding: '0 17px 24px' }}>
+      <PrimaryButton href={pageUrl} color={theme.envelope}>
+        {translate(`email:event.open.${event.kind}`)}
+      </PrimaryButton>
+      {note && (
+        <Text size={14} color={theme.muted} style={{ margin: '10px 0 0' }}>
+          {note}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
 /** The image has no height and a styled `alt`, so with images off it collapses to a caption. */
 export function CardRow({ event, design, pageUrl, theme }: RowProps): JSX.Element {
   return (
@@ -104,7 +134,13 @@ export function CardRow({ event, design, pageUrl, theme }: RowProps): JSX.Elemen
   );
 }
 
-export function DetailsRow({ event, message, pageUrl, theme }: RowProps): JSX.Element {
+export function DetailsRow({
+  event,
+  message,
+  asksForReply,
+  pageUrl,
+  theme,
+}: RowProps): JSX.Element {
   const paragraphStyle = { margin: '0 12px 14px', fontFamily: SERIF_FONTS };
   return (
     <Row style={{ padding: '26px 8px 16px' }}>
@@ -119,9 +155,11 @@ export function DetailsRow({ event, message, pageUrl, theme }: RowProps): JSX.El
         </Text>
       )}
       <Text size={14} color={theme.text}>
-        <Link href={pageUrl} color={theme.envelope}>
-          {translate(`email:event.open.${event.kind}`)}
-        </Link>{' '}
+        {asksForReply && (
+          <Link href={pageUrl} color={theme.envelope}>
+            {translate(`email:event.open.${event.kind}`)}
+          </Link>
+        )}{' '}
         <Link href={urls.getCalendarFileUrl(pageUrl)} color={theme.envelope}>
           {translate('guestPage:facts.addToCalendar')}
         </Link>{' '}

@@ -7,20 +7,23 @@ import { translate } from '@/locales/i18n';
 import { Lines, Row, SERIF_FONTS, Table, Text } from './EmailParts';
 import { hasCalendarAttachment } from './eventEmailProps';
 
+/** Only `details` can be longer. Its old text would push the rest of the email off the screen. */
+const MAX_OLD_VALUE_LENGTH = 320;
+
 function ChangeText({ change, theme }: { change: EventChange; theme: Theme }): JSX.Element {
   return (
     <Text size={16} color={theme.text} style={{ margin: '8px 0' }}>
-      <b>
-        {translate(`invitation:changes.fields.${change.field}`)}:{' '}
-        <Lines text={formatChangeValue(change.newValue)} />
-      </b>
+      <b>{translate(`invitation:changes.fields.${change.field}`)}:</b>{' '}
+      <Lines text={formatChangeValue(change.newValue)} />
       <br />
-      <span style={{ color: theme.muted, fontSize: '14px' }}>
-        {translate('invitation:changes.was')}{' '}
-        <s>
-          <Lines text={formatChangeValue(change.oldValue)} />
-        </s>
-      </span>
+      {change.oldValue.length <= MAX_OLD_VALUE_LENGTH && (
+        <span style={{ color: theme.muted, fontSize: '14px' }}>
+          {translate('invitation:changes.was')}{' '}
+          <s>
+            <Lines text={formatChangeValue(change.oldValue)} />
+          </s>
+        </span>
+      )}
     </Text>
   );
 }

@@ -10,9 +10,11 @@ import { getOptOutUrl } from '@/functions/src/guestPages/guestUrls';
 import { createTheme, type Theme } from '@/functions/src/guestPages/theme';
 import { translate } from '@/locales/i18n';
 import { EmailLayout, renderEmailHtml } from './EmailLayout';
-import { ButtonCell, Lines, Row, SERIF_FONTS, Table, Text } from './EmailParts';
+import { Lines, PrimaryButton, Row, SERIF_FONTS, Table, Text } from './EmailParts';
 import { FooterRow } from './FooterRow';
 import { formatLink, joinParagraphs } from './plainText';
+
+const LONG_NAME_LENGTH = 30;
 
 interface CardEmailProps extends AddressedCard {
   design: DesignDocument;
@@ -54,7 +56,7 @@ function EnvelopeRow({
         </Row>
         <Row style={{ padding: '24px 24px 92px' }}>
           <Text
-            size={32}
+            size={name.length > LONG_NAME_LENGTH ? 20 : 32}
             color={theme.liner}
             style={{ fontFamily: SERIF_FONTS, fontStyle: 'italic' }}
           >
@@ -97,19 +99,9 @@ export async function renderCardEmail({
         theme={theme}
       />
       <Row>
-        <Table style={{ maxWidth: '240px' }}>
-          <tr>
-            <ButtonCell
-              href={pageUrl}
-              width="100%"
-              color="#ffffff"
-              fillColor={theme.envelope}
-              borderColor={theme.envelope}
-            >
-              {openLabel}
-            </ButtonCell>
-          </tr>
-        </Table>
+        <PrimaryButton href={pageUrl} color={theme.envelope}>
+          {openLabel}
+        </PrimaryButton>
       </Row>
       <FooterRow senderName={senderName} pageUrl={pageUrl} theme={theme} />
     </EmailLayout>,

@@ -9,7 +9,7 @@ import { createTheme } from '@/functions/src/guestPages/theme';
 import { EmailLayout, renderEmailHtml } from './EmailLayout';
 import { hasCalendarAttachment, type EventEmailProps } from './eventEmailProps';
 import { formatEventPlainText } from './eventPlainText';
-import { AnswerRow, CardRow, DetailsRow, SummaryRow } from './EventRows';
+import { AnswerRow, CardRow, DetailsRow, PageLinkRow, SummaryRow } from './EventRows';
 import { FooterRow } from './FooterRow';
 import { MessageRow } from './MessageRow';
 
@@ -20,15 +20,19 @@ export async function renderEventEmail(props: EventEmailProps): Promise<EmailCon
   const html = await renderEmailHtml(
     <EmailLayout
       title={subject}
-      previewText={formatSchedule(event, getGuestDateStyle(event))}
+      previewText={
+        message.kind === 'hostMessage'
+          ? message.note
+          : formatSchedule(event, getGuestDateStyle(event))
+      }
       theme={rowProps.theme}
       maxWidth={560}
     >
       <SummaryRow {...rowProps} />
       {message.kind !== 'invitation' && <MessageRow {...rowProps} />}
-      {asksForReply && <AnswerRow {...rowProps} />}
       {message.kind !== 'cancellation' && (
         <>
+          {asksForReply ? <AnswerRow {...rowProps} /> : <PageLinkRow {...rowProps} />}
           <CardRow {...rowProps} />
           <DetailsRow {...rowProps} />
         </>

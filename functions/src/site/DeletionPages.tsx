@@ -68,6 +68,8 @@ export function DeletionCodePage({
         value=""
         inputmode="numeric"
         autocomplete="one-time-code"
+        required
+        autofocus
       />
     </StepPage>
   );
@@ -84,7 +86,7 @@ export function DeletionConfirmationPage({
   cancelsEvents: boolean;
 }): JSX.Element {
   return (
-    <StepPage step="confirmation" errorMessage={errorMessage}>
+    <StepPage step="confirmation">
       <input type="hidden" name="ticket" value={ticket} />
       <p>{translate('account:deletion.message')}</p>
       <p class="notice">
@@ -104,12 +106,15 @@ export function DeletionConfirmationPage({
             <input type="checkbox" name="cancelsEvents" checked={cancelsEvents} />
             <div>{translate('account:deletion.cancelsEvents')}</div>
           </label>
+          <p class="notice">{translate('account:deletion.silentWarning')}</p>
         </div>
       )}
       <InputField
         name="confirmation"
         label={translate('account:deletion.confirmation')}
         value=""
+        error={errorMessage}
+        autofocus={errorMessage !== undefined}
         autocomplete="off"
       />
     </StepPage>

@@ -4,6 +4,7 @@ import type { Dependencies } from '@/functions/src/dependencies';
 import { joinEvent } from '@/functions/src/eventLinks/joinEvent';
 import { readSharedEvent } from '@/functions/src/eventLinks/readSharedEvent';
 import { formValuesSchema } from '@/functions/src/guestPages/formText';
+import { UnsavedReplyPage } from '@/functions/src/guestPages/views/ErrorPages';
 import { JoinPage, KnownGuestPage } from '@/functions/src/guestPages/views/JoinPage';
 import type { EventView } from '@/functions/src/guestPages/views/viewModels';
 import { getClientAddress } from '@/functions/src/http/clientAddress';
@@ -44,9 +45,17 @@ export function createJoinRoutes(dependencies: Dependencies): Hono<LinkEnv> {
         <KnownGuestPage channel={result.resentBy} pageUrl={context.var.pageUrl} />,
       );
 
-    const view = await loadView(context.var);
-    context.status(result.status);
-    return context.render(<JoinPage {...view} refusedReply={{ ...result, values }} />);
+    const refusedReply = { ...result, values };
+    try {
+      const view = await loadView(context.var);
+      context.status(result.status);
+      return await context.render(<JoinPage {...view} refusedReply={refusedReply} />);
+    } catch (error) {
+      context.status(handleFormError(error).status);
+      return context.render(
+        <UnsavedReplyPage pageUrl={context.var.pageUrl} refusedReply={refusedReply} />,
+      );
+    }
   });
 
   return routes;

@@ -7,6 +7,7 @@ import { saveGuestPost } from '@/functions/src/board/posts';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { formTextSchema } from '@/functions/src/guestPages/formText';
 import type { ToolSectionId } from '@/functions/src/guestPages/readEventTools';
+import { UnsavedPostPage } from '@/functions/src/guestPages/views/ErrorPages';
 import { InvitationPage } from '@/functions/src/guestPages/views/InvitationPage';
 import { saveVote } from '@/functions/src/polls/votes';
 import { saveClaim } from '@/functions/src/potluck/claims';
@@ -48,18 +49,24 @@ export function createToolRoutes(dependencies: Dependencies): Hono<LinkEnv> {
       const failure = await submitForm(context.var.token, form);
       // The browser keeps the fragment of the form's action, which leads back to the form.
       if (!failure) return context.redirect(context.var.pageUrl, 303);
-      const view = await loadInvitationView(dependencies, context.var);
-      context.status(failure.status);
-      return context.render(
-        <InvitationPage
-          {...view}
-          refusedAction={{
-            sectionId,
-            message: failure.message,
-            body: formTextSchema.parse(form.body),
-          }}
-        />,
-      );
+
+      const refusedAction = {
+        sectionId,
+        message: failure.message,
+        body: formTextSchema.parse(form.body),
+        requestId: idSchema.safeParse(form.requestId).data,
+      };
+      try {
+        const view = await loadInvitationView(dependencies, context.var);
+        context.status(failure.status);
+        return await context.render(<InvitationPage {...view} refusedAction={refusedAction} />);
+      } catch (error) {
+        if (sectionId !== 'board') throw error;
+        context.status(handleFormError(error).status);
+        return context.render(
+          <UnsavedPostPage pageUrl={context.var.pageUrl} refusedPost={refusedAction} />,
+        );
+      }
     });
   }
 

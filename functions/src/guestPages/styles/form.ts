@@ -99,8 +99,15 @@ export const FORM_STYLES = css`
   .field {
     margin: 10px 0 16px;
   }
-  .field label {
+  .field > label {
     font-size: 0.875rem;
+  }
+  .field > small,
+  .field > .field-error {
+    margin-top: 4px;
+  }
+  .field > .compact {
+    margin-top: 12px;
   }
   [type='checkbox'],
   .row [type='radio'] {
@@ -109,7 +116,7 @@ export const FORM_STYLES = css`
     height: 20px;
     accent-color: var(--envelope);
   }
-  .field input,
+  .field > input,
   textarea {
     display: block;
     width: 100%;
@@ -117,7 +124,7 @@ export const FORM_STYLES = css`
     padding: 10px 12px;
     resize: vertical;
   }
-  .reply-form [aria-invalid] {
+  form [aria-invalid] {
     border-color: var(--error);
   }
   .field-error,

@@ -13,7 +13,11 @@ export const LETTER_STYLES = css`
   .signature {
     margin-top: 12px;
     color: var(--envelope);
-    font: 2.5rem / 1.2 var(--script);
+    font: italic 2.5rem / 1.2 var(--script);
+    font-synthesis: none;
+  }
+  .signature.long {
+    font-size: 1.75rem;
   }
   .actions {
     display: flex;

@@ -42,6 +42,12 @@ export const MESSAGE_STYLES = css`
   .steps li {
     margin-top: 8px;
   }
+  .steps .row {
+    margin-top: 8px;
+  }
+  .row:has(:checked) + .notice {
+    display: none;
+  }
   .notice {
     padding: 12px 14px;
     border-radius: 16px;

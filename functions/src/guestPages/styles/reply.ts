@@ -48,7 +48,8 @@ export const REPLY_STYLES = css`
   .panel > .alert {
     margin: 10px 0 0;
   }
-  .panel summary {
+  .panel summary,
+  .tool summary {
     font-size: 0.875rem;
     font-weight: 600;
     line-height: 44px;
@@ -81,6 +82,15 @@ export const REPLY_STYLES = css`
     background: var(--paper);
     font-size: 0.875rem;
   }
+  dt {
+    color: var(--muted);
+  }
+  dd {
+    font-weight: 600;
+  }
+  dd + dt {
+    margin-top: 6px;
+  }
   @media ${PHONE_QUERY} {
     /* Choosing an answer turns the form into a bottom sheet. */
     .sheet:has(.choice :checked) {
@@ -99,11 +109,20 @@ export const REPLY_STYLES = css`
       padding: 22px 20px;
       overflow: auto;
       overscroll-behavior: contain;
+      scroll-padding-bottom: 88px;
       border-radius: 22px 22px 0 0;
       background: var(--paper);
     }
     .sheet:has(.choice :checked) form > fieldset legend {
       padding: 0 30px;
+    }
+    /* A lower viewport, as with an open keyboard, has no room for a sticky button. */
+    @media (min-height: 520px) {
+      .sheet:has(.choice :checked) .primary {
+        position: sticky;
+        bottom: 0;
+        box-shadow: 0 14px 0 24px var(--paper);
+      }
     }
     .sheet:has(.choice :checked) .alert {
       margin-right: 36px;

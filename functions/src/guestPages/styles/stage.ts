@@ -63,8 +63,8 @@ export const STAGE_STYLES = css`
     display: grid;
     place-content: center;
     color: var(--liner);
-
-    font: calc(var(--card-height) * var(--font-scale)) / 1.15 var(--script);
+    font: italic calc(var(--card-height) * var(--font-scale)) / 1.15 var(--script);
+    font-synthesis: none;
     text-align: center;
     text-wrap: balance;
   }

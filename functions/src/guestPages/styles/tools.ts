@@ -6,6 +6,8 @@ export const TOOL_STYLES = css`
     contain-intrinsic-size: auto 420px;
     margin: 0 -12px;
     padding-inline: 12px;
+    /* Containment clips at the padding edge, so the section is wider than its visible border. */
+    border-image: linear-gradient(90deg, #0000 12px, var(--border) 0 calc(100% - 12px), #0000 0) 1;
   }
   .tool form,
   #post-form {
@@ -16,12 +18,26 @@ export const TOOL_STYLES = css`
   }
 
   .item {
+    flex-wrap: wrap;
     gap: 8px;
     margin: 6px -10px 0;
     padding: 6px 10px;
     border-radius: 16px;
   }
+  .item > div {
+    min-width: 9rem;
+  }
+  .controls {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px;
+    margin-left: auto;
+  }
+  .own .controls .compact {
+    min-width: 0;
+  }
   .item.own {
+    padding-block: 10px;
     background: var(--tint);
   }
   .item .row {
@@ -29,6 +45,7 @@ export const TOOL_STYLES = css`
   }
   select {
     flex: none;
+    min-width: 52px;
     height: 44px;
     padding: 0 6px;
     border: 1px solid #85857e;
@@ -45,7 +62,7 @@ export const TOOL_STYLES = css`
     text-align: left;
   }
   .poll .compact,
-  #post-form .compact {
+  #post-form {
     margin-top: 12px;
   }
   .option {
@@ -77,6 +94,9 @@ export const TOOL_STYLES = css`
     gap: 12px;
     margin: 14px 0;
   }
+  .post time {
+    display: inline-block;
+  }
   .post p {
     white-space: pre-line;
     unicode-bidi: plaintext;
@@ -93,15 +113,26 @@ export const TOOL_STYLES = css`
     font-size: 0.875rem;
     font-weight: 600;
   }
-  .avatar.host {
+  .avatar.host,
+  .avatars :nth-child(even) {
     background: var(--envelope);
     color: #fff;
+  }
+  .avatars {
+    display: flex;
+    margin-top: 12px;
+    white-space: nowrap;
+  }
+  .avatars .avatar {
+    width: 42px;
+    height: 42px;
+    margin-right: -8px;
+    border: 2px solid var(--paper);
   }
   .attendees {
     display: flex;
     flex-wrap: wrap;
     gap: 6px;
-    margin-top: 12px;
   }
   .attendees li {
     padding: 5px 14px;

@@ -3,17 +3,15 @@ import type { JSX } from 'hono/jsx/jsx-runtime';
 import { translate } from '@/locales/i18n';
 import type { InvitationView } from './viewModels';
 
-/** Says why a section's form was not saved. It stays on screen wherever the page is scrolled to. */
+/** Says why a claim or a vote was not saved. It stays on screen wherever the page is scrolled to. */
 export function ActionAlert({ refusedAction, pageUrl }: InvitationView): JSX.Element | null {
-  if (!refusedAction) return null;
+  if (!refusedAction || refusedAction.sectionId === 'board') return null;
   return (
     <div class="alert row pinned" role="alert">
       <div>{refusedAction.message}</div>
-      {!refusedAction.body && (
-        <a class="link" href={`${pageUrl}#${refusedAction.sectionId}`}>
-          {translate('guestPage:dismiss')}
-        </a>
-      )}
+      <a class="link" href={`${pageUrl}#${refusedAction.sectionId}`}>
+        {translate('guestPage:dismiss')}
+      </a>
     </div>
   );
 }

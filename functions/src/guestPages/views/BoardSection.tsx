@@ -1,14 +1,14 @@
 /** @jsxImportSource hono/jsx */
-import { randomUUID } from 'node:crypto';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { formatDateAtTime } from '@/domain/dateFormat';
 import { areToolsOpen } from '@/domain/eventStatus';
-import { LIMITS } from '@/domain/limits';
 import { getInitials } from '@/domain/personNames';
 import type { Post } from '@/domain/post';
 import { getContactHostUrl } from '@/functions/src/guestPages/guestUrls';
 import { formatPostCursor } from '@/functions/src/guestPages/readEventTools';
 import { translate } from '@/locales/i18n';
+import { FormAlert } from './FormFields';
+import { PostForm, type PostFormProps } from './PostForm';
 import type { InvitationView } from './viewModels';
 
 function PostItem({ post, timeZone }: { post: Post; timeZone: string }): JSX.Element {
@@ -24,7 +24,7 @@ function PostItem({ post, timeZone }: { post: Post; timeZone: string }): JSX.Ele
             <bdi>{authorName}</bdi>
           </b>{' '}
           {authorUserId && translate('guestPage:board.host')} ·{' '}
-          {formatDateAtTime(createdAt, timeZone, 'short')}
+          <time datetime={createdAt}>{formatDateAtTime(createdAt, timeZone, 'short')}</time>
         </small>
         <p>{body}</p>
       </div>
@@ -32,41 +32,32 @@ function PostItem({ post, timeZone }: { post: Post; timeZone: string }): JSX.Ele
   );
 }
 
-function PostForm({ event, guest, pageUrl, now, refusedAction }: InvitationView): JSX.Element {
-  const unsentBody = refusedAction?.body ?? '';
-  if (!areToolsOpen(event, now) || guest.isMuted) {
-    return (
-      <div id="post-form">
-        <small>
-          {translate(guest.isMuted ? 'guestPage:board.muted' : 'guestPage:board.closed')}
-        </small>
-        {unsentBody && <p class="prose">{unsentBody}</p>}
-        <a class="link" href={getContactHostUrl(event, unsentBody)}>
-          {translate('guestPage:board.writeToHost')}
-        </a>
-      </div>
-    );
-  }
+/** Replaces the form. A post that was refused is shown, and fills in an email to the host. */
+function ClosedBoard({ event, guest, refusedPost }: InvitationView & PostFormProps): JSX.Element {
   return (
-    <form id="post-form" class="field" method="post" action={`${pageUrl}/board#post-form`}>
-      <input type="hidden" name="requestId" value={randomUUID()} />
-      <label for="body">{translate('guestPage:board.label')}</label>
-      <textarea id="body" name="body" rows={3} dir="auto" required maxlength={LIMITS.postLength}>
-        {unsentBody}
-      </textarea>
-      <button class="button compact">{translate('guestPage:board.post')}</button>
-    </form>
+    <div id="post-form" class="panel">
+      <small>{translate(guest.isMuted ? 'guestPage:board.muted' : 'guestPage:board.closed')}</small>
+      <FormAlert message={refusedPost?.message} />
+      {refusedPost?.body && <p class="quote">{refusedPost.body}</p>}
+      <a class="link" href={getContactHostUrl(event, refusedPost?.body)}>
+        {translate('guestPage:board.writeToHost')}
+      </a>
+    </div>
   );
 }
 
 export function BoardSection(view: InvitationView): JSX.Element | null {
-  const { event, posts, hasEarlierPosts, hasLaterPosts, pageUrl, now, refusedAction } = view;
+  const { event, guest, posts, hasEarlierPosts, hasLaterPosts, pageUrl, now, refusedAction } = view;
   const [oldestPost] = posts;
-  if (!oldestPost && !areToolsOpen(event, now) && !refusedAction) return null;
+  const isEmpty = !oldestPost && !hasLaterPosts;
+  const isOpen = areToolsOpen(event, now);
+  const refusedPost = refusedAction?.sectionId === 'board' ? refusedAction : undefined;
+  if (isEmpty && !isOpen && !refusedPost) return null;
+  const canPost = isOpen && !guest.isMuted;
   return (
     <section id="board" class="tool">
       <h2>{translate('guestPage:board.heading')}</h2>
-      {!oldestPost && <small>{translate('guestPage:board.empty')}</small>}
+      {isEmpty && canPost && <small>{translate('guestPage:board.empty')}</small>}
       {oldestPost && hasEarlierPosts && (
         <a class="link" href={`${pageUrl}?before=${formatPostCursor(oldestPost)}#board`}>
           {translate('guestPage:board.earlier')}
@@ -82,7 +73,11 @@ export function BoardSection(view: InvitationView): JSX.Element | null {
           {translate('guestPage:board.latest')}
         </a>
       )}
-      <PostForm {...view} />
+      {canPost ? (
+        <PostForm pageUrl={pageUrl} refusedPost={refusedPost} />
+      ) : (
+        <ClosedBoard {...view} refusedPost={refusedPost} />
+      )}
     </section>
   );
 }

@@ -13,6 +13,8 @@ import { Document } from './Document';
 import { LinkPreviewTags } from './LinkPreviewTags';
 import { PageFooter } from './PageFooter';
 
+const LONG_SIGNATURE_LENGTH = 20;
+
 interface CardPageProps extends AddressedCard {
   design: DesignDocument;
   pageUrl: string;
@@ -40,7 +42,10 @@ export function CardPage(props: CardPageProps): JSX.Element {
         <div class="content letter">
           <h1>{letter.salutation}</h1>
           {letter.body && <p class="prose">{letter.body}</p>}
-          <p class="signature" dir="auto">
+          <p
+            class={card.senderName.length > LONG_SIGNATURE_LENGTH ? 'signature long' : 'signature'}
+            dir="auto"
+          >
             {card.senderName}
           </p>
           <div class="actions">

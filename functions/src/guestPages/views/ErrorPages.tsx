@@ -2,6 +2,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { translate } from '@/locales/i18n';
 import { MessagePage } from './MessagePage';
+import { PostForm, type PostFormProps } from './PostForm';
 import { ReplyForm } from './ReplyForm';
 import type { RefusedReply } from './viewModels';
 
@@ -47,6 +48,15 @@ export function UnsavedReplyPage({ pageUrl, refusedReply }: UnsavedReplyPageProp
   return (
     <MessagePage heading={translate('guestPage:serverError.heading')}>
       <ReplyForm {...refusedReply} pageUrl={pageUrl} guestName="" event={undefined} />
+    </MessagePage>
+  );
+}
+
+/** Keeps a refused post when the invitation cannot be read either. */
+export function UnsavedPostPage(props: PostFormProps): JSX.Element {
+  return (
+    <MessagePage heading={translate('guestPage:serverError.heading')}>
+      <PostForm {...props} />
     </MessagePage>
   );
 }

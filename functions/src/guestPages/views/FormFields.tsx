@@ -114,6 +114,7 @@ interface InputFieldProps extends FieldProps {
   autocomplete?: string;
   maxlength?: number;
   required?: boolean;
+  autofocus?: boolean;
   hint?: string;
 }
 
@@ -123,7 +124,7 @@ export function InputField({ label, hint, error, ...attributes }: InputFieldProp
     <div class="field">
       <label for={name}>{label}</label>
       <input id={name} dir="auto" {...attributes} {...getErrorAttributes(name, error)} />{' '}
-      {hint && <small>{hint}</small>} <FieldError name={name} error={error} />
+      <FieldError name={name} error={error} /> {hint && <small>{hint}</small>}
     </div>
   );
 }

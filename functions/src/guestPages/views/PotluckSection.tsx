@@ -31,18 +31,17 @@ function ClaimControls({ item, guest }: ItemProps): JSX.Element {
   const ownQuantity = getGuestQuantity(item, guest.id);
   const maxQuantity = getClaimableQuantity(item, guest.id);
   const describedBy = { 'aria-describedby': `name-${item.id}` };
-  if (maxQuantity === 1) {
-    return (
-      <button class="button compact" name="qty" value={ownQuantity ? '0' : '1'} {...describedBy}>
-        {translate(ownQuantity ? 'guestPage:potluck.release' : 'guestPage:potluck.bring')}
-      </button>
-    );
-  }
+  const toggleButton = (
+    <button class="button compact" name="qty" value={ownQuantity ? '0' : '1'} {...describedBy}>
+      {translate(ownQuantity ? 'guestPage:potluck.release' : 'guestPage:potluck.bring')}
+    </button>
+  );
+  if (maxQuantity === 1) return toggleButton;
+
   const quantities = Array.from({ length: maxQuantity }, (_, index) => index + 1);
   return (
-    <>
+    <span class="controls">
       <select name="qty" aria-label={translate('guestPage:potluck.quantity', { name: item.name })}>
-        {ownQuantity > 0 && <option value="0">{translate('guestPage:potluck.none')}</option>}
         {quantities.map((quantity) => (
           <option selected={quantity === ownQuantity}>{quantity}</option>
         ))}
@@ -50,7 +49,9 @@ function ClaimControls({ item, guest }: ItemProps): JSX.Element {
       <button class="button compact" {...describedBy}>
         {translate(ownQuantity ? 'guestPage:potluck.change' : 'guestPage:potluck.bring')}
       </button>
-    </>
+      {/* It must follow the select, because the last `qty` of a form overrides the others. */}
+      {ownQuantity > 0 && toggleButton}
+    </span>
   );
 }
 
@@ -83,18 +84,17 @@ function PotluckRow(props: ItemProps): JSX.Element {
   );
 }
 
+function getHintKey({ event, guest, now }: InvitationView): 'closed' | 'declined' | 'hint' {
+  if (!areToolsOpen(event, now)) return 'closed';
+  return guest.rsvp === 'no' ? 'declined' : 'hint';
+}
+
 export function PotluckSection(view: InvitationView): JSX.Element | null {
   if (view.potluckItems.length === 0) return null;
   return (
     <section id="potluck" class="tool">
       <h2>{translate('guestPage:potluck.heading')}</h2>
-      <small>
-        {translate(
-          areToolsOpen(view.event, view.now)
-            ? 'guestPage:potluck.hint'
-            : 'guestPage:potluck.closed',
-        )}
-      </small>
+      <small>{translate(`guestPage:potluck.${getHintKey(view)}`)}</small>
       {view.potluckItems.map((item) => (
         <PotluckRow {...view} item={item} />
       ))}

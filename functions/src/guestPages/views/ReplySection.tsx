@@ -1,9 +1,11 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { listAnswerLines } from '@/domain/answers';
 import { isAcceptingReplies } from '@/domain/eventStatus';
 import { formatReply, getGreetingOptions } from '@/domain/guestText';
 import { getInitialValues } from '@/domain/replyForm';
 import type { RsvpAnswer } from '@/domain/rsvp';
+import { getTimeZoneRegion } from '@/domain/timeZones';
 import { translate } from '@/locales/i18n';
 import { ClosedReplies } from './ClosedReplies';
 import type { IconName } from './Icon';
@@ -12,6 +14,27 @@ import { StatusPanel } from './StatusPanel';
 import type { InvitationView } from './viewModels';
 
 const ANSWER_ICONS: Record<RsvpAnswer, IconName> = { yes: 'check', maybe: 'question', no: 'cross' };
+
+function SavedAnswers({ event, guest }: InvitationView): JSX.Element | null {
+  const lines = listAnswerLines(
+    guest.answers,
+    event.replyOptions,
+    getTimeZoneRegion(event.timeZone),
+  ).filter(({ value }) => value);
+  if (guest.rsvp === 'no' || lines.length === 0) return null;
+  return (
+    <dl class="quote">
+      {lines.map(({ label, value }) => (
+        <>
+          <dt>{label}</dt>
+          <dd>
+            <bdi>{value}</bdi>
+          </dd>
+        </>
+      ))}
+    </dl>
+  );
+}
 
 function ReplyState(view: InvitationView): JSX.Element {
   const { event, guest, pageUrl, now, preselectedAnswer, refusedReply } = view;
@@ -35,6 +58,7 @@ function ReplyState(view: InvitationView): JSX.Element {
         reply: formatReply({ ...guest, rsvp }),
       })}
     >
+      <SavedAnswers {...view} />
       {guest.note && <p class="quote">{guest.note}</p>}
       {guest.isHostEntered && (
         <p class="quote">{translate('guestPage:confirmation.enteredByHost')}</p>

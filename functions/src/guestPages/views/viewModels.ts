@@ -19,6 +19,8 @@ export interface RefusedAction {
   message: string;
   /** The text of a post. */
   body: string;
+  /** A retry reuses it, in case the post was stored before the request failed. */
+  requestId?: string;
 }
 
 /** What every page of an event shows, whoever reads it. */
