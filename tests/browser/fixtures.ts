@@ -1,17 +1,14 @@
-import { test as baseTest, type Page } from '@playwright/test';
-// The server imports this lazily, and Playwright compiles only what is imported statically.
+import { test as baseTest } from '@playwright/test';
+// The server imports these lazily, and Playwright compiles only what is imported statically.
 import '@/functions/src/images/renderCard';
-import { createTestServer, type TestServer } from '@/tests/support/server/createTestServer';
+import '@/functions/src/images/renderKeepsake';
+import { createTestServer } from '@/tests/support/server/createTestServer';
 import { createInvitation } from '@/tests/support/server/guestPages';
+import type { EventContext } from './sampleData';
 
 export const CARD_IMAGE_URLS = '**/images/**';
 
-export interface Fixtures {
-  server: TestServer;
-  invitation: Awaited<ReturnType<typeof createInvitation>>;
-}
-
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<EventContext>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   server: async ({}, use) => {
     const server = await createTestServer();
@@ -28,11 +25,12 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
-export function getAnswer(page: Page, name: 'Yes' | 'Maybe' | 'No') {
-  return page.getByRole('radio', { name });
-}
-
-/** Taps a submit button and waits until the next page has loaded. */
-export async function submitForm(page: Page, name = 'Send reply') {
-  await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name }).tap()]);
+/** Declares the tests of `declareTests` twice: with JavaScript on and off. */
+export function describeScriptModes(declareTests: () => void) {
+  for (const javaScriptEnabled of [true, false]) {
+    test.describe(`with JavaScript ${javaScriptEnabled ? 'on' : 'off'}`, () => {
+      test.use({ javaScriptEnabled });
+      declareTests();
+    });
+  }
 }

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { postForm } from '@/tests/support/server/guestPages';
-import { submitForm, test } from './fixtures';
+import { test } from './fixtures';
+import { submitForm } from './pageActions';
 
 test.use({ javaScriptEnabled: false });
 

@@ -22,7 +22,7 @@ export async function listAxeViolations(page: Page) {
 
 export function listOverflowingElements(page: Page) {
   return page
-    .locator('html, form, .panel, .address')
+    .locator('html, section, form, .panel, .address, .option, .post')
     .evaluateAll((elements) =>
       elements
         .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth)

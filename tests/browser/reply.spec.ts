@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { TEST_NOW } from '@/tests/support/builders';
-import { postReply } from '@/tests/support/server/guestPages';
-import { getAnswer, submitForm, test } from './fixtures';
+import { createInvitation, postReply } from '@/tests/support/server/guestPages';
+import { describeScriptModes, test } from './fixtures';
+import { getAnswer, submitForm, submitJoinForm } from './pageActions';
+import { ALL_REPLY_OPTIONS, updateEventLink } from './sampleData';
 
 test.describe('replying', () => {
   test('a "yes" takes two taps', async ({ page, invitation }) => {
@@ -24,6 +26,15 @@ test.describe('replying', () => {
     expect(await invitation.readGuest()).toMatchObject({ rsvp: 'yes', adults: 2, kids: 1 });
   });
 
+  test('a child’s name counts that child', async ({ page, server }) => {
+    const { pageUrl } = await createInvitation(server, { replyOptions: ALL_REPLY_OPTIONS });
+    await page.goto(`${pageUrl}?rsvp=yes`);
+
+    await page.getByLabel('Children’s names').fill('Nico');
+
+    await expect(page.getByRole('textbox', { name: 'Children', exact: true })).toHaveValue('1');
+  });
+
   test('closing the sheet keeps the note', async ({ page, invitation }) => {
     await page.goto(`${invitation.pageUrl}?rsvp=yes`);
     await page.getByLabel('A note for Dana').fill('Back soon');
@@ -41,39 +52,68 @@ test.describe('replying', () => {
   });
 });
 
-for (const javaScriptEnabled of [true, false]) {
-  test.describe(`with JavaScript ${javaScriptEnabled ? 'on' : 'off'}`, () => {
-    test.use({ javaScriptEnabled });
+describeScriptModes(() => {
+  test('a typed reply is saved', async ({ page, invitation }) => {
+    await page.goto(invitation.pageUrl);
 
-    test('a typed reply is saved', async ({ page, invitation }) => {
-      await page.goto(invitation.pageUrl);
+    await getAnswer(page, 'Maybe').tap();
+    await page.getByRole('textbox', { name: 'Adults' }).fill('2');
+    await page.getByRole('textbox', { name: 'Children' }).fill('');
+    await page.getByLabel('A note for Dana').fill('Hello\nthere');
+    await submitForm(page);
 
-      await getAnswer(page, 'Maybe').tap();
-      await page.getByRole('textbox', { name: 'Adults' }).fill('2');
-      await page.getByRole('textbox', { name: 'Children' }).fill('');
-      await page.getByLabel('A note for Dana').fill('Hello\nthere');
-      await submitForm(page);
-
-      expect(await invitation.readGuest()).toMatchObject({
-        rsvp: 'maybe',
-        adults: 2,
-        kids: 0,
-        note: 'Hello\nthere',
-      });
-    });
-
-    test('a reply can be changed', async ({ page, invitation }) => {
-      await postReply(invitation.pageUrl, { adults: '3' });
-      await page.goto(`${invitation.pageUrl}#reply`);
-
-      await page.getByText('Change my reply').tap();
-      await getAnswer(page, 'No').tap();
-      await submitForm(page);
-
-      await expect(page.getByRole('status')).toContainText('Your reply: No');
+    expect(await invitation.readGuest()).toMatchObject({
+      rsvp: 'maybe',
+      adults: 2,
+      kids: 0,
+      note: 'Hello\nthere',
     });
   });
-}
+
+  test('a reply can be changed', async ({ page, invitation }) => {
+    await postReply(invitation.pageUrl, { adults: '3' });
+    await page.goto(`${invitation.pageUrl}#reply`);
+
+    await page.getByText('Change my reply').tap();
+    await getAnswer(page, 'No').tap();
+    await submitForm(page);
+
+    await expect(page.getByRole('status')).toContainText('Your reply: No');
+  });
+
+  test('the answers to the host’s questions are confirmed', async ({ page, server }) => {
+    const invitation = await createInvitation(server, { replyOptions: ALL_REPLY_OPTIONS });
+    await page.goto(`${invitation.pageUrl}?rsvp=yes`);
+
+    await page.getByRole('textbox', { name: 'Children', exact: true }).fill('1');
+    await page.getByLabel('Children’s names').fill('Nico');
+    await page.getByLabel('We have none').tap();
+    await page.getByRole('radio', { name: 'Dropping off' }).tap();
+    await page.getByLabel('A number to reach you').fill('(202) 555-0143');
+    await page.getByLabel('Pizza or pasta?').fill('Pasta');
+    await submitForm(page);
+
+    await expect(page.getByRole('definition')).toHaveText([
+      'Nico',
+      'None',
+      'Dropping off',
+      '(202) 555-0143',
+      'Pasta',
+    ]);
+  });
+
+  test('a reply through the event link leads to a personal page', async ({
+    page,
+    server,
+    invitation,
+  }) => {
+    await page.goto(await updateEventLink({ server, invitation }, 'open'));
+
+    await submitJoinForm(page, 'maya@example.com');
+
+    await expect(page.getByRole('heading', { name: 'See you there, Maya!' })).toBeInViewport();
+  });
+});
 
 test.describe('the envelope', () => {
   const getCard = (page: Page) => page.locator('picture');
