@@ -7,8 +7,24 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
+    // An ID token stays valid for an hour after its account is deleted.
+    function isActive() {
+      return request.auth != null
+        && get(/databases/$(database)/documents/users/$(request.auth.uid)).data.deletion == null;
+    }
+
+    function hasEmail(email) {
+      return isActive()
+        && request.auth.token.get('email_verified', false) == true
+        && request.auth.token.email == email;
+    }
+
     function isMember(event) {
-      return request.auth != null && request.auth.uid in event.data.memberIds;
+      return isActive() && request.auth.uid in event.data.memberIds;
+    }
+
+    function isSender(card) {
+      return isActive() && request.auth.uid == card.data.senderId;
     }
 
     function getEvent(eventId) {
@@ -26,23 +42,41 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['displayName'])
-        && isDisplayName(request.resource.data.displayName);
+        && resource.data.deletion == null
+        && changesOnly(['displayName', 'receivesDigest', 'boardReadTimes', 'favoriteDesignIds'])
+        && isDisplayName(request.resource.data.displayName)
+        && request.resource.data.receivesDigest is bool
+        && request.resource.data.boardReadTimes is map
+        && request.resource.data.favoriteDesignIds is list
+        && request.resource.data.favoriteDesignIds.size() <= 500;
+
+      match /notifications/{notificationId} {
+        allow read: if isUser(userId) && isActive();
+      }
     }
 
     match /ads/{adId} {
       allow read: if request.auth != null;
     }
 
+    match /coHostInvitations/{invitationId} {
+      allow read: if hasEmail(resource.data.email);
+    }
+
+    match /cards/{cardId} {
+      allow read: if isSender(resource);
+
+      match /recipients/{recipientId} {
+        allow read: if isSender(get(/databases/$(database)/documents/cards/$(cardId)));
+      }
+    }
+
     match /events/{eventId} {
       allow read: if isMember(resource);
 
-      match /guests/{guestId} {
-        allow read: if isMember(getEvent(eventId));
-      }
-
-      match /summaries/{summaryId} {
-        allow read: if isMember(getEvent(eventId));
+      match /{collectionName}/{documentId} {
+        allow read: if isMember(getEvent(eventId))
+          && collectionName in ['guests', 'summaries', 'coHosts', 'potluckItems', 'polls', 'posts'];
       }
     }
   }

@@ -1,11 +1,12 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { MINUTE_MS } from '@/domain/primitives';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { createLocalDependencies } from './functions/localDependencies';
 import { seedEmulators } from './seed/seed';
 import { runMain } from './stack/prerequisites';
-import { getCurrentStack, getInboxUrl, LOOPBACK_HOST, type Stack } from './stack/stack';
+import { getCurrentStack, getInboxUrl, type Stack } from './stack/stack';
+import { startExpo } from './stack/startExpo';
+
+const SCHEDULER_INTERVAL_MS = 15_000;
 
 function printAddresses(stack: Stack): void {
   const { host, ports } = stack;
@@ -29,23 +30,10 @@ runMain(async () => {
     Promise.resolve(runScheduledTasks.run({ scheduleTime: dependencies.getNow() })).catch(
       console.error,
     );
-  }, MINUTE_MS);
+  }, SCHEDULER_INTERVAL_MS);
 
   printAddresses(stack);
-  const hostFlag = stack.host === LOOPBACK_HOST ? '--localhost' : '--lan';
-  const expo = spawn(
-    'expo',
-    ['start', 'dev', '--go', hostFlag, '--port', String(stack.ports.expo)],
-    {
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        NODE_OPTIONS: '--dns-result-order=ipv4first',
-      },
-      stdio: 'inherit',
-    },
-  );
+  const expo = startExpo(stack);
   await once(expo, 'exit');
   return expo.exitCode ?? 0;
 });

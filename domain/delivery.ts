@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { translate } from '@/locales/i18n';
 
 const DELIVERY_FAILURE_REASONS = [
   'badMailbox',
@@ -12,9 +13,9 @@ const DELIVERY_FAILURE_REASONS = [
 ] as const;
 export type DeliveryFailureReason = (typeof DELIVERY_FAILURE_REASONS)[number];
 
-/** `sent` means that the relay accepted the message. */
+/** `sent` means that the relay accepted the message. An `unsent` guest has had no invitation. */
 export const deliveryStateSchema = z.object({
-  status: z.enum(['queued', 'sent', 'failed', 'bounced']),
+  status: z.enum(['unsent', 'queued', 'sent', 'failed', 'bounced']),
   failureReason: z.enum(DELIVERY_FAILURE_REASONS).nullable(),
 });
 export type DeliveryState = z.infer<typeof deliveryStateSchema>;
@@ -37,4 +38,8 @@ export function getDeliveryProgress(deliveries: DeliveryState[]): DeliveryProgre
     undeliveredCount: deliveries.filter(isUndelivered).length,
     totalCount: deliveries.length,
   };
+}
+
+export function formatDeliveryFailure({ failureReason }: DeliveryState): string {
+  return failureReason ? translate(`guests:failures.${failureReason}`) : '';
 }

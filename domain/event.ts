@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import { wordingSchema } from './cardText';
 import { designIdSchema } from './design';
+import { eventChangeSchema } from './eventChanges';
 import { scheduleSchema } from './eventSchedule';
 import { LIMITS } from './limits';
 import { photoSchema } from './photo';
 import { idSchema, instantSchema } from './primitives';
-import { recipientSchema } from './recipient';
+import { replyOptionsSchema } from './replyOptions';
+import { storedDraftSchema, storedItemSchema } from './storedItem';
 
 /** Everything that a host writes. In a draft, any text may still be empty. */
 export const eventContentSchema = scheduleSchema.extend({
+  kind: z.enum(['invitation', 'saveTheDate']),
   designId: designIdSchema,
   title: z.string().max(LIMITS.titleLength),
   hostName: z.string().max(LIMITS.nameLength),
@@ -18,31 +21,20 @@ export const eventContentSchema = scheduleSchema.extend({
   wording: wordingSchema,
   /** It is kept, but not shown, while the design has no photo slot. */
   photo: photoSchema.nullable(),
+  replyOptions: replyOptionsSchema,
   /** Added to the invitation email and text. */
   note: z.string().max(LIMITS.sendNoteLength),
 });
 export type EventContent = z.infer<typeof eventContentSchema>;
 
 const storedEventSchema = eventContentSchema.extend({
-  id: idSchema,
+  ...storedItemSchema.shape,
   ownerId: idSchema,
   /** The users who can read the event. */
   memberIds: z.array(idSchema),
-  /** Rises by one with every change. */
-  version: z.int(),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
 });
 
-/** Identifies one state of one phone's copy of a draft. */
-export const draftRevisionSchema = z.object({ copyId: idSchema, editCount: z.int().min(0) });
-
-const draftEventSchema = storedEventSchema.extend({
-  status: z.literal('draft'),
-  /** They become `guests` documents when the event is sent. */
-  draftGuests: z.array(recipientSchema),
-  draftRevision: draftRevisionSchema,
-});
+const draftEventSchema = storedEventSchema.extend(storedDraftSchema.shape);
 export type DraftEvent = z.infer<typeof draftEventSchema>;
 
 const publishedEventSchema = storedEventSchema.extend({
@@ -53,6 +45,16 @@ const publishedEventSchema = storedEventSchema.extend({
   pastAt: instantSchema,
   /** Where guests' email replies go. */
   hostEmail: z.string(),
+  /** The latest change to each field that the guest page points out. */
+  changes: z.array(eventChangeSchema.extend({ changedAt: instantSchema })),
+  cancellationNote: z.string(),
+  /** The link through which anyone can reply. Null until a host has turned it on. */
+  shareLink: z.object({ url: z.string(), isOpen: z.boolean() }).nullable(),
+  /** When each automatic reminder is due. Null if it is off, too late or already sent. */
+  reminderTimes: z.object({
+    pending: instantSchema.nullable(),
+    attending: instantSchema.nullable(),
+  }),
 });
 
 /** An event whose invitations have been sent. */

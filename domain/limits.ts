@@ -13,6 +13,30 @@ export const LIMITS = {
   guestsPerEvent: 500,
   /** Applies to adults and to kids separately. */
   headcountPerReply: 20,
+  /** A follow-up's note, or a cancellation's. */
+  hostMessageLength: 300,
+  potluckItemsPerEvent: 50,
+  potluckNameLength: 60,
+  potluckQuantity: 99,
+  pollsPerEvent: 10,
+  pollQuestionLength: 120,
+  pollOptionLength: 60,
+  minPollOptions: 2,
+  maxPollOptions: 6,
+  postLength: 500,
+  cardMessageLength: 500,
+  recipientsPerCard: 50,
+  favorites: 500,
+  /** A pasted guest list, or a CSV file. */
+  importLength: 1_000_000,
+  questionsPerEvent: 3,
+  questionLength: 100,
+  /** Children's names, allergies, or the answer to a host's question. */
+  answerLength: 200,
+  giftLinksPerEvent: 3,
+  urlLength: 500,
+  giftNoteLength: 100,
+  thankYouLineLength: 200,
 } as const;
 
 export const SIGN_IN_CODE = {

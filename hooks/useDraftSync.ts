@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { hasLocalChanges, type Draft } from '@/domain/draft';
 import { MINUTE_MS } from '@/domain/primitives';
-import { useEvents } from './useEvents';
 import { useIsOnline } from './useIsOnline';
+import { useLiveItems } from './useItems';
 import { useSession } from './useSession';
 
 const DEBOUNCE_MS = 1500;
@@ -18,23 +18,17 @@ function needsUpload(draft: Draft): boolean {
 
 /** Uploads local changes whenever the phone is online, and takes over changes made elsewhere. */
 export function useDraftSync(): void {
-  const { draftStore, photoStore, uploadDraft } = useSession();
+  const { draftStore, uploadDraft } = useSession();
   const isOnline = useIsOnline();
-  const { data: events, isLive } = useEvents();
+  const items = useLiveItems();
   const changedDrafts = useStore(
     draftStore,
     useShallow(({ drafts }) => drafts.filter(needsUpload)),
   );
 
   useEffect(() => {
-    if (!events || !isLive) return;
-    draftStore.getState().reconcileWith(events);
-    const contents = [...events, ...draftStore.getState().drafts.map(({ content }) => content)];
-    photoStore
-      .getState()
-      .removeUnusedPhotos(contents.flatMap(({ photo }) => photo?.key ?? []))
-      .catch((error: unknown) => console.warn('Unused photos were not removed', error));
-  }, [draftStore, photoStore, events, isLive]);
+    if (items) draftStore.getState().reconcileWith(items);
+  }, [draftStore, items]);
 
   useEffect(() => {
     if (!isOnline || changedDrafts.length === 0) return;

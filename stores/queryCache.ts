@@ -18,6 +18,8 @@ export interface QueryCache {
   /** All watchers of a cache key share one subscription. A new watcher restarts a failed one. */
   watchQuery: (query: Query<unknown>) => Unsubscribe;
   retryQuery: (query: Query<unknown>) => void;
+  /** Removes snapshots from memory and from storage. */
+  removeSnapshots: (isObsolete: (cacheKey: string) => boolean) => Promise<void>;
 }
 
 export function createQueryCache(storage: Storage): QueryCache {
@@ -28,19 +30,20 @@ export function createQueryCache(storage: Storage): QueryCache {
     store.setState((entries) => ({ [cacheKey]: { ...entries[cacheKey], ...changes } }));
   }
 
-  function saveSnapshot(cacheKey: string, data: unknown): void {
+  function saveSnapshot({ cacheKey, isMemoryOnly }: Query<unknown>, data: unknown): void {
     const snapshot = { data, receivedAt: getCurrentInstant() };
     const isChanged = store.getState()[cacheKey]?.snapshot?.data !== data;
     updateEntry(cacheKey, { snapshot, connection: 'live' });
-    if (!isChanged) return;
+    if (!isChanged || isMemoryOnly) return;
     storage.write(SNAPSHOT_KEY_PREFIX + cacheKey, snapshot).catch((error: unknown) => {
       console.warn(`The snapshot of cacheKey "${cacheKey}" was not stored`, error);
     });
   }
 
-  function subscribeToQuery({ cacheKey, subscribe }: Query<unknown>): Unsubscribe {
-    const unsubscribe = subscribe({
-      onData: (data) => saveSnapshot(cacheKey, data),
+  function subscribeToQuery(query: Query<unknown>): Unsubscribe {
+    const { cacheKey } = query;
+    const unsubscribe = query.subscribe({
+      onData: (data) => saveSnapshot(query, data),
       onDisconnect: () => updateEntry(cacheKey, { connection: 'offline' }),
       onError: () => updateEntry(cacheKey, { connection: 'failed' }),
     });
@@ -69,6 +72,15 @@ export function createQueryCache(storage: Storage): QueryCache {
         z.object({ data: schema, receivedAt: instantSchema }),
       );
       if (isUnread()) updateEntry(cacheKey, { snapshot });
+    },
+
+    async removeSnapshots(isObsolete) {
+      for (const cacheKey of Object.keys(store.getState()).filter(isObsolete))
+        updateEntry(cacheKey, { snapshot: null });
+      const keys = await storage.listKeys(SNAPSHOT_KEY_PREFIX);
+      await Promise.all(
+        keys.filter((key) => isObsolete(key.slice(SNAPSHOT_KEY_PREFIX.length))).map(storage.remove),
+      );
     },
 
     watchQuery(query) {

@@ -1,6 +1,7 @@
-import { createStorage } from '@/services/device/storage';
+import { createStorage, type Storage } from '@/services/device/storage';
 import { createPhotoClient } from '@/services/photos/photoClient';
 import type { CallFunction, Services } from '@/services/services';
+import { loadArrivalStore, type ArrivalStore } from './arrivalStore';
 import { loadDraftStore } from './draftPersistence';
 import type { DraftStore } from './draftStore';
 import { createDraftUploader, type UploadDraft } from './draftUploader';
@@ -12,12 +13,26 @@ import { evictOldSnapshots } from './snapshotEviction';
 /** The state that belongs to one signed-in user. */
 export interface Session {
   userId: string;
+  arrivalStore: ArrivalStore;
   draftStore: DraftStore;
   uploadDraft: UploadDraft;
   photoStore: PhotoStore;
   purchaseStore: PurchaseStore;
   queryCache: QueryCache;
   clearStorage: () => Promise<void>;
+}
+
+function createUserStorage(userId: string): Storage {
+  return createStorage(`users/${userId}`);
+}
+
+/** Removes the user's drafts, cached data and photos. `storage` then ignores further writes. */
+export async function clearUserStorage(
+  userId: string,
+  services: Services,
+  storage = createUserStorage(userId),
+): Promise<void> {
+  await Promise.all([storage.destroy(), services.openPhotoFiles(userId).removeAll()]);
 }
 
 /** After `signal` aborts, the session starts no request, which would be made as the next user. */
@@ -31,7 +46,7 @@ export async function loadSession(
       ? Promise.reject(new Error(`The session ended before the call to "${name}"`))
       : services.callFunction(name, request);
 
-  const storage = createStorage(`users/${userId}`);
+  const storage = createUserStorage(userId);
   const draftStore = await loadDraftStore(storage);
   evictOldSnapshots(storage).catch((error: unknown) =>
     console.warn('Snapshots were not evicted', error),
@@ -43,13 +58,12 @@ export async function loadSession(
 
   return {
     userId,
+    arrivalStore: await loadArrivalStore(storage, callFunction),
     draftStore,
     uploadDraft: createDraftUploader(draftStore, callFunction, photoStore.getState().uploadPhoto),
     photoStore,
     purchaseStore: createPurchaseStore(userId, services.billing, callFunction),
     queryCache: createQueryCache(storage),
-    async clearStorage() {
-      await Promise.all([storage.destroy(), photoFiles.removeAll()]);
-    },
+    clearStorage: () => clearUserStorage(userId, services, storage),
   };
 }

@@ -4,8 +4,12 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { DesignCategory } from '@/domain/designCategories';
+import type { RecipientSource } from '@/components/guests/RecipientSheets';
+import type { CatalogueFilter } from '@/domain/catalogueFilter';
+import type { DesignCategory, DesignCollection, DesignKind } from '@/domain/designCategories';
+import type { ContentChanges } from '@/domain/item';
 import type { PaidFeature } from '@/domain/plans';
+import type { Recipient } from '@/domain/recipient';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -15,21 +19,48 @@ export type AuthRoutes = {
 export type TabRoutes = {
   Events: undefined;
   Cards: undefined;
-  Catalogue: { category: DesignCategory } | undefined;
+  Catalogue: Partial<CatalogueFilter> | undefined;
   Account: undefined;
 };
 
+/** What a chosen design is for, if not an empty draft. */
+export type DesignTarget =
+  // It replaces the design in an open editor of the draft, event or card `targetId`.
+  | { editor: 'InvitationEditor' | 'CardEditor' | 'EditEvent' | 'EditCard'; targetId: string }
+  // It starts a draft that has these values.
+  | { editor: null; content: ContentChanges; guests: Recipient[] };
+
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** With `draftId`, the design replaces that draft's design instead of starting a new draft. */
-  DesignPreview: { designId: string; draftId?: string };
-  ChangeDesign: { draftId: string };
+  DesignPreview: { designId: string; target?: DesignTarget };
+  ChooseDesign: { kind: DesignKind; category?: DesignCategory; target: DesignTarget };
+  Collection: { filter: CatalogueFilter & { collection: DesignCollection }; target?: DesignTarget };
+  Characters: { kind: DesignKind; target?: DesignTarget };
+  Character: { name: string; kind: DesignKind; target?: DesignTarget };
+  CardEditor: { draftId: string };
+  CardSend: { draftId: string };
+  CardDetails: { cardId: string };
+  /** `designId` is a replacement that is not saved yet. */
+  EditCard: { cardId: string; designId?: string };
+  RescheduleCard: { cardId: string };
+  DeleteAccount: undefined;
   InvitationEditor: { draftId: string; showsErrors?: boolean };
   DraftGuests: { draftId: string };
-  ImportContacts: { draftId: string };
+
   Send: { draftId: string };
   EventDashboard: { eventId: string };
   GuestList: { eventId: string };
+  AddGuests: { eventId: string; source: RecipientSource };
+  /** `designId` is a replacement that is not saved yet. */
+  EditEvent: { eventId: string; designId?: string };
+  Potluck: { eventId: string };
+  Polls: { eventId: string };
+  Board: { eventId: string };
+  CoHosts: { eventId: string };
+  ShareLink: { eventId: string };
+  PartyDay: { eventId: string };
+  ThankYous: { eventId: string };
+  ThankYouLines: { draftId: string };
   Paywall: { feature: PaidFeature } | undefined;
 };
 
@@ -46,3 +77,7 @@ export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   MainScreenProps<'Tabs'>
 >;
+
+export function getEditorRoute(kind: DesignKind): 'CardEditor' | 'InvitationEditor' {
+  return kind === 'card' ? 'CardEditor' : 'InvitationEditor';
+}

@@ -1,6 +1,7 @@
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReplyOptionsField } from '@/components/replies/ReplyOptionsField';
 import { FieldGroup, FieldRow } from '@/components/ui/FieldGroup';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { TextField as CardField } from '@/domain/cardText';
@@ -29,6 +30,7 @@ export function InvitationForm({
 }: InvitationFormProps): ReactElement {
   const { t } = useTranslation('editor');
   const scheduleProps = { schedule: content, errors, now, onChange };
+  const isSaveTheDate = content.kind === 'saveTheDate';
 
   function getTextProps(
     name: 'title' | 'location' | 'hostName' | 'details',
@@ -36,7 +38,8 @@ export function InvitationForm({
   ): TextFieldProps {
     return {
       label: t(`fields.${name}.label`),
-      placeholder: t(`fields.${name}.placeholder`),
+      placeholder:
+        isSaveTheDate && name === 'location' ? t('optional') : t(`fields.${name}.placeholder`),
       value: content[name],
       error: errors[name],
       onChangeText: (text) => onChange({ [name]: text }),
@@ -49,8 +52,8 @@ export function InvitationForm({
     <FieldGroup>
       <TextField {...getTextProps('title', 'title')} maxLength={LIMITS.titleLength} />
       <FieldRow>
-        <EventDateField {...scheduleProps} />
-        <TimeField {...scheduleProps} />
+        <EventDateField {...scheduleProps} isTimeOptional={isSaveTheDate} />
+        <TimeField {...scheduleProps} isTimeOptional={isSaveTheDate} />
       </FieldRow>
       <TextField
         {...getTextProps('location', 'location')}
@@ -65,9 +68,15 @@ export function InvitationForm({
           maxLength={LIMITS.nameLength}
           autoCapitalize="words"
         />
-        <DeadlineField {...scheduleProps} />
+        {!isSaveTheDate && <DeadlineField {...scheduleProps} />}
       </FieldRow>
       <TextField {...getTextProps('details', null)} maxLength={LIMITS.detailsLength} multiline />
+      {!isSaveTheDate && (
+        <ReplyOptionsField
+          content={content}
+          onChange={(replyOptions) => onChange({ replyOptions })}
+        />
+      )}
     </FieldGroup>
   );
 }

@@ -1,6 +1,11 @@
+import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
+import UsersIcon from 'lucide-react-native/icons/users-round';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ItemCard } from '@/components/designs/ItemCard';
 import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
+import { Badge } from '@/components/ui/Badge';
 import { Pressable } from '@/components/ui/Pressable';
 import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
@@ -10,17 +15,17 @@ import { formatZonedDate } from '@/domain/dateFormat';
 import type { DesignTemplate } from '@/domain/design';
 import type { PublishedEvent } from '@/domain/event';
 import { getCurrentStatus } from '@/domain/eventStatus';
-import { joinLines } from '@/domain/invitationText';
+import { joinLines } from '@/domain/joinLines';
 import type { Instant } from '@/domain/primitives';
 import type { RsvpSummary } from '@/domain/rsvpSummary';
-import { InvitationCard } from './InvitationCard';
-import { CompactRsvpSummary, formatStatusCounts } from './RsvpSummaryView';
+import { CompactRsvpSummary, describeSummary, SaveTheDateSummary } from './RsvpSummaryView';
 
 export interface EventItemProps {
   event: PublishedEvent;
   template: DesignTemplate | undefined;
   summary: RsvpSummary | undefined;
   now: Instant;
+  isCoHost: boolean;
   onPress: () => void;
 }
 
@@ -42,7 +47,17 @@ export function EventRowFrame({
   );
 }
 
-export function EventRow({ event, template, summary, now, onPress }: EventItemProps): ReactElement {
+export function EventRow({
+  event,
+  template,
+  summary,
+  now,
+  isCoHost,
+  onPress,
+}: EventItemProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const isCancelled = event.status === 'cancelled';
+  const Summary = event.kind === 'saveTheDate' ? SaveTheDateSummary : CompactRsvpSummary;
   const title = joinLines(event.title);
   const date = formatZonedDate(
     event.startsAt,
@@ -51,12 +66,14 @@ export function EventRow({ event, template, summary, now, onPress }: EventItemPr
   );
   return (
     <Pressable
-      aria-label={[title, date, ...formatStatusCounts(summary)].join(', ')}
+      aria-label={[
+        title,
+        date,
+        ...(isCancelled ? [t('status.cancelled')] : describeSummary(event, summary)),
+      ].join(', ')}
       onPress={onPress}
     >
-      <EventRowFrame
-        card={<InvitationCard content={event} template={template} shadow="thumbnail" />}
-      >
+      <EventRowFrame card={<ItemCard content={event} template={template} shadow="thumbnail" />}>
         <Row gap="sm">
           <Column fill>
             <Text variant="headline" numberOfLines={2}>
@@ -67,7 +84,15 @@ export function EventRow({ event, template, summary, now, onPress }: EventItemPr
             {date}
           </Text>
         </Row>
-        <CompactRsvpSummary summary={summary} />
+        {!isCancelled && <Summary summary={summary} />}
+        {(isCancelled || isCoHost) && (
+          <Row gap="xs">
+            {isCancelled && (
+              <Badge label={t('status.cancelled')} tone="error" icon={CalendarXIcon} />
+            )}
+            {isCoHost && <Badge label={t('coHost')} tone="turquoise" icon={UsersIcon} />}
+          </Row>
+        )}
       </EventRowFrame>
     </Pressable>
   );

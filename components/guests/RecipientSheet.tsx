@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import CheckIcon from 'lucide-react-native/icons/check';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
@@ -8,21 +8,25 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { formatPhone } from '@/domain/contactChannels';
-import type { Recipient } from '@/domain/recipient';
 import {
-  createRecipientFormSchema,
+  getDisplayName,
   type NewRecipient,
-  type RecipientFormValues,
-} from '@/domain/recipientForm';
+  type Recipient,
+  type RecipientRole,
+} from '@/domain/recipient';
+import { createRecipientFormSchema, type RecipientFormValues } from '@/domain/recipientForm';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { RecipientFields } from './RecipientFields';
 
 interface RecipientSheetProps {
+  role: RecipientRole;
   /** Omitted to add a recipient. */
   recipient?: Recipient;
+  /** Shown below the fields. */
+  notice?: ReactNode;
   /** Returns the reason if the recipient was not saved. */
-  onSave: (values: NewRecipient) => string | null;
-  onRemove: (recipient: Recipient) => void;
+  onSave: (values: NewRecipient) => string | null | Promise<string | null>;
+  onRemove?: () => void;
   onClose: () => void;
 }
 
@@ -39,7 +43,9 @@ function toFormValues(
 }
 
 export function RecipientSheet({
+  role,
   recipient,
+  notice,
   onSave,
   onRemove,
   onClose,
@@ -49,48 +55,46 @@ export function RecipientSheet({
   const [refusal, setRefusal] = useState<string | null>(null);
   const [addedName, setAddedName] = useState('');
   const { control, formState, handleSubmit, reset } = useForm({
-    resolver: zodResolver(createRecipientFormSchema(region)),
+    resolver: zodResolver(
+      createRecipientFormSchema(region, { isNameOptional: role === 'recipient' }),
+    ),
     defaultValues: toFormValues(recipient, region),
   });
 
   function submitForm(onSaved: (values: NewRecipient) => void): void {
-    void handleSubmit((values) => {
-      const reason = onSave(values);
+    void handleSubmit(async (values) => {
+      const reason = await onSave(values);
       setRefusal(reason);
       if (!reason) onSaved(values);
     })();
   }
 
-  function startNextRecipient({ name }: NewRecipient): void {
-    setAddedName(name);
+  function startNextRecipient(added: NewRecipient): void {
+    setAddedName(getDisplayName(added, region));
     reset();
   }
 
   const actions = (
     <ButtonRow>
-      {recipient ? (
-        <Button
-          label={t('remove')}
-          variant="destructive"
-          onPress={() => {
-            onClose();
-            onRemove(recipient);
-          }}
-        />
-      ) : (
+      {onRemove && <Button label={t('remove')} variant="destructive" onPress={onRemove} />}
+      {!recipient && (
         <Button
           label={t('form.saveAndAddAnother')}
           variant="tinted"
           onPress={() => submitForm(startNextRecipient)}
         />
       )}
-      <Button label={t('form.save')} onPress={() => submitForm(onClose)} />
+      <Button
+        label={t(`form.${role}.save`)}
+        isLoading={formState.isSubmitting}
+        onPress={() => submitForm(onClose)}
+      />
     </ButtonRow>
   );
 
   return (
     <FormSheet
-      title={t(recipient ? 'form.editTitle' : 'form.addTitle')}
+      title={t(`form.${role}.${recipient ? 'editTitle' : 'addTitle'}`)}
       hasChanges={formState.isDirty}
       actions={actions}
       onClose={onClose}
@@ -101,10 +105,12 @@ export function RecipientSheet({
       )}
       <RecipientFields
         key={addedName}
+        role={role}
         control={control}
         autoFocus={!recipient}
         onSubmit={() => submitForm(onClose)}
       />
+      {notice}
     </FormSheet>
   );
 }

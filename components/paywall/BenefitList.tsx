@@ -1,6 +1,9 @@
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
+import ChartBarBigIcon from 'lucide-react-native/icons/chart-bar-big';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MegaphoneOffIcon from 'lucide-react-native/icons/megaphone-off';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +17,9 @@ import { PAID_FEATURES, type PaidFeature } from '@/domain/plans';
 const FEATURE_ICONS = {
   premiumDesigns: { icon: SparklesIcon, tone: 'lilac' },
   photos: { icon: ImageIcon, tone: 'coral' },
+  coHosts: { icon: UserPlusIcon, tone: 'turquoise' },
+  polls: { icon: ChartBarBigIcon, tone: 'yellow' },
+  cardScheduling: { icon: CalendarClockIcon, tone: 'lilac' },
   noAds: { icon: MegaphoneOffIcon, tone: 'orange' },
   moreRecipients: { icon: UsersIcon, tone: 'turquoise' },
 } as const;
@@ -26,7 +32,10 @@ export function BenefitList({
   const { t } = useTranslation('paywall');
   const features = [
     leadingFeature,
-    ...PAID_FEATURES.filter((feature) => feature !== leadingFeature),
+    // The plans' rows state their recipient limits.
+    ...PAID_FEATURES.filter(
+      (feature) => feature !== leadingFeature && feature !== 'moreRecipients',
+    ),
   ];
   return (
     <Row gap="sm" style={styles.list}>

@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/brand/Wren';
 import { EnvelopeScene } from '@/components/designs/EnvelopeScene';
-import { InvitationCard } from '@/components/events/InvitationCard';
+import { ItemCard } from '@/components/designs/ItemCard';
 import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import type { DesignTemplate } from '@/domain/design';
+import {
+  createInvitationMessage,
+  formatMessageSubject,
+  formatSenderName,
+} from '@/domain/eventMessage';
 import type { SendableContent } from '@/domain/eventValidation';
-import { formatInvitationSubject, formatSenderName } from '@/domain/invitationText';
 
 export interface PreviewProps {
   content: SendableContent;
@@ -25,21 +29,21 @@ export function EmailPreview({ content, template }: PreviewProps): ReactElement 
         <AppIcon size={36} />
         <Column fill>
           <Text variant="label" numberOfLines={2}>
-            {formatInvitationSubject(content)}
+            {formatMessageSubject(content, createInvitationMessage(content))}
           </Text>
           <Text variant="footnote" color="textMuted" numberOfLines={1}>
-            {t('preview.from', { sender: formatSenderName(content) })}
+            {t('preview.from', { sender: formatSenderName(content.hostName) })}
           </Text>
         </Column>
       </Row>
       {template && (
         <Column gap="md" style={[styles.body, { backgroundColor: template.colors.tint }]}>
           <EnvelopeScene colors={template.colors} style={styles.scene}>
-            <InvitationCard content={content} template={template} />
+            <ItemCard content={content} template={template} />
           </EnvelopeScene>
           <View style={[styles.link, { backgroundColor: template.colors.envelope }]}>
             <Text variant="footnote" weight="semiBold" color="onHero">
-              {t('preview.link')}
+              {t(`preview.link.${content.kind}`)}
             </Text>
           </View>
         </Column>

@@ -6,19 +6,19 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
-import { formatInvitationSms } from '@/domain/invitationText';
+import { createInvitationMessage, formatMessageSms } from '@/domain/eventMessage';
 import { useTheme } from '@/hooks/useTheme';
 import type { PreviewProps } from './EmailPreview';
 
 export function SmsPreview({ content, template }: PreviewProps): ReactElement {
   const { t } = useTranslation(['send', 'guestPage']);
   const { colors } = useTheme();
-  const linkTitle = t('guestPage:linkPreview.title');
+  const linkTitle = t(`guestPage:linkPreview.${content.kind}`);
 
   return (
     <Surface style={styles.thread}>
       <View style={[styles.bubble, { backgroundColor: colors.fill }]}>
-        <Text variant="subhead">{formatInvitationSms(content)}</Text>
+        <Text variant="subhead">{formatMessageSms(content, createInvitationMessage(content))}</Text>
       </View>
       {template && (
         <Row gap="lg" style={[styles.bubble, { backgroundColor: template.colors.tint }]}>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ActionState } from '@/hooks/useAction';
+import { SubmitButton } from './ActionControls';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -8,6 +10,9 @@ interface ConfirmationSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
+  /** The request that `onConfirm` starts, if it needs the server. */
+  action?: ActionState;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -17,14 +22,17 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
+  action,
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
+  const confirmProps = { label: confirmLabel, variant: 'destructive', onPress: onConfirm } as const;
   const actions = (
     <>
-      <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
-      <Button label={t('cancel')} variant="text" onPress={onCancel} />
+      {action ? <SubmitButton {...confirmProps} action={action} /> : <Button {...confirmProps} />}
+      <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
     </>
   );
   return (

@@ -1,3 +1,4 @@
+import './preview.css';
 import { useFaults } from '@/dev/client/faults';
 import { systemService } from '@/services/device/systemService';
 import type { ConnectivityService, DeviceServices } from '@/services/services';
@@ -5,6 +6,7 @@ import { previewContacts } from './previewContacts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { openPreviewPhotoFiles } from './previewPhotoFiles';
 import { previewPhotoLibrary } from './previewPhotoLibrary';
+import { previewSharing } from './previewSharing';
 
 const browserConnectivity: ConnectivityService = {
   subscribe(listener) {
@@ -31,5 +33,6 @@ export const previewServices: DeviceServices = {
   dateTimePicker: { presentation: 'inline', Picker: PreviewDateTimePicker },
   photoLibrary: previewPhotoLibrary,
   openPhotoFiles: openPreviewPhotoFiles,
+  sharing: previewSharing,
   system: { ...systemService, openSettings, setColorScheme: () => undefined },
 };

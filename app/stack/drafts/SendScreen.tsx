@@ -2,18 +2,21 @@ import SendIcon from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainScreenProps } from '@/app/navigation/routes';
+import { AllowanceBanner } from '@/app/stack/AllowanceBanner';
 import { DraftSteps } from '@/components/events/DraftSteps';
+import { ReminderSwitches } from '@/components/replies/ReminderSwitches';
 import { ChannelCounts } from '@/components/send/ChannelCounts';
 import { MessagePreview } from '@/components/send/MessagePreview';
+import { NoteField } from '@/components/send/NoteField';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner, OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FieldGroup } from '@/components/ui/FieldGroup';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/layout';
 import type { Draft } from '@/domain/draft';
+import type { EventContent } from '@/domain/event';
 import { createSendableContentSchema } from '@/domain/eventValidation';
 import { LIMITS } from '@/domain/limits';
 import { countByChannel } from '@/domain/recipient';
@@ -23,14 +26,14 @@ import { useDraftActions } from '@/hooks/useDrafts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { usePhotoUpload } from '@/hooks/usePhotos';
-import { useSendInvitations } from '@/hooks/useSendInvitations';
-import { AllowanceBanner } from './AllowanceBanner';
+import { useSendDraft } from '@/hooks/useSendDraft';
 import { DraftGate, resetToDashboard } from './DraftGate';
 import { DraftProblems } from './DraftProblems';
+import { SendTestButton } from './SendTestButton';
 
 type ScreenProps = MainScreenProps<'Send'>;
 
-function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactElement {
+function Send({ navigation, draft }: ScreenProps & { draft: Draft<EventContent> }): ReactElement {
   const { t } = useTranslation('send');
   const { id: draftId, guests } = draft;
   const isOnline = useIsOnline();
@@ -40,25 +43,38 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
   const isPhotoNew = useDraftPhoto(draft).isNew;
   const photoUpload = usePhotoUpload(isPhotoNew ? draft.content.photo?.key : undefined);
   const counts = countByChannel(guests);
-  const send = useSendInvitations(draftId, () => {
-    if (navigation.isFocused()) resetToDashboard(navigation, draftId);
-  });
+  const send = useSendDraft(
+    draftId,
+    (callFunction, version) => callFunction('sendInvitations', { eventId: draftId, version }),
+    () => {
+      if (navigation.isFocused()) resetToDashboard(navigation, draftId);
+    },
+  );
 
   return (
     <>
       <ScreenHeader title={t('title')} onExit={() => navigation.goBack()} />
       <DraftSteps currentStep="send" />
-      <ScrollBody>
+      <ScrollBody contentContainerStyle={{ paddingBottom: SPACING.sm }}>
         {!isOnline && <OfflineBanner message={t('offline')} />}
         <DraftProblems draft={draft} />
         {!send.isPending && <AllowanceBanner guestCount={guests.length} />}
         <ChannelCounts counts={counts} />
         {content ? (
-          <MessagePreview
-            content={content}
-            template={template}
-            initialChannel={counts.email > 0 ? 'email' : 'sms'}
-          />
+          <>
+            <MessagePreview
+              content={content}
+              template={template}
+              initialChannel={counts.email > 0 ? 'email' : 'sms'}
+            />
+            <SendTestButton draft={draft} />
+            {content.kind === 'invitation' && (
+              <ReminderSwitches
+                content={content}
+                onChange={(replyOptions) => changeContent(draftId, { replyOptions })}
+              />
+            )}
+          </>
         ) : (
           <Banner tone="error" message={t('incomplete')}>
             <Button
@@ -79,21 +95,16 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft }): ReactEleme
         {send.failure && isOnline && photoUpload?.status !== 'failed' && (
           <Banner tone="error" message={send.failure.message} />
         )}
-        <FieldGroup>
-          <TextField
-            label={t('note')}
-            placeholder={t('notePlaceholder')}
-            value={draft.content.note}
-            onChangeText={(note) => changeContent(draftId, { note })}
-            maxLength={LIMITS.sendNoteLength}
-            readOnly={send.isPending}
-            multiline
-            enterKeyHint="done"
-            submitBehavior="blurAndSubmit"
-          />
-        </FieldGroup>
+        <NoteField
+          label={t('note')}
+          placeholder={t('notePlaceholder')}
+          value={draft.content.note}
+          onChangeText={(note) => changeContent(draftId, { note })}
+          maxLength={LIMITS.sendNoteLength}
+          readOnly={send.isPending}
+        />
         <Button
-          label={t('send', { count: guests.length })}
+          label={t(`send.${draft.content.kind}`, { count: guests.length })}
           icon={SendIcon}
           isDisabled={!isOnline || !content || !!draft.conflict || guests.length === 0}
           isLoading={send.isPending}

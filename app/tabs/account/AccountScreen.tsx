@@ -1,3 +1,4 @@
+import BellIcon from 'lucide-react-native/icons/bell';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
@@ -7,48 +8,44 @@ import SunMoonIcon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabScreenProps } from '@/app/navigation/routes';
-import { TabLayout } from '@/app/tabs/TabLayout';
 import { PlanCard } from '@/components/account/PlanCard';
 import { ProfileRow } from '@/components/account/ProfileRow';
-import { SettingsList, type Setting } from '@/components/account/SettingsList';
+import { MenuList, type MenuItem } from '@/components/ui/MenuList';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
 import { useSignedInUser } from '@/hooks/useAccount';
+import { useTabBarInset } from '@/hooks/useBottomInset';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useLinks } from '@/hooks/useLinks';
 import { useNow } from '@/hooks/useNow';
+import { useManageSubscription } from '@/hooks/usePurchases';
 import { useServices } from '@/hooks/useServices';
 import { usePreferenceStore } from '@/stores/preferenceStore';
-import { showToast } from '@/stores/toastStore';
-import { AppearanceSheet, NameSheet } from './AccountSheets';
-import { SignOutRow } from './SignOutRow';
+import { AccountExits } from './AccountExits';
+import { AppearanceSheet, NameSheet, NotificationsSheet } from './AccountSheets';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
-  const { t } = useTranslation(['account', 'common', 'paywall']);
-  const { billing, system } = useServices();
+  const { t } = useTranslation(['account', 'common']);
+  const { system } = useServices();
   const user = useSignedInUser();
   const { isSubscribed } = useEntitlement();
   const now = useNow();
   const { openSitePage } = useLinks();
   const appearance = usePreferenceStore((preferences) => preferences.appearance);
-  const [openSheet, setOpenSheet] = useState<'name' | 'appearance' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'name' | 'notifications' | 'appearance' | null>(null);
 
-  function manageSubscription(): void {
-    if (user.tierStore && user.tierStore !== billing.storeId) {
-      showToast({ message: t(`paywall:otherStore.${user.tierStore}`) });
-    } else {
-      billing
-        .openManagement(user.tierProductId)
-        .catch(() => showToast({ message: t('common:linkFailed') }));
-    }
-  }
+  const manageSubscription = useManageSubscription();
+  const paddingBottom = useTabBarInset();
 
-  const management: Setting = {
+  const management: MenuItem = {
     title: t('manageSubscription'),
     icon: CreditCardIcon,
     tone: 'lilac',
     onPress: manageSubscription,
   };
-  const settings: Setting[] = [
+  const settings: MenuItem[] = [
     {
       title: t(isSubscribed ? 'changePlan' : 'seePlans'),
       icon: SparklesIcon,
@@ -57,6 +54,13 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
     },
     ...(user.tierStore ? [management] : []),
     {
+      title: t('notifications.title'),
+      value: t(user.receivesDigest ? 'notifications.on' : 'notifications.off'),
+      icon: BellIcon,
+      tone: 'orange',
+      onPress: () => setOpenSheet('notifications'),
+    },
+    {
       title: t('appearance.title'),
       value: t(`appearance.${appearance}`),
       icon: SunMoonIcon,
@@ -64,7 +68,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
       onPress: () => setOpenSheet('appearance'),
     },
   ];
-  const pages: Setting[] = [
+  const pages: MenuItem[] = [
     {
       title: t('common:sitePages.help'),
       icon: LifeBuoyIcon,
@@ -86,17 +90,23 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
   ];
 
   return (
-    <TabLayout title={t('common:tabs.Account')}>
-      <ProfileRow user={user} onEdit={() => setOpenSheet('name')} />
-      <PlanCard user={user} now={now} />
-      <SettingsList settings={settings} />
-      <SettingsList settings={pages} />
-      <SignOutRow />
-      <Text variant="caption" color="textMuted" align="center">
-        {t('version', { version: system.appVersion })}
-      </Text>
-      {openSheet === 'name' && <NameSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'appearance' && <AppearanceSheet onClose={() => setOpenSheet(null)} />}
-    </TabLayout>
+    <Screen>
+      <ScrollBody contentContainerStyle={{ paddingTop: SPACING.lg, paddingBottom }}>
+        <Text role="heading" variant="title1">
+          {t('common:tabs.Account')}
+        </Text>
+        <ProfileRow user={user} onEdit={() => setOpenSheet('name')} />
+        <PlanCard user={user} now={now} />
+        <MenuList items={settings} />
+        <MenuList items={pages} />
+        <AccountExits onDelete={() => navigation.navigate('DeleteAccount')} />
+        <Text variant="caption" color="textMuted" align="center">
+          {t('version', { version: system.appVersion })}
+        </Text>
+        {openSheet === 'name' && <NameSheet onClose={() => setOpenSheet(null)} />}
+        {openSheet === 'notifications' && <NotificationsSheet onClose={() => setOpenSheet(null)} />}
+        {openSheet === 'appearance' && <AppearanceSheet onClose={() => setOpenSheet(null)} />}
+      </ScrollBody>
+    </Screen>
   );
 }

@@ -1,4 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import type { Transaction } from 'firebase-admin/firestore';
+import { RefusalError } from '@/domain/refusal';
+import type { User } from '@/domain/user';
+import type { Database } from '@/functions/src/database/database';
+import { readDocument } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { FREE_TIER } from '@/functions/src/subscriptions/deriveTier';
 
@@ -19,8 +24,25 @@ export async function findOrCreateUser(
       displayName: '',
       ...FREE_TIER,
       recipientUsage: null,
+      receivesDigest: true,
+      boardReadTimes: {},
+      favoriteDesignIds: [],
+      deletion: null,
       createdAt: getNow(),
     });
   }
   return uid;
+}
+
+/** Refuses a user whose account is deleted or being deleted. Their ID token lasts another hour. */
+export async function readUser(
+  { users }: Database,
+  userId: string,
+  transaction?: Transaction,
+): Promise<User> {
+  const reference = users.doc(userId);
+  const user = await readDocument(reference, transaction);
+  if (!user || user.deletion)
+    throw new RefusalError({ reason: 'signedOut' }, `${reference.path} is deleted`);
+  return user;
 }

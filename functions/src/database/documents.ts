@@ -1,46 +1,44 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Ad, AdReportReason } from '@/domain/ad';
-import type { Channel } from '@/domain/contactChannels';
-import type { DeliveryState } from '@/domain/delivery';
+import type { PushMessage } from '@/domain/notification';
+import type { Post, PostReportReason } from '@/domain/post';
 import type { Instant } from '@/domain/primitives';
+import type { Recipient } from '@/domain/recipient';
 import type { StoreSubscription } from '@/functions/src/adapters/receiptVerifier';
 
-/** A `links/{token}` document. */
-export interface Link {
-  targetType: 'guest';
-  eventId: string;
-  guestId: string;
-}
+/** A `links/{token}` document. The last two kinds only serve an email's opt-out. */
+export type Link =
+  // A link with `unverifiedFormId` went to whoever submitted that form, not to the guest's address.
+  | { targetType: 'guest'; eventId: string; guestId: string; unverifiedFormId?: string }
+  | { targetType: 'event'; eventId: string }
+  | { targetType: 'card'; cardId: string; recipientId: string }
+  | { targetType: 'eventTest'; eventId: string; recipient: Recipient }
+  | { targetType: 'cardTest'; cardId: string; recipient: Recipient }
+  | { targetType: 'coHost'; eventId: string; email: string }
+  | { targetType: 'digest'; userId: string };
 
-/** A `deliveries/{id}` document: one message to one address. */
-export interface Delivery extends DeliveryState {
-  id: string;
-  jobId: string;
-  kind: 'invitation';
-  targetType: 'guest';
-  targetId: string;
-  eventId: string;
-  channel: Channel;
-  address: string;
-  linkToken: string;
-  /** The earliest time at which a worker may lease the delivery. A lease moves it forward. */
-  availableAt: Instant;
-  /** Rises when the delivery is leased, so that an attempt counts even if its worker crashes. */
-  attemptCount: number;
-  attemptAt: Instant | null;
-  providerId: string | null;
-  /** The relay's reply to a failed attempt. */
-  error: string | null;
-}
-
-/** A `deliveryJobs/{id}` document. Creating one starts a worker, which deletes it. */
-export interface DeliveryJob {
-  createdAt: Instant;
-}
-
-/** A `deletedEvents/{eventId}` document. It stops a late upload from creating the event again. */
-export interface DeletedEvent {
+/** A `deletedEvents` or `deletedCards` document. It stops a late upload from recreating the item. */
+export interface DeletedItem {
+  /** False until the scheduler has deleted everything that belonged to the item. */
+  isPurged: boolean;
   expiresAt: Timestamp;
+}
+
+/** A `users/{userId}/notifications/{id}` document. */
+export interface Notification extends PushMessage {
+  userId: string;
+  /** The post that `body` quotes. */
+  postId?: string;
+  /** The guest or user whom `body` names. */
+  actorId?: string;
+  /** When the notification causes an email. Null once an email has listed it, or if none will. */
+  digestAt: Instant | null;
+  expiresAt: Timestamp;
+}
+
+/** The `events/{eventId}/summaries/attendees` document: who said yes, by guest id. */
+export interface Attendees {
+  publicNames: Record<string, string>;
 }
 
 /** A `signInCodes/{address hash}` document. */
@@ -61,8 +59,8 @@ export interface Suppression {
   createdAt: Instant;
 }
 
-/** An `events/{eventId}/images/{file}` document: one encoding of the event's card. */
-export interface EventImage {
+/** A document in an event's or a card's `images`: one encoding of its personalised front. */
+export interface CardImage {
   contentHash: string;
   bytes: Buffer;
 }
@@ -78,15 +76,13 @@ export interface Subscription extends StoreSubscription {
   nextCheckAt: Instant | null;
 }
 
-/** A `reports/ad:{adId}:{userId}` document. */
-export interface Report {
-  targetType: 'ad';
-  /** A copy, because publishing can change or remove the ad. */
-  ad: Ad;
-  reason: AdReportReason;
-  userId: string;
-  createdAt: Instant;
-}
+/** What a user reported. It is a copy, because the original can be changed or removed. */
+export type ReportTarget =
+  | { targetType: 'ad'; ad: Ad; reason: AdReportReason }
+  | { targetType: 'post'; post: Post; reason: PostReportReason };
+
+/** A `reports/{targetType}:{target id}:{userId}` document. */
+export type Report = ReportTarget & { userId: string; createdAt: Instant };
 
 /** A `photos/{key}` document. The bytes are in the `MediaStore`. */
 export interface PhotoRecord {

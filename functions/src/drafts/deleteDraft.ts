@@ -1,35 +1,22 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import type { CallableRequest } from '@/domain/callables';
-import { DAY_MS } from '@/domain/primitives';
 import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
+import { writeItemDeletion } from '@/functions/src/deletion/writeItemDeletion';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { checkPhotoChange } from '@/functions/src/photos/photoUsage';
-
-/** Longer than a phone is likely to hold an unconfirmed upload. */
-const DELETION_RETENTION_MS = 365 * DAY_MS;
+import { assertMember } from '@/functions/src/events/eventAccess';
 
 /** Also succeeds if the draft is already deleted, or if its first upload has not arrived yet. */
 export function deleteDraft(
   dependencies: Dependencies,
-  { eventId }: CallableRequest<'deleteDraft'>,
+  { draftId, kind }: CallableRequest<'deleteDraft'>,
   user: SignedInUser,
 ): Promise<null> {
-  const { database, getNow } = dependencies;
-  const reference = database.events.doc(eventId);
+  const { database } = dependencies;
   return database.firestore.runTransaction(async (transaction) => {
-    const event = (await transaction.get(reference)).data();
-    if (event && event.ownerId !== user.id) throw new RefusalError({ reason: 'eventNotFound' });
-    if (event && event.status !== 'draft') throw new RefusalError({ reason: 'alreadySent' });
-    const recordPhotoChange = await checkPhotoChange(dependencies, transaction, {
-      previousKey: event?.photo?.key,
-      userId: user.id,
-    });
-    recordPhotoChange();
-    transaction.delete(reference);
-    transaction.set(database.deletedEvents.doc(eventId), {
-      expiresAt: Timestamp.fromMillis(Date.parse(getNow()) + DELETION_RETENTION_MS),
-    });
+    const item = (await transaction.get(database.getItems(kind).doc(draftId))).data();
+    if (item) assertMember(item, user.id);
+    if (item && item.status !== 'draft') throw new RefusalError({ reason: 'alreadySent' });
+    writeItemDeletion(dependencies, transaction, item ?? { id: draftId, kind, photo: null });
     return null;
   });
 }

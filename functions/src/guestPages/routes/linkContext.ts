@@ -1,8 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
-import { getGuestPageUrl } from '@/functions/src/links/links';
+import { getGuestPageUrl, type PageKind } from '@/functions/src/links/links';
 import type { Settings } from '@/functions/src/settings';
-
-export const TOKEN_PATTERN = '[0-9a-f]{32}';
 
 export interface LinkEnv {
   Variables: {
@@ -12,11 +10,14 @@ export interface LinkEnv {
   };
 }
 
-export function createLinkMiddleware(settings: Settings): MiddlewareHandler<LinkEnv, '/:token'> {
+export function createLinkMiddleware(
+  settings: Settings,
+  pageKind: PageKind,
+): MiddlewareHandler<LinkEnv, '/:token'> {
   return async (context, next) => {
     const token = context.req.param('token');
     context.set('token', token);
-    context.set('pageUrl', getGuestPageUrl(settings, token));
+    context.set('pageUrl', getGuestPageUrl(settings, token, pageKind));
     await next();
   };
 }

@@ -18,6 +18,15 @@ export const FORM_STYLES = css`
     background: var(--envelope);
     color: #fff;
   }
+  .compact {
+    flex: none;
+    width: auto;
+    min-width: 104px;
+    min-height: 44px;
+    margin-left: auto;
+    padding: 0 16px;
+    font-size: 0.875rem;
+  }
   @media (hover: hover) {
     .button:hover,
     .choice:hover span {
@@ -70,6 +79,7 @@ export const FORM_STYLES = css`
     background: var(--tint);
   }
   .stepper input,
+  .field input,
   textarea {
     border: 1px solid #85857e;
     border-radius: 12px;
@@ -89,9 +99,24 @@ export const FORM_STYLES = css`
   .field {
     margin: 10px 0 16px;
   }
-  .field label {
+  .field > label {
     font-size: 0.875rem;
   }
+  .field > small,
+  .field > .field-error {
+    margin-top: 4px;
+  }
+  .field > .compact {
+    margin-top: 12px;
+  }
+  [type='checkbox'],
+  .row [type='radio'] {
+    flex: none;
+    width: 20px;
+    height: 20px;
+    accent-color: var(--envelope);
+  }
+  .field > input,
   textarea {
     display: block;
     width: 100%;
@@ -99,7 +124,7 @@ export const FORM_STYLES = css`
     padding: 10px 12px;
     resize: vertical;
   }
-  .reply-form [aria-invalid] {
+  form [aria-invalid] {
     border-color: var(--error);
   }
   .field-error,

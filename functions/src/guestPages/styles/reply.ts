@@ -14,8 +14,27 @@ export const REPLY_STYLES = css`
     text-align: center;
   }
   .close,
-  .sheet:not(:has(:checked, .alert)) .fields,
-  .sheet:has(:checked, .alert) .request {
+  .sheet:not(:has(.choice :checked, .alert)) .fields,
+  .sheet:has(.choice :checked, .alert) .request {
+    display: none;
+  }
+  .allergies .field {
+    margin-bottom: 0;
+  }
+  .supervision legend {
+    font: inherit;
+    font-size: 0.875rem;
+    text-align: left;
+  }
+  .options {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 24px;
+  }
+  .supervision .field {
+    margin: 0;
+  }
+  .supervision:not(:has([value='dropOff']:checked, [aria-invalid])) .field {
     display: none;
   }
   .panel {
@@ -29,7 +48,8 @@ export const REPLY_STYLES = css`
   .panel > .alert {
     margin: 10px 0 0;
   }
-  .panel summary {
+  .panel summary,
+  .tool summary {
     font-size: 0.875rem;
     font-weight: 600;
     line-height: 44px;
@@ -62,16 +82,25 @@ export const REPLY_STYLES = css`
     background: var(--paper);
     font-size: 0.875rem;
   }
+  dt {
+    color: var(--muted);
+  }
+  dd {
+    font-weight: 600;
+  }
+  dd + dt {
+    margin-top: 6px;
+  }
   @media ${PHONE_QUERY} {
     /* Choosing an answer turns the form into a bottom sheet. */
-    .sheet:has(:checked) {
+    .sheet:has(.choice :checked) {
       position: fixed;
       z-index: 2;
       inset: 0;
       display: flex;
       background: #0005;
     }
-    .sheet:has(:checked) form {
+    .sheet:has(.choice :checked) form {
       position: relative;
       width: 100%;
       max-width: 560px;
@@ -80,16 +109,25 @@ export const REPLY_STYLES = css`
       padding: 22px 20px;
       overflow: auto;
       overscroll-behavior: contain;
+      scroll-padding-bottom: 88px;
       border-radius: 22px 22px 0 0;
       background: var(--paper);
     }
-    .sheet:has(:checked) legend {
+    .sheet:has(.choice :checked) form > fieldset legend {
       padding: 0 30px;
     }
-    .sheet:has(:checked) .alert {
+    /* A lower viewport, as with an open keyboard, has no room for a sticky button. */
+    @media (min-height: 520px) {
+      .sheet:has(.choice :checked) .primary {
+        position: sticky;
+        bottom: 0;
+        box-shadow: 0 14px 0 24px var(--paper);
+      }
+    }
+    .sheet:has(.choice :checked) .alert {
       margin-right: 36px;
     }
-    .sheet:has(:checked) .close {
+    .sheet:has(.choice :checked) .close {
       position: absolute;
       top: 12px;
       right: 10px;

@@ -2,23 +2,46 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { getCurrentStatus } from '@/domain/eventStatus';
 import { formatHostName, formatReply } from '@/domain/guestText';
-import { getContactHostUrl } from '@/functions/src/guestPages/guestUrls';
-import { parseReply, type ReplyFormValues } from '@/functions/src/rsvp/replyForm';
+import { readReplyForm, type ReplyFormValues } from '@/domain/replyForm';
+import { replySchema } from '@/domain/rsvp';
+import { getCalendarFileUrl, getContactHostUrl } from '@/functions/src/guestPages/guestUrls';
 import { translate } from '@/locales/i18n';
 import { FormAlert } from './FormFields';
 import { StatusPanel } from './StatusPanel';
-import type { InvitationView } from './viewModels';
+import type { EventView, InvitationView } from './viewModels';
 
 function formatUnsentReply(values: ReplyFormValues): string {
-  const reply = parseReply(values).data;
-  return [reply && formatReply(reply), values.note].filter(Boolean).join('\n');
+  const reply = replySchema.safeParse(readReplyForm(values)).data;
+  return [reply && formatReply(reply), values.childNames, values.allergies, values.note]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** Replaces the form. A reply that came too late is shown, and fills in an email to the host. */
-export function ClosedReplies({ event, guest, now, refusedReply }: InvitationView): JSX.Element {
+export function ClosedReplies({
+  event,
+  guest,
+  now,
+  pageUrl,
+  refusedReply,
+}: EventView & Partial<InvitationView>): JSX.Element {
   const status = getCurrentStatus(event, now);
+  if (status === 'sent' && event.kind === 'saveTheDate') {
+    return (
+      <StatusPanel
+        icon="calendar"
+        heading={translate('guestPage:saveTheDate.heading')}
+        description={translate('guestPage:saveTheDate.body')}
+      >
+        <a class="button primary" href={getCalendarFileUrl(pageUrl)}>
+          {translate('guestPage:saveTheDate.addToCalendar')}
+        </a>
+      </StatusPanel>
+    );
+  }
   const reason = status === 'sent' ? 'deadlinePassed' : status;
-  const savedReply = guest.rsvp !== 'pending' && formatReply({ ...guest, rsvp: guest.rsvp });
+  const savedReply =
+    guest && guest.rsvp !== 'pending' && formatReply({ ...guest, rsvp: guest.rsvp });
   const unsentReply = refusedReply && formatUnsentReply(refusedReply.values);
   return (
     <StatusPanel
@@ -28,7 +51,8 @@ export function ClosedReplies({ event, guest, now, refusedReply }: InvitationVie
         hostName: formatHostName(event),
       })}
     >
-      {savedReply && (
+      {event.cancellationNote && <p class="quote">{event.cancellationNote}</p>}
+      {savedReply && reason !== 'cancelled' && (
         <p class="quote">{translate('guestPage:confirmation.reply', { reply: savedReply })}</p>
       )}
       {refusedReply && <FormAlert message={translate('guestPage:refusal.closed')} />}

@@ -2,6 +2,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { translate } from '@/locales/i18n';
 import { MessagePage } from './MessagePage';
+import { PostForm, type PostFormProps } from './PostForm';
 import { ReplyForm } from './ReplyForm';
 import type { RefusedReply } from './viewModels';
 
@@ -14,6 +15,18 @@ export function NotFoundPage(): JSX.Element {
   return (
     <MessagePage heading={translate('guestPage:notFound.heading')}>
       <p class="description">{translate('guestPage:notFound.body')}</p>
+    </MessagePage>
+  );
+}
+
+export function RefusalPage({
+  reason,
+}: {
+  reason: 'linkClosed' | 'addressUnverified';
+}): JSX.Element {
+  return (
+    <MessagePage heading={translate(`guestPage:refusalHeadings.${reason}`)}>
+      <p class="description">{translate(`errors:refusals.${reason}`)}</p>
     </MessagePage>
   );
 }
@@ -34,12 +47,16 @@ export function ServerErrorPage(): JSX.Element {
 export function UnsavedReplyPage({ pageUrl, refusedReply }: UnsavedReplyPageProps): JSX.Element {
   return (
     <MessagePage heading={translate('guestPage:serverError.heading')}>
-      <ReplyForm
-        {...refusedReply}
-        pageUrl={pageUrl}
-        guestName=""
-        hostName={translate('guestPage:host.unknownName')}
-      />
+      <ReplyForm {...refusedReply} pageUrl={pageUrl} guestName="" event={undefined} />
+    </MessagePage>
+  );
+}
+
+/** Keeps a refused post when the invitation cannot be read either. */
+export function UnsavedPostPage(props: PostFormProps): JSX.Element {
+  return (
+    <MessagePage heading={translate('guestPage:serverError.heading')}>
+      <PostForm {...props} />
     </MessagePage>
   );
 }

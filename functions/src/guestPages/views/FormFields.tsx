@@ -6,7 +6,7 @@ import { translate } from '@/locales/i18n';
 import { Icon } from './Icon';
 
 interface FieldProps {
-  value: string;
+  value: string | undefined;
   error?: string;
 }
 
@@ -103,6 +103,28 @@ export function NoteField({ label, value, error }: FieldProps & { label: string 
         {value}
       </textarea>
       <FieldError name="note" error={error} />
+    </div>
+  );
+}
+
+interface InputFieldProps extends FieldProps {
+  name: string;
+  label: string;
+  inputmode?: 'email' | 'numeric' | 'tel';
+  autocomplete?: string;
+  maxlength?: number;
+  required?: boolean;
+  autofocus?: boolean;
+  hint?: string;
+}
+
+export function InputField({ label, hint, error, ...attributes }: InputFieldProps): JSX.Element {
+  const { name } = attributes;
+  return (
+    <div class="field">
+      <label for={name}>{label}</label>
+      <input id={name} dir="auto" {...attributes} {...getErrorAttributes(name, error)} />{' '}
+      <FieldError name={name} error={error} /> {hint && <small>{hint}</small>}
     </div>
   );
 }
