@@ -19,6 +19,8 @@ const requestSchemas = {
   verifyCode: z.object({
     email: emailInputSchema,
     code: z.string().trim().regex(/^\d+$/).length(SIGN_IN_CODE.digitCount),
+    /** Lets this request, and no other, be repeated after it has used up the code. */
+    requestId: idSchema.optional(),
   }),
   uploadDraft: z
     .object({
@@ -36,6 +38,7 @@ const requestSchemas = {
   deleteDraft: draftReferenceSchema,
   sendTest: draftReferenceSchema,
   sendCard: z.object({ cardId: idSchema, version: z.int() }),
+  getCardLink: z.object({ cardId: idSchema, recipientId: idSchema }),
   updateCard: z.discriminatedUnion('action', [
     z.object({
       action: z.literal('edit'),
@@ -66,6 +69,7 @@ interface CallableResponses {
   deleteDraft: null;
   sendTest: null;
   sendCard: null;
+  getCardLink: { url: string };
   updateCard: null;
   deleteAccount: null;
   sendInvitations: null;

@@ -7,6 +7,7 @@ import { verifyCode } from './auth/verifyCode';
 import { updateBoard } from './board/updateBoard';
 import { createCallableFactory, requireUser } from './callables/callable';
 import { prepareEventImages } from './cardImages/prepareEventImages';
+import { getCardLink } from './cards/getCardLink';
 import { sendCard } from './cards/sendCard';
 import { updateCard } from './cards/updateCard';
 import { createCatalogueApp } from './catalogue/createCatalogueApp';
@@ -66,6 +67,7 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
     updateCoHosts: defineCallable('updateCoHosts', requireUser(updateCoHosts)),
     sendTest: defineCallable('sendTest', requireUser(sendTest)),
     sendCard: defineCallable('sendCard', requireUser(sendCard)),
+    getCardLink: defineCallable('getCardLink', requireUser(getCardLink)),
     updateCard: defineCallable('updateCard', requireUser(updateCard)),
     deleteAccount: defineCallable('deleteAccount', requireUser(deleteAccount)),
     verifyReceipt: defineCallable('verifyReceipt', requireUser(verifyReceipt)),

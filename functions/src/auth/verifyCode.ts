@@ -22,9 +22,12 @@ async function redeemCode(
 
   if (!stored || stored.expiresAt.toMillis() <= Date.parse(getNow()))
     return { reason: 'codeExpired' };
+  if (stored.redeemedBy && stored.redeemedBy !== request.requestId)
+    return { reason: 'codeExpired' };
   if (stored.wrongAttemptCount >= SIGN_IN_CODE.maxWrongAttempts) return { reason: 'codeVoid' };
   if (stored.codeHash === hashCode(settings, request)) {
-    transaction.delete(reference);
+    if (request.requestId) transaction.update(reference, { redeemedBy: request.requestId });
+    else transaction.delete(reference);
     return null;
   }
 

@@ -16,10 +16,12 @@ export function writeCardRecipients(
 ): DeliveryRequest[] {
   return recipients.map((recipient) => {
     const id = randomUUID();
+    const sentTo = { channel: recipient.channel, address: getAddress(recipient) };
     const linkToken = createLink(database, transaction, {
       targetType: 'card',
       cardId,
       recipientId: recipient.id,
+      sentTo,
     });
     transaction.set(database.getCardRecipients(cardId).doc(recipient.id), {
       ...recipient,
@@ -36,8 +38,7 @@ export function writeCardRecipients(
       cardId,
       linkToken,
       thankedEventId: thankYou?.eventId ?? null,
-      channel: recipient.channel,
-      address: getAddress(recipient),
+      ...sentTo,
     };
   });
 }

@@ -1,10 +1,11 @@
 import type { ActionRequest } from '@/domain/callables';
 import { isDispatched } from '@/domain/card';
-import type { Recipient } from '@/domain/recipient';
+import { getAddress, hasAddress, type Recipient } from '@/domain/recipient';
 import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import { enqueueDeliveries, listSendUsages } from '@/functions/src/deliveries/enqueue';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { readCardLinks } from '@/functions/src/links/links';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
 import { runCardTransaction } from './cardAccess';
 import { writeCardRecipients } from './dispatchCard';
@@ -22,7 +23,7 @@ export function resendCard(
     if (retried.length === 0) return;
     const findRetried = (recipientId: string): Recipient | undefined =>
       retried.find(({ id }) => id === recipientId);
-    const links = await transaction.get(database.links.where('cardId', '==', cardId));
+    const links = await readCardLinks(database, transaction, cardId);
     const recordUsages = await checkRateLimits(
       dependencies,
       transaction,
@@ -30,10 +31,12 @@ export function resendCard(
     );
 
     recordUsages();
-    for (const snapshot of links.docs) {
-      const link = snapshot.data();
-      if (link.targetType === 'card' && findRetried(link.recipientId))
-        transaction.delete(snapshot.ref);
+    for (const { token, recipientId, sentTo } of links) {
+      const recipient = findRetried(recipientId);
+      const stored = card.recipients.find(({ id }) => id === recipientId);
+      // A link that the sender has passed on stays valid, unless it went to a wrong address.
+      if (recipient && stored && (sentTo || !hasAddress(recipient, getAddress(stored))))
+        transaction.delete(database.links.doc(token));
     }
     transaction.set(database.cards.doc(cardId), {
       ...card,

@@ -1,17 +1,32 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Ad, AdReportReason } from '@/domain/ad';
+import type { Channel } from '@/domain/contactChannels';
 import type { PushMessage } from '@/domain/notification';
 import type { Post, PostReportReason } from '@/domain/post';
 import type { Instant } from '@/domain/primitives';
 import type { Recipient } from '@/domain/recipient';
 import type { StoreSubscription } from '@/functions/src/adapters/receiptVerifier';
 
-/** A `links/{token}` document. The last two kinds only serve an email's opt-out. */
+export interface ChannelAddress {
+  channel: Channel;
+  address: string;
+}
+
+/**
+ * A `links/{token}` document. `sentTo` marks a token that appears only in our messages to that
+ * address, and may therefore change its opt-out. The last two kinds only serve an email's opt-out.
+ */
 export type Link =
-  // A link with `unverifiedFormId` went to whoever submitted that form, not to the guest's address.
-  | { targetType: 'guest'; eventId: string; guestId: string; unverifiedFormId?: string }
+  | {
+      targetType: 'guest';
+      eventId: string;
+      guestId: string;
+      sentTo?: ChannelAddress;
+      /** The link went to whoever submitted this form. */
+      unverifiedFormId?: string;
+    }
   | { targetType: 'event'; eventId: string }
-  | { targetType: 'card'; cardId: string; recipientId: string }
+  | { targetType: 'card'; cardId: string; recipientId: string; sentTo?: ChannelAddress }
   | { targetType: 'eventTest'; eventId: string; recipient: Recipient }
   | { targetType: 'cardTest'; cardId: string; recipient: Recipient }
   | { targetType: 'coHost'; eventId: string; email: string }
@@ -45,6 +60,8 @@ export interface Attendees {
 export interface SignInCode {
   codeHash: string;
   wrongAttemptCount: number;
+  /** The `requestId` that has used up the code. */
+  redeemedBy?: string;
   expiresAt: Timestamp;
 }
 

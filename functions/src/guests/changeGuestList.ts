@@ -40,16 +40,18 @@ function applyRecipient(
 }
 
 /**
- * A link follows the address to which it was sent. It is revoked if no guest has that address any
- * more, because it may have reached a stranger.
+ * A link follows the address to which it was sent, or else its guest's. It is revoked if no guest
+ * has that address any more, because it may have reached a stranger.
  */
 function findLinkHolder(
-  { unverifiedFormId }: GuestLink,
+  { sentTo, unverifiedFormId }: GuestLink,
   stored: Guest | undefined,
   guests: Guest[],
 ): Guest | undefined {
-  const holders = guests.filter((guest) => stored && hasAddress(guest, getAddress(stored)));
-  return holders.find(({ id }) => id === stored?.id) ?? (unverifiedFormId ? undefined : holders[0]);
+  if (!stored) return undefined;
+  const address = sentTo?.address ?? getAddress(stored);
+  const holders = guests.filter((guest) => hasAddress(guest, address));
+  return holders.find(({ id }) => id === stored.id) ?? (unverifiedFormId ? undefined : holders[0]);
 }
 
 /** Replaces the guest list by the result of `getRecipients`, and invites each new address. */
@@ -119,11 +121,7 @@ export function changeGuestList(
     for (const { token, guestId, holderId } of links) {
       if (!holderId) transaction.delete(database.links.doc(token));
       else if (holderId !== guestId)
-        transaction.set(database.links.doc(token), {
-          targetType: 'guest',
-          eventId,
-          guestId: holderId,
-        });
+        transaction.update(database.links.doc(token), { guestId: holderId });
     }
     return { invitedCount: invitedGuests.length, mergedCount: removedGuests.length };
   });

@@ -5,6 +5,7 @@ import { runEventTransaction } from '@/functions/src/events/eventAccess';
 import { createLink, getGuestPageUrl, readGuestLinks } from '@/functions/src/links/links';
 import { readGuest } from './readGuest';
 
+/** Returns a link that a host passes on. It has no `sentTo`, so it cannot change an opt-out. */
 export function getGuestLink(
   dependencies: Dependencies,
   request: CallableRequest<'getGuestLink'>,
@@ -14,7 +15,7 @@ export function getGuestLink(
   return runEventTransaction(dependencies, request.eventId, user, async (transaction) => {
     await readGuest(database, transaction, request);
     const link = (await readGuestLinks(database, transaction, request)).find(
-      ({ unverifiedFormId }) => !unverifiedFormId,
+      ({ sentTo, unverifiedFormId }) => !sentTo && !unverifiedFormId,
     );
     const token =
       link?.token ?? createLink(database, transaction, { targetType: 'guest', ...request });

@@ -14,7 +14,7 @@ interface GuestMessages {
   event: PublishedEvent;
   /** As the transaction has read or created them. They are written whole. */
   guests: Guest[];
-  /** A guest who has none of these gets a new link. */
+  /** A guest gets a new link unless one of these was sent to their current address. */
   links: GuestLink[];
   message: EventMessage;
   requestId?: string;
@@ -38,14 +38,15 @@ export async function checkGuestMessages(
     transaction,
     ignoresSendLimits ? [] : listSendUsages(event.ownerId, guests),
   );
-  const tokensByGuestId = new Map(
-    links
-      .filter(({ unverifiedFormId }) => !unverifiedFormId)
-      .map(({ guestId, token }) => [guestId, token]),
+  const tokensByAddressee = new Map(
+    links.flatMap(({ guestId, sentTo, token }) =>
+      sentTo ? [[`${guestId} ${sentTo.address}`, token]] : [],
+    ),
   );
 
   function writeGuest(guest: Guest): DeliveryRequest {
     const id = randomUUID();
+    const sentTo = { channel: guest.channel, address: getAddress(guest) };
     transaction.set(database.getGuests(eventId).doc(guest.id), {
       ...guest,
       delivery: { status: 'queued', failureReason: null },
@@ -56,11 +57,15 @@ export async function checkGuestMessages(
       targetType: 'guest',
       targetId: guest.id,
       eventId,
-      channel: guest.channel,
-      address: getAddress(guest),
+      ...sentTo,
       linkToken:
-        tokensByGuestId.get(guest.id) ??
-        createLink(database, transaction, { targetType: 'guest', eventId, guestId: guest.id }),
+        tokensByAddressee.get(`${guest.id} ${sentTo.address}`) ??
+        createLink(database, transaction, {
+          targetType: 'guest',
+          eventId,
+          guestId: guest.id,
+          sentTo,
+        }),
       message,
       snapshot: message.kind === 'cancellation' ? { event, guestName: guest.name } : null,
     };

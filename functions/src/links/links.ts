@@ -35,13 +35,11 @@ export function createLink({ links }: Database, transaction: Transaction, link: 
   return token;
 }
 
-export interface GuestLink {
-  token: string;
-  guestId: string;
-  unverifiedFormId?: string;
-}
+type LinkWithToken<TargetType> = Extract<Link, { targetType: TargetType }> & { token: string };
 
-/** Returns the links of an event's guests, or of one. A merged guest can have several. */
+export type GuestLink = LinkWithToken<'guest'>;
+
+/** Returns the links of an event's guests, or of one. A guest can have several. */
 export async function readGuestLinks(
   { links }: Database,
   transaction: Transaction,
@@ -53,9 +51,19 @@ export async function readGuestLinks(
   );
   return docs.flatMap((snapshot) => {
     const link = snapshot.data();
-    return link.targetType === 'guest'
-      ? [{ token: snapshot.id, guestId: link.guestId, unverifiedFormId: link.unverifiedFormId }]
-      : [];
+    return link.targetType === 'guest' ? [{ ...link, token: snapshot.id }] : [];
+  });
+}
+
+export async function readCardLinks(
+  { links }: Database,
+  transaction: Transaction,
+  cardId: string,
+): Promise<LinkWithToken<'card'>[]> {
+  const { docs } = await transaction.get(links.where('cardId', '==', cardId));
+  return docs.flatMap((snapshot) => {
+    const link = snapshot.data();
+    return link.targetType === 'card' ? [{ ...link, token: snapshot.id }] : [];
   });
 }
 

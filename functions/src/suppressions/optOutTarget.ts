@@ -2,10 +2,8 @@ import type { Channel } from '@/domain/contactChannels';
 import { getAddress } from '@/domain/recipient';
 import { RefusalError } from '@/domain/refusal';
 import { readUser } from '@/functions/src/auth/accounts';
-import { readAddressedCard } from '@/functions/src/cards/readAddressedCard';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { readLink } from '@/functions/src/links/links';
-import { readLinkedInvitation } from '@/functions/src/rsvp/readInvitation';
 import { isSuppressed, setSuppressed } from './suppressions';
 
 /** What the opt-out page of one link switches off. */
@@ -39,21 +37,13 @@ export async function readOptOutTarget(
   switch (link.targetType) {
     case 'event':
       throw new RefusalError({ reason: 'eventNotFound' });
-    case 'guest': {
-      if (link.unverifiedFormId) throw new RefusalError({ reason: 'addressUnverified' });
-      const { guest } = await readLinkedInvitation(database, link);
+    case 'guest':
+    case 'card':
+      if (!link.sentTo) throw new RefusalError({ reason: 'addressUnverified' });
       return {
-        ...(await readAddressTarget(dependencies, guest.channel, getAddress(guest))),
+        ...(await readAddressTarget(dependencies, link.sentTo.channel, link.sentTo.address)),
         hasPage: true,
       };
-    }
-    case 'card': {
-      const { recipient } = await readAddressedCard(dependencies, link);
-      return {
-        ...(await readAddressTarget(dependencies, recipient.channel, getAddress(recipient))),
-        hasPage: true,
-      };
-    }
     case 'eventTest':
     case 'cardTest':
       return {

@@ -1,5 +1,5 @@
-import type { Channel } from '@/domain/contactChannels';
 import type { Database } from '@/functions/src/database/database';
+import type { ChannelAddress } from '@/functions/src/database/documents';
 import type { Dependencies } from '@/functions/src/dependencies';
 
 export async function isSuppressed(database: Database, address: string): Promise<boolean> {
@@ -9,7 +9,7 @@ export async function isSuppressed(database: Database, address: string): Promise
 /** Also shows the choice to the hosts of every event that writes to the address. */
 export async function setSuppressed(
   { database, getNow }: Dependencies,
-  { channel, address }: { channel: Channel; address: string },
+  { channel, address }: ChannelAddress,
   isOptedOut: boolean,
 ): Promise<void> {
   const reference = database.getSuppression(address);
