@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/stack/prerequisites';
+import { getChromiumOptions } from './dev/stack/chromium';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -11,15 +11,6 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--no-first-run',
-        '--disable-quic',
-      ],
-    },
+    launchOptions: getChromiumOptions(),
   },
 });

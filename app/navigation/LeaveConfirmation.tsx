@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 
@@ -18,11 +23,12 @@ export function LeaveConfirmation({
   ...text
 }: LeaveConfirmationProps): ReactElement | null {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges && !isDone, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+    if (isDone && isFocused) navigation.goBack();
+  }, [isDone, isFocused, navigation]);
 
   if (!blockedAction) return null;
   return (

@@ -32,9 +32,6 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 
-/** A push message can open a screen over the same screen of another event. */
-const getEventId = ({ params }: { params: { eventId: string } }): string => params.eventId;
-
 export function MainNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -43,12 +40,12 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="DraftGuests" component={DraftGuestsScreen} />
       <Stack.Screen name="Send" component={SendScreen} />
       <Stack.Screen name="EventDashboard" component={EventDashboardScreen} />
-      <Stack.Screen name="GuestList" component={GuestListScreen} getId={getEventId} />
+      <Stack.Screen name="GuestList" component={GuestListScreen} />
       <Stack.Screen name="AddGuests" component={AddGuestsScreen} />
       <Stack.Screen name="EditEvent" component={EditEventScreen} />
       <Stack.Screen name="Potluck" component={PotluckScreen} />
       <Stack.Screen name="Polls" component={PollsScreen} />
-      <Stack.Screen name="Board" component={BoardScreen} getId={getEventId} />
+      <Stack.Screen name="Board" component={BoardScreen} />
       <Stack.Screen name="CoHosts" component={CoHostsScreen} />
       <Stack.Screen name="PartyDay" component={PartyDayScreen} />
       <Stack.Screen name="ThankYous" component={ThankYousScreen} />

@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PushBanner } from '@/components/notifications/PushBanner';
 import { usePushMessage } from '@/hooks/usePushMessage';
@@ -26,8 +26,9 @@ export function PushHost({
     dismiss();
     if (type === 'coHostInvitation')
       navigation.navigate('Tabs', { screen: 'Events' }, { pop: true });
-    else if (type === 'cardFailure') navigation.navigate('CardDetails', { cardId: targetId });
-    else navigation.navigate(EVENT_SCREENS[type], { eventId: targetId });
+    else if (type === 'cardFailure')
+      navigation.dispatch(StackActions.push('CardDetails', { cardId: targetId }));
+    else navigation.dispatch(StackActions.push(EVENT_SCREENS[type], { eventId: targetId }));
   }
 
   return <PushBanner message={message} onOpen={openScreen} onDismiss={dismiss} />;

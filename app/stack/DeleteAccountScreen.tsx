@@ -75,6 +75,12 @@ export function DeleteAccountScreen({
           <View>
             <SectionHeader title={t('deletion.upcoming')} />
             <ListGroup hasLeading={false}>
+              <SwitchRow
+                title={t('deletion.cancelsEvents')}
+                description={cancelsEvents ? undefined : t('deletion.silentWarning')}
+                value={cancelsEvents}
+                onChange={setCancelsEvents}
+              />
               {upcomingEvents.map((event) => (
                 <ListRow
                   key={event.id}
@@ -87,12 +93,6 @@ export function DeleteAccountScreen({
                   subtitle={formatStart(event, 'long')}
                 />
               ))}
-              <SwitchRow
-                title={t('deletion.cancelsEvents')}
-                description={cancelsEvents ? undefined : t('deletion.silentWarning')}
-                value={cancelsEvents}
-                onChange={setCancelsEvents}
-              />
             </ListGroup>
           </View>
         )}

@@ -43,6 +43,7 @@ export function CardRecipientRow({
         trailing={
           <Button
             label={t('details.fix')}
+            hint={text.title}
             icon={PencilIcon}
             variant="outline"
             size="small"

@@ -1,4 +1,5 @@
 import BookUserIcon from 'lucide-react-native/icons/book-user';
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import XIcon from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -19,6 +20,9 @@ import { formatAddress, getDisplayName, type Recipient } from '@/domain/recipien
 import { useDesignTemplate } from '@/hooks/useDesigns';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useRecipientActions } from '@/hooks/useRecipientActions';
+
+/** More would push the choice of time off the screen. */
+const COLLAPSED_COUNT = 3;
 
 interface CardRecipientsFieldProps {
   content: CardContent;
@@ -85,6 +89,9 @@ export function CardRecipientsField({
   });
   const [sheetTarget, setSheetTarget] = useState<RecipientSource | Recipient>();
 
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleRecipients = isExpanded ? recipients : recipients.slice(-COLLAPSED_COUNT);
+
   return (
     <Surface style={styles.panel}>
       <View style={[styles.stage, { backgroundColor: tint }]}>
@@ -102,7 +109,7 @@ export function CardRecipientsField({
               {t('send.noRecipients')}
             </Text>
           )}
-          {recipients.map((recipient) => (
+          {visibleRecipients.map((recipient) => (
             <RecipientLine
               key={recipient.id}
               recipient={recipient}
@@ -110,6 +117,16 @@ export function CardRecipientsField({
               onRemove={() => actions.remove(recipient)}
             />
           ))}
+          {visibleRecipients.length < recipients.length && (
+            <Button
+              label={t('send.showAll', { count: recipients.length })}
+              trailingIcon={ChevronDownIcon}
+              variant="text"
+              size="small"
+              onPress={() => setIsExpanded(true)}
+              style={styles.showAll}
+            />
+          )}
         </Column>
         {recipients.length < LIMITS.recipientsPerCard ? (
           <>
@@ -152,5 +169,6 @@ const styles = StyleSheet.create({
   list: { padding: 14, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
   recipients: { flexGrow: 1, marginBottom: SPACING.xs },
   recipient: { flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget },
+  showAll: { alignSelf: 'flex-start' },
   removeButton: { marginRight: -SPACING.md },
 });

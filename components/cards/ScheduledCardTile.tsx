@@ -61,7 +61,13 @@ export function ScheduledCardTile({
         </Column>
       </Pressable>
       <View style={[styles.footer, { borderColor: colors.divider }]}>
-        <Button label={t('details.cancel')} variant="text" size="small" onPress={onCancel} />
+        <Button
+          label={t('details.cancel')}
+          hint={title}
+          variant="text"
+          size="small"
+          onPress={onCancel}
+        />
       </View>
     </Surface>
   );

@@ -35,6 +35,7 @@ export function ChangeReviewSheet({
   return (
     <Sheet
       title={t('invitation:changes.heading')}
+      action={action}
       onClose={onClose}
       actions={
         <SubmitButton

@@ -18,9 +18,10 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Row } from '@/components/ui/Stack';
 import { BottomPanel } from '@/components/ui/Surface';
 import { GUTTER, SPACING } from '@/constants/layout';
+import type { DesignKind } from '@/domain/designCategories';
 import { useIsKeyboardVisible } from '@/hooks/useBottomInset';
 
-const FORM_HEIGHT = 346;
+const FORM_HEIGHTS: Record<DesignKind, number> = { invitation: 346, saveTheDate: 346, card: 236 };
 /** Enough for one multiline field, so that the card keeps the rest of the space above the keyboard. */
 const FOCUSED_FORM_HEIGHT = 106;
 /** The distance from the top of the visible form to a focused input, which its label fills. */
@@ -50,6 +51,7 @@ function KeyboardToolbar(): ReactElement {
 }
 
 interface EditorPanelProps {
+  kind: DesignKind;
   /** The form scrolls to its top when this changes. */
   scrollResetKey: number;
   /** The main button. The keyboard's toolbar takes its place while the keyboard is open. */
@@ -57,7 +59,12 @@ interface EditorPanelProps {
   children: ReactNode;
 }
 
-export function EditorPanel({ scrollResetKey, action, children }: EditorPanelProps): ReactElement {
+export function EditorPanel({
+  kind,
+  scrollResetKey,
+  action,
+  children,
+}: EditorPanelProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollView = useRef<ScrollView>(null);
@@ -79,7 +86,9 @@ export function EditorPanel({ scrollResetKey, action, children }: EditorPanelPro
       <ScrollBody
         ref={scrollView}
         onLayout={scrollToFocusedInput}
-        style={{ maxHeight: isKeyboardVisible ? FOCUSED_FORM_HEIGHT * fontScale : FORM_HEIGHT }}
+        style={{
+          maxHeight: isKeyboardVisible ? FOCUSED_FORM_HEIGHT * fontScale : FORM_HEIGHTS[kind],
+        }}
       >
         <View ref={form} collapsable={false} onFocus={scrollToFocusedInput} style={styles.form}>
           {children}

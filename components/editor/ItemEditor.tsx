@@ -55,7 +55,7 @@ export function ItemEditor({
           highlightedField={focusedField}
         />
       </EditorPreview>
-      <EditorPanel scrollResetKey={scrollResetKey} action={action}>
+      <EditorPanel kind={content.kind} scrollResetKey={scrollResetKey} action={action}>
         {banners}
         {template?.photoSlot && (
           <PhotoField

@@ -97,7 +97,11 @@ export function EarlierEventSheet({ onImport, onClose }: ImportSheetProps): Reac
   }
 
   return (
-    <Sheet title={source?.title ?? t('title')} isFullHeight onClose={onClose}>
+    <Sheet
+      title={source?.title ?? t('title')}
+      isFullHeight
+      onClose={source ? () => setSource(null) : onClose}
+    >
       {source ? (
         <EventGuests eventId={source.id} onBack={() => setSource(null)} onImport={onImport} />
       ) : (

@@ -64,7 +64,12 @@ export function ListImportSheet({ onImport, onClose }: ImportSheetProps): ReactE
 
   if (result) {
     return (
-      <FormSheet title={t('reviewTitle')} isFullHeight hasChanges onClose={onClose}>
+      <FormSheet
+        title={t('reviewTitle')}
+        isFullHeight
+        hasChanges={false}
+        onClose={() => setResult(null)}
+      >
         <ImportReview
           {...result}
           backLabel={t('editList')}

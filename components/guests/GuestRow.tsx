@@ -55,7 +55,8 @@ export function describeGuest(guest: Guest, region: string | null, expectsReply 
     expectsReply && translate(`common:rsvp.${guest.rsvp}`),
     formatHeadcount(guest),
     guest.answers.childNames,
-    guest.answers.allergies,
+    guest.answers.allergies &&
+      translate('replies:answers.allergyLabel', { allergies: guest.answers.allergies }),
     guest.isHostEntered && translate('replies:record.enteredByHost'),
     isUninvited(guest) && translate('guests:uninvited'),
     guest.rsvp === 'pending' && guest.openedAt && translate('guests:opened'),

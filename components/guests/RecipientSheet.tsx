@@ -94,6 +94,7 @@ export function RecipientSheet({
 
   return (
     <FormSheet
+      action={{ isPending: formState.isSubmitting, failure: null }}
       title={t(`form.${role}.${recipient ? 'editTitle' : 'addTitle'}`)}
       hasChanges={formState.isDirty}
       actions={actions}

@@ -47,7 +47,13 @@ export function ArrivalRow({ event, guest, onToggle }: ArrivalRowProps): ReactEl
     <Row style={styles.row}>
       <Pressable
         role="checkbox"
-        aria-label={[name, description, allergies].filter(Boolean).join(', ')}
+        aria-label={[
+          name,
+          description,
+          allergies && t('replies:answers.allergyLabel', { allergies }),
+        ]
+          .filter(Boolean)
+          .join(', ')}
         aria-checked={arrivedAt !== null}
         shrinksOnPress={false}
         onPress={() => onToggle(guest)}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextListField } from '@/components/ui/TextListField';
@@ -33,7 +33,7 @@ interface ReplyOptionsSheetProps {
   onClose: () => void;
 }
 
-/** Closing the sheet applies its changes, unless a link is invalid. Empty lines are dropped. */
+/** Reports each change at once, without empty lines and invalid links. */
 export function ReplyOptionsSheet({
   content,
   onChange,
@@ -43,20 +43,24 @@ export function ReplyOptionsSheet({
   const [options, setOptions] = useState(content.replyOptions);
   const [showsErrors, setShowsErrors] = useState(false);
   const { questions, giftLinks, maxPerFamily, isAdultsOnly } = options;
-  const changeOptions = (changes: Partial<ReplyOptions>): void =>
-    setOptions({ ...options, ...changes });
+
   const isInvalidLink = (link: string): boolean => link.trim() !== '' && !normalizeGiftLink(link);
 
-  function applyChanges(): void {
-    if (giftLinks.some(isInvalidLink)) return setShowsErrors(true);
+  function changeOptions(changes: Partial<ReplyOptions>): void {
+    const typed = { ...options, ...changes };
+    setOptions(typed);
     onChange(
       replyOptionsSchema.parse({
-        ...options,
-        questions: questions.filter(({ text }) => text.trim()),
-        giftLinks: giftLinks.flatMap((link) => normalizeGiftLink(link) ?? []),
+        ...typed,
+        questions: typed.questions.filter(({ text }) => text.trim()),
+        giftLinks: typed.giftLinks.flatMap((link) => normalizeGiftLink(link) ?? []),
       }),
     );
-    onClose();
+  }
+
+  function closeIfValid(): void {
+    if (giftLinks.some(isInvalidLink)) setShowsErrors(true);
+    else onClose();
   }
 
   function renderSwitch(name: SwitchName, description?: string): ReactElement {
@@ -75,12 +79,18 @@ export function ReplyOptionsSheet({
       {showsErrors && giftLinks.some(isInvalidLink) && (
         <Banner tone="error" message={t('options.invalidLink')} />
       )}
-      <Button label={t('common:done')} onPress={applyChanges} />
+      <Button label={t('common:done')} onPress={closeIfValid} />
     </>
   );
 
   return (
-    <Sheet title={t('options.title')} actions={actions} onClose={applyChanges}>
+    <FormSheet
+      title={t('options.title')}
+      discardTitle={t('options.discardLink')}
+      hasChanges={giftLinks.some(isInvalidLink)}
+      actions={actions}
+      onClose={onClose}
+    >
       <View>
         <SectionHeader title={t('options.ask')}>
           <IconLabel icon={LockIcon} label={t('options.askHint')} variant="caption" />
@@ -152,7 +162,7 @@ export function ReplyOptionsSheet({
         })}
         onChange={(links) => changeOptions({ giftLinks: links })}
       />
-      <ReminderSwitches content={{ ...content, replyOptions: options }} onChange={setOptions} />
-    </Sheet>
+      <ReminderSwitches content={{ ...content, replyOptions: options }} onChange={changeOptions} />
+    </FormSheet>
   );
 }

@@ -25,6 +25,8 @@ const APPEARANCES = {
 
 export interface ButtonProps {
   label: string;
+  /** Names the target for screen readers, where several rows have the same button. */
+  hint?: string;
   onPress: () => void;
   variant?: keyof typeof APPEARANCES;
   size?: 'regular' | 'small';
@@ -41,6 +43,7 @@ function getDisabledAppearance({ background }: Appearance): Appearance {
 
 export function Button({
   label,
+  hint,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -59,6 +62,7 @@ export function Button({
   return (
     <Pressable
       aria-label={label}
+      accessibilityHint={hint}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

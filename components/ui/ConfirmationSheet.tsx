@@ -32,11 +32,16 @@ export function ConfirmationSheet({
   const actions = (
     <>
       {action ? <SubmitButton {...confirmProps} action={action} /> : <Button {...confirmProps} />}
-      <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
+      <Button
+        label={cancelLabel ?? t('cancel')}
+        variant="text"
+        isDisabled={action?.isPending}
+        onPress={onCancel}
+      />
     </>
   );
   return (
-    <Sheet title={title} onClose={onCancel} actions={actions}>
+    <Sheet title={title} action={action} onClose={onCancel} actions={actions}>
       <Text color="textMuted">{message}</Text>
     </Sheet>
   );

@@ -41,7 +41,7 @@ export function FieldFrame({
             <Text
               variant="caption"
               color={isHighlighted ? accent : 'textMuted'}
-              numberOfLines={1}
+
               style={styles.label}
             >
               {label}

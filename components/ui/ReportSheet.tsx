@@ -26,6 +26,7 @@ export function ReportSheet<Reason extends string>({
   return (
     <Sheet
       title={title}
+      action={action}
       onClose={onClose}
       actions={
         <SubmitButton

@@ -5,12 +5,13 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '@/constants/layout';
+import type { ActionState } from '@/hooks/useAction';
 import { useCanPresentModal } from '@/hooks/useCanPresentModal';
 import { useTheme } from '@/hooks/useTheme';
 import { ActionBar } from './ActionBar';
 import { Entrance } from './Entrance';
+import { FormScrollBody } from './FormScrollBody';
 import { IconButton } from './IconButton';
-import { ScrollBody } from './ScrollBody';
 import { Column, Row } from './Stack';
 import { BottomPanel } from './Surface';
 import { Text } from './Text';
@@ -19,6 +20,8 @@ import { ToastView } from './ToastHost';
 export interface SheetProps {
   title: string;
   onClose: () => void;
+  /** The sheet cannot be closed or edited while this is pending, so that its outcome is seen. */
+  action?: ActionState;
   /** Buttons that stay visible below the content. */
   actions?: ReactNode;
   /** For content that is a list and scrolls by itself. */
@@ -29,7 +32,8 @@ export interface SheetProps {
 /** A modal panel. It is open for as long as it is rendered. */
 export function Sheet({
   title,
-  onClose,
+  onClose: closeSheet,
+  action,
   actions,
   isFullHeight = false,
   children,
@@ -38,6 +42,8 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const canPresent = useCanPresentModal();
+  const isBusy = action?.isPending ?? false;
+  const onClose = (): void => (isBusy ? undefined : closeSheet());
   const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
 
   return (
@@ -62,7 +68,7 @@ export function Sheet({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Entrance style={heightStyle}>
+        <Entrance style={[heightStyle, isBusy && styles.busy]}>
           <BottomPanel onAccessibilityEscape={onClose} style={heightStyle}>
             <Row style={styles.header}>
               <Column fill>
@@ -70,13 +76,15 @@ export function Sheet({
                   {title}
                 </Text>
               </Column>
-              <IconButton label={t('close')} icon={XIcon} variant="plain" onPress={onClose} />
+              <IconButton
+                label={t('close')}
+                icon={XIcon}
+                variant="plain"
+                isDisabled={isBusy}
+                onPress={onClose}
+              />
             </Row>
-            {isFullHeight ? (
-              children
-            ) : (
-              <ScrollBody contentContainerStyle={styles.content}>{children}</ScrollBody>
-            )}
+            {isFullHeight ? children : <FormScrollBody>{children}</FormScrollBody>}
             {(!isFullHeight || !!actions) && <ActionBar>{actions}</ActionBar>}
           </BottomPanel>
         </Entrance>
@@ -93,6 +101,7 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end' },
   toast: { position: 'absolute', left: GUTTER, right: GUTTER },
   contentHeight: { flexShrink: 1 },
+  busy: { pointerEvents: 'box-only' },
   fullHeight: { flex: 1 },
   header: {
     paddingLeft: GUTTER,
@@ -100,5 +109,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  content: { paddingVertical: SPACING.xs },
 });

@@ -2,7 +2,7 @@ import MinusIcon from 'lucide-react-native/icons/minus';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Row } from './Stack';
@@ -26,19 +26,24 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
+
   const controls = (
     <Row>
       <IconButton
         label={t('decrease', { label })}
         icon={MinusIcon}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <Text
         variant="title3"
         align="center"
         aria-label={`${label}: ${value}`}
-        aria-live="polite"
+
         style={styles.value}
       >
         {value}
@@ -47,7 +52,7 @@ export function Stepper({
         label={t('increase', { label })}
         icon={PlusIcon}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

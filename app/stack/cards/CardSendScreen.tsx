@@ -60,7 +60,7 @@ function CardSend({
         subtitle={content.recipientName}
         onExit={() => navigation.goBack()}
       />
-      <ScrollBody>
+      <ScrollBody style={{ pointerEvents: send.isPending ? 'none' : 'auto' }}>
         {!isOnline && <OfflineBanner message={t('send:offline')} />}
         <DraftProblems draft={draft} />
         {!send.isPending && <AllowanceBanner guestCount={recipients.length} />}

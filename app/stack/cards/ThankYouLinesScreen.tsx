@@ -1,7 +1,7 @@
 import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MainScreenProps } from '@/app/navigation/routes';
 import { SavedMark } from '@/app/stack/drafts/SavedMark';
 import { GiftNoteSheet } from '@/app/stack/events/thankYous/GiftNoteSheet';
@@ -10,11 +10,10 @@ import { GiftNoteButton } from '@/components/thankYous/GiftNoteButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { FormScrollBody } from '@/components/ui/FormScrollBody';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/layout';
 import type { CardContent } from '@/domain/card';
 import type { Draft } from '@/domain/draft';
 import type { Guest } from '@/domain/guest';
@@ -64,13 +63,15 @@ function ThankYouLines({ draft, thankYou }: LinesProps): ReactElement {
   }
 
   return (
-    <ScrollBody contentContainerStyle={styles.list}>
-      <Text variant="footnote" color="textMuted" align="center">
-        {t('hint')}
-      </Text>
-      {draft.guests.map(renderRecipient)}
+    <>
+      <FormScrollBody>
+        <Text variant="footnote" color="textMuted" align="center">
+          {t('hint')}
+        </Text>
+        {draft.guests.map(renderRecipient)}
+      </FormScrollBody>
       {giftGuest && <GiftNoteSheet guest={giftGuest} onClose={() => setGiftGuest(undefined)} />}
-    </ScrollBody>
+    </>
   );
 }
 
@@ -100,5 +101,3 @@ export function ThankYouLinesScreen({ navigation, route }: ScreenProps): ReactEl
     </CardDraftGate>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingBottom: SPACING.lg } });

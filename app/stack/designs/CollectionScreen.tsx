@@ -7,6 +7,7 @@ import { CharacterFace } from '@/components/designs/CharacterFace';
 import { CollectionHero } from '@/components/designs/CollectionHero';
 import { DesignGrid, DesignGridSkeleton } from '@/components/designs/DesignGrid';
 import { NoResults } from '@/components/designs/NoResults';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Carousel } from '@/components/ui/Carousel';
 import { QueryView } from '@/components/ui/QueryView';
@@ -46,6 +47,11 @@ export function CollectionScreen({
 
   const header = (
     <View style={styles.header}>
+      {catalogue.problem === 'offline' && (
+        <View style={styles.banner}>
+          <OfflineBanner message={t('offline')} />
+        </View>
+      )}
       <CollectionHero
         collection={collection}
         designs={filterCompositions(members, { kind }).slice(0, HERO_CANDIDATE_COUNT)}
@@ -103,6 +109,7 @@ export function CollectionScreen({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.md },
+  banner: { paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
   section: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
   faces: { gap: 0, paddingHorizontal: GUTTER - SPACING.xs },
 });

@@ -2,7 +2,7 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import MaximizeIcon from 'lucide-react-native/icons/maximize-2';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { MainScreenProps } from '@/app/navigation/routes';
 import { CardArtwork } from '@/components/designs/CardArtwork';
 import { CardViewer } from '@/components/designs/CardViewer';
@@ -81,17 +81,19 @@ export function DesignPreviewScreen({
           {({ colors }) => <EnvelopeScene colors={colors}>{card}</EnvelopeScene>}
         </QueryView>
       </ScrollBody>
-      <BottomPanel>
+      <BottomPanel style={styles.panel}>
         {design && (
-          <DesignDetails
-            design={design}
-            colorways={designs.filter(
-              ({ compositionId }) => compositionId === design.compositionId,
-            )}
-            isFavorite={isFavorite}
-            onToggleFavorite={toggleFavorite}
-            onSelectColorway={({ id }) => navigation.setParams({ designId: id })}
-          />
+          <ScrollView alwaysBounceVertical={false}>
+            <DesignDetails
+              design={design}
+              colorways={designs.filter(
+                ({ compositionId }) => compositionId === design.compositionId,
+              )}
+              isFavorite={isFavorite}
+              onToggleFavorite={toggleFavorite}
+              onSelectColorway={({ id }) => navigation.setParams({ designId: id })}
+            />
+          </ScrollView>
         )}
         <ActionBar>
           <Button
@@ -109,5 +111,6 @@ export function DesignPreviewScreen({
 
 const styles = StyleSheet.create({
   stage: { paddingBottom: SPACING.lg },
+  panel: { maxHeight: '55%' },
   skeleton: { margin: SPACING.xxl },
 });

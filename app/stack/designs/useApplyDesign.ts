@@ -9,6 +9,13 @@ export function useApplyDesign(target: DesignTarget | undefined): (design: Desig
   const getEmptyContent = useEmptyContent();
   const { createDraft, createFilledDraft, changeContent } = useDraftActions();
 
+  /** Going back to the chooser and picking again would start a second draft. */
+  function replaceChooser({ kind }: Design, draftId: string): void {
+    const { routes } = navigation.getState();
+    navigation.pop(routes.length - routes.findIndex(({ name }) => name === 'ChooseDesign'));
+    navigation.push(getEditorRoute(kind), { draftId });
+  }
+
   return (design) => {
     const designId = design.id;
     switch (target?.editor) {
@@ -17,12 +24,10 @@ export function useApplyDesign(target: DesignTarget | undefined): (design: Desig
           draftId: createDraft(getEmptyContent(design)),
         });
       case null:
-        return navigation.replace(getEditorRoute(design.kind), {
-          draftId: createFilledDraft(
-            { ...getEmptyContent(design), ...target.content },
-            target.guests,
-          ),
-        });
+        return replaceChooser(
+          design,
+          createFilledDraft({ ...getEmptyContent(design), ...target.content }, target.guests),
+        );
       case 'EditEvent':
         return navigation.popTo('EditEvent', { eventId: target.targetId, designId });
       case 'EditCard':

@@ -38,6 +38,7 @@ export function PublishLinkSheet({
   return (
     <Sheet
       title={t('title')}
+      action={publish}
       onClose={onClose}
       actions={
         <SubmitButton

@@ -55,7 +55,10 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft<EventContent> 
     <>
       <ScreenHeader title={t('title')} onExit={() => navigation.goBack()} />
       <DraftSteps currentStep="send" />
-      <ScrollBody contentContainerStyle={{ paddingBottom: SPACING.sm }}>
+      <ScrollBody
+        style={{ pointerEvents: send.isPending ? 'none' : 'auto' }}
+        contentContainerStyle={{ paddingBottom: SPACING.sm }}
+      >
         {!isOnline && <OfflineBanner message={t('offline')} />}
         <DraftProblems draft={draft} />
         {!send.isPending && <AllowanceBanner guestCount={guests.length} />}
@@ -86,7 +89,7 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft<EventContent> 
           </Banner>
         )}
       </ScrollBody>
-      <ActionBar>
+      <ActionBar hasSurface>
         {photoUpload?.status === 'uploading' && (
           <Text variant="footnote" color="textMuted" align="center">
             {t('uploadingPhoto', { percent: Math.round(100 * photoUpload.fraction) })}

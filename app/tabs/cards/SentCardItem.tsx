@@ -43,6 +43,7 @@ export function SentCardItem({ card }: { card: SubmittedCard }): ReactElement {
       return (
         <Button
           label={t('details.fix')}
+          hint={title}
           icon={PencilIcon}
           variant="destructive"
           size="small"
@@ -53,6 +54,7 @@ export function SentCardItem({ card }: { card: SubmittedCard }): ReactElement {
       <ActionButton
         action={retry}
         label={t('retry')}
+        hint={title}
         icon={RotateCwIcon}
         variant="destructive"
         size="small"

@@ -64,7 +64,7 @@ export function PostMenu({ post, author, onClose }: PostMenuProps): ReactElement
       );
     case 'menu':
       return (
-        <Sheet title={t('menu.title', { name })} onClose={onClose}>
+        <Sheet action={mute} title={t('menu.title', { name })} onClose={onClose}>
           <Text color="textMuted" numberOfLines={3}>
             {post.body}
           </Text>

@@ -40,7 +40,7 @@ export function CoHostMenu({
       />
     );
   return (
-    <Sheet title={email} onClose={onClose}>
+    <Sheet title={email} action={update} onClose={onClose}>
       <ActionBanner action={update} />
       <MenuList
         isBusy={update.isPending}

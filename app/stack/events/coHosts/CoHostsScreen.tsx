@@ -18,7 +18,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { CoHost } from '@/domain/coHost';
 import { getCurrentStatus } from '@/domain/eventStatus';
-import { PLAN_LIMITS } from '@/domain/plans';
+import { PAID_PLAN_IDS, PLAN_LIMITS } from '@/domain/plans';
 import { useSignedInUser } from '@/hooks/useAccount';
 import { useCoHosts } from '@/hooks/useCoHosts';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -91,6 +91,7 @@ function CoHosts({ navigation, event }: EventScreenProps<'CoHosts'>): ReactEleme
           <Button
             label={t('invite.open')}
             icon={isLocked ? LockIcon : UserPlusIcon}
+            isDisabled={isLocked && planId === PAID_PLAN_IDS.at(-1)}
             onPress={startInvitation}
           />
         )}

@@ -29,6 +29,7 @@ export function InviteCoHostSheet({
     void handleSubmit(({ email }) => invite.run({ action: 'invite', eventId, email }))();
   return (
     <FormSheet
+      action={invite}
       title={t('open')}
       hasChanges={formState.isDirty}
       onClose={onClose}

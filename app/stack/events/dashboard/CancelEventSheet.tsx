@@ -37,11 +37,23 @@ export function CancelEventSheet({
         variant="destructive"
         onPress={() => cancel.run({ action: 'cancel', eventId, note, includesPending })}
       />
-      <Button label={t('keep')} variant="text" size="small" onPress={onClose} />
+      <Button
+        label={t('keep')}
+        variant="text"
+        size="small"
+        isDisabled={cancel.isPending}
+        onPress={onClose}
+      />
     </>
   );
   return (
-    <FormSheet title={t('title')} hasChanges={note !== ''} actions={actions} onClose={onClose}>
+    <FormSheet
+      action={cancel}
+      title={t('title')}
+      hasChanges={note !== ''}
+      actions={actions}
+      onClose={onClose}
+    >
       <Text color="textMuted">
         {kind === 'saveTheDate' ? t('everyoneMessage') : t('message', { count: repliedCount })}
       </Text>

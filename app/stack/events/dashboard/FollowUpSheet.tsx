@@ -7,7 +7,7 @@ import { SubmitButton } from '@/components/ui/ActionControls';
 import { FormSheet } from '@/components/ui/FormSheet';
 import type { FollowUpPlan } from '@/domain/followUp';
 import { useCallable } from '@/hooks/useCallable';
-import { createId } from '@/services/device/createId';
+import { useRequestId } from '@/hooks/useRequestId';
 import { showToast } from '@/stores/toastStore';
 
 interface FollowUpSheetProps {
@@ -18,8 +18,8 @@ interface FollowUpSheetProps {
 
 export function FollowUpSheet({ eventId, plan, onClose }: FollowUpSheetProps): ReactElement {
   const { t } = useTranslation('followUp');
-  const [requestId] = useState(createId);
   const [note, setNote] = useState('');
+  const getRequestId = useRequestId();
   const send = useCallable('followUp', ({ recipientCount }) => {
     onClose();
     showToast({ message: t('sent', { count: recipientCount }) });
@@ -28,6 +28,7 @@ export function FollowUpSheet({ eventId, plan, onClose }: FollowUpSheetProps): R
 
   return (
     <FormSheet
+      action={send}
       title={t('title')}
       hasChanges={note !== ''}
       onClose={onClose}
@@ -37,7 +38,7 @@ export function FollowUpSheet({ eventId, plan, onClose }: FollowUpSheetProps): R
           label={t('send', { count })}
           icon={SendIcon}
           isDisabled={count === 0}
-          onPress={() => send.run({ eventId, requestId, note })}
+          onPress={() => send.run({ eventId, requestId: getRequestId(note), note })}
         />
       }
     >

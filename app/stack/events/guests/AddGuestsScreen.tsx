@@ -9,6 +9,7 @@ import { SubmitButton } from '@/components/ui/ActionControls';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import {
   createInvitationMessage,
@@ -57,22 +58,24 @@ function AddGuests({ navigation, route, event }: EventScreenProps<'AddGuests'>):
   return (
     <Screen>
       <ScreenHeader title={t('title')} subtitle={event.title} onExit={() => navigation.goBack()} />
-      <GuestListEditor
-        recipients={recipients}
-        capacity={LIMITS.guestsPerEvent - guests.length + knownCount}
-        initialSource={route.params.source}
-        emptyTitle={t('emptyTitle')}
-        banner={banner}
-        action={
-          <SubmitButton
-            action={invite}
-            label={t('send', { count: newCount })}
-            icon={SendIcon}
-            onPress={() => invite.run({ action: 'add', eventId: event.id, guests: recipients })}
-          />
-        }
-        onChange={setRecipients}
-      />
+      <Column fill style={{ pointerEvents: invite.isPending ? 'none' : 'auto' }}>
+        <GuestListEditor
+          recipients={recipients}
+          capacity={LIMITS.guestsPerEvent - guests.length + knownCount}
+          initialSource={route.params.source}
+          emptyTitle={t('emptyTitle')}
+          banner={banner}
+          action={
+            <SubmitButton
+              action={invite}
+              label={t('send', { count: newCount })}
+              icon={SendIcon}
+              onPress={() => invite.run({ action: 'add', eventId: event.id, guests: recipients })}
+            />
+          }
+          onChange={setRecipients}
+        />
+      </Column>
       <LeaveConfirmation
         hasChanges={recipients.length > 0}
         isDone={isDone}

@@ -1,25 +1,24 @@
 import ClipboardPenIcon from 'lucide-react-native/icons/clipboard-pen';
-import LinkIcon from 'lucide-react-native/icons/link';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
-import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import UsersIcon from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CHANNEL_ICONS } from '@/components/guests/channelIcons';
 import { GuestSummary } from '@/components/guests/GuestSummary';
+import { useLinkMenuItems } from '@/components/guests/useLinkMenuItems';
 import { ActionBanner } from '@/components/ui/ActionControls';
 import { MenuList } from '@/components/ui/MenuList';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Channel } from '@/domain/contactChannels';
 import type { PublishedEvent } from '@/domain/event';
+import { formatMessageSms, getCurrentMessage } from '@/domain/eventMessage';
 import { getCurrentStatus } from '@/domain/eventStatus';
 import { needsAttention, type Guest } from '@/domain/guest';
 import { getAddress } from '@/domain/recipient';
 import { useCallable } from '@/hooks/useCallable';
-import { useShareGuestLink } from '@/hooks/useGuestLink';
 import { useNow } from '@/hooks/useNow';
 import type { GuestSheetStep } from './GuestSheets';
 
@@ -39,8 +38,12 @@ export function GuestDetailsSheet({
   const { t } = useTranslation('guests', { keyPrefix: 'details' });
   const now = useNow();
   const update = useCallable('updateGuests', onClose);
-  const share = useShareGuestLink(event, guest);
   const target = { eventId: event.id, guestId: guest.id };
+  const { items: linkItems, action: share } = useLinkMenuItems({
+    fetchLink: (callFunction) => callFunction('getGuestLink', target),
+    phoneE164: guest.phoneE164,
+    message: formatMessageSms(event, getCurrentMessage(event)),
+  });
   const { duplicateOf } = guest;
   const otherChannel = guest.channel === 'email' ? 'sms' : 'email';
   const canResend = needsAttention(guest) && event.pastAt > now;
@@ -48,7 +51,7 @@ export function GuestDetailsSheet({
   const resend = (channel: Channel): void => update.run({ action: 'resend', ...target, channel });
 
   return (
-    <Sheet title={t('title')} onClose={onClose}>
+    <Sheet title={t('title')} action={update} onClose={onClose}>
       <GuestSummary event={event} guest={guest} />
       <ActionBanner action={update.failure ? update : share} />
       <MenuList
@@ -94,19 +97,7 @@ export function GuestDetailsSheet({
             tone: 'lilac',
             onPress: () => onSelectStep('edit'),
           },
-          guest.phoneE164 !== null && {
-            title: t('textFromPhone'),
-            icon: SmartphoneIcon,
-            tone: 'turquoise',
-            onPress: () => share.run('text'),
-          },
-          {
-            title: t('copyLink'),
-            icon: LinkIcon,
-            tone: 'orange',
-            hasChevron: false,
-            onPress: () => share.run('copy'),
-          },
+          ...linkItems,
           guest.isMuted && {
             title: t('unmute'),
             icon: MessageCircleIcon,

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Stack';
 import { SwipeableRow } from '@/components/ui/SwipeableRow';
 import { SPACING } from '@/constants/layout';
 import { needsAttention, type Guest } from '@/domain/guest';
+import { getDisplayName } from '@/domain/recipient';
 import { useCallable } from '@/hooks/useCallable';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useFailureToast } from '@/hooks/useFailureToast';
@@ -47,6 +48,7 @@ function FailedGuestItem({ guest, canRetry, onOpen }: GuestListItemProps): React
         (guest.delivery.status === 'bounced' ? (
           <Button
             label={t('fix')}
+            hint={getDisplayName(guest, region)}
             icon={PencilIcon}
             variant="outline"
             size="small"
@@ -56,6 +58,7 @@ function FailedGuestItem({ guest, canRetry, onOpen }: GuestListItemProps): React
           <ActionButton
             action={resend}
             label={t('retry')}
+            hint={getDisplayName(guest, region)}
             icon={RotateCwIcon}
             variant="outline"
             size="small"

@@ -130,6 +130,7 @@ function GuestList({ navigation, event }: EventScreenProps<'GuestList'>): ReactE
       )}
       {sheet && selectedGuest && (
         <GuestSheets
+          key={selectedGuest.id}
           event={event}
           guest={selectedGuest}
           initialStep={sheet.step}

@@ -1,9 +1,12 @@
+import ClockIcon from 'lucide-react-native/icons/clock';
 import SendIcon from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { NoteField } from '@/components/send/NoteField';
 import { SubmitButton } from '@/components/ui/ActionControls';
+import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Row } from '@/components/ui/Stack';
@@ -12,7 +15,8 @@ import { SPACING } from '@/constants/layout';
 import { isReachable, listAudience, type Audience, type Guest } from '@/domain/guest';
 import { toggleItem } from '@/domain/toggleItem';
 import { useCallable } from '@/hooks/useCallable';
-import { createId } from '@/services/device/createId';
+import { useRequestId } from '@/hooks/useRequestId';
+import { useSession } from '@/hooks/useSession';
 import { showToast } from '@/stores/toastStore';
 
 interface MessageGuestsSheetProps {
@@ -30,18 +34,24 @@ export function MessageGuestsSheet({
   onClose,
 }: MessageGuestsSheetProps): ReactElement {
   const { t } = useTranslation('replies', { keyPrefix: 'message' });
-  const [requestId] = useState(createId);
+  const getRequestId = useRequestId();
+  const hasPendingArrivals = useStore(useSession().arrivalStore, ({ marks }) =>
+    marks.some((mark) => mark.eventId === eventId && !mark.uploadedAt),
+  );
   const [audiences, setAudiences] = useState(offeredAudiences.slice(0, 1));
   const [note, setNote] = useState('');
   const send = useCallable('messageGuests', () => {
     onClose();
     showToast({ message: t('sent') });
   });
+  // The server picks the guests who have not arrived, so it must have every tick first.
+  const isWaitingForTicks = hasPendingArrivals && audiences.includes('notArrived');
   const addressees = listAudience(guests, audiences);
   const count = addressees.filter(isReachable).length;
 
   return (
     <FormSheet
+      action={send}
       title={t('open')}
       hasChanges={note !== ''}
       onClose={onClose}
@@ -50,8 +60,10 @@ export function MessageGuestsSheet({
           action={send}
           label={t('send', { count })}
           icon={SendIcon}
-          isDisabled={count === 0 || note.trim() === ''}
-          onPress={() => send.run({ eventId, requestId, audiences, note })}
+          isDisabled={isWaitingForTicks || count === 0 || note.trim() === ''}
+          onPress={() =>
+            send.run({ eventId, requestId: getRequestId([audiences, note]), audiences, note })
+          }
         />
       }
     >
@@ -82,6 +94,9 @@ export function MessageGuestsSheet({
         value={note}
         onChangeText={setNote}
       />
+      {isWaitingForTicks && (
+        <Banner tone="primary" icon={ClockIcon} message={t('waitingForTicks')} />
+      )}
       {count < addressees.length && (
         <Text variant="footnote" color="textMuted" align="center">
           {t('unreachable', { count: addressees.length - count })}

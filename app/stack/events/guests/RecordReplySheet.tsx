@@ -87,6 +87,7 @@ export function RecordReplySheet({ event, guest, onClose }: RecordReplySheetProp
 
   return (
     <FormSheet
+      action={record}
       title={t('title', { name: getDisplayName(guest, region) })}
       hasChanges={changes !== undefined}
       actions={actions}

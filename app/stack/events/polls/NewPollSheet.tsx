@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '@/components/ui/ActionControls';
@@ -10,8 +10,8 @@ import { TextListField } from '@/components/ui/TextListField';
 import { LIMITS } from '@/domain/limits';
 import { pollInputSchema } from '@/domain/poll';
 import { useCallable } from '@/hooks/useCallable';
+import { useRequestId } from '@/hooks/useRequestId';
 import { translateValidationMessage } from '@/locales/validationMessage';
-import { createId } from '@/services/device/createId';
 
 interface NewPollSheetProps {
   eventId: string;
@@ -21,7 +21,7 @@ interface NewPollSheetProps {
 
 export function NewPollSheet({ eventId, onAdded, onClose }: NewPollSheetProps): ReactElement {
   const { t } = useTranslation('polls');
-  const [pollId] = useState(createId);
+  const getPollId = useRequestId();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(pollInputSchema),
     defaultValues: { question: '', options: ['', ''] },
@@ -30,16 +30,19 @@ export function NewPollSheet({ eventId, onAdded, onClose }: NewPollSheetProps): 
     field: { value: options, onChange: setOptions },
     fieldState,
   } = useController({ control, name: 'options' });
-  const add = useCallable('updatePolls', () => {
+  const add = useCallable('updatePolls', (_response, { pollId }) => {
     onAdded(pollId);
     onClose();
   });
   const optionsError = translateValidationMessage(fieldState.error?.message);
   const submitForm = (): void =>
-    void handleSubmit((poll) => add.run({ action: 'add', eventId, pollId, poll }))();
+    void handleSubmit((poll) =>
+      add.run({ action: 'add', eventId, pollId: getPollId(poll), poll }),
+    )();
 
   return (
     <FormSheet
+      action={add}
       title={t('add')}
       hasChanges={formState.isDirty}
       onClose={onClose}

@@ -26,6 +26,7 @@ export function PollResultSheet({
   return (
     <Sheet
       title={t('open')}
+      action={post}
       onClose={onClose}
       actions={
         <SubmitButton

@@ -47,10 +47,12 @@ export function PotluckItemSheet({
     (item.name !== previous.name || item.qtyNeeded !== previous.qtyNeeded);
 
   function submitForm(): void {
+    // A new item exists already if the response to its first attempt was lost.
+    const stored = previous ?? item;
     void handleSubmit((values) =>
       update.run(
-        previous
-          ? { action: 'edit', ...target, item: values, previous }
+        stored
+          ? { action: 'edit', ...target, item: values, previous: stored }
           : { action: 'add', ...target, item: values },
       ),
     )();
@@ -90,6 +92,7 @@ export function PotluckItemSheet({
   );
   return (
     <FormSheet
+      action={update}
       title={t(previous ? 'form.editTitle' : 'add')}
       hasChanges={formState.isDirty}
       actions={actions}

@@ -27,6 +27,7 @@ export function GiftNoteSheet({
 
   return (
     <FormSheet
+      action={save}
       title={t('addGift')}
       hasChanges={giftNote !== guest.giftNote}
       onClose={onClose}
