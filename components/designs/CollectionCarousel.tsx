@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Carousel } from '@/components/ui/Carousel';
 import { TintGradient } from '@/components/ui/Gradients';
+import { List } from '@/components/ui/List';
 import { Pressable } from '@/components/ui/Pressable';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ACCENT_TONES, type Tone } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
+import { GUTTER, SPACING } from '@/constants/layout';
 import type { Design } from '@/domain/design';
 import { DESIGN_COLLECTIONS, type DesignCollection } from '@/domain/designCategories';
 import { DesignThumbnail } from './DesignThumbnail';
 
-interface CollectionCarouselProps {
-  designs: Design[];
+interface CollectionTileProps {
+  collection: DesignCollection;
+  members: Design[];
   onSelect: (collection: DesignCollection) => void;
 }
 
@@ -21,46 +22,58 @@ export function getCollectionTone(collection: DesignCollection): Tone {
   return ACCENT_TONES[DESIGN_COLLECTIONS.indexOf(collection) % ACCENT_TONES.length] ?? 'primary';
 }
 
-/** A tile for each collection that `designs` include. */
-export function CollectionCarousel({ designs, onSelect }: CollectionCarouselProps): ReactElement {
+function CollectionTile({ collection, members, onSelect }: CollectionTileProps): ReactElement {
   const { t } = useTranslation('catalogue');
+  const title = t(`collections.${collection}`);
+  const caption = t('designCount', { count: members.length });
 
   return (
-    <Carousel>
-      {DESIGN_COLLECTIONS.map((collection) => {
-        const members = designs.filter((design) => design.collection === collection);
-        if (members.length === 0) return null;
-        const title = t(`collections.${collection}`);
-        const caption = t('designCount', { count: members.length });
+    <Pressable aria-label={`${title}, ${caption}`} onPress={() => onSelect(collection)}>
+      <TintGradient tone={getCollectionTone(collection)} style={styles.tile}>
+        <Row>
+          {members[1] && (
+            <View style={styles.backCard}>
+              <DesignThumbnail design={members[1]} />
+            </View>
+          )}
+          <View style={styles.frontCard}>
+            <DesignThumbnail design={members[0]} />
+          </View>
+        </Row>
+        <Column>
+          <Text variant="label">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        </Column>
+      </TintGradient>
+    </Pressable>
+  );
+}
 
-        return (
-          <Pressable
-            key={collection}
-            aria-label={`${title}, ${caption}`}
-            onPress={() => onSelect(collection)}
-          >
-            <TintGradient tone={getCollectionTone(collection)} style={styles.tile}>
-              <Row>
-                {members[1] && (
-                  <View style={styles.backCard}>
-                    <DesignThumbnail design={members[1]} />
-                  </View>
-                )}
-                <View style={styles.frontCard}>
-                  <DesignThumbnail design={members[0]} />
-                </View>
-              </Row>
-              <Column>
-                <Text variant="label">{title}</Text>
-                <Text variant="caption" color="textMuted">
-                  {caption}
-                </Text>
-              </Column>
-            </TintGradient>
-          </Pressable>
-        );
-      })}
-    </Carousel>
+/** A tile for each collection that `designs` include. Distant tiles load no thumbnails. */
+export function CollectionCarousel({
+  designs,
+  onSelect,
+}: Pick<CollectionTileProps, 'onSelect'> & { designs: Design[] }): ReactElement {
+  const collections = DESIGN_COLLECTIONS.map((id) => ({
+    id,
+    members: designs.filter(({ collection }) => collection === id),
+  })).filter(({ members }) => members.length > 0);
+
+  return (
+    <List
+      horizontal
+      data={collections}
+      initialNumToRender={3}
+      windowSize={2}
+      showsHorizontalScrollIndicator={false}
+      horizontalInset={GUTTER - SPACING.xs}
+      bottomInset={0}
+      renderItem={({ item }) => (
+        <CollectionTile collection={item.id} members={item.members} onSelect={onSelect} />
+      )}
+    />
   );
 }
 
@@ -69,6 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
+    marginHorizontal: SPACING.xs,
     paddingVertical: 9,
     paddingHorizontal: SPACING.md,
   },

@@ -41,7 +41,7 @@ export function DesignGrid({
       scrollResetKey={resultKey}
       data={designs}
       numColumns={2}
-      initialNumToRender={3}
+      initialNumToRender={2}
       horizontalInset={GUTTER / 2}
       bottomInset={bottomInset}
       ListHeaderComponent={header}
@@ -61,9 +61,11 @@ export function DesignGrid({
                 {design.title}
               </Text>
             </Column>
-            <Text variant="caption" color={design.premium ? 'primary' : 'textMuted'}>
-              {t(design.premium ? 'premium' : 'free')}
-            </Text>
+            {!isLocked(design) && (
+              <Text variant="caption" color={design.premium ? 'primary' : 'textMuted'}>
+                {t(design.premium ? 'premium' : 'free')}
+              </Text>
+            )}
           </Row>
         </Pressable>
       )}

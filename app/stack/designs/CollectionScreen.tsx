@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MainScreenProps } from '@/app/navigation/routes';
-import { CategoryChips, KindTabs, RefinementChips } from '@/components/designs/CatalogueFilters';
+import { CategoryChips, RefinementChips } from '@/components/designs/CatalogueFilters';
 import { CharacterFace } from '@/components/designs/CharacterFace';
 import { CollectionHero } from '@/components/designs/CollectionHero';
 import { DesignGrid, DesignGridSkeleton } from '@/components/designs/DesignGrid';
@@ -80,7 +80,7 @@ export function CollectionScreen({
           </Carousel>
         </>
       )}
-      {!target && <KindTabs {...filterProps} />}
+
       <CategoryChips {...filterProps} />
       <RefinementChips {...filterProps} />
     </View>
@@ -89,7 +89,7 @@ export function CollectionScreen({
   return (
     <Screen>
       <ScreenHeader
-        title={t('collection')}
+        title={t(`kinds.${kind}`)}
         subtitle={t('designCount', { count: results.length })}
         onExit={() => navigation.goBack()}
       />
@@ -99,7 +99,7 @@ export function CollectionScreen({
             {...gridProps}
             designs={results}
             header={header}
-            emptyState={<NoResults search={search} canChangeKind={!target} />}
+            emptyState={<NoResults search={search} canChangeKind={false} />}
           />
         )}
       </QueryView>
