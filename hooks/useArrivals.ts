@@ -1,17 +1,25 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Guest } from '@/domain/guest';
 import { getCurrentInstant } from '@/domain/primitives';
+import { listPendingMarks, wasPendingAt } from '@/stores/arrivalStore';
 import { showToast } from '@/stores/toastStore';
 import { useIsOnline } from './useIsOnline';
+import { useServices } from './useServices';
 import { useSession } from './useSession';
 
 const RETRY_INTERVAL_MS = 20_000;
 
 /** Uploads arrival ticks whenever the phone is online. */
 export function useArrivalSync(): void {
-  const { pendingMarks, uploadMarks } = useStore(useSession().arrivalStore);
+  const { arrivalStore } = useSession();
+  const { uploadMarks } = arrivalStore.getState();
+  const pendingMarks = useStore(
+    arrivalStore,
+    useShallow(({ marks }) => listPendingMarks(marks)),
+  );
   const isOnline = useIsOnline();
 
   useEffect(() => {
@@ -22,21 +30,30 @@ export function useArrivalSync(): void {
   }, [isOnline, pendingMarks, uploadMarks]);
 }
 
-/** Returns `storedGuests` with this phone's unconfirmed ticks applied. */
+/** Returns `storedGuests` with the ticks of this phone that are newer than their snapshot. */
 export function useArrivals(storedGuests: Guest[]): {
   guests: Guest[];
   toggleArrival: (guest: Guest) => void;
 } {
   const { t } = useTranslation('editor');
-  const { pendingMarks, addMark } = useStore(useSession().arrivalStore);
+  const { database } = useServices();
+  const { arrivalStore, queryCache } = useSession();
+  const { marks, addMark } = useStore(arrivalStore);
+  const entries = useStore(queryCache.store);
+
+  function applyMark(guest: Guest): Guest {
+    const mark = marks.find(
+      ({ eventId, guestId }) => eventId === guest.eventId && guestId === guest.id,
+    );
+    if (!mark) return guest;
+    const snapshot = entries[database.queryGuests(mark.eventId).cacheKey]?.snapshot;
+    return !snapshot || wasPendingAt(mark, snapshot.receivedAt)
+      ? { ...guest, arrivedAt: mark.arrivedAt }
+      : guest;
+  }
 
   return {
-    guests: storedGuests.map((guest) => {
-      const mark = pendingMarks.find(
-        ({ eventId, guestId }) => eventId === guest.eventId && guestId === guest.id,
-      );
-      return mark ? { ...guest, arrivedAt: mark.arrivedAt } : guest;
-    }),
+    guests: storedGuests.map(applyMark),
     toggleArrival: ({ eventId, id: guestId, arrivedAt }) =>
       void addMark({ eventId, guestId, arrivedAt: arrivedAt ? null : getCurrentInstant() }).catch(
         () => showToast({ message: t('saveFailed.message') }),

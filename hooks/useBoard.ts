@@ -19,20 +19,24 @@ interface Board {
 /** One listener covers all loaded posts. Doubling its size keeps the total reads linear. */
 export function useBoard(eventId: string): Board {
   const { database } = useServices();
-  const [page, setPage] = useState<{ count: number; previousPosts?: Post[] }>({
+  const [page, setPage] = useState<{ count: number; previous?: QueryState<Post[]> }>({
     count: FIRST_PAGE_SIZE,
   });
   const posts = useFocusedQuery(
     useMemo(() => database.queryPosts(eventId, page.count), [database, eventId, page.count]),
   );
   const hasEarlierPosts = posts.data?.length === page.count;
+  // The previous page stays on screen until the larger one has a snapshot that is at least as new.
+  const { data, receivedAt } =
+    page.previous?.receivedAt && page.previous.receivedAt > (posts.receivedAt ?? '')
+      ? page.previous
+      : posts;
   return {
-    posts: { ...posts, data: posts.isLive ? posts.data : (page.previousPosts ?? posts.data) },
+    posts: { ...posts, data, receivedAt },
     readAt: useSignedInUser().boardReadTimes[eventId],
     hasEarlierPosts,
     loadEarlierPosts() {
-      if (hasEarlierPosts && posts.isLive)
-        setPage({ count: page.count * 2, previousPosts: posts.data });
+      if (hasEarlierPosts && posts.isLive) setPage({ count: page.count * 2, previous: posts });
     },
   };
 }

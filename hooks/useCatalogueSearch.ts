@@ -3,7 +3,7 @@ import { filterCompositions, type CatalogueFilter } from '@/domain/catalogueFilt
 import { rankDesigns, separateLookAlikes } from '@/domain/catalogueOrder';
 import { createDesignSearch } from '@/domain/catalogueSearch';
 import type { Design } from '@/domain/design';
-import { toLocalDateTime } from '@/domain/localDateTime';
+import { toLocalDateTime, type LocalDate } from '@/domain/localDateTime';
 import { useSignedInUser } from './useAccount';
 import { useDesigns } from './useDesigns';
 import { useDeviceLocale } from './useDeviceLocale';
@@ -26,20 +26,35 @@ export interface CatalogueSearch {
   resetFilter: (filter: BrowserFilter) => void;
 }
 
+type SearchDesigns = ReturnType<typeof createDesignSearch>;
+
+const searchesByCatalogue = new WeakMap<Design[], { today: LocalDate; search: SearchDesigns }>();
+
+/** Ranking and indexing take several frames, so all screens share the result. */
+function getDesignSearch(designs: Design[], today: LocalDate): SearchDesigns {
+  const cached = searchesByCatalogue.get(designs);
+  if (cached?.today === today) return cached.search;
+  const search = createDesignSearch(rankDesigns(designs, today));
+  searchesByCatalogue.set(designs, { today, search });
+  return search;
+}
+
 export function useCatalogueSearch(initialFilter: CatalogueFilter): CatalogueSearch {
   const catalogue = useDesigns();
   const { favoriteDesignIds } = useSignedInUser();
   const today = toLocalDateTime(useNow(), useDeviceLocale().timeZone).date;
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<BrowserFilter>(initialFilter);
-  const searchDesigns = useMemo(
-    () => createDesignSearch(rankDesigns(catalogue.data ?? [], today)),
-    [catalogue.data, today],
+  const matches = useMemo(
+    () => getDesignSearch(catalogue.data ?? [], today)(query),
+    [catalogue.data, today, query],
   );
-  const matches = searchDesigns(query);
-  const candidates = filter.isFavorite
-    ? matches.filter(({ id }) => favoriteDesignIds.includes(id))
-    : matches;
+  const results = useMemo(() => {
+    const candidates = filter.isFavorite
+      ? matches.filter(({ id }) => favoriteDesignIds.includes(id))
+      : matches;
+    return separateLookAlikes(filterCompositions(candidates, filter));
+  }, [matches, filter, favoriteDesignIds]);
 
   function resetFilter(newFilter: BrowserFilter): void {
     setQuery('');
@@ -50,7 +65,7 @@ export function useCatalogueSearch(initialFilter: CatalogueFilter): CatalogueSea
     catalogue,
     query,
     matches,
-    results: separateLookAlikes(filterCompositions(candidates, filter)),
+    results,
     filter,
     setQuery,
     setFilter,

@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { useState } from 'react';
+import { createId } from '@/services/device/createId';
 import { useAction, type Action } from './useAction';
 import { useServices } from './useServices';
 
@@ -12,13 +13,11 @@ export function useRequestCode(onSent: (email: string) => void): Action<[email: 
 
 export function useVerifyCode(email: string): Action<[code: string]> {
   const { auth, callFunction } = useServices();
-  // A code works once, so a retry after a failed sign-in reuses the token that it gave.
-  const redeemed = useRef<{ code: string; token: string }>(null);
+  // The server accepts a used code again only with the same `requestId`, which a retry needs.
+  const [requestId] = useState(createId);
 
   return useAction(async (code) => {
-    if (redeemed.current?.code !== code) {
-      redeemed.current = { code, ...(await callFunction('verifyCode', { email, code })) };
-    }
-    await auth.signIn(redeemed.current.token);
+    const { token } = await callFunction('verifyCode', { email, code, requestId });
+    await auth.signIn(token);
   });
 }

@@ -70,7 +70,7 @@ export interface SharingService {
   shareFile: (file: SharedFile) => Promise<void>;
   /** Opens the system's print dialog. It also resolves if the user cancels. */
   printHtml: (html: string) => Promise<void>;
-  /** Resolves to null if the user cancels. */
+  /** Resolves to null if the user cancels. `readText` works once. */
   pickTextFile: () => Promise<{ byteCount: number; readText: () => Promise<string> } | null>;
 }
 

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import { idSchema, instantSchema } from '@/domain/primitives';
+import {
+  addDuration,
+  DAY_MS,
+  getCurrentInstant,
+  idSchema,
+  instantSchema,
+  type Instant,
+} from '@/domain/primitives';
 import { getRefusalReason } from '@/domain/refusal';
 import type { Storage } from '@/services/device/storage';
 import type { CallFunction } from '@/services/services';
@@ -11,19 +18,30 @@ const arrivalMarkSchema = z.object({
   eventId: idSchema,
   guestId: idSchema,
   arrivedAt: instantSchema.nullable(),
+  /** Null while the mark is pending. */
+  uploadedAt: instantSchema.nullable(),
 });
 
 export type ArrivalMark = z.infer<typeof arrivalMarkSchema>;
 
 interface ArrivalState {
-  /** The marks that the server has not confirmed yet, one at most for each guest. */
-  pendingMarks: ArrivalMark[];
-  addMark: (mark: ArrivalMark) => Promise<void>;
+  /** One at most for each guest. An uploaded mark stays for a day, as the cached guest can be older. */
+  marks: ArrivalMark[];
+  addMark: (mark: Omit<ArrivalMark, 'uploadedAt'>) => Promise<void>;
   /** Sends the pending marks in order. Those that fail stay pending. */
   uploadMarks: () => Promise<void>;
 }
 
 export type ArrivalStore = StoreApi<ArrivalState>;
+
+/** Returns whether the server did not have `mark` at `instant`. */
+export function wasPendingAt({ uploadedAt }: ArrivalMark, instant: Instant): boolean {
+  return uploadedAt === null || uploadedAt > instant;
+}
+
+export function listPendingMarks(marks: ArrivalMark[]): ArrivalMark[] {
+  return marks.filter(({ uploadedAt }) => uploadedAt === null);
+}
 
 /** Returns a store that keeps arrival ticks on the phone until the server has them. */
 export async function loadArrivalStore(
@@ -31,34 +49,40 @@ export async function loadArrivalStore(
   callFunction: CallFunction,
 ): Promise<ArrivalStore> {
   const storedMarks = await storage.read(STORAGE_KEY, z.array(arrivalMarkSchema));
+  const retentionStart = addDuration(getCurrentInstant(), -DAY_MS);
   let lastUpload = Promise.resolve();
 
   return createStore<ArrivalState>((set, get) => {
-    function saveMarks(pendingMarks: ArrivalMark[]): Promise<void> {
-      set({ pendingMarks });
-      return storage.write(STORAGE_KEY, pendingMarks);
+    function saveMarks(marks: ArrivalMark[]): Promise<void> {
+      set({ marks });
+      return storage.write(STORAGE_KEY, marks);
     }
 
     async function sendPendingMarks(): Promise<void> {
-      for (const mark of get().pendingMarks) {
-        await callFunction('updateGuests', { action: 'markArrival', ...mark }).catch(
-          (error: unknown) => {
-            const reason = getRefusalReason(error);
-            if (reason !== 'eventNotFound' && reason !== 'guestNotFound') throw error;
-          },
-        );
-        await saveMarks(get().pendingMarks.filter((other) => other !== mark));
+      for (const mark of listPendingMarks(get().marks)) {
+        const { eventId, guestId, arrivedAt } = mark;
+        await callFunction('updateGuests', {
+          action: 'markArrival',
+          eventId,
+          guestId,
+          arrivedAt,
+        }).catch((error: unknown) => {
+          const reason = getRefusalReason(error);
+          if (reason !== 'eventNotFound' && reason !== 'guestNotFound') throw error;
+        });
+        const uploadedMark = { ...mark, uploadedAt: getCurrentInstant() };
+        await saveMarks(get().marks.map((other) => (other === mark ? uploadedMark : other)));
       }
     }
 
     return {
-      pendingMarks: storedMarks ?? [],
+      marks: storedMarks?.filter((mark) => wasPendingAt(mark, retentionStart)) ?? [],
       addMark: (mark) =>
         saveMarks([
-          ...get().pendingMarks.filter(
+          ...get().marks.filter(
             ({ eventId, guestId }) => eventId !== mark.eventId || guestId !== mark.guestId,
           ),
-          mark,
+          { ...mark, uploadedAt: null },
         ]),
       uploadMarks() {
         lastUpload = lastUpload.then(sendPendingMarks).catch(() => undefined);

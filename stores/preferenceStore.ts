@@ -13,7 +13,7 @@ const preferencesSchema = z.object({
   appearance: z.enum(APPEARANCES),
   hiddenAdIds: z.array(z.string()),
   /** The designs that were opened last, which the catalogue still offers offline. */
-  recentDesigns: z.array(designSchema),
+  recentDesigns: z.array(designSchema).catch([]),
 });
 type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -75,8 +75,12 @@ export function createQueryCache(storage: Storage): QueryCache {
     },
 
     async removeSnapshots(isObsolete) {
-      for (const cacheKey of Object.keys(store.getState()).filter(isObsolete))
-        updateEntry(cacheKey, { snapshot: null });
+      const cacheKeys = Object.keys(store.getState()).filter(isObsolete);
+      for (const cacheKey of cacheKeys) updateEntry(cacheKey, { snapshot: null });
+      // `listKeys` omits a snapshot whose first write is still queued.
+      await Promise.all(
+        cacheKeys.map((cacheKey) => storage.remove(SNAPSHOT_KEY_PREFIX + cacheKey)),
+      );
       const keys = await storage.listKeys(SNAPSHOT_KEY_PREFIX);
       await Promise.all(
         keys.filter((key) => isObsolete(key.slice(SNAPSHOT_KEY_PREFIX.length))).map(storage.remove),

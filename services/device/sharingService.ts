@@ -13,6 +13,18 @@ const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 /** Some Android file providers give a CSV file the type of an Excel workbook. */
 const TEXT_FILE_TYPES = ['text/*', 'application/csv', 'application/vnd.ms-excel'];
 
+/** Also deletes `file`, which is the picker's copy and can hold a whole address book. */
+async function readPickedFile(file: File): Promise<string> {
+  try {
+    return await file.text();
+  } catch {
+    // iOS rejects a file that is not valid Unicode. This replaces invalid bytes, as Android does.
+    return new TextDecoder().decode(await file.bytes());
+  } finally {
+    file.delete();
+  }
+}
+
 export const sharingService: SharingService = {
   async copyText(text) {
     await setStringAsync(text);
@@ -40,6 +52,6 @@ export const sharingService: SharingService = {
     const uri = (await getDocumentAsync({ type: TEXT_FILE_TYPES })).assets?.[0]?.uri;
     if (!uri) return null;
     const file = new File(uri);
-    return { byteCount: file.size, readText: () => file.text() };
+    return { byteCount: file.size, readText: () => readPickedFile(file) };
   },
 };
