@@ -3,6 +3,8 @@ const { availableParallelism } = require('node:os');
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['/\\.cache/'];
 const ESBUILD_TRANSFORMER = '<rootDir>/tests/support/esbuildTransformer.js';
+const BABEL_TRANSFORMER = '<rootDir>/tests/support/app/setup/babelTransformer.js';
+const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 /** Creates a project that runs on Node without React Native. */
 function createNodeProject(displayName, testMatch) {
@@ -32,10 +34,13 @@ const UNCOMPILED_PACKAGES = [
 
 /** Creates a project that runs the code of one phone platform over mocked native modules. */
 function createAppProject(platform) {
-  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   const [, ...babelPluginPatterns] = transformIgnorePatterns;
+  const [, babelOptions] = transform[SOURCE_PATTERN];
   return {
     displayName: `app-${platform}`,
+    // Projects with the same id share a directory of compiled modules.
+    id: `wrenvite-${platform}`,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{app,components,hooks,services,stores}/**/*.test.{ts,tsx}'],
     moduleNameMapper: {
@@ -47,8 +52,9 @@ function createAppProject(platform) {
     modulePathIgnorePatterns,
     transform: {
       // These are large, plain ES modules, which esbuild compiles much faster than Babel does.
-      '/node_modules/@?firebase/.+\\.js$': ESBUILD_TRANSFORMER,
-      '\\.mjs$': 'babel-jest',
+      '/node_modules/(@?firebase|@react-navigation|uuid)/.+\\.js$': ESBUILD_TRANSFORMER,
+      '\\.mjs$': BABEL_TRANSFORMER,
+      [SOURCE_PATTERN]: [BABEL_TRANSFORMER, babelOptions],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
@@ -62,13 +68,19 @@ function createAppProject(platform) {
   };
 }
 
+/** The acceptance tests whose code path differs on Android. */
+const ANDROID_TESTS = '{contactImport,datePickers,guestFiles,lockedDesign,photoPicking}';
+
+/** The acceptance tests that run the scheduler at a future time, which affects all users' data. */
+const SCHEDULER_TESTS = 'reminders|scheduledCard';
+
 /** Like `createAppProject`, with a network connection to the emulators. */
-function createAcceptanceProject(platform) {
+function createAcceptanceProject(platform, fileNameGlob) {
   const project = createAppProject(platform);
   return {
     ...project,
     displayName: `acceptance-${platform}`,
-    testMatch: ['<rootDir>/tests/acceptance/*.test.tsx'],
+    testMatch: [`<rootDir>/tests/acceptance/${fileNameGlob}.test.tsx`],
     globalSetup: '<rootDir>/tests/support/app/setup/publishCatalogue.js',
     testEnvironment: '<rootDir>/tests/support/app/setup/acceptanceEnvironment.js',
     setupFilesAfterEnv: [
@@ -88,6 +100,12 @@ module.exports = {
     createNodeProject('server', '{dev,functions/src,scripts}/**/*.test.{ts,tsx}'),
     createNodeProject('rules', 'tests/rules/*.test.ts'),
     ...['ios', 'android'].map(createAppProject),
-    ...['ios', 'android'].map(createAcceptanceProject),
+    createAcceptanceProject('ios', `!(${SCHEDULER_TESTS})`),
+    createAcceptanceProject('android', ANDROID_TESTS),
+    {
+      ...createAcceptanceProject('ios', `@(${SCHEDULER_TESTS})`),
+      displayName: 'acceptance-scheduler',
+      runner: '<rootDir>/tests/support/app/setup/serialRunner.js',
+    },
   ],
 };

@@ -8,11 +8,16 @@ interface Suite {
   emulators?: EmulatorName[];
 }
 
+/** Rendering and compiling allocate so quickly that V8's default of 16 MB causes constant collections. */
+const JEST = 'node --max-semi-space-size=64 node_modules/.bin/jest';
+
 const SUITES: Record<string, Suite> = {
-  all: { command: 'jest && playwright test' },
-  server: { command: 'jest --selectProjects server --', emulators: ['auth', 'firestore'] },
-  rules: { command: 'jest --selectProjects rules --', emulators: ['firestore'] },
-  acceptance: { command: 'jest --selectProjects acceptance-ios acceptance-android --' },
+  all: { command: `${JEST} && playwright test` },
+  server: { command: `${JEST} --selectProjects server --`, emulators: ['auth', 'firestore'] },
+  rules: { command: `${JEST} --selectProjects rules --`, emulators: ['firestore'] },
+  acceptance: {
+    command: `${JEST} --selectProjects acceptance-ios acceptance-android acceptance-scheduler --`,
+  },
   browser: { command: 'playwright test', emulators: ['auth', 'firestore'] },
 };
 
@@ -25,5 +30,6 @@ runMain(async () => {
   if (suite.command.includes('playwright')) findChromium();
 
   const command = [suite.command, ...patterns.map((pattern) => JSON.stringify(pattern))].join(' ');
-  return runWithTemporaryStack({ ...suite, command });
+  const options = { ...suite, command, entryPoint: 'tests/support/app/setup/functions.ts' };
+  return runWithTemporaryStack(options);
 });

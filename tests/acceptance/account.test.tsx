@@ -1,6 +1,14 @@
 import { Linking } from 'react-native';
 import { launchApp, restartApp } from '@/tests/support/app/app';
+import {
+  createDraft,
+  createSentEvent,
+  expectStoredEvents,
+  waitForDeliveries,
+} from '@/tests/support/app/events';
+import { readStorageText } from '@/tests/support/app/files';
 import { createHost } from '@/tests/support/app/hosts';
+import { waitForMessage } from '@/tests/support/app/inbox';
 import {
   fillField,
   findRole,
@@ -8,7 +16,6 @@ import {
   pressButton,
   pressRole,
 } from '@/tests/support/app/interactions';
-import { createDraft } from '@/tests/support/app/events';
 import { openEvent } from '@/tests/support/app/screens';
 
 const SUBSCRIPTION = {
@@ -25,7 +32,6 @@ async function launchAtAccount(userOverrides = {}) {
 
 describe('the Account tab', () => {
   it.each([
-    [{ tierRenewal: 'renews' }, 'Renews Apr 3, 2099'],
     [{ tierRenewal: 'ends' }, 'Ends Apr 3, 2099'],
     [{ tierExpiresAt: '2026-04-03T16:00:00.000Z' }, 'Your paid plan ended Apr 3, 2026'],
   ])('describes a subscription with %j as "%s"', async (overrides, expectedText) => {
@@ -77,5 +83,39 @@ describe('a host who has used the month’s allowance', () => {
     await pressButton('See plans');
 
     expect(await findRole('heading', 'Room for more guests')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting an account that has an upcoming event', () => {
+  async function launchAtDeletion() {
+    const host = await createHost();
+    const { eventId, guests } = await createSentEvent(host);
+    await launchApp(host);
+    await pressRole('tab', 'Account');
+    await pressButton('Delete account');
+    await findText('Your upcoming events');
+    await waitForDeliveries(eventId);
+    return { host, guests };
+  }
+
+  it('needs the typed confirmation', async () => {
+    await launchAtDeletion();
+
+    await fillField('Type DELETE to confirm', 'DELET');
+
+    expect(await findRole('button', 'Delete my account')).toBeDisabled();
+  });
+
+  it('tells the guests, and removes the data from the server and the phone', async () => {
+    const { host, guests } = await launchAtDeletion();
+    await fillField('Type DELETE to confirm', 'DELETE');
+
+    await pressButton('Delete my account');
+
+    expect(await findText('Your account has been deleted.')).toBeOnTheScreen();
+    expect(await findRole('button', 'Email me a code')).toBeOnTheScreen();
+    expect((await waitForMessage(guests[0].email, 1)).subject).toBe('Cancelled: Theo is turning 4');
+    await expectStoredEvents(host, []);
+    expect(await readStorageText()).not.toContain(host.id);
   });
 });

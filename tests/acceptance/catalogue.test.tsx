@@ -1,5 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
-import { launchApp, setAirplaneMode, setServerReachable } from '@/tests/support/app/app';
+import { readDesigns } from '@/scripts/catalogue/readDesigns';
+import {
+  launchApp,
+  restartApp,
+  setAirplaneMode,
+  setServerReachable,
+} from '@/tests/support/app/app';
+import designIds from '@/tests/support/app/designIds.json';
 import { expectStoredEvents } from '@/tests/support/app/events';
 import { createHost, type Host } from '@/tests/support/app/hosts';
 import {
@@ -12,9 +19,8 @@ import {
   pressRole,
 } from '@/tests/support/app/interactions';
 import { openDesign } from '@/tests/support/app/screens';
-import { readDesigns } from '@/scripts/catalogue/readDesigns';
 
-const DESIGNS_BY_TITLE = new Map(readDesigns().map((design) => [design.title, design]));
+const DESIGNS_BY_TITLE = new Map(readDesigns(designIds).map((design) => [design.title, design]));
 
 /** Waits until the grid has designs and each of them matches `expectedFields`. */
 function expectListedDesigns(expectedFields: object) {
@@ -40,7 +46,7 @@ describe('the catalogue', () => {
   it.each([
     ['kind', 'saveTheDate', 'tab', 'Save the dates'],
     ['category', 'graduation', 'radio', 'Graduation'],
-    ['collection', 'linocut', 'checkbox', /^Linocut/],
+    ['collection', 'linocut', 'button', /^Linocut, /],
   ] as const)('filters by %s', async (field, value, role, name) => {
     await pressRole(role, name);
 
@@ -71,6 +77,40 @@ describe('the catalogue', () => {
     await fillField('Title', 'Dino night');
 
     await expectStoredEvents(host, [{ designId: 'dino-roar-midnight' }]);
+  });
+
+  it('lists only a favourite design under Favourites', async () => {
+    await openDesign('Pizza Party');
+    await pressRole('checkbox', 'Favourite');
+    await pressButton('Close');
+    await pressButton('Clear search');
+
+    await pressRole('checkbox', 'Favourites');
+
+    await expectListedDesigns({ id: 'pizza-party' });
+  });
+
+  it('lists the designs of a character who is picked by their face', async () => {
+    await pressButton(/^Characters, /);
+    await pressButton(/^See all/);
+
+    await pressButton('Rumpus, Dino Valley');
+
+    await expectListedDesigns({ characters: expect.arrayContaining(['Rumpus']) });
+  });
+
+  it('offers a recently opened design, and no unopened one, after a restart offline', async () => {
+    await openDesign('Pizza Party');
+    await findRole('button', 'Use this design', { disabled: false });
+    await setAirplaneMode(true);
+    await restartApp();
+    await pressRole('tab', 'Catalogue');
+    await fillField('Search designs', 'Midnight Toast');
+    await findRole('heading', 'No designs match');
+
+    await openDesign('Pizza Party');
+
+    expect(await findRole('button', 'Use this design', { disabled: false })).toBeOnTheScreen();
   });
 
   it('keeps no draft when the editor is left unchanged', async () => {

@@ -110,7 +110,11 @@ describe('one draft open on two phones', () => {
   type OpenDraft = Awaited<ReturnType<typeof launchAtEditor>>;
 
   function changeOnSecondPhone({ host, eventId, version, content }: OpenDraft) {
-    const changes = { eventId, baseVersion: version, content: { ...content, title: 'Theirs' } };
+    const changes = {
+      draftId: eventId,
+      baseVersion: version,
+      content: { ...content, title: 'Theirs' },
+    };
     return callFunctionAs(host, 'uploadDraft', buildUploadRequest(changes));
   }
 
@@ -119,7 +123,7 @@ describe('one draft open on two phones', () => {
   }
 
   function deleteOnSecondPhone({ host, eventId }: OpenDraft) {
-    return callFunctionAs(host, 'deleteDraft', { eventId });
+    return callFunctionAs(host, 'deleteDraft', { draftId: eventId, kind: 'invitation' });
   }
 
   async function createConflict(actOnSecondPhone: (draft: OpenDraft) => Promise<unknown>) {
@@ -139,7 +143,7 @@ describe('one draft open on two phones', () => {
 
   it.each([
     ['This draft was changed on another phone', changeOnSecondPhone],
-    ['This invitation has already been sent', sendOnSecondPhone],
+    ['This has already been sent', sendOnSecondPhone],
     ['This draft was deleted on another phone', deleteOnSecondPhone],
   ])('keeps an offline edit and says "%s"', async (message, actOnSecondPhone) => {
     await createConflict(actOnSecondPhone);

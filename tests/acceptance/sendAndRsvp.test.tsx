@@ -119,7 +119,7 @@ describe('after one of two guests has said yes', () => {
   });
 
   it('lists only the other guest as pending', async () => {
-    await pressButton('Guests, 2 invited');
+    await pressButton('Guests, 2 on the list');
 
     await pressRole('tab', 'Pending 1');
 

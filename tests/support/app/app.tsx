@@ -1,6 +1,7 @@
 import { cleanupAsync, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { Profiler } from 'react';
 import { App } from '@/app/App';
 import { connectEmulatorClients, createEmulatorServices } from '@/dev/client/emulatorServices';
 import { storeBillingService } from '@/services/billing/storeBillingService';
@@ -10,7 +11,7 @@ import { createReactNativePersistence } from '@/services/firebase/reactNativePer
 import { useConnectivityStore } from '@/stores/connectivityStore';
 import { useToastStore } from '@/stores/toastStore';
 import type { Host } from './hosts';
-import { findRole } from './interactions';
+import { findRole, recordCommit } from './interactions';
 import { phone, reportConnectivity } from './phone';
 
 let clients: FirebaseClients | null = null;
@@ -26,7 +27,11 @@ export async function launchApp(host?: Host) {
   };
 
   if (host) await services.auth.signIn(host.customToken);
-  render(<App services={services} />);
+  render(
+    <Profiler id="app" onRender={recordCommit}>
+      <App services={services} />
+    </Profiler>,
+  );
   if (host) await findRole('tab', 'Events');
 }
 

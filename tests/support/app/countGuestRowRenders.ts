@@ -22,7 +22,7 @@ function getOutputByGuestId() {
  */
 export async function countGuestRowRenders(guestCount: number) {
   const { eventId, guests } = await launchAtDashboard();
-  await pressButton('Guests, 1 invited');
+  await pressButton('Guests, 1 on the list');
   const delivery = { status: 'sent', failureReason: null } as const;
   await writeDocuments(
     Object.fromEntries(

@@ -37,3 +37,12 @@ export function expectStoredEvents(host: Host, expectedEvents: object[]) {
     { interval: 250 },
   );
 }
+
+/** Waits until no guest of the event has a queued message. */
+export function waitForDeliveries(eventId: string) {
+  const filter = { 'delivery.status': 'queued' };
+  return waitFor(
+    async () => expect(await readDocuments(`events/${eventId}/guests`, filter)).toHaveLength(0),
+    { interval: 250 },
+  );
+}

@@ -35,6 +35,10 @@ export async function createHost(overrides: Partial<User> = {}): Promise<Host> {
   return { ...user, customToken, idToken };
 }
 
+export function createSubscriber() {
+  return createHost({ tier: 'paid', tierExpiresAt: '2099-01-01T00:00:00.000Z' });
+}
+
 /** Calls a function as `host` would from a second phone. */
 export async function callFunctionAs<Name extends CallableName>(
   host: Host,

@@ -2,6 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { waitFor } from '@testing-library/react-native';
 import type { InboxMessage } from '@/dev/inbox/inboxMessage';
 import { getCurrentStack, getInboxUrl } from '@/dev/stack/stack';
+import type { Recipient } from '@/domain/recipient';
+import { buildEmailRecipient } from '@/tests/support/builders';
 import { fetchFromTest } from './network';
 
 /** All tests share one inbox and the limits per address, so each needs its own addresses. */
@@ -28,5 +30,17 @@ export function waitForMessage(address: string, index = 0) {
       return message;
     },
     { interval: 250 },
+  );
+}
+
+/** Builds an email recipient with a unique address for each of `names`. */
+export function buildNamedRecipients(...names: string[]) {
+  return names.map((name) => buildEmailRecipient({ name, email: createEmailAddress() }));
+}
+
+/** Returns the subjects of each recipient's emails, oldest first. */
+export function listSubjects(recipients: Recipient[]) {
+  return Promise.all(
+    recipients.map(async ({ email }) => (await listMessages(email)).map(({ subject }) => subject)),
   );
 }

@@ -10,20 +10,59 @@ export function getTopLayer() {
   return modal ? within(modal) : screen;
 }
 
+let commitCount = 0;
+
+/** `launchApp` calls this whenever React commits. */
+export function recordCommit() {
+  commitCount += 1;
+}
+
+/**
+ * A query walks the whole tree, so this repeats it only after a commit. It takes a `queryBy`
+ * function, because `getBy` also formats the tree at every failed attempt.
+ */
+function waitForElement<Element>(description: string, queryElement: () => Element | null) {
+  const error = new Error(`No single element has ${description}`);
+  let queriedCommitCount: number | undefined;
+  return waitFor(
+    () => {
+      if (queriedCommitCount === commitCount) throw error;
+      queriedCommitCount = commitCount;
+      const element = queryElement();
+      if (!element) throw error;
+      return element;
+    },
+    { onTimeout: () => new Error(`${error.message}\n${describeTopLayer()}`, { cause: error }) },
+  );
+}
+
+function describeTopLayer() {
+  const { queryAllByLabelText, queryAllByText } = getTopLayer();
+  const labels = queryAllByLabelText(/./).map(
+    ({ props }) => props.accessibilityLabel ?? props['aria-label'],
+  );
+  const texts = queryAllByText(/./).map(({ children }) =>
+    children.filter((child) => typeof child === 'string').join(''),
+  );
+  return `Labels and texts: ${[...new Set([...labels, ...texts])].join(' | ')}`;
+}
+
 export function findRole(role: Role, name: Name, state?: State) {
-  return waitFor(() => getTopLayer().getByRole(role, { name, ...state }));
+  return waitForElement(`role ${role}, name ${name} and state ${JSON.stringify(state ?? {})}`, () =>
+    getTopLayer().queryByRole(role, { name, ...state }),
+  );
 }
 
 export function findText(text: Name) {
-  return waitFor(() => getTopLayer().getByText(text));
+  return waitForElement(`text ${text}`, () => getTopLayer().queryByText(text));
 }
 
 export function findLabel(label: Name) {
-  return waitFor(() => getTopLayer().getByLabelText(label));
+  return waitForElement(`label ${label}`, () => getTopLayer().queryByLabelText(label));
 }
 
 export function expectNoText(text: Name) {
-  return waitFor(() => expect(getTopLayer().queryByText(text)).not.toBeOnTheScreen());
+  return waitFor(() => expect(getTopLayer().queryAllByText(text).length).toBe(0));
 }
 
 /** Waits until the control is enabled, and presses it. */

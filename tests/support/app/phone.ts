@@ -40,6 +40,10 @@ function createPhone() {
     photoAccess: 'granted' as 'granted' | 'denied',
     /** What the user chooses in the photo picker. Null cancels it. */
     pickedPhoto: { width: 3000, height: 4000 } as Size | 'unreadable' | null,
+    /** The content of the file that the user chooses in the document picker. Null cancels it. */
+    pickedDocument: null as string | Uint8Array | null,
+    /** What the app has passed to the share sheet. */
+    sharedFiles: [] as { name: string; mimeType: string; bytes: Buffer }[],
     /** A file upload waits for this halfway. */
     uploadDelay: Promise.resolve(),
     /** The open date or time dialog on Android. */

@@ -1,18 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
-import { addDuration, DAY_MS, getCurrentInstant } from '@/domain/primitives';
 import { launchApp } from './app';
 import { createDraft, expectStoredEvents } from './events';
-import { createHost, type Host } from './hosts';
+import { createSubscriber, type Host } from './hosts';
 import { findRole, getTopLayer, pressButton } from './interactions';
 import { phone } from './phone';
 import { openEvent } from './screens';
 
 /** Opens a subscriber's draft whose design has a photo slot. */
 export async function launchAtPhotoEditor() {
-  const host = await createHost({
-    tier: 'paid',
-    tierExpiresAt: addDuration(getCurrentInstant(), DAY_MS),
-  });
+  const host = await createSubscriber();
   const draft = await createDraft(host, { designId: 'say-cheese' });
   await launchApp(host);
   await openEvent();
@@ -23,7 +19,7 @@ export async function launchAtPhotoEditor() {
 /** Waits until the screen draws a photo other than `previousKey`, and returns its key. */
 export function findDrawnPhotoKey(previousKey?: string): Promise<string> {
   return waitFor(() => {
-    const [image] = getTopLayer().getAllByLabelText('Your photo');
+    const [image] = getTopLayer().queryAllByLabelText('Your photo');
     const key = /([^/]+)\.jpg$/.exec(image.props.source[0].uri)![1];
     expect(key).not.toBe(previousKey);
     return key;

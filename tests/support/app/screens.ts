@@ -1,7 +1,7 @@
 import { launchApp } from './app';
 import { createDraft, createSentEvent, type EventOptions } from './events';
-import { createHost } from './hosts';
-import { fillField, findRole, findText, pressButton, pressRole } from './interactions';
+import { createHost, type Host } from './hosts';
+import { fillField, findRole, pressButton, pressRole } from './interactions';
 
 /** Opens the event that `createDraft` or `createSentEvent` made, from the Events tab. */
 export function openEvent() {
@@ -20,6 +20,13 @@ export async function startDraft() {
   await openDesign('Dino Roar');
   await pressButton('Use this design');
   await findRole('heading', 'New invitation');
+}
+
+/** Launches the app as `host` and opens the event that `createSentEvent` made. */
+export async function openDashboardAs(host: Host) {
+  await launchApp(host);
+  await openEvent();
+  await findRole('button', /^Guests, /);
 }
 
 // Each of these creates a host, launches the app and navigates to one screen.
@@ -57,8 +64,14 @@ export async function launchAtSend(options?: EventOptions) {
 export async function launchAtDashboard(options?: EventOptions) {
   const host = await createHost();
   const event = await createSentEvent(host, options);
-  await launchApp(host);
-  await openEvent();
-  await findText('Live');
+  await openDashboardAs(host);
   return { host, ...event };
+}
+
+export async function launchAtPaywall() {
+  const host = await createHost();
+  await launchApp(host);
+  await pressRole('tab', 'Account');
+  await pressButton('See plans');
+  return { userId: host.id };
 }

@@ -8,6 +8,11 @@ import { fetchFromPhone } from '@/tests/support/app/network';
 jest.setTimeout(180_000);
 configure({ asyncUtilTimeout: 60_000 });
 
+// React captures a stack trace for each element, and reads the time for each component. Jest's
+// limit is 100 frames, and the preset's `performance.now` is a mock that records every call.
+Error.stackTraceLimit = 8;
+performance.now = Date.now;
+
 // The SDK logs an error whenever a connection is slow.
 setLogLevel('silent');
 globalThis.fetch = fetchFromPhone;

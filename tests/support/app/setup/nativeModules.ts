@@ -11,6 +11,7 @@ import {
 } from '@/tests/support/app/phone';
 import { contactsModule } from './contactsModule';
 import { connectFileTransfers, imageManipulatorModule, imagePickerModule } from './photoModules';
+import { documentPickerModule, printModule, sharingModule, smsModule } from './sharingModules';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -32,6 +33,10 @@ jest.mock('expo-localization', () => ({
 globalThis.expo.modules.ExpoContactsNext = contactsModule;
 globalThis.expo.modules.ExponentImagePicker = imagePickerModule;
 globalThis.expo.modules.ExpoImageManipulator = imageManipulatorModule;
+globalThis.expo.modules.ExpoDocumentPicker = documentPickerModule;
+globalThis.expo.modules.ExpoSharing = sharingModule;
+globalThis.expo.modules.ExpoPrint = printModule;
+globalThis.expo.modules.ExpoSMS = smsModule;
 connectFileTransfers();
 
 function createPickerModule(mode: PickerDialog['mode']) {

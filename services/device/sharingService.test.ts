@@ -1,0 +1,100 @@
+import { File } from 'expo-file-system';
+import { listFileNames } from '@/tests/support/app/files';
+import { phone } from '@/tests/support/app/phone';
+import { printModule, smsModule } from '@/tests/support/app/setup/sharingModules';
+import { sharingService } from './sharingService';
+
+const CSV_FILE = { name: 'guests.csv', mimeType: 'text/csv', encoding: 'utf8' } as const;
+
+function createNativeError(code: string) {
+  return Object.assign(new Error(code), { code });
+}
+
+describe('shareFile', () => {
+  it('replaces an earlier file of the same name', async () => {
+    await sharingService.shareFile({ ...CSV_FILE, content: 'Aisha Bello' });
+
+    await sharingService.shareFile({ ...CSV_FILE, content: 'Zoë' });
+
+    expect(phone.sharedFiles[1]).toEqual({
+      name: 'guests.csv',
+      mimeType: 'text/csv',
+      bytes: Buffer.from('Zoë'),
+    });
+  });
+
+  it('decodes base64 content', async () => {
+    await sharingService.shareFile({
+      name: 'qr.png',
+      mimeType: 'image/png',
+      content: 'iVBORw==',
+      encoding: 'base64',
+    });
+
+    expect(phone.sharedFiles[0].bytes.toString('hex')).toBe('89504e47');
+  });
+});
+
+describe('printHtml', () => {
+  const { print } = printModule;
+
+  it('passes the page to the print dialog', async () => {
+    await sharingService.printHtml('<p>Zara</p>');
+
+    expect(print).toHaveBeenCalledWith({ html: '<p>Zara</p>' });
+  });
+
+  // Android resolves as soon as the dialog opens.
+  it('resolves when iOS reports that the dialog was closed', async () => {
+    print.mockRejectedValueOnce(createNativeError('ERR_PRINT_INCOMPLETE'));
+
+    await expect(sharingService.printHtml('<p>Zara</p>')).resolves.toBeUndefined();
+  });
+
+  it('rejects when printing fails', async () => {
+    print.mockRejectedValueOnce(createNativeError('ERR_PRINTING_JOB_FAILED'));
+
+    await expect(sharingService.printHtml('<p>Zara</p>')).rejects.toThrow(
+      'ERR_PRINTING_JOB_FAILED',
+    );
+  });
+});
+
+describe('pickTextFile', () => {
+  it('resolves to null when the picker is cancelled', async () => {
+    expect(await sharingService.pickTextFile()).toBeNull();
+  });
+
+  it('gives the size in bytes and the text', async () => {
+    phone.pickedDocument = 'Zoë';
+
+    const { byteCount, readText } = await sharingService.pickTextFile();
+
+    expect([byteCount, await readText()]).toEqual([4, 'Zoë']);
+  });
+
+  it('leaves no copy of a file that has been read', async () => {
+    phone.pickedDocument = 'Zoë';
+
+    await (await sharingService.pickTextFile()).readText();
+
+    expect(listFileNames()).toEqual([]);
+  });
+
+  it('reads a Windows-1252 file that iOS cannot decode, and marks its invalid bytes', async () => {
+    phone.pickedDocument = new Uint8Array(Buffer.from('Zoë\nBen', 'latin1'));
+    jest
+      .spyOn(File.prototype, 'text')
+      .mockRejectedValueOnce(new Error('The text encoding is unknown'));
+
+    expect(await (await sharingService.pickTextFile()).readText()).toBe('Zo\ufffd\nBen');
+  });
+});
+
+describe('composeSms', () => {
+  it('opens the composer with the number and the text', async () => {
+    await sharingService.composeSms('+12025550143', 'Can you come?');
+
+    expect(smsModule.sendSMSAsync).toHaveBeenCalledWith(['+12025550143'], 'Can you come?', {});
+  });
+});
