@@ -97,7 +97,9 @@ export function DashboardCover({
             color="onHero"
             variant="subhead"
           />
-          <IconLabel icon={MapPinIcon} label={event.location} color="onHero" variant="subhead" />
+          {event.location !== '' && (
+            <IconLabel icon={MapPinIcon} label={event.location} color="onHero" variant="subhead" />
+          )}
           <Row style={styles.buttons}>{children}</Row>
         </Column>
       </LinearGradient>
