@@ -34,6 +34,9 @@ function expectNoAd() {
 
 describe('a free user', () => {
   it.each(['Catalogue', 'Cards'])('sees a labelled ad on the %s tab', async (tab) => {
+    // The catalogue has a "Cards" tab of its own.
+    await pressRole('tab', 'Events');
+
     await pressRole('tab', tab);
 
     expect(await findRole('link', AD_LABEL)).toBeOnTheScreen();

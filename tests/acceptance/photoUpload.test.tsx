@@ -16,6 +16,7 @@ import {
   launchAtPhotoEditor,
   pauseUploads,
 } from '@/tests/support/app/photos';
+import { openEvent } from '@/tests/support/app/screens';
 
 let host: Host;
 let eventId: string;
@@ -103,6 +104,7 @@ describe('an uploaded photo', () => {
     deleteFiles();
 
     await launchApp(host);
+    await openEvent();
 
     expect(await findDrawnPhotoKey()).toBe(key);
   });

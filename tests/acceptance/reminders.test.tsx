@@ -19,8 +19,9 @@ describe('a party in six days, with one guest coming, one pending and one not co
 
   beforeEach(async () => {
     const date = getDateFromToday(6);
-    // Two runs on the day of each reminder, and one on the day after it.
-    runTimes = [-4, -4, -3, -1, -1, 0].map((dayCount) =>
+    // The first run sends the waiting digests, whose locks would time out a reminder in the emulator.
+    // Then there are two runs on the day of each reminder, and one on the day after it.
+    runTimes = [-5, -4, -4, -3, -1, -1, 0].map((dayCount) =>
       getSendTime(addCalendarDays(date, dayCount)),
     );
     event = await launchAtSend({
