@@ -1,14 +1,21 @@
 import { z } from 'zod';
-import { designSchema, designTemplateSchema, type DesignTemplate } from '@/domain/design';
+import { addDesignUrls, indexEntrySchema } from '@/domain/catalogueIndex';
+import {
+  designSchema,
+  designTemplateSchema,
+  type Design,
+  type DesignTemplate,
+} from '@/domain/design';
 import type { Query } from '@/services/query';
 import type { CatalogueService } from '@/services/services';
 
 const TIMEOUT_MS = 20_000;
 
 /** A design of a category or a collection that this release does not know is left out. */
-const indexSchema = z
-  .array(designSchema.nullable().catch(null))
-  .transform((designs) => designs.filter((design) => design !== null));
+function parseIndex(json: unknown, baseUrl: string): Design[] {
+  const entries = z.array(indexEntrySchema.nullable().catch(null)).parse(json);
+  return entries.filter((entry) => entry !== null).map((entry) => addDesignUrls(entry, baseUrl));
+}
 
 async function fetchJson(url: string): Promise<unknown> {
   const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
@@ -21,6 +28,7 @@ function createHttpQuery<Data>(
   baseUrl: string,
   path: string,
   schema: z.ZodType<Data>,
+  parseResponse = (json: unknown): Data => schema.parse(json),
 ): Query<Data> {
   let request: Promise<Data> | null = null;
   return {
@@ -28,7 +36,7 @@ function createHttpQuery<Data>(
     schema,
     subscribe(observer) {
       let isSubscribed = true;
-      request ??= fetchJson(`${baseUrl}/${path}`).then((json) => schema.parse(json));
+      request ??= fetchJson(`${baseUrl}/${path}`).then(parseResponse);
       request.then(
         (data) => {
           if (isSubscribed) observer.onData(data);
@@ -48,7 +56,9 @@ function createHttpQuery<Data>(
 export function createCatalogueService(baseUrl: string): CatalogueService {
   // Android's AsyncStorage cannot read a value of the index's size.
   const designsQuery = {
-    ...createHttpQuery(baseUrl, 'designs.json', indexSchema),
+    ...createHttpQuery(baseUrl, 'index.json', z.array(designSchema), (json) =>
+      parseIndex(json, baseUrl),
+    ),
     isMemoryOnly: true,
   };
   const templateQueries = new Map<string, Query<DesignTemplate>>();

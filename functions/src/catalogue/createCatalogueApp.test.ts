@@ -1,13 +1,13 @@
 import type { Hono } from 'hono';
 import sharp from 'sharp';
 import { designSchema, designTemplateSchema, type DesignDocument } from '@/domain/design';
+import { getDesignFileUrl, getLinkPreviewUrl } from '@/domain/designUrls';
 import { publishDesigns } from '@/scripts/catalogue/publishDesigns';
 import { readDesigns } from '@/scripts/catalogue/readDesigns';
 import { buildUploadRequest, TEST_NOW } from '@/tests/support/builders';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 import { createCatalogueApp } from './createCatalogueApp';
-import { getDesignFileUrl, getLinkPreviewUrl } from './designUrls';
 import { updateStoredIndex } from './storedIndex';
 
 const BASE_URL = 'https://catalogue.example.com';

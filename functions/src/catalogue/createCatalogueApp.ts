@@ -2,16 +2,22 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { etag, RETAINED_304_HEADERS } from 'hono/etag';
+import { addDesignUrls } from '@/domain/catalogueIndex';
 import {
   designTemplateSchema,
   findPhotoLayer,
   type DesignDocument,
   type DesignTemplate,
 } from '@/domain/design';
+import {
+  getDesignFileUrl,
+  getShortRevision,
+  IMAGE_FILES,
+  type ImageFile,
+} from '@/domain/designUrls';
 import type { Instant } from '@/domain/primitives';
 import { compressResponse } from '@/functions/src/http/compressResponse';
 import { createDesignStore } from './designStore';
-import { getDesignFileUrl, getShortRevision, IMAGE_FILES, type ImageFile } from './designUrls';
 import { createImageCache } from './imageCache';
 
 interface CatalogueOptions {
@@ -54,25 +60,27 @@ export function createCatalogueApp({
   baseUrl,
   getNow,
 }: CatalogueOptions): Hono {
-  const designStore = createDesignStore(firestore, baseUrl, getNow);
+  const designStore = createDesignStore(firestore, getNow);
   const imageCache = createImageCache(assetDirectory);
   const app = new Hono();
 
   app.use(cors({ allowMethods: ['GET', 'HEAD'], exposeHeaders: ['ETag'] }), compressResponse);
 
-  app.get('/designs.json', addEtag, async (context) =>
-    context.body(await designStore.getIndexJson(), 200, {
-      'Content-Type': 'application/json',
-      'Cache-Control': SHORT_CACHE_CONTROL,
-    }),
+  const shortCacheHeaders = { 'Cache-Control': SHORT_CACHE_CONTROL };
+
+  app.get('/index.json', addEtag, async (context) =>
+    context.json(await designStore.listEntries(), 200, shortCacheHeaders),
   );
+
+  app.get('/designs.json', addEtag, async (context) => {
+    const designs = (await designStore.listEntries()).map((entry) => addDesignUrls(entry, baseUrl));
+    return context.json(designs, 200, shortCacheHeaders);
+  });
 
   app.get('/designs/:designId/template.json', addEtag, async (context) => {
     const design = await designStore.getDesign(context.req.param('designId'));
     if (!design) return context.notFound();
-    return context.json(createTemplate(design, baseUrl), 200, {
-      'Cache-Control': SHORT_CACHE_CONTROL,
-    });
+    return context.json(createTemplate(design, baseUrl), 200, shortCacheHeaders);
   });
 
   for (const file of ['template.json', ...IMAGE_FILES] as const) {

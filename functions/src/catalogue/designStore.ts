@@ -1,18 +1,14 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
-import {
-  designIdSchema,
-  isLicenseExpired,
-  type Design,
-  type DesignDocument,
-} from '@/domain/design';
+import type { IndexEntry } from '@/domain/catalogueIndex';
+import { designIdSchema, isLicenseExpired, type DesignDocument } from '@/domain/design';
+import { getShortRevision } from '@/domain/designUrls';
 import type { Instant } from '@/domain/primitives';
-import { getDesignFileUrl, getShortRevision, type DesignFile } from './designUrls';
-import { readStoredIndex, type IndexEntry } from './storedIndex';
+import { readStoredIndex } from './storedIndex';
 
 interface DesignStore {
-  /** Returns the JSON of every `Design` whose licence has not expired. */
-  getIndexJson: () => Promise<string>;
+  /** Returns every design whose licence has not expired. */
+  listEntries: () => Promise<IndexEntry[]>;
   /** Reads Firestore again when the cached design does not have `shortRevision`. */
   getDesign: (designId: string, shortRevision?: string) => Promise<DesignDocument | undefined>;
 }
@@ -20,40 +16,19 @@ interface DesignStore {
 /** A newly published design is served after at most this delay. */
 const CACHE_TTL_MS = 60_000;
 const MAX_CACHED_DESIGN_COUNT = 500;
-function addUrls(
-  { revision, hasPortrait, colorway, placeholderColor, ...listing }: IndexEntry,
-  baseUrl: string,
-): Design {
-  const getUrl = (file: DesignFile): string =>
-    getDesignFileUrl(baseUrl, { id: listing.id, revision }, file);
-  return {
-    ...listing,
-    svgTemplateUrl: getUrl('template.json'),
-    thumbUrl: getUrl('thumbnail.webp'),
-    portraitUrl: hasPortrait ? getUrl('portrait.webp') : undefined,
-    colorway,
-    placeholderColor,
-  };
-}
 
-export function createDesignStore(
-  firestore: Firestore,
-  baseUrl: string,
-  getNow: () => Instant,
-): DesignStore {
+export function createDesignStore(firestore: Firestore, getNow: () => Instant): DesignStore {
   const designs = firestore.collection('designs');
 
-  async function readIndex(): Promise<Design[]> {
+  async function readIndex(): Promise<IndexEntry[]> {
     const now = getNow();
-    return (await readStoredIndex(firestore))
-      .filter((entry) => !isLicenseExpired(entry, now))
-      .map((entry) => addUrls(entry, baseUrl));
+    return (await readStoredIndex(firestore)).filter((entry) => !isLicenseExpired(entry, now));
   }
 
-  const indexCache = new LRUCache<'index', string>({
+  const indexCache = new LRUCache<'index', IndexEntry[]>({
     max: 1,
     ttl: CACHE_TTL_MS,
-    fetchMethod: async () => JSON.stringify(await readIndex()),
+    fetchMethod: readIndex,
   });
   const designCache = new LRUCache<string, DesignDocument>({
     max: MAX_CACHED_DESIGN_COUNT,
@@ -64,7 +39,7 @@ export function createDesignStore(
   });
 
   return {
-    getIndexJson: () => indexCache.forceFetch('index'),
+    listEntries: () => indexCache.forceFetch('index'),
     getDesign: async (designId, shortRevision) => {
       if (!designIdSchema.safeParse(designId).success) return undefined;
       const design = await designCache.fetch(designId);

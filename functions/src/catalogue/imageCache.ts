@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { DesignDocument } from '@/domain/design';
-import type { ImageFile } from './designUrls';
+import type { ImageFile } from '@/domain/designUrls';
 
 type Image = Uint8Array<ArrayBuffer>;
 

@@ -1,13 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
-import { designSchema, type DesignDocument } from '@/domain/design';
-
-const indexEntrySchema = designSchema
-  .omit({ svgTemplateUrl: true, thumbUrl: true, portraitUrl: true })
-  .extend({ revision: z.string(), hasPortrait: z.boolean() });
-
-export type IndexEntry = z.infer<typeof indexEntrySchema>;
+import { createIndexEntry, type IndexEntry } from '@/domain/catalogueIndex';
+import type { DesignDocument } from '@/domain/design';
 
 /** One document lists every design, so that serving the index costs one read. It holds gzipped JSON. */
 const INDEX_PATH = 'catalogue/index';
@@ -26,10 +20,6 @@ function serializeEntries(entries: IndexEntry[]): { bytes: Buffer } {
   return { bytes: gzipSync(JSON.stringify(sortedEntries)) };
 }
 
-function createEntry(design: DesignDocument): IndexEntry {
-  return indexEntrySchema.parse({ ...design, hasPortrait: design.portraitLayer !== undefined });
-}
-
 export async function readStoredIndex(firestore: Firestore): Promise<IndexEntry[]> {
   return parseEntries(await firestore.doc(INDEX_PATH).get());
 }
@@ -39,7 +29,7 @@ export async function replaceStoredIndex(
   firestore: Firestore,
   designs: DesignDocument[],
 ): Promise<void> {
-  await firestore.doc(INDEX_PATH).set(serializeEntries(designs.map(createEntry)));
+  await firestore.doc(INDEX_PATH).set(serializeEntries(designs.map(createIndexEntry)));
 }
 
 /** Adds or replaces the entries of `designs`, and keeps all others. */
@@ -53,6 +43,9 @@ export async function updateStoredIndex(
     const keptEntries = parseEntries(await transaction.get(reference)).filter(
       ({ id }) => !designIds.has(id),
     );
-    transaction.set(reference, serializeEntries([...keptEntries, ...designs.map(createEntry)]));
+    transaction.set(
+      reference,
+      serializeEntries([...keptEntries, ...designs.map(createIndexEntry)]),
+    );
   });
 }

@@ -1,7 +1,7 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { DesignDocument } from '@/domain/design';
-import { getLinkPreviewUrl } from '@/functions/src/catalogue/designUrls';
+import { getLinkPreviewUrl } from '@/domain/designUrls';
 import { LINK_PREVIEW_SIZE } from '@/functions/src/images/drawLinkPreview';
 import { translate } from '@/locales/i18n';
 
