@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { buildContent, buildReplyOptions } from '@/tests/support/builders';
+import { buildContent, buildGuest, buildReplyOptions } from '@/tests/support/builders';
 import { EMPTY_ANSWERS, listAnswerLines } from './answers';
 import { getQuestionFieldName, parseGuestReply } from './replyForm';
 
 const QUESTION = { id: randomUUID(), text: 'Pizza or pasta?' };
 
-function parseForm(values, options, previousAnswers = EMPTY_ANSWERS) {
+function parseForm(values, options, storedFields = {}) {
   const content = buildContent({ replyOptions: buildReplyOptions(options) });
-  return parseGuestReply({ rsvp: 'yes', adults: '1', ...values }, content, previousAnswers);
+  return parseGuestReply(
+    { rsvp: 'yes', adults: '1', ...values },
+    content,
+    buildGuest(storedFields),
+  );
 }
 
 describe('the allergy question', () => {
@@ -25,7 +29,9 @@ describe('the allergy question', () => {
     ['the host no longer asks it', {}, {}],
     ['the guest declines', { rsvp: 'no' }, { asksAllergies: true }],
   ])('keeps its answer when %s', (_name, values, options) => {
-    const { data } = parseForm(values, options, { ...EMPTY_ANSWERS, allergies: 'Egg' });
+    const { data } = parseForm(values, options, {
+      answers: { ...EMPTY_ANSWERS, allergies: 'Egg' },
+    });
 
     expect(data.answers.allergies).toBe('Egg');
   });
@@ -53,6 +59,32 @@ describe("the host's reply options", () => {
     };
 
     expect(parseForm(values, {}).data.answers).toEqual(EMPTY_ANSWERS);
+  });
+});
+
+describe("a stored reply of 2 adults and 2 children that is over the host's limit", () => {
+  const STORED = { rsvp: 'yes', adults: 2, kids: 2 };
+
+  it.each([
+    [{ maxPerFamily: 2 }, { adults: '2', kids: '2' }, 2],
+    [{ maxPerFamily: 2 }, { adults: '2', kids: '1' }, 1],
+    [{ isAdultsOnly: true }, { adults: '2', kids: '1' }, 1],
+    [{ isAdultsOnly: true }, { adults: '2' }, 2],
+  ])('with %j takes an allergy and %j, leaving %i children', (options, values, kids) => {
+    const { data } = parseForm(
+      { ...values, allergies: 'Egg' },
+      { ...options, asksAllergies: true },
+      STORED,
+    );
+
+    expect(data).toMatchObject({ kids, answers: { allergies: 'Egg' } });
+  });
+
+  it.each([
+    [{ maxPerFamily: 2 }, { adults: '3', kids: '2' }, 'overFamilyLimit'],
+    [{ isAdultsOnly: true }, { adults: '1', kids: '3' }, 'adultsOnly'],
+  ])('with %j refuses an increase to %j', (options, values, message) => {
+    expect(parseForm(values, options, STORED).error.issues[0].message).toBe(message);
   });
 });
 

@@ -1,5 +1,4 @@
 import { buildContent, buildGuest } from '@/tests/support/builders';
-import { EMPTY_ANSWERS } from './answers';
 import {
   getFieldErrors,
   getInitialValues,
@@ -8,11 +7,7 @@ import {
 } from './replyForm';
 
 function parseFields(fields: ReplyFormValues) {
-  return parseGuestReply(
-    { rsvp: 'yes', adults: '1', kids: '0', ...fields },
-    buildContent(),
-    EMPTY_ANSWERS,
-  );
+  return parseGuestReply({ rsvp: 'yes', adults: '1', kids: '0', ...fields }, buildContent());
 }
 
 describe('parseGuestReply', () => {

@@ -88,10 +88,17 @@ export function readReplyForm(values: ReplyFormValues, context?: FormContext): u
 export function parseGuestReply(
   values: ReplyFormValues,
   { replyOptions: options, timeZone }: EventContent,
-  previousAnswers: Answers,
+  previous = { adults: 0, kids: 0, answers: EMPTY_ANSWERS },
 ): z.ZodSafeParseResult<Reply> {
-  return createGuestReplySchema(options).safeParse(
-    readReplyForm(values, { options, region: getTimeZoneRegion(timeZone), previousAnswers }),
+  // An adults-only form can lack the `kids` field, which must not drop children who are stored.
+  const kids = values.kids ?? (options.isAdultsOnly ? String(previous.kids) : '');
+  const context = {
+    options,
+    region: getTimeZoneRegion(timeZone),
+    previousAnswers: previous.answers,
+  };
+  return createGuestReplySchema(options, previous).safeParse(
+    readReplyForm({ ...values, kids }, context),
   );
 }
 

@@ -41,14 +41,18 @@ export const replySchema = z
   });
 export type Reply = z.infer<typeof replySchema>;
 
-/** Adds the host's limits, which do not bind a reply that a host records. */
-export function createGuestReplySchema(options: ReplyOptions): z.ZodType<Reply> {
+/** Adds the host's limits, which refuse only an increase over the `previous` headcounts. */
+export function createGuestReplySchema(
+  options: ReplyOptions,
+  previous: { adults: number; kids: number },
+): z.ZodType<Reply> {
+  const maxHeadcount = Math.max(options.maxPerFamily ?? Infinity, previous.adults + previous.kids);
   return replySchema
-    .refine(({ kids }) => !options.isAdultsOnly || kids === 0, {
+    .refine(({ kids }) => !options.isAdultsOnly || kids <= previous.kids, {
       path: ['adults'],
       error: 'adultsOnly',
     })
-    .refine(({ adults, kids }) => adults + kids <= (options.maxPerFamily ?? Infinity), {
+    .refine(({ adults, kids }) => adults + kids <= maxHeadcount, {
       path: ['adults'],
       error: 'overFamilyLimit',
     })

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { EMPTY_ANSWERS } from '@/domain/answers';
 import type { Channel } from '@/domain/contactChannels';
 import type { PublishedEvent } from '@/domain/event';
 import type { EventMessage } from '@/domain/eventMessage';
@@ -133,7 +132,7 @@ async function runJoinTransaction(
       const event = await readSharedEvent(database, link, transaction);
       if (!isAcceptingReplies(event, getNow())) throw new RefusalError({ reason: 'repliesClosed' });
       const recipient = parseJoiningGuest(values, event);
-      const reply = parseGuestReply(values, event, EMPTY_ANSWERS);
+      const reply = parseGuestReply(values, event);
       if (!recipient.success || !reply.success)
         throw new z.ZodRealError([recipient, reply].flatMap(({ error }) => error?.issues ?? []));
 

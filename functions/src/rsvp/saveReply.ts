@@ -48,7 +48,7 @@ export function saveReply(
   return runGuestTransaction(dependencies, token, async (transaction, { event, guest }) => {
     if (!isAcceptingReplies(event, dependencies.getNow()))
       throw new RefusalError({ reason: 'repliesClosed' });
-    const { data: reply, error } = parseGuestReply(values, event, guest.answers);
+    const { data: reply, error } = parseGuestReply(values, event, guest);
     if (error) throw error;
     await applyGuestReply(dependencies, transaction, { event, guest }, reply, token);
   });
