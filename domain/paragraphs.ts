@@ -1,7 +1,7 @@
 export const NO_BREAK_SPACE = '\u00A0';
 
 /** Further line breaks become spaces, so that they cannot shrink a whole block to nothing. */
-const MAX_PARAGRAPH_COUNT = 6;
+const DEFAULT_MAX_PARAGRAPH_COUNT = 6;
 
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
@@ -22,15 +22,18 @@ function normalizeSpaces(paragraph: string): string {
 }
 
 /** Splits `text` at its typed line breaks, and omits blank lines. */
-export function splitParagraphs(text: string): string[] {
+export function splitParagraphs(
+  text: string,
+  maxParagraphCount = DEFAULT_MAX_PARAGRAPH_COUNT,
+): string[] {
   const lines = text
     .normalize('NFC')
     .replace(STYLED_LETTERS, (letters) => letters.normalize('NFKC'))
     .split(LINE_BREAK)
     .filter((line) => VISIBLE_CHARACTER.test(line));
-  const lastIndex = MAX_PARAGRAPH_COUNT - 1;
+  const lastIndex = maxParagraphCount - 1;
   const paragraphs =
-    lines.length > MAX_PARAGRAPH_COUNT
+    lines.length > maxParagraphCount
       ? [...lines.slice(0, lastIndex), lines.slice(lastIndex).join(' ')]
       : lines;
   return paragraphs.map(normalizeSpaces);

@@ -5,6 +5,11 @@ import { splitGraphemes } from './graphemes';
 import { splitSegments, type Segment } from './lineBreaking';
 import { NO_BREAK_SPACE, splitParagraphs } from './paragraphs';
 
+/** A slot with the options that no stored design has. */
+export interface LayoutSlot extends TextSlot {
+  maxParagraphCount?: number;
+}
+
 /** A slot and its text, measured once for every font size. */
 export interface MeasuredSlot {
   slot: TextSlot;
@@ -31,10 +36,11 @@ const MIN_FALLBACK_LINE_HEIGHT = 1.3;
 /** The Unicode blocks from Arabic to Myanmar, whose letters join or stack. */
 const JOINING_SCRIPT = /[\u0600-\u109F]/;
 
-export function measureSlot(slot: TextSlot, text: string, boxWidth: number): MeasuredSlot {
-  const paragraphs = splitParagraphs(slot.isUppercase ? text.toUpperCase() : text).map(
-    splitGraphemes,
-  );
+export function measureSlot(slot: LayoutSlot, text: string, boxWidth: number): MeasuredSlot {
+  const paragraphs = splitParagraphs(
+    slot.isUppercase ? text.toUpperCase() : text,
+    slot.maxParagraphCount,
+  ).map(splitGraphemes);
   const isCovered = paragraphs.every((graphemes) => hasAllLetters(slot.fontId, graphemes));
   const fontId = isCovered ? slot.fontId : null;
   const metrics = getFontMetrics(fontId);

@@ -1,10 +1,22 @@
 import sharp from 'sharp';
 import type { CardText } from '@/domain/cardText';
 import { CARD_SIZE, type DesignColors, type DesignDefinition } from '@/domain/design';
+import type { LayoutSlot } from '@/domain/slotMeasuring';
 import { renderCard } from './renderCard';
 
 const PAGE_PATH = `M0 0H${CARD_SIZE.width}V${CARD_SIZE.height}H0Z`;
 const BORDER_PATH = 'M50 50H950V1350H50Z';
+
+const MESSAGE_SLOT: LayoutSlot = {
+  field: 'footer',
+  fontId: 'CormorantGaramond_600SemiBold',
+  color: '#26222b',
+  fontSize: 58,
+  lineHeight: 1.3,
+  marginTop: 48,
+  // This many lines of a poem or a list still fit at a legible size.
+  maxParagraphCount: 30,
+};
 
 function createInsideDesign({
   envelope,
@@ -27,14 +39,7 @@ function createInsideDesign({
             fontSize: 72,
             lineHeight: 1.2,
           },
-          {
-            field: 'footer',
-            fontId: 'CormorantGaramond_600SemiBold',
-            color: '#26222b',
-            fontSize: 58,
-            lineHeight: 1.3,
-            marginTop: 48,
-          },
+          MESSAGE_SLOT,
           {
             field: 'sender',
             fontId: 'Allura_400Regular',
