@@ -1,11 +1,16 @@
 import { DAY_MS, HOUR_MS } from '@/domain/primitives';
 import type { RefusalReason } from '@/domain/refusal';
 
-interface RateLimit {
+export interface RateLimit {
   maxCount: number;
-  /** The window starts at the first use. */
+  /** The window starts at the first use, unless `isApproximate` is set. */
   windowMs: number;
   reason: RefusalReason;
+  /**
+   * For a counter that all users share, on which their transactions would deadlock. It is read
+   * without a lock, so simultaneous uses can exceed `maxCount`. Its windows are aligned to UTC.
+   */
+  isApproximate?: boolean;
 }
 
 export const RATE_LIMITS = {
@@ -19,7 +24,12 @@ export const RATE_LIMITS = {
   /** Each text costs money. This allows one full guest list. */
   textsPerOwner: { maxCount: 500, windowMs: DAY_MS, reason: 'textLimitReached' },
   textsPerNumber: { maxCount: 10, windowMs: DAY_MS, reason: 'textLimitReached' },
-  textsPerDeployment: { maxCount: 20_000, windowMs: DAY_MS, reason: 'textLimitReached' },
+  textsPerDeployment: {
+    maxCount: 20_000,
+    windowMs: DAY_MS,
+    reason: 'textLimitReached',
+    isApproximate: true,
+  },
   photosPerUser: { maxCount: 100, windowMs: DAY_MS, reason: 'rateLimited' },
   formsPerLink: { maxCount: 60, windowMs: HOUR_MS, reason: 'rateLimited' },
   joinsPerEventLink: { maxCount: 200, windowMs: HOUR_MS, reason: 'rateLimited' },
