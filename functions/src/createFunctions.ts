@@ -29,6 +29,7 @@ import { messageGuests } from './guests/messageGuests';
 import { updateGuests } from './guests/updateGuests';
 import { defineHttpFunction } from './http/httpFunction';
 import { sendInvitations } from './invitations/sendInvitations';
+import { throwRedactedError } from './logging/logError';
 import { memoize } from './memoize';
 import { createPhotoApp } from './photos/createPhotoApp';
 import { updatePolls } from './polls/updatePolls';
@@ -88,7 +89,7 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
 
     runDeliveryJob: onDocumentCreated(
       { document: 'deliveryJobs/{jobId}', ...WORKER_OPTIONS },
-      ({ params }) => runDeliveryJob(getDependencies(), params.jobId),
+      ({ params }) => runDeliveryJob(getDependencies(), params.jobId).catch(throwRedactedError),
     ),
     prepareEventImages: onDocumentDeleted(
       { document: 'deliveryJobs/{jobId}', memory: '1GiB', concurrency: 4 },
@@ -98,7 +99,7 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
       },
     ),
     runScheduledTasks: onSchedule({ schedule: '* * * * *', ...WORKER_OPTIONS }, () =>
-      runScheduledTasks(getDependencies()),
+      runScheduledTasks(getDependencies()).catch(throwRedactedError),
     ),
   };
 }

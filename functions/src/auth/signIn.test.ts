@@ -1,4 +1,5 @@
-import { idSchema, DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/primitives';
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS, idSchema, MINUTE_MS } from '@/domain/primitives';
 import { captureLogs } from '@/tests/support/server/captureLogs';
 import { HOST, STRANGER } from '@/tests/support/server/createTestServer';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
@@ -186,5 +187,41 @@ describe('verifyCode', () => {
 
       expect(await verifyCode(await requestCode())).toHaveProperty('token');
     });
+  });
+});
+
+describe('a code that a request with an id has used up', () => {
+  const requestId = randomUUID();
+  let request: object;
+
+  beforeEach(async () => {
+    request = { email: EMAIL, code: await requestCode(), requestId };
+    await server.call('verifyCode', request, null);
+  });
+
+  it.each([
+    ['another id', { requestId: randomUUID() }],
+    ['no id', { requestId: undefined }],
+  ])('is expired for a request with %s', async (_variant, overrides) => {
+    await expectRefusal(server.call('verifyCode', { ...request, ...overrides }, null), {
+      reason: 'codeExpired',
+    });
+  });
+
+  it('is still required of a request with the same id', async () => {
+    await expectRefusal(
+      server.call('verifyCode', { ...request, code: getWrongCode(request.code) }, null),
+      { reason: 'wrongCode' },
+    );
+  });
+
+  it('gives the same request a token again', async () => {
+    expect(await server.call('verifyCode', request, null)).toEqual({ token: expect.any(String) });
+  });
+
+  it('is expired for the same request after ten minutes', async () => {
+    server.clock.advance(10 * MINUTE_MS);
+
+    await expectRefusal(server.call('verifyCode', request, null), { reason: 'codeExpired' });
   });
 });

@@ -16,6 +16,7 @@ import { RefusalError, type RefusalReason } from '@/domain/refusal';
 import { readUser } from '@/functions/src/auth/accounts';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { getClientAddress } from '@/functions/src/http/clientAddress';
+import { throwRedactedError } from '@/functions/src/logging/logError';
 
 export interface SignedInUser {
   id: string;
@@ -38,6 +39,8 @@ type DefineCallable = <Name extends CallableName>(
   handler: Handler<CallableRequest<Name>, CallableResponse<Name>, Caller>,
 ) => CallableFunction<unknown, Promise<CallableResponse<Name>>>;
 
+const MAX_REPORTED_ISSUE_COUNT = 5;
+
 const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   signedOut: 'unauthenticated',
   invalidRequest: 'invalid-argument',
@@ -55,7 +58,8 @@ function replaceLoneSurrogates<Data>(data: Data): Data {
 function parseRequest<Name extends CallableName>(name: Name, data: unknown): CallableRequest<Name> {
   const result = REQUEST_SCHEMAS[name].safeParse(data);
   if (result.success) return replaceLoneSurrogates(result.data);
-  throw new RefusalError({ reason: 'invalidRequest' }, z.prettifyError(result.error));
+  const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
+  throw new RefusalError({ reason: 'invalidRequest' }, z.prettifyError({ issues }));
 }
 
 function getCaller({ auth, rawRequest }: FirebaseRequest<unknown>): Caller {
@@ -89,7 +93,7 @@ export function createCallableFactory(getDependencies: () => Dependencies): Defi
           getCaller(request),
         );
       } catch (error) {
-        if (!(error instanceof RefusalError)) throw error;
+        if (!(error instanceof RefusalError)) throwRedactedError(error);
         const code = ERROR_CODES[error.refusal.reason] ?? 'failed-precondition';
         throw new HttpsError(code, error.message, error.refusal);
       }

@@ -1,16 +1,33 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ActionRequest, CallableRequest } from '@/domain/callables';
+import type { CardContent, CardDocument } from '@/domain/card';
 import { getSendTimeRefusal } from '@/domain/cardValidation';
 import { isSameContent } from '@/domain/item';
+import type { Recipient } from '@/domain/recipient';
 import { addRecipients } from '@/domain/recipientMerging';
 import { RefusalError } from '@/domain/refusal';
 import type { SignedInUser } from '@/functions/src/callables/callable';
+import { ignoreRepeatedDeletion } from '@/functions/src/deletion/ignoreRepeatedDeletion';
 import { writeItemDeletion } from '@/functions/src/deletion/writeItemDeletion';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertPaidItemsAllowed } from '@/functions/src/subscriptions/assertPaidItemsAllowed';
 import { readOwnCard, runCardTransaction } from './cardAccess';
 import { resendCard } from './resendCard';
 import { saveSubmittedCard } from './saveSubmittedCard';
+
+function isEditApplied(
+  stored: CardDocument,
+  content: CardContent,
+  recipients: Recipient[],
+): boolean {
+  if (stored.status === 'draft' || stored.status === 'cancelled') return false;
+  // "Send now" stores the time of sending.
+  const sendAt = content.sendAt ?? (stored.status === 'scheduled' ? null : stored.sendAt);
+  return (
+    isSameContent({ ...content, sendAt }, stored) &&
+    isDeepStrictEqual(recipients, stored.recipients)
+  );
+}
 
 /** Changes a scheduled card. A `sendAt` of null sends it now. Repeating a saved edit has no effect. */
 async function editCard(
@@ -24,8 +41,8 @@ async function editCard(
   const { recipients } = addRecipients([], request.recipients);
 
   return runCardTransaction(dependencies, cardId, user, async (transaction, stored) => {
+    if (isEditApplied(stored, content, recipients)) return;
     if (stored.status !== 'scheduled') throw new RefusalError({ reason: 'cardNotScheduled' });
-    if (isSameContent(content, stored) && isDeepStrictEqual(recipients, stored.recipients)) return;
     if (version !== stored.version) throw new RefusalError({ reason: 'versionConflict' });
     const refusal =
       content.sendAt === stored.sendAt ? null : getSendTimeRefusal(content.sendAt, getNow());
@@ -55,16 +72,12 @@ function cancelCard(dependencies: Dependencies, cardId: string, user: SignedInUs
 }
 
 /** Also succeeds if the card is already deleted. */
-async function deleteCard(
-  dependencies: Dependencies,
-  cardId: string,
-  user: SignedInUser,
-): Promise<null> {
-  if ((await dependencies.database.getDeletedItems('card').doc(cardId).get()).exists) return null;
-  return runCardTransaction(dependencies, cardId, user, (transaction, card) => {
+function deleteCard(dependencies: Dependencies, cardId: string, user: SignedInUser): Promise<null> {
+  const deletion = runCardTransaction(dependencies, cardId, user, (transaction, card) => {
     if (card.status === 'scheduled') throw new RefusalError({ reason: 'cardScheduled' });
     writeItemDeletion(dependencies, transaction, card);
   });
+  return ignoreRepeatedDeletion(dependencies.database, { id: cardId, kind: 'card' }, deletion);
 }
 
 export function updateCard(

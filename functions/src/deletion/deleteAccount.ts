@@ -1,4 +1,3 @@
-import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { CallableRequest } from '@/domain/callables';
 import { addDuration, MINUTE_MS } from '@/domain/primitives';
@@ -7,6 +6,7 @@ import { readUser } from '@/functions/src/auth/accounts';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import { queryDocuments } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { logError } from '@/functions/src/logging/logError';
 import { removeUserData } from './removeUserData';
 
 /** Outlasts every callable that began before the request, so the last pass sees their writes. */
@@ -26,7 +26,7 @@ export async function deleteAccount(
   };
   await database.users.doc(id).update({ deletion: user.deletion });
   await removeUserData(dependencies, user).catch((error: unknown) =>
-    logger.error(`The deletion of user ${id} was interrupted`, error),
+    logError(error, `The deletion of user ${id} was interrupted`),
   );
   return null;
 }

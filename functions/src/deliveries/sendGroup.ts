@@ -1,19 +1,12 @@
-import { inspect } from 'node:util';
-import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { SendResult } from '@/functions/src/adapters/messaging';
 import type { GetData } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { redactLinkTokens } from '@/functions/src/links/links';
+import { logError } from '@/functions/src/logging/logError';
 import type { Delivery } from './deliveryDocuments';
 import { createDeliveryHandler, readDeliveryTargets } from './deliveryHandler';
 import { getMaxAttemptCount } from './queueSettings';
 import { recordResult } from './recordResult';
-
-/** An error can quote the message that caused it. A gateway address has no leading `+`. */
-function redactError(error: unknown, { address }: Delivery): string {
-  return redactLinkTokens(inspect(error).replaceAll(address.replace(/^\+/, ''), '[address]'));
-}
 
 /** Never rejects, so that every attempt has a result and the last one ends the delivery. */
 async function attemptDelivery(
@@ -27,7 +20,7 @@ async function attemptDelivery(
   try {
     return await createDeliveryHandler(dependencies, delivery).sendMessage(getData);
   } catch (error) {
-    logger.error(`Delivery ${delivery.id} threw an error: ${redactError(error, delivery)}`);
+    logError(error, `Delivery ${delivery.id} threw an error`);
     return { isAccepted: false, reason: 'relayUnavailable' };
   }
 }

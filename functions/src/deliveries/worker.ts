@@ -1,9 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { addDuration, type Instant } from '@/domain/primitives';
 import { queueDueCards } from '@/functions/src/cards/queueDueCards';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { logError } from '@/functions/src/logging/logError';
 import type { Delivery } from './deliveryDocuments';
 import {
   CONCURRENT_GROUP_COUNT,
@@ -72,7 +72,7 @@ async function* leaseGroups(
     }
     if (leased.length > 0) await releaseDeliveries(dependencies, leased);
   } catch (error) {
-    logger.error('Leasing or releasing deliveries failed', error);
+    logError(error, 'Leasing or releasing deliveries failed');
   }
 }
 

@@ -210,13 +210,3 @@ describe('removing a guest', () => {
     expect((await fetch(pageUrl)).status).toBe(404);
   });
 });
-
-describe('copying a guest’s link', () => {
-  it('returns the link of their invitation', async () => {
-    const event = await createHostedEvent(server, { guests: buildRecipients(2) });
-
-    const response = await event.call('getGuestLink', { guestId: event.guests[1].id });
-
-    expect(response).toEqual({ url: await event.readPageUrl(1) });
-  });
-});

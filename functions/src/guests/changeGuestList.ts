@@ -109,7 +109,7 @@ export function changeGuestList(
 
     removeGuests();
     recordRecipients();
-    queueInvitations();
+    if (invitedGuests.length > 0) queueInvitations();
     updateSummaries(database, transaction, eventId, {
       before: storedGuests.filter((stored) => !removedGuests.includes(stored)),
       after: guests,

@@ -1,11 +1,10 @@
-import { auth } from '@googleapis/androidpublisher';
-import { logger } from 'firebase-functions/logger';
 import { Hono, type HonoRequest } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { idSchema } from '@/domain/primitives';
 import { RefusalError, type RefusalReason } from '@/domain/refusal';
 import { readUser } from '@/functions/src/auth/accounts';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { logError } from '@/functions/src/logging/logError';
 import { readPhoto } from './readPhoto';
 import { uploadPhoto } from './uploadPhoto';
 
@@ -59,7 +58,7 @@ export function createPhotoApp(dependencies: Dependencies): Hono {
   app.onError((error, context) => {
     if (error instanceof RefusalError)
       return context.json(error.refusal, STATUS_CODES[error.refusal.reason] ?? 400);
-    logger.error(`${context.req.method} ${context.req.path} failed`, error);
+    logError(error, `${context.req.method} ${context.req.path} failed`);
     return context.body(null, 500);
   });
 

@@ -1,8 +1,8 @@
-import { logger } from 'firebase-functions/logger';
 import { RefusalError } from '@/domain/refusal';
 import type { PhotoRecord } from '@/functions/src/database/documents';
 import { queryDocuments } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { logError } from '@/functions/src/logging/logError';
 import {
   checkRateLimits,
   refundRateLimit,
@@ -68,7 +68,7 @@ export async function uploadPhoto(dependencies: Dependencies, upload: Upload): P
   try {
     await mediaStore.put(upload.key, bytes);
   } catch (error) {
-    logger.error(`mediaStore.put failed for key "${upload.key}"`, error);
+    logError(error, `mediaStore.put failed for key "${upload.key}"`);
     await refundRateLimit(dependencies, getUsage(upload));
     throw new RefusalError({ reason: 'mediaUnavailable' });
   }

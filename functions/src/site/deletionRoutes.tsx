@@ -17,7 +17,7 @@ import { listOwnUpcomingEvents } from '@/functions/src/deletion/removeUserData';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { formTextSchema, limitFormSize } from '@/functions/src/guestPages/formText';
 import { addPrivacyHeaders } from '@/functions/src/guestPages/responseHeaders';
-import { logError } from '@/functions/src/guestPages/routes/logError';
+import { logError } from '@/functions/src/logging/logError';
 import { getClientAddress } from '@/functions/src/http/clientAddress';
 import { translate } from '@/locales/i18n';
 import {

@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
-import { logger } from 'firebase-functions/logger';
 import type { StoreId } from '@/domain/receipt';
 import { RefusalError } from '@/domain/refusal';
 import type { ReceiptVerifier } from '@/functions/src/adapters/receiptVerifier';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { logError } from '@/functions/src/logging/logError';
 
 /** The App Store's library has no timeout of its own. */
 const TIMEOUT_MS = 10_000;
@@ -24,7 +24,7 @@ export async function callStore<Result>(
     return await Promise.race([sendRequest(verifier), rejectAfterTimeout()]);
   } catch (error) {
     if (error instanceof RefusalError) throw error;
-    logger.error(`Request to store "${store}" failed`, error);
+    logError(error, `Request to store "${store}" failed`);
     throw new RefusalError({ reason: 'storeUnavailable' });
   }
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { buildSmsRecipient } from '@/tests/support/builders';
+import { buildEmailRecipient, buildSmsRecipient } from '@/tests/support/builders';
 import { createCoHostInvitation } from '@/tests/support/server/coHosts';
-import { postForm } from '@/tests/support/server/guestPages';
+import { listUrls, parseResponse, postForm } from '@/tests/support/server/guestPages';
 import {
   createHostedEvent,
   deliverQueuedMessages,
   listUserNotifications,
 } from '@/tests/support/server/hostedEvents';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
+import { isSuppressed } from './suppressions';
 
 const server = setUpTestServer();
 
@@ -58,5 +59,56 @@ describe('a co-host invitee who opts out', () => {
     await event.call('updateCoHosts', { action: 'resend', coHostId, requestId: randomUUID() });
 
     expect(await deliverQueuedMessages(server)).toEqual([]);
+  });
+});
+
+describe('a guest whom the host has switched from email to text', () => {
+  const guest = buildEmailRecipient({ phoneE164: '+12025550112' });
+
+  it.each([
+    ['email', [true, false]],
+    ['sms', [false, true]],
+  ])('opts out only the address that the link of the %s was sent to', async (channel, expected) => {
+    const event = await createHostedEvent(server, { guests: [guest] });
+    const emailUrl = await event.readPageUrl();
+    await event.editGuest({ channel: 'sms' });
+    const [{ text }] = await deliverQueuedMessages(server);
+    const pageUrl = channel === 'email' ? emailUrl : /http\S+/.exec(text)![0];
+
+    await postForm(`${pageUrl}/opt-out`, { intent: 'optOut' });
+
+    expect([
+      await isSuppressed(server.database, guest.email!),
+      await isSuppressed(server.database, guest.phoneE164!),
+    ]).toEqual(expected);
+  });
+});
+
+describe('the opt-out of a cancellation that is sent after its event was deleted', () => {
+  let optOutUrl: string;
+
+  beforeEach(async () => {
+    const event = await createHostedEvent(server);
+    await event.cancel({ includesPending: true });
+    await event.call('updateEvent', { action: 'delete' });
+    const [{ text }] = await deliverQueuedMessages(server);
+    optOutUrl = /http\S+opt-out/.exec(text)![0];
+  });
+
+  it('works until the event is purged', async () => {
+    await postForm(optOutUrl, { intent: 'optOut' });
+
+    expect(await isSuppressed(server.database, 'aisha@example.com')).toBe(true);
+  });
+
+  it('offers the support address after the purge', async () => {
+    await server.runScheduledTasks();
+
+    const response = await fetch(optOutUrl);
+
+    expect([response.status, listUrls(await parseResponse(response))]).toEqual([
+      404,
+      [expect.stringContaining(`mailto:${server.settings.SUPPORT_EMAIL}`)],
+    ]);
   });
 });

@@ -8,6 +8,7 @@ import {
   buildUploadRequest,
 } from '@/tests/support/builders';
 import type { TestServer } from './createTestServer';
+import { readLinkToken } from './readLinkToken';
 
 type CardOptions = Partial<CardContent> & { recipients?: Recipient[] };
 
@@ -31,9 +32,11 @@ export async function createCardDraft(
     readCard: async () => (await database.cards.doc(cardId).get()).data()!,
     readRecipient: async (index = 0) =>
       (await database.getCardRecipients(cardId).doc(recipients[index].id).get()).data()!,
-    async readPageUrl(index = 0) {
-      const { docs } = await database.links.where('recipientId', '==', recipients[index].id).get();
-      return getGuestPageUrl(server.settings, docs[0].id, 'card');
-    },
+    readPageUrl: async (index = 0) =>
+      getGuestPageUrl(
+        server.settings,
+        await readLinkToken(server, 'recipientId', recipients[index].id),
+        'card',
+      ),
   };
 }

@@ -12,6 +12,7 @@ import { createFirestoreMediaStore } from '@/functions/src/adapters/firestoreMed
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { buildUser, TEST_NOW } from '@/tests/support/builders';
+import { retryClosedTransactions } from './retryClosedTransactions';
 import { startTestRelay } from './testRelay';
 
 export const HOST = { id: '7d0c1f0e-5b1a-4c63-9d55-0a4f3c2b1e01', email: 'dana@example.com' };
@@ -53,6 +54,7 @@ export async function createTestServer(settingOverrides: Record<string, string> 
   });
   const dependencies = createLocalDependencies(`demo-${randomUUID()}`, settings, () => clock.now);
   const { database } = dependencies;
+  retryClosedTransactions(database.firestore);
   dependencies.mediaStore = createFirestoreMediaStore(database, settings.PHOTOS_URL);
   const functions = createFunctions(() => dependencies);
   await database.firestore

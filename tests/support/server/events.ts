@@ -4,6 +4,7 @@ import { getGuestPageUrl } from '@/functions/src/links/links';
 import { publishDesigns } from '@/scripts/catalogue/publishDesigns';
 import { buildContent, buildEmailRecipient, buildUploadRequest } from '@/tests/support/builders';
 import type { TestServer } from './createTestServer';
+import { readLinkToken } from './readLinkToken';
 
 type EventOptions = Partial<EventContent> & { guests?: Recipient[] };
 
@@ -26,10 +27,8 @@ export async function createDraft(
     readSummary: async () => (await database.getRsvpSummary(eventId).get()).data()!,
     readGuest: async (index = 0) =>
       (await database.getGuests(eventId).doc(guests[index].id).get()).data()!,
-    async readPageUrl(index = 0) {
-      const { docs } = await database.links.where('guestId', '==', guests[index].id).get();
-      return getGuestPageUrl(server.settings, docs[0].id);
-    },
+    readPageUrl: async (index = 0) =>
+      getGuestPageUrl(server.settings, await readLinkToken(server, 'guestId', guests[index].id)),
   };
 }
 

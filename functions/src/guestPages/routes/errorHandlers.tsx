@@ -7,7 +7,7 @@ import {
   RefusalPage,
   ServerErrorPage,
 } from '@/functions/src/guestPages/views/ErrorPages';
-import { logError } from './logError';
+import { logError } from '@/functions/src/logging/logError';
 
 export async function renderNotFound(context: Context): Promise<Response> {
   context.status(404);

@@ -4,7 +4,7 @@ import { getErrorMessage } from '@/domain/errorMessage';
 import { RefusalError } from '@/domain/refusal';
 import { getFieldErrors, type ReplyFormErrors } from '@/domain/replyForm';
 import { translate } from '@/locales/i18n';
-import { logError } from './logError';
+import { logError } from '@/functions/src/logging/logError';
 
 export interface FormFailure {
   status: ContentfulStatusCode;

@@ -1,10 +1,13 @@
 /** @jsxImportSource hono/jsx */
 import { Hono } from 'hono';
+import { getRefusalReason } from '@/domain/refusal';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { getOptOutUrl } from '@/functions/src/guestPages/guestUrls';
 import { OptOutPage } from '@/functions/src/guestPages/views/OptOutPage';
 import { consumeRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
+import { ExpiredOptOutPage } from '@/functions/src/suppressions/ExpiredOptOutPage';
 import { readOptOutTarget } from '@/functions/src/suppressions/optOutTarget';
+import { renderError } from './errorHandlers';
 import { handleFormError } from './formFailure';
 import type { LinkEnv } from './linkContext';
 
@@ -36,6 +39,13 @@ export function createOptOutRoutes(dependencies: Dependencies): Hono<LinkEnv> {
     // A mail client's one-click POST (RFC 8058) has no `intent` and must not be redirected.
     if (!intent) return context.body(null, 200);
     return context.redirect(`${getOptOutUrl(pageUrl)}${intent === 'undo' ? '?undone=1' : ''}`, 303);
+  });
+
+  // A cancellation can be read, or even sent, after its event and its link have been erased.
+  routes.onError((error, context) => {
+    if (getRefusalReason(error) !== 'eventNotFound') return renderError(error, context);
+    context.status(404);
+    return context.render(<ExpiredOptOutPage supportEmail={dependencies.settings.SUPPORT_EMAIL} />);
   });
 
   return routes;
