@@ -13,6 +13,8 @@ interface StackOptions {
   /** A shell command. The stack stops when it exits. */
   command: string;
   emulators?: EmulatorName[];
+  /** The module that exports the functions. */
+  entryPoint?: string;
   isWatching?: boolean;
   inboxHooks?: Pick<SMTPServerOptions, 'onRcptTo'>;
 }
@@ -28,6 +30,7 @@ export async function runWithStack(
   {
     command,
     emulators = ['auth', 'firestore', 'functions'],
+    entryPoint = 'dev/functions/index.ts',
     isWatching = false,
     inboxHooks,
   }: StackOptions,
@@ -38,7 +41,7 @@ export async function runWithStack(
 
   if (emulators.includes('functions')) {
     await bundleFunctions({
-      entryPoint: 'dev/functions/index.ts',
+      entryPoint,
       packageDirectory: `${workingDirectory}/bundle`,
       isWatching,
     });

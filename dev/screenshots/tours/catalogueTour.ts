@@ -3,7 +3,7 @@ import type { Tour } from '@/dev/screenshots/appDriver';
 
 export const tourCatalogue: Tour = async (app) => {
   await signIn(app, await createAccount(app));
-  await app.interruptRequests(/designs\.json/, 'stall', async () => {
+  await app.interruptRequests(/index\.json/, 'stall', async () => {
     await app.press('Catalogue');
     await app.capture('loading');
   });
