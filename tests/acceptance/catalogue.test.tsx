@@ -46,7 +46,7 @@ describe('the catalogue', () => {
   it.each([
     ['kind', 'saveTheDate', 'tab', 'Save the dates'],
     ['category', 'graduation', 'radio', 'Graduation'],
-    ['collection', 'linocut', 'button', /^Linocut, /],
+    ['collection', 'watercolour', 'button', /^Watercolour, /],
   ] as const)('filters by %s', async (field, value, role, name) => {
     await pressRole(role, name);
 
