@@ -48,13 +48,13 @@ export const TYPE_PAIRINGS = {
       trackingEm: 0.02,
     },
   },
-  deco: {
+  titling: {
     ...SERIF_BODY,
     style: 'formal',
     title: {
       ...TITLE,
-      fontId: 'Italiana_400Regular',
-      fontSize: 108,
+      fontId: 'CormorantGaramond_600SemiBold',
+      fontSize: 102,
       lineHeight: 1.06,
       trackingEm: 0.04,
       isUppercase: true,

@@ -2,12 +2,7 @@ import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import { ART_STUDIO_PALETTES } from '@/artwork/drawings/palettes/artStudio';
 import { STOCKS } from '@/artwork/drawings/stocks';
-import {
-  drippingPaintPot,
-  PAINT_SPLASHES,
-  paintDrops,
-  paintTube,
-} from '@/artwork/drawings/subjects/artPaints';
+import { PAINT_SPLASHES, paintDrops } from '@/artwork/drawings/subjects/artPaints';
 import { paintersPalette } from '@/artwork/drawings/subjects/artStudio';
 import { brushJar, crayonTrio, roundPaintbrush } from '@/artwork/drawings/subjects/artSupplies';
 import {
@@ -19,21 +14,10 @@ import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const AUBERGINE: Colorway = {
-  name: 'Aubergine',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.aubergine,
-};
 const BLUSH: Colorway = {
   name: 'Blush',
   palette: ART_STUDIO_PALETTES.posterPaint,
   stock: STOCKS.blush,
-};
-const BLUSH_AND_COBALT: Colorway = {
-  name: 'Blush',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.blush,
-  bandStock: STOCKS.cobalt,
 };
 const BLUSH_AND_TEAL: Colorway = {
   name: 'Blush',
@@ -62,32 +46,16 @@ const COTTON_AND_MAGENTA: Colorway = {
   stock: STOCKS.cotton,
   bandStock: STOCKS.magenta,
 };
-const COTTON_AND_TEAL: Colorway = {
-  name: 'Cotton',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.cotton,
-  bandStock: STOCKS.teal,
-};
 const CREAM: Colorway = {
   name: 'Cream',
   palette: ART_STUDIO_PALETTES.posterPaint,
   stock: STOCKS.cream,
-};
-const MAGENTA: Colorway = {
-  name: 'Magenta',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.magenta,
 };
 const MAGENTA_AND_BLUSH: Colorway = {
   name: 'Magenta',
   palette: ART_STUDIO_PALETTES.posterPaint,
   stock: STOCKS.magenta,
   bandStock: STOCKS.blush,
-};
-const MINT: Colorway = {
-  name: 'Mint',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.mint,
 };
 const NAVY: Colorway = {
   name: 'Navy',
@@ -141,7 +109,6 @@ export const DESIGNS = createLayeredDesigns(ART_STUDIO_THEME, [
     title: 'Splatter Arch',
     altText: 'An arch of bright paint splashes',
     occasion: INVITATIONS.childBirthday,
-    isFeatured: true,
     tags: ['splatter', 'splash'],
     subjects: { focalSubjects: PAINT_SPLASHES, fillers: [paintDrops] },
     layout: 'balloonArch',
@@ -149,29 +116,6 @@ export const DESIGNS = createLayeredDesigns(ART_STUDIO_THEME, [
     typePairing: TYPE_PAIRINGS.marker,
     colorways: [COTTON, CHARCOAL],
     wording: { overline: 'Dress for a mess' },
-  },
-  {
-    id: 'the-supply-cupboard',
-    title: 'The Supply Cupboard',
-    altText: 'A painted easel, brushes, crayons and paints on two shelves',
-    occasion: INVITATIONS.childBirthday,
-    isPremium: true,
-    tags: ['easel', 'brushes'],
-    subjects: {
-      groundSubjects: [
-        brushJar,
-        drippingPaintPot,
-        crayonTrio,
-        paintersPalette,
-        paintTube,
-        roundPaintbrush,
-      ],
-    },
-    layout: 'shelves',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [MINT, AUBERGINE],
-    wording: { overline: 'Come and create' },
   },
   {
     id: 'print-shop-pop',
@@ -199,18 +143,6 @@ export const DESIGNS = createLayeredDesigns(ART_STUDIO_THEME, [
     typePairing: TYPE_PAIRINGS.poster,
     colorways: [NAVY, BLUSH],
     wording: { overline: 'Caution, wet paint' },
-  },
-  {
-    id: 'first-strokes',
-    title: 'First Strokes',
-    altText: 'A heart filled with a painted easel, palettes, crayons and splashes',
-    occasion: INVITATIONS.firstBirthday,
-    tags: ['heart', 'easel'],
-    layout: 'heart',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.brush,
-    colorways: [MINT, MAGENTA],
-    wording: { overline: 'One colorful year' },
   },
   {
     id: 'paint-night-splash',
@@ -258,20 +190,5 @@ export const DESIGNS = createLayeredDesigns(ART_STUDIO_THEME, [
     technique: 'risograph',
     typePairing: TYPE_PAIRINGS.poster,
     colorways: [BUTTER, SKY],
-  },
-  {
-    id: 'a-work-in-progress',
-    title: 'A Work in Progress',
-    altText: 'A ring of watercolor palettes, brushes, crayons and paint tubes',
-    occasion: SAVE_THE_DATES.firstBirthday,
-    tags: ['palette'],
-    subjects: {
-      ...ART_STUDIO_WATERCOLOR_SUBJECTS,
-      focalSubjects: [paintersPalette, brushJar, crayonTrio, paintTube],
-    },
-    layout: 'subjectRing',
-    technique: 'watercolour',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [COTTON_AND_TEAL, BLUSH_AND_COBALT],
   },
 ]);

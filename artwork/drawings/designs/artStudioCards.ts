@@ -18,32 +18,10 @@ const BUTTER_AND_TEAL: Colorway = {
   stock: STOCKS.butter,
   bandStock: STOCKS.teal,
 };
-const COBALT_BAND: Colorway = {
-  name: 'Cobalt',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.cream,
-  bandStock: STOCKS.cobalt,
-};
 const COTTON: Colorway = {
   name: 'Cotton',
   palette: ART_STUDIO_PALETTES.posterPaint,
   stock: STOCKS.cotton,
-};
-const LILAC: Colorway = {
-  name: 'Lilac',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.lilac,
-};
-const MAGENTA_BAND: Colorway = {
-  name: 'Berry',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.cotton,
-  bandStock: STOCKS.magenta,
-};
-const MINT: Colorway = {
-  name: 'Mint',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.mint,
 };
 const NAVY: Colorway = {
   name: 'Navy',
@@ -57,26 +35,8 @@ const NAVY_AND_BLUSH: Colorway = {
   bandStock: STOCKS.blush,
 };
 const SKY: Colorway = { name: 'Sky', palette: ART_STUDIO_PALETTES.posterPaint, stock: STOCKS.sky };
-const SKY_AND_MAGENTA: Colorway = {
-  name: 'Sky',
-  palette: ART_STUDIO_PALETTES.posterPaint,
-  stock: STOCKS.sky,
-  bandStock: STOCKS.magenta,
-};
 
 export const DESIGNS = createLayeredDesigns(ART_STUDIO_THEME, [
-  {
-    id: 'color-your-day',
-    title: 'Color Your Day',
-    altText: 'A painted easel and five art supplies on pastel blocks',
-    occasion: CARDS.childBirthday,
-    tags: ['easel'],
-    layout: 'colorBlocks',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [COBALT_BAND, MAGENTA_BAND],
-    wording: { greeting: 'Happy Birthday!', footer: 'Make it a colorful one' },
-  },
   {
     id: 'a-true-original',
     title: 'A True Original',
@@ -88,7 +48,7 @@ export const DESIGNS = createLayeredDesigns(ART_STUDIO_THEME, [
     layout: 'envelope',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [BUTTER_AND_TEAL, SKY_AND_MAGENTA, NAVY_AND_BLUSH],
+    colorways: [BUTTER_AND_TEAL, NAVY_AND_BLUSH],
     wording: { greeting: 'Happy Birthday!', footer: 'You’re a true original' },
   },
   {
@@ -101,7 +61,7 @@ export const DESIGNS = createLayeredDesigns(ART_STUDIO_THEME, [
     layout: 'ovalLabel',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [COTTON, MINT, LILAC],
+    colorways: [COTTON],
     wording: { greeting: 'Thank You', footer: 'from the bottom of my art' },
   },
   {

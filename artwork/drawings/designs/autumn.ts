@@ -103,6 +103,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     title: 'Golden Hour',
     altText: 'Block-printed sunflowers, wheat and oak leaves in two corners',
     occasion: SAVE_THE_DATES.wedding,
+    isFeatured: true,
     tags: ['sunflower', 'rustic', 'barn', 'save the date'],
     subjects: { focalSubjects: [sunflower, rose, anemone] },
     layout: 'cornerSprays',

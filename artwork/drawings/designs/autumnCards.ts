@@ -4,7 +4,6 @@ import { STOCKS } from '@/artwork/drawings/stocks';
 import { acorn, oakSprig, pumpkin, sunflower, wheat } from '@/artwork/drawings/subjects/autumn';
 import {
   cornucopia,
-  flintCorn,
   harvestApple,
   harvestPear,
   sugarMapleLeaf,
@@ -21,7 +20,6 @@ const BUTTER_TERRACOTTA = {
   stock: STOCKS.butter,
   bandStock: STOCKS.terracotta,
 };
-const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const CREAM_TERRACOTTA = {
   name: 'Cream',
   palette: PALETTE,
@@ -31,7 +29,6 @@ const CREAM_TERRACOTTA = {
 const FOREST = { name: 'Forest', palette: PALETTE, stock: STOCKS.forest };
 const KRAFT = { name: 'Kraft', palette: PALETTE, stock: STOCKS.kraft };
 const MINT = { name: 'Mint', palette: PALETTE, stock: STOCKS.mint };
-const SAGE = { name: 'Sage', palette: PALETTE, stock: STOCKS.sage };
 const TERRACOTTA = { name: 'Terracotta', palette: PALETTE, stock: STOCKS.terracotta };
 
 export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
@@ -53,24 +50,6 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     wording: { greeting: 'Gobble Gobble!', footer: 'Happy Thanksgiving' },
   },
   {
-    id: 'harvest-post',
-    title: 'Harvest Post',
-    altText: 'Postage stamps of a turkey, a pie, corn and an apple',
-    occasion: CARDS.thanksgiving,
-    isPremium: true,
-    tags: ['stamps', 'turkey'],
-    subjects: {
-      primarySubject: harvestTurkey,
-      groundSubjects: [pumpkinPie, flintCorn, harvestApple],
-      fillers: [sugarMapleLeaf, acorn],
-    },
-    layout: 'postageStamps',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [CREAM, FOREST],
-    wording: { footer: 'Saving you a slice' },
-  },
-  {
     id: 'grateful-heart',
     title: 'Grateful Heart',
     altText: 'A heart filled with a cornucopia, fruit and autumn leaves',
@@ -84,7 +63,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     layout: 'heart',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [TERRACOTTA, SAGE],
+    colorways: [TERRACOTTA],
     wording: { greeting: 'Grateful for You', footer: 'Happy Thanksgiving' },
   },
   {
@@ -106,12 +85,13 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     title: 'Wheat and Maple',
     altText: 'A block-printed garland of sunflowers, maple leaves and wheat',
     occasion: CARDS.thanksgiving,
+    isFeatured: true,
     tags: ['sunflower', 'rustic'],
     subjects: { focalSubjects: [sunflower, sugarMapleLeaf, sunflower] },
     layout: 'topGarland',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [KRAFT, CREAM_TERRACOTTA, SAGE],
+    colorways: [KRAFT, CREAM_TERRACOTTA],
     wording: { footer: 'May your table and heart be full' },
   },
 ]);

@@ -22,18 +22,6 @@ const BUTTER_TERRACOTTA = {
   stock: STOCKS.butter,
   bandStock: STOCKS.terracotta,
 };
-const COTTON_FOREST = {
-  name: 'Forest',
-  palette: PALETTE,
-  stock: STOCKS.cotton,
-  bandStock: STOCKS.forest,
-};
-const COTTON_TERRACOTTA = {
-  name: 'Terracotta',
-  palette: PALETTE,
-  stock: STOCKS.cotton,
-  bandStock: STOCKS.terracotta,
-};
 const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const CREAM_TERRACOTTA = {
   name: 'Cream',
@@ -142,23 +130,6 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     sample: { title: 'A Feast of Thanks' },
   },
   {
-    id: 'potluck-squares',
-    title: 'Potluck Squares',
-    altText: 'A turkey, a pie, corn, fruit and a pumpkin on blocks of color',
-    occasion: INVITATIONS.thanksgiving,
-    tags: ['turkey', 'potluck'],
-    subjects: {
-      primarySubject: harvestTurkey,
-      groundSubjects: [pumpkinPie, flintCorn, harvestApple, pumpkin, sugarMapleLeaf],
-    },
-    layout: 'colorBlocks',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [COTTON_TERRACOTTA, COTTON_FOREST],
-    wording: { overline: 'Bring a dish to pass' },
-    sample: { title: 'Thanksgiving Potluck' },
-  },
-  {
     id: 'orchard-table',
     title: 'Orchard Table',
     altText: 'Painted apples, pears and autumn leaves climbing both sides',
@@ -169,7 +140,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     layout: 'twinVines',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [NAVY, CREAM, FOREST],
+    colorways: [NAVY, CREAM],
     wording: { overline: 'Pull up a chair' },
     sample: { title: 'Our Harvest Table' },
   },
@@ -179,6 +150,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     altText: 'A painted pile of pumpkins, apples, pears and sunflowers',
     occasion: INVITATIONS.thanksgiving,
     isPremium: true,
+    isFeatured: true,
     tags: ['apples'],
     subjects: { focalSubjects: [pumpkin, harvestApple, sunflower, harvestPear] },
     layout: 'heap',

@@ -9,14 +9,12 @@ import {
 import {
   BARBECUE_COLORWAYS,
   BARBECUE_LINOCUT_SUBJECTS,
-  BARBECUE_PICNIC_SUBJECTS,
   BARBECUE_THEME,
 } from '@/artwork/drawings/themes/barbecue';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, butter, cream, denim, forest, green, kraft, linen, mint, navy, sky } =
-  BARBECUE_COLORWAYS;
+const { blush, butter, cream, forest, green, kraft, mint, navy, sky } = BARBECUE_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(BARBECUE_THEME, [
   {
@@ -24,7 +22,6 @@ export const DESIGNS = createLayeredDesigns(BARBECUE_THEME, [
     title: 'Backyard Cookout',
     altText: 'A painted kettle grill between lemonade and picnic baskets',
     occasion: INVITATIONS.gathering,
-    isFeatured: true,
     subjects: { banner: ginghamBunting },
     layout: 'stage',
     technique: 'gouache',
@@ -152,20 +149,6 @@ export const DESIGNS = createLayeredDesigns(BARBECUE_THEME, [
     wording: { overline: 'Join us for a baby-q' },
   },
   {
-    id: 'picnic-for-baby',
-    title: 'Picnic for Baby',
-    altText: 'A symmetric frame of embroidered picnic baskets, lemonade and corn',
-    occasion: INVITATIONS.babyShower,
-    isPremium: true,
-    isFeatured: true,
-    subjects: BARBECUE_PICNIC_SUBJECTS,
-    layout: 'mirrorFrame',
-    technique: 'embroidery',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [linen, denim],
-    wording: { overline: 'A picnic for the baby' },
-  },
-  {
     id: 'little-sunshine-picnic',
     title: 'Little Sunshine Picnic',
     altText: 'A painted picnic basket on sunny hills',
@@ -176,17 +159,6 @@ export const DESIGNS = createLayeredDesigns(BARBECUE_THEME, [
     typePairing: TYPE_PAIRINGS.storybook,
     colorways: [mint, sky],
     wording: { overline: 'A little sunshine is coming' },
-  },
-  {
-    id: 'well-done-grad',
-    title: 'Well Done, Grad',
-    altText: 'A painted kettle grill among color blocks with lemonade, picnic baskets and burgers',
-    occasion: INVITATIONS.graduation,
-    layout: 'colorBlocks',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.poster,
-    colorways: [sky, cream],
-    wording: { overline: 'Well done, graduate' },
   },
   {
     id: 'grad-cookout-photo',

@@ -4,8 +4,6 @@ import {
   mustardHotDog,
   stackedBurger,
 } from '@/artwork/drawings/subjects/barbecueFood';
-import { condimentBottles } from '@/artwork/drawings/subjects/barbecuePicnic';
-import { cookoutStar } from '@/artwork/drawings/subjects/barbecueTrim';
 import {
   BARBECUE_COLORWAYS,
   BARBECUE_LINOCUT_SUBJECTS,
@@ -14,7 +12,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { cream, forest, kraft, navy, sky } = BARBECUE_COLORWAYS;
+const { kraft, navy, sky } = BARBECUE_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(BARBECUE_THEME, [
   {
@@ -44,29 +42,5 @@ export const DESIGNS = createLayeredDesigns(BARBECUE_THEME, [
     typePairing: TYPE_PAIRINGS.poster,
     colorways: [sky, navy],
     wording: { greeting: 'Flipping Great Dad', footer: 'Happy Father’s Day' },
-  },
-  {
-    id: 'top-dog-dad',
-    title: 'Top Dog Dad',
-    altText: 'A ring of painted hot dogs, sauce bottles and burgers',
-    occasion: CARDS.fathersDay,
-    subjects: { focalSubjects: [mustardHotDog, condimentBottles, stackedBurger] },
-    layout: 'subjectRing',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.retro,
-    colorways: [sky, cream, forest],
-    wording: { greeting: 'Top Dog', footer: 'Frankly, you’re the best dad' },
-  },
-  {
-    id: 'aw-shucks',
-    title: 'Aw, Shucks',
-    altText: 'An arched label on a pattern of painted corn',
-    occasion: CARDS.thankYou,
-    subjects: { focalSubjects: [butteredCorn], fillers: [cookoutStar] },
-    layout: 'archLabel',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.brush,
-    colorways: [sky, navy],
-    wording: { greeting: 'Aw, Shucks', footer: 'It’s corny, but thank you' },
   },
 ]);

@@ -1,14 +1,9 @@
 import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
-import { lemonadePitcher, picnicHamper } from '@/artwork/drawings/subjects/barbecuePicnic';
-import {
-  BARBECUE_COLORWAYS,
-  BARBECUE_PICNIC_SUBJECTS,
-  BARBECUE_THEME,
-} from '@/artwork/drawings/themes/barbecue';
+import { BARBECUE_COLORWAYS, BARBECUE_THEME } from '@/artwork/drawings/themes/barbecue';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { cream, denim, linen, navy, sky } = BARBECUE_COLORWAYS;
+const { cream, navy, sky } = BARBECUE_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(BARBECUE_THEME, [
   {
@@ -23,17 +18,6 @@ export const DESIGNS = createLayeredDesigns(BARBECUE_THEME, [
     typePairing: TYPE_PAIRINGS.oldStyle,
     colorways: [cream, navy],
     sample: { title: 'Rivera Family Reunion' },
-  },
-  {
-    id: 'i-do-barbecue',
-    title: 'I Do Barbecue',
-    altText: 'A diamond wallpaper of embroidered picnic baskets and lemonade',
-    occasion: SAVE_THE_DATES.wedding,
-    subjects: { ...BARBECUE_PICNIC_SUBJECTS, focalSubjects: [picnicHamper, lemonadePitcher] },
-    layout: 'wallpaper',
-    technique: 'embroidery',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [linen, denim],
   },
   {
     id: 'save-your-appetite',

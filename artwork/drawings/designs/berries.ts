@@ -12,6 +12,7 @@ export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
     altText: 'A painted wreath of strawberries, daisies and leaves',
     occasion: INVITATIONS.firstBirthday,
     isPremium: true,
+    isFeatured: true,
     tags: ['berry first', 'first birthday', 'wreath', 'kids'],
     layout: 'wreath',
     technique: 'gouache',

@@ -14,7 +14,6 @@ export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
     title: 'Berry First Year',
     altText: 'A number one with sprays of watercolor berries',
     occasion: INVITATIONS.firstBirthday,
-    isFeatured: true,
     tags: ['berry first'],
     subjects: MIXED_BERRY_SUBJECTS,
     layout: 'floralNumeral',
@@ -78,7 +77,7 @@ export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [BERRIES_COLORWAYS.mintAndGrass, BERRIES_COLORWAYS.skyAndCobalt],
+    colorways: [BERRIES_COLORWAYS.mintAndGrass],
     wording: { overline: 'Freshly picked fun' },
   },
 ]);

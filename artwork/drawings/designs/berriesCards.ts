@@ -24,7 +24,7 @@ export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
     layout: 'ovalLabel',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [BERRIES_COLORWAYS.mint, BERRIES_COLORWAYS.blush, BERRIES_COLORWAYS.butter],
+    colorways: [BERRIES_COLORWAYS.mint, BERRIES_COLORWAYS.blush],
     wording: { greeting: 'Berry Grateful', footer: 'That was so sweet of you' },
   },
   {
@@ -38,7 +38,7 @@ export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
     layout: 'postageStamps',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
-    colorways: [BERRIES_COLORWAYS.cream, BERRIES_COLORWAYS.sky],
+    colorways: [BERRIES_COLORWAYS.cream],
     wording: { greeting: 'You’re My Jam', footer: 'Thank you berry much' },
   },
   {
@@ -47,6 +47,7 @@ export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
     altText: 'Painted berries and leaves bursting out of an envelope',
     occasion: CARDS.mothersDay,
     isPremium: true,
+    isFeatured: true,
     subjects: {
       ...MIXED_BERRY_SUBJECTS,
       primarySubject: strawberry,
@@ -64,17 +65,5 @@ export const DESIGNS = createLayeredDesigns(BERRIES_THEME, [
     typePairing: TYPE_PAIRINGS.handwritten,
     colorways: [BERRIES_COLORWAYS.blush, BERRIES_COLORWAYS.creamAndGrass],
     wording: { greeting: 'Berry Best Mom', footer: 'Happy Mother’s Day' },
-  },
-  {
-    id: 'a-basket-of-better',
-    title: 'A Basket of Better',
-    altText: 'A heart filled with a painted basket and berries',
-    occasion: CARDS.getWell,
-    subjects: MIXED_BERRY_SUBJECTS,
-    layout: 'heart',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [BERRIES_COLORWAYS.sky, BERRIES_COLORWAYS.butter],
-    wording: { greeting: 'Feel Better', footer: 'berry, berry soon' },
   },
 ]);

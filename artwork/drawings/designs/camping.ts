@@ -21,7 +21,6 @@ export const DESIGNS = createLayeredDesigns(CAMPING_THEME, [
     title: 'Base Camp Birthday',
     altText: 'A painted mountain campsite between a lantern and a mug under bunting',
     occasion: INVITATIONS.childBirthday,
-    isFeatured: true,
     tags: ['kids'],
     subjects: { groundSubjects: [stormLantern, enamelMug], fillers: [star] },
     layout: 'stage',
@@ -40,7 +39,7 @@ export const DESIGNS = createLayeredDesigns(CAMPING_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [CAMPING_COLORWAYS.forestBand, CAMPING_COLORWAYS.terracottaBand],
+    colorways: [CAMPING_COLORWAYS.forestBand],
     wording: { overline: 'Calling all campers' },
   },
   {
@@ -196,7 +195,7 @@ export const DESIGNS = createLayeredDesigns(CAMPING_THEME, [
     layout: 'ovalLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [CAMPING_COLORWAYS.mint, CAMPING_COLORWAYS.cream, CAMPING_COLORWAYS.navy],
+    colorways: [CAMPING_COLORWAYS.mint, CAMPING_COLORWAYS.navy],
     wording: { overline: 'A little explorer is due' },
   },
 ]);

@@ -1,13 +1,6 @@
 import { CARDS } from '@/artwork/drawings/occasions/cards';
 import { sunburst } from '@/artwork/drawings/subjects/backdrops';
 import {
-  canvasTent,
-  logCampfire,
-  ridgePine,
-  snowyPeaks,
-} from '@/artwork/drawings/subjects/campingScenery';
-import { star } from '@/artwork/drawings/subjects/party';
-import {
   CAMPING_COLORWAYS,
   CAMPING_LINOCUT_SUBJECTS,
   CAMPING_THEME,
@@ -25,7 +18,7 @@ export const DESIGNS = createLayeredDesigns(CAMPING_THEME, [
     layout: 'medallion',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [CAMPING_COLORWAYS.cream, CAMPING_COLORWAYS.sage],
+    colorways: [CAMPING_COLORWAYS.cream],
     wording: { greeting: 'Happy Father’s Day', footer: 'Thanks for showing me the way' },
   },
   {
@@ -37,7 +30,7 @@ export const DESIGNS = createLayeredDesigns(CAMPING_THEME, [
     layout: 'notchedLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [CAMPING_COLORWAYS.navy, CAMPING_COLORWAYS.kraft],
+    colorways: [CAMPING_COLORWAYS.navy],
     wording: { greeting: 'Best Dad in the Woods', footer: 'Couldn’t love you s’more' },
   },
   {
@@ -48,20 +41,7 @@ export const DESIGNS = createLayeredDesigns(CAMPING_THEME, [
     layout: 'patternBands',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [CAMPING_COLORWAYS.sage, CAMPING_COLORWAYS.charcoal],
+    colorways: [CAMPING_COLORWAYS.charcoal],
     wording: { greeting: 'Happy Birthday', footer: 'Hope the fun is in-tents' },
-  },
-  {
-    id: 'summit-reached',
-    title: 'Summit Reached',
-    altText: 'A block-printed frame of mountains, tents and pines',
-    occasion: CARDS.congratulations,
-    isPremium: true,
-    subjects: { focalSubjects: [canvasTent, snowyPeaks, ridgePine, logCampfire], fillers: [star] },
-    layout: 'mirrorFrame',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [CAMPING_COLORWAYS.cream, CAMPING_COLORWAYS.sky],
-    wording: { greeting: 'Peak Achievement', footer: 'Congratulations. Enjoy the view!' },
   },
 ]);

@@ -2,11 +2,7 @@ import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import { stormLantern } from '@/artwork/drawings/subjects/campingGear';
 import { canvasTent, logCampfire, ridgePine } from '@/artwork/drawings/subjects/campingScenery';
 import { star } from '@/artwork/drawings/subjects/party';
-import {
-  CAMPING_COLORWAYS,
-  CAMPING_LINOCUT_SUBJECTS,
-  CAMPING_THEME,
-} from '@/artwork/drawings/themes/camping';
+import { CAMPING_COLORWAYS, CAMPING_THEME } from '@/artwork/drawings/themes/camping';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
@@ -39,18 +35,6 @@ export const DESIGNS = createLayeredDesigns(CAMPING_THEME, [
     typePairing: TYPE_PAIRINGS.poster,
     colorways: [CAMPING_COLORWAYS.forestBand, CAMPING_COLORWAYS.terracottaBand],
     sample: { title: 'Family Campout', location: 'Pine Lake Campground' },
-  },
-  {
-    id: 'timberline',
-    title: 'Timberline',
-    altText: 'Three rows of block-printed pines, tents and mountains',
-    occasion: SAVE_THE_DATES.adultBirthday,
-    subjects: CAMPING_LINOCUT_SUBJECTS,
-    layout: 'rows',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.antique,
-    colorways: [CAMPING_COLORWAYS.kraft, CAMPING_COLORWAYS.sky],
-    sample: { location: 'Estes Park, Colorado' },
   },
   {
     id: 'trailhead-portrait',

@@ -8,7 +8,7 @@ import {
   sakuraCluster,
   saucerMagnolia,
 } from '@/artwork/drawings/subjects/cherryBlossom';
-import { blossomFan, flyingCrane } from '@/artwork/drawings/subjects/cranesAndFans';
+import { blossomFan } from '@/artwork/drawings/subjects/cranesAndFans';
 import { CHERRY_BLOSSOM_THEME } from '@/artwork/drawings/themes/cherryBlossom';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
@@ -21,21 +21,11 @@ const BUTTER: Colorway = {
   stock: STOCKS.butter,
 };
 const CREAM: Colorway = { name: 'Cream', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.cream };
-const FOREST: Colorway = {
-  name: 'Forest',
-  palette: FLORAL_PALETTES.sakuraPink,
-  stock: STOCKS.forest,
-};
 const MINT: Colorway = { name: 'Mint', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.mint };
 const NAVY: Colorway = { name: 'Navy', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.navy };
 const SAKURA_PINK_ON_PLUM: Colorway = {
   name: 'Plum',
   palette: FLORAL_PALETTES.sakuraPink,
-  stock: STOCKS.plum,
-};
-const SAKURA_PLUM_ON_PLUM: Colorway = {
-  name: 'Plum',
-  palette: FLORAL_PALETTES.sakuraPlum,
   stock: STOCKS.plum,
 };
 const SKY: Colorway = { name: 'Sky', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.sky };
@@ -47,7 +37,6 @@ const WHITE: Colorway = {
   stock: STOCKS.cotton,
 };
 
-const CRANES = { focalSubjects: [sakuraCluster, flyingCrane] };
 const MAGNOLIAS = {
   focalSubjects: [saucerMagnolia, sakuraCluster],
   sprigs: [sakuraBranch, cherryLeafSprig, sakuraBudTwig],
@@ -60,7 +49,6 @@ export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
     title: 'Under the Blossoms',
     altText: 'A canopy of watercolor cherry blossom branches',
     occasion: INVITATIONS.wedding,
-    isFeatured: true,
     layout: 'topGarland',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.copperplate,
@@ -73,25 +61,11 @@ export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
     altText: 'A crane flying over cherry blossoms in a thin frame',
     occasion: INVITATIONS.wedding,
     isPremium: true,
-    isFeatured: true,
     layout: 'medallion',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [NAVY, CREAM, FOREST],
+    colorways: [NAVY, CREAM],
     wording: { overline: 'Celebrate the marriage of', replyPrompt: 'Kindly reply to' },
-  },
-  {
-    id: 'golden-cranes',
-    title: 'Golden Cranes',
-    altText: 'A symmetrical frame of gold foil cranes and cherry blossoms',
-    occasion: INVITATIONS.wedding,
-    isPremium: true,
-    subjects: CRANES,
-    layout: 'mirrorFrame',
-    technique: 'foil',
-    typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [NAVY, SAKURA_PLUM_ON_PLUM],
-    wording: { overline: 'The marriage of', replyPrompt: 'Kindly reply to' },
   },
   {
     id: 'magnolia-vows',
@@ -110,6 +84,7 @@ export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
     title: 'Blossom Walk',
     altText: 'An arch of painted cherry blossom branches',
     occasion: INVITATIONS.wedding,
+    isFeatured: true,
     layout: 'floralArch',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
@@ -182,20 +157,6 @@ export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
     typePairing: TYPE_PAIRINGS.storybook,
     colorways: [SKY, WHITE],
     wording: { overline: 'A little blossom is due' },
-  },
-  {
-    id: 'blossom-viewing',
-    title: 'Blossom Viewing',
-    altText: 'A column of painted folding fans and cherry blossoms beside a crane',
-    occasion: INVITATIONS.gathering,
-    tags: ['fan'],
-    subjects: FANS,
-    layout: 'sideColumn',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [TEAL, NAVY],
-    wording: { overline: 'The trees are in bloom' },
-    sample: { title: 'A Blossom Picnic' },
   },
   {
     id: 'three-in-blossom',

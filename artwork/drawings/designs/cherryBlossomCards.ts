@@ -8,17 +8,14 @@ import {
   sakuraCluster,
   saucerMagnolia,
 } from '@/artwork/drawings/subjects/cherryBlossom';
-import { blossomFan, flyingCrane } from '@/artwork/drawings/subjects/cranesAndFans';
+import { blossomFan } from '@/artwork/drawings/subjects/cranesAndFans';
 import { CHERRY_BLOSSOM_THEME } from '@/artwork/drawings/themes/cherryBlossom';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const BLUSH: Colorway = { name: 'Blush', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.blush };
-const MINT: Colorway = { name: 'Mint', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.mint };
 const NAVY: Colorway = { name: 'Navy', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.navy };
-const SAGE: Colorway = { name: 'Sage', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.sage };
-const SKY: Colorway = { name: 'Sky', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.sky };
 const WHITE: Colorway = {
   name: 'White',
   palette: FLORAL_PALETTES.sakuraPink,
@@ -30,7 +27,6 @@ const MAGNOLIAS = {
   sprigs: [sakuraBranch, cherryLeafSprig, sakuraBudTwig],
 };
 const FANS = { focalSubjects: [blossomFan, sakuraCluster] };
-const CRANE_FLOCK = { focalSubjects: [flyingCrane] };
 
 export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
   {
@@ -45,8 +41,8 @@ export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
     colorways: [
-      { ...BLUSH, bandStock: STOCKS.teal },
       { ...NAVY, bandStock: STOCKS.blush },
+      { ...BLUSH, bandStock: STOCKS.teal },
     ],
     wording: { greeting: 'Happy Mother’s Day', footer: 'You make everything bloom' },
   },
@@ -60,7 +56,7 @@ export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
     layout: 'patternBands',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [NAVY, MINT],
+    colorways: [NAVY],
     wording: { greeting: 'I’m Your Biggest Fan', footer: 'Thank you for everything' },
   },
   {
@@ -71,22 +67,7 @@ export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
     layout: 'twinVines',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [WHITE, SKY],
+    colorways: [WHITE],
     wording: { greeting: 'With Sympathy', footer: 'A life beautifully lived' },
-  },
-  {
-    id: 'homeward-cranes',
-    title: 'Homeward Cranes',
-    altText: 'A pattern of painted cranes and cherry blossoms above a scalloped band',
-    occasion: CARDS.sympathy,
-    subjects: CRANE_FLOCK,
-    layout: 'halfPattern',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.classic,
-    colorways: [
-      { ...SKY, bandStock: STOCKS.cotton },
-      { ...SAGE, bandStock: STOCKS.cotton },
-    ],
-    wording: { greeting: 'Forever Remembered', footer: 'Holding you close in thought' },
   },
 ]);

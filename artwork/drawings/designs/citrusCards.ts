@@ -14,10 +14,8 @@ import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const BLUSH: Colorway = { name: 'Blush', palette: PALETTES.lemon, stock: STOCKS.blush };
 const BUTTER: Colorway = { name: 'Butter', palette: PALETTES.lemon, stock: STOCKS.butter };
 const CREAM: Colorway = { name: 'Cream', palette: PALETTES.lemon, stock: STOCKS.cream };
-const MINT: Colorway = { name: 'Mint', palette: PALETTES.lemon, stock: STOCKS.mint };
 const SKY: Colorway = { name: 'Sky', palette: PALETTES.lemon, stock: STOCKS.sky };
 const WHITE: Colorway = { name: 'White', palette: PALETTES.lemon, stock: STOCKS.cotton };
 
@@ -36,6 +34,7 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
     altText: 'A diamond wallpaper of painted majolica tiles and lemons',
     occasion: CARDS.thankYou,
     isPremium: true,
+    isFeatured: true,
     tags: ['tile'],
     subjects: TILES,
     layout: 'wallpaper',
@@ -58,21 +57,8 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
     layout: 'patternBands',
     technique: 'risograph',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [CREAM, SKY],
+    colorways: [CREAM],
     wording: { greeting: 'Zest Wishes!', footer: 'What sweet news' },
-  },
-  {
-    id: 'a-dose-of-vitamin-c',
-    title: 'A Dose of Vitamin C',
-    altText: 'Block-printed oranges and lemons along the bottom edge',
-    occasion: CARDS.getWell,
-    tags: ['orange'],
-    subjects: MIXED_FRUIT,
-    layout: 'bottomBorder',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [BUTTER, MINT, SKY],
-    wording: { greeting: 'Get Well Soon', footer: 'Sending a gentle squeeze' },
   },
   {
     id: 'sunshine-for-mom',
@@ -84,7 +70,7 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
     layout: 'mirrorFrame',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [WHITE, BLUSH, SKY],
+    colorways: [WHITE, SKY],
     wording: { greeting: 'Zest Mom Ever', footer: 'Happy Mother’s Day' },
   },
 ]);

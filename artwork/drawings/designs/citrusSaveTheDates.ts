@@ -66,7 +66,7 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
     subjects: ORANGES,
     layout: 'archLabel',
     technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.deco,
+    typePairing: TYPE_PAIRINGS.titling,
     colorways: [TEAL, BLUSH, NAVY],
   },
   {

@@ -4,13 +4,13 @@ import {
   cutGlassTumbler,
   wineAndGlass,
 } from '@/artwork/drawings/subjects/cocktailBar';
-import { fizzBubbles, olivePick } from '@/artwork/drawings/subjects/cocktailGarnishes';
+import { fizzBubbles } from '@/artwork/drawings/subjects/cocktailGarnishes';
 import { oliveMartini, orangeSpritz, pinkCoupe } from '@/artwork/drawings/subjects/cocktailGlasses';
 import {
   COCKTAILS_COLORWAYS,
   COCKTAILS_FOIL_SUBJECTS,
+  COCKTAILS_STEMWARE_SUBJECTS,
   COCKTAILS_THEME,
-  COCKTAILS_WATERCOLOUR_SUBJECTS,
 } from '@/artwork/drawings/themes/cocktails';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
@@ -23,11 +23,10 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     title: 'The Home Bar',
     altText: 'A painted champagne tower on cabinet shelves with spritzes, martinis and shakers',
     occasion: INVITATIONS.adultBirthday,
-    isFeatured: true,
     layout: 'shelves',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [forest, blush, navy],
+    colorways: [forest, blush],
     wording: { overline: 'Drinks are on us' },
   },
   {
@@ -42,18 +41,6 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     typePairing: TYPE_PAIRINGS.engraved,
     colorways: [forest],
     wording: { overline: 'Cocktail attire' },
-  },
-  {
-    id: 'a-tini-bit-older',
-    title: 'A Tini Bit Older',
-    altText: 'A diamond wallpaper of painted martinis, olives and shakers',
-    occasion: INVITATIONS.adultBirthday,
-    subjects: { focalSubjects: [oliveMartini, olivePick, cocktailShaker] },
-    layout: 'wallpaper',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.retro,
-    colorways: [blush, forest],
-    wording: { overline: 'A tini bit older' },
   },
   {
     id: 'cheers-to-forty',
@@ -99,7 +86,7 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     layout: 'rows',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [cream, forest, navy],
+    colorways: [cream, forest],
     wording: { overline: 'Shake off the week' },
     sample: { title: 'Happy Hour', startsAt: '2027-05-21T17:30' },
   },
@@ -113,7 +100,7 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [cream, sky],
+    colorways: [cream],
     wording: { overline: 'Cin cin' },
     sample: { title: 'Aperitivo on the Terrace', startsAt: '2027-06-12T17:00' },
   },
@@ -122,7 +109,7 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     title: 'Mix and Mingle',
     altText: 'Watercolor coupes, spritzes and martinis above a scalloped band',
     occasion: INVITATIONS.gathering,
-    subjects: COCKTAILS_WATERCOLOUR_SUBJECTS,
+    subjects: COCKTAILS_STEMWARE_SUBJECTS,
     layout: 'halfPattern',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
@@ -136,7 +123,7 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     altText: 'A watercolor spritz inside a border of spritzes and coupes',
     occasion: INVITATIONS.bridalShower,
     subjects: {
-      ...COCKTAILS_WATERCOLOUR_SUBJECTS,
+      ...COCKTAILS_STEMWARE_SUBJECTS,
       primarySubject: orangeSpritz,
       focalSubjects: [orangeSpritz, pinkCoupe],
     },
@@ -181,7 +168,7 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     layout: 'sideColumn',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [forest, blush, navy],
+    colorways: [forest, blush],
     wording: { overline: 'Vows, then cocktails' },
   },
 ]);

@@ -1,11 +1,7 @@
 import { CARDS } from '@/artwork/drawings/occasions/cards';
-import {
-  cocktailShaker,
-  cutGlassTumbler,
-  wineAndGlass,
-} from '@/artwork/drawings/subjects/cocktailBar';
+import { cutGlassTumbler, wineAndGlass } from '@/artwork/drawings/subjects/cocktailBar';
 import { fizzBubbles } from '@/artwork/drawings/subjects/cocktailGarnishes';
-import { orangeSpritz, pinkCoupe } from '@/artwork/drawings/subjects/cocktailGlasses';
+import { pinkCoupe } from '@/artwork/drawings/subjects/cocktailGlasses';
 import {
   COCKTAILS_COLORWAYS,
   COCKTAILS_FOIL_SUBJECTS,
@@ -14,21 +10,9 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, cream, forest, navy, plum, sky } = COCKTAILS_COLORWAYS;
+const { cream, forest, navy, plum } = COCKTAILS_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
-  {
-    id: 'birthday-spritz',
-    title: 'Birthday Spritz',
-    altText: 'An admission ticket that shows a painted spritz',
-    occasion: CARDS.adultBirthday,
-    subjects: { primarySubject: orangeSpritz, groundSubjects: [cutGlassTumbler, cocktailShaker] },
-    layout: 'ticket',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.retro,
-    colorways: [blush, sky],
-    wording: { greeting: 'Sip Sip Hooray', footer: 'Happy birthday to you' },
-  },
   {
     id: 'a-fine-vintage',
     title: 'A Fine Vintage',
@@ -64,7 +48,7 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     layout: 'rays',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [navy, plum, forest],
+    colorways: [navy, plum],
     wording: { greeting: 'Congratulations', footer: 'We’re bubbling over for you' },
   },
 ]);

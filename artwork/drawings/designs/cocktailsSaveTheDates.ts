@@ -8,8 +8,8 @@ import { fizzBubbles } from '@/artwork/drawings/subjects/cocktailGarnishes';
 import { pinkCoupe } from '@/artwork/drawings/subjects/cocktailGlasses';
 import {
   COCKTAILS_COLORWAYS,
+  COCKTAILS_STEMWARE_SUBJECTS,
   COCKTAILS_THEME,
-  COCKTAILS_WATERCOLOUR_SUBJECTS,
 } from '@/artwork/drawings/themes/cocktails';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
@@ -32,11 +32,11 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
   {
     id: 'perfect-pairing',
     title: 'Perfect Pairing',
-    altText: 'A round photo among watercolor coupes, spritzes and martinis',
+    altText: 'A round photo among painted coupes, spritzes and martinis',
     occasion: SAVE_THE_DATES.wedding,
-    subjects: COCKTAILS_WATERCOLOUR_SUBJECTS,
+    subjects: COCKTAILS_STEMWARE_SUBJECTS,
     layout: 'patternPhoto',
-    technique: 'watercolour',
+    technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
     colorways: [white, sky],
   },
@@ -45,7 +45,7 @@ export const DESIGNS = createLayeredDesigns(COCKTAILS_THEME, [
     title: 'Drinks to Follow',
     altText: 'An oval label on a pattern of watercolor coupes, spritzes and martinis',
     occasion: SAVE_THE_DATES.wedding,
-    subjects: COCKTAILS_WATERCOLOUR_SUBJECTS,
+    subjects: COCKTAILS_STEMWARE_SUBJECTS,
     layout: 'ovalLabel',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.engraved,

@@ -17,7 +17,6 @@ const PALETTE = HOLIDAY_PALETTES.zellige;
 const BLUSH = { name: 'Blush', palette: PALETTE, stock: STOCKS.blush };
 const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const FOREST = { name: 'Forest', palette: PALETTE, stock: STOCKS.forest };
-const MINT = { name: 'Mint', palette: PALETTE, stock: STOCKS.mint };
 const NAVY_TEAL = { name: 'Navy', palette: PALETTE, stock: STOCKS.navy, bandStock: STOCKS.teal };
 const PLUM = { name: 'Plum', palette: PALETTE, stock: STOCKS.plum };
 const TEAL = { name: 'Teal', palette: PALETTE, stock: STOCKS.teal };
@@ -29,6 +28,7 @@ export const DESIGNS = createLayeredDesigns(CRESCENTS_THEME, [
     altText: 'A gold foil crescent with a hanging lantern in a starred frame',
     occasion: CARDS.eid,
     isPremium: true,
+    isFeatured: true,
     tags: ['moon', 'elegant'],
     layout: 'medallion',
     technique: 'foil',
@@ -93,7 +93,7 @@ export const DESIGNS = createLayeredDesigns(CRESCENTS_THEME, [
     layout: 'mirrorFrame',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [CREAM, MINT],
+    colorways: [CREAM],
     wording: { greeting: 'A Blessed Eid', footer: 'to you and your family' },
     sample: { recipient: 'the Diallos' },
   },

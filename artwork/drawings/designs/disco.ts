@@ -15,7 +15,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { black, blush, butter, cream, lilac, mint, navy, sky, violet } = DISCO_COLORWAYS;
+const { blush, cream, lilac, mint, navy, sky, violet } = DISCO_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
   {
@@ -27,7 +27,7 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     layout: 'pendants',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [violet, blush, black],
+    colorways: [violet, blush],
     wording: { overline: 'Let’s dance' },
   },
   {
@@ -82,18 +82,6 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     wording: { overline: 'Meet me on the dance floor' },
   },
   {
-    id: 'pass-the-mic',
-    title: 'Pass the Mic',
-    altText: 'A ring of painted microphones, records and star sunglasses',
-    occasion: INVITATIONS.teenBirthday,
-    subjects: { focalSubjects: [stageMicrophone, vinylRecord, starSunglasses] },
-    layout: 'subjectRing',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.poster,
-    colorways: [butter, navy],
-    wording: { overline: 'Pass the mic' },
-  },
-  {
     id: 'golden-boogie',
     title: 'Golden Boogie',
     altText: 'Gold foil mirror balls, star sunglasses and microphones above a scalloped band',
@@ -117,7 +105,7 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [lilac, blush],
+    colorways: [lilac],
     wording: { overline: 'Playing all the hits' },
   },
   {
@@ -132,19 +120,6 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     typePairing: TYPE_PAIRINGS.retro,
     colorways: [cream, sky],
     wording: { overline: 'Still rolling' },
-  },
-  {
-    id: 'disco-ball-drop',
-    title: 'Disco Ball Drop',
-    altText: 'An arch of painted mirror balls',
-    occasion: INVITATIONS.newYear,
-    isPremium: true,
-    subjects: DISCO_MIRROR_BALL_SUBJECTS,
-    layout: 'balloonArch',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [black, blush],
-    wording: { overline: 'Watch the ball drop' },
   },
   {
     id: 'boogie-till-midnight',
@@ -184,7 +159,7 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     layout: 'archLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [blush, mint, violet],
+    colorways: [violet, blush],
     wording: { overline: 'Here comes the groovy bride' },
   },
 ]);

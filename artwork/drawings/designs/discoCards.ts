@@ -6,15 +6,11 @@ import {
   starSunglasses,
 } from '@/artwork/drawings/subjects/discoFashion';
 import { mixtapeCassette, retroBoombox, vinylRecord } from '@/artwork/drawings/subjects/discoMusic';
-import {
-  DISCO_COLORWAYS,
-  DISCO_RISOGRAPH_SUBJECTS,
-  DISCO_THEME,
-} from '@/artwork/drawings/themes/disco';
+import { DISCO_COLORWAYS, DISCO_THEME } from '@/artwork/drawings/themes/disco';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, butter, cobalt, lilac, mint, violet } = DISCO_COLORWAYS;
+const { blush, butter, lilac, mint, violet } = DISCO_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
   {
@@ -25,7 +21,7 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     layout: 'archPoster',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [blush, butter, mint],
+    colorways: [blush, butter],
     wording: { greeting: 'Stay Groovy', footer: 'Happy birthday, superstar' },
   },
   {
@@ -38,7 +34,7 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     layout: 'subjectBorder',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [mint, violet],
+    colorways: [violet, mint],
     wording: { greeting: 'Happy Birthday!', footer: 'Have a wheelie great day' },
   },
   {
@@ -60,20 +56,7 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     layout: 'envelope',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [butter, lilac, mint],
+    colorways: [butter, lilac],
     wording: { greeting: 'Turn It Up!', footer: 'This calls for a dance party' },
-  },
-  {
-    id: 'record-breaker',
-    title: 'Record Breaker',
-    altText:
-      'A risograph roller skate beside a scalloped column of roller skates, cassettes and records',
-    occasion: CARDS.congratulations,
-    subjects: DISCO_RISOGRAPH_SUBJECTS,
-    layout: 'sideColumn',
-    technique: 'risograph',
-    typePairing: TYPE_PAIRINGS.retro,
-    colorways: [butter, cobalt],
-    wording: { greeting: 'On a Roll!', footer: 'Congratulations to you' },
   },
 ]);

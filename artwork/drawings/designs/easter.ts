@@ -19,12 +19,6 @@ const CREAM_GRASS = {
   stock: STOCKS.cream,
   bandStock: STOCKS.grass,
 };
-const CREAM_MAGENTA = {
-  name: 'Magenta',
-  palette: PALETTE,
-  stock: STOCKS.cream,
-  bandStock: STOCKS.magenta,
-};
 const CREAM_TEAL = { name: 'Teal', palette: PALETTE, stock: STOCKS.cream, bandStock: STOCKS.teal };
 const LILAC = { name: 'Lilac', palette: PALETTE, stock: STOCKS.lilac };
 const LILAC_AUBERGINE = {
@@ -51,7 +45,6 @@ const SKY = { name: 'Sky', palette: PALETTE, stock: STOCKS.sky };
 const SKY_COBALT = { name: 'Sky', palette: PALETTE, stock: STOCKS.sky, bandStock: STOCKS.cobalt };
 const SKY_GRASS = { name: 'Sky', palette: PALETTE, stock: STOCKS.sky, bandStock: STOCKS.grass };
 const TEAL = { name: 'Teal', palette: PALETTE, stock: STOCKS.teal };
-const TEAL_BLUSH = { name: 'Teal', palette: PALETTE, stock: STOCKS.teal, bandStock: STOCKS.blush };
 
 export const DESIGNS = createLayeredDesigns(EASTER_THEME, [
   {
@@ -119,6 +112,7 @@ export const DESIGNS = createLayeredDesigns(EASTER_THEME, [
     title: 'Easter Egg Wreath',
     altText: 'A watercolor wreath of decorated eggs, daffodils and pussy willow',
     occasion: INVITATIONS.easter,
+    isFeatured: true,
     tags: ['wreath', 'daffodil'],
     subjects: { focalSubjects: [daisyEgg, daffodilBloom, zigzagEgg], fillers: [springFloret] },
     layout: 'wreath',
@@ -198,7 +192,7 @@ export const DESIGNS = createLayeredDesigns(EASTER_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [CREAM_TEAL, CREAM_MAGENTA],
+    colorways: [CREAM_TEAL],
     wording: { overline: 'Some bunny wants to meet you' },
     sample: { title: 'Pancakes with Bunny' },
   },
@@ -216,21 +210,6 @@ export const DESIGNS = createLayeredDesigns(EASTER_THEME, [
     colorways: [LILAC, NAVY],
     wording: { overline: 'Bonnets encouraged' },
     sample: { title: 'Easter Tea' },
-  },
-  {
-    id: 'bunny-trellis',
-    title: 'Bunny Trellis',
-    altText: 'Painted bunnies, eggs and daffodils in a diamond trellis behind a ribbon',
-    occasion: INVITATIONS.easter,
-    isPremium: true,
-    tags: ['bunny'],
-    subjects: { focalSubjects: [easterBunny, easterBunny, zigzagEgg, daffodilBloom] },
-    layout: 'wallpaper',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [TEAL_BLUSH, SKY_COBALT],
-    wording: { overline: 'Hop in any time' },
-    sample: { title: 'Easter Open House' },
   },
   {
     id: 'easter-picnic-stripes',

@@ -10,7 +10,6 @@ import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const PALETTE = HOLIDAY_PALETTES.eggDye;
 const BLUSH = { name: 'Blush', palette: PALETTE, stock: STOCKS.blush };
-const BUTTER = { name: 'Butter', palette: PALETTE, stock: STOCKS.butter };
 const COTTON = { name: 'Cotton', palette: PALETTE, stock: STOCKS.cotton };
 const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const LILAC = { name: 'Lilac', palette: PALETTE, stock: STOCKS.lilac };
@@ -34,7 +33,7 @@ export const DESIGNS = createLayeredDesigns(EASTER_THEME, [
     layout: 'heap',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [BLUSH, BUTTER, SKY],
+    colorways: [SKY, BLUSH],
     wording: { greeting: 'Hoppy Easter!', footer: 'Some bunny loves you' },
   },
   {
@@ -99,7 +98,7 @@ export const DESIGNS = createLayeredDesigns(EASTER_THEME, [
     layout: 'ovalLabel',
     technique: 'risograph',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [CREAM, BLUSH],
+    colorways: [CREAM],
     wording: { greeting: 'Cheep Cheep!', footer: 'Have an egg-cellent Easter' },
   },
 ]);

@@ -1,10 +1,6 @@
 import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { peonyFirework, starFirework } from '@/artwork/drawings/subjects/fireworks';
-import {
-  fringedHorn,
-  litSparkler,
-  stripedSkyrocket,
-} from '@/artwork/drawings/subjects/fireworksFavors';
+import { fringedHorn, stripedSkyrocket } from '@/artwork/drawings/subjects/fireworksFavors';
 import { fireworkSkyline } from '@/artwork/drawings/subjects/fireworksMidnight';
 import { poppingChampagne, toastingFlutes } from '@/artwork/drawings/subjects/fireworksToasts';
 import {
@@ -17,7 +13,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { black, blush, forest, lilac, mint, navy, plum, violet } = FIREWORKS_COLORWAYS;
+const { black, blush, forest, lilac, mint, navy, plum } = FIREWORKS_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
   {
@@ -29,21 +25,8 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'rays',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [navy, violet, blush],
+    colorways: [navy, blush],
     wording: { overline: 'Count down with us' },
-  },
-  {
-    id: 'city-lights-countdown',
-    title: 'City Lights Countdown',
-    altText: 'A painted city skyline under fireworks in a thin frame',
-    occasion: INVITATIONS.newYear,
-    isPremium: true,
-    subjects: { primarySubject: fireworkSkyline },
-    layout: 'medallion',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [navy, black, violet],
-    wording: { overline: 'The best view in town' },
   },
   {
     id: 'sky-full-of-sparks',
@@ -54,7 +37,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'halfPattern',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [navy, black, violet],
+    colorways: [navy, black],
     wording: { overline: 'Start the year with a bang' },
   },
   {
@@ -63,6 +46,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     altText: 'A symmetric frame of gold foil fireworks, clinking flutes and champagne bottles',
     occasion: INVITATIONS.newYear,
     isPremium: true,
+    isFeatured: true,
     subjects: FIREWORKS_FOIL_SUBJECTS,
     layout: 'mirrorFrame',
     technique: 'foil',
@@ -146,36 +130,8 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'subjectBorder',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [forest, navy, plum],
+    colorways: [forest, plum],
     wording: { overline: 'For auld lang syne' },
-  },
-  {
-    id: 'pop-the-cork',
-    title: 'Pop the Cork',
-    altText: 'A diamond wallpaper of cut-paper champagne bottles, clinking flutes and party horns',
-    occasion: INVITATIONS.newYear,
-    subjects: {
-      ...FIREWORKS_PAPER_CUT_SUBJECTS,
-      focalSubjects: [poppingChampagne, toastingFlutes, fringedHorn],
-    },
-    layout: 'wallpaper',
-    technique: 'paperCut',
-    typePairing: TYPE_PAIRINGS.brush,
-    colorways: [mint, violet],
-    wording: { overline: 'Pop, fizz, clink' },
-  },
-  {
-    id: 'sparkler-hour',
-    title: 'Sparkler Hour',
-    altText:
-      'A painted clock about to strike twelve beside a scalloped column of sparklers and fireworks',
-    occasion: INVITATIONS.newYear,
-    subjects: { focalSubjects: [litSparkler, peonyFirework, starFirework] },
-    layout: 'sideColumn',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [navy, plum],
-    wording: { overline: 'Sparklers at twelve' },
   },
   {
     id: 'last-night-of-the-year',
@@ -183,12 +139,11 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     altText: 'A painted city skyline under fireworks between champagne bottles and clinking flutes',
     occasion: INVITATIONS.newYear,
     isPremium: true,
-    isFeatured: true,
     subjects: { primarySubject: fireworkSkyline },
     layout: 'stage',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [navy, violet, black],
+    colorways: [navy, black],
     wording: { overline: 'See the year out with us' },
   },
   {

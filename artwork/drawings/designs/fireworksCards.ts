@@ -11,7 +11,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, cream, forest, mint, navy, plum } = FIREWORKS_COLORWAYS;
+const { blush, cream, navy } = FIREWORKS_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
   {
@@ -33,6 +33,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     altText: 'A gold foil pair of champagne flutes in an arched window',
     occasion: CARDS.newYear,
     isPremium: true,
+    isFeatured: true,
     subjects: FIREWORKS_FOIL_SUBJECTS,
     layout: 'archPoster',
     technique: 'foil',
@@ -49,7 +50,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [blush, mint],
+    colorways: [blush],
     wording: { greeting: 'Hello, New Year', footer: 'May it be your brightest yet' },
   },
   {
@@ -65,7 +66,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'archLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [navy, plum, forest],
+    colorways: [navy],
     wording: { greeting: 'You Did It!', footer: 'Cue the fireworks' },
   },
 ]);

@@ -34,7 +34,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'ovalLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.copperplate,
-    colorways: [violet, black, navy],
+    colorways: [violet, black],
   },
   {
     id: 'hold-the-bubbly',

@@ -17,20 +17,8 @@ import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const BLUSH: Colorway = { name: 'Blush', palette: PALETTES.strawberry, stock: STOCKS.blush };
 const BUTTER: Colorway = { name: 'Butter', palette: PALETTES.strawberry, stock: STOCKS.butter };
-const COBALT_BAND: Colorway = {
-  name: 'Blue',
-  palette: PALETTES.strawberry,
-  stock: STOCKS.butter,
-  bandStock: STOCKS.cobalt,
-};
 const COTTON: Colorway = { name: 'Cotton', palette: PALETTES.strawberry, stock: STOCKS.cotton };
 const CREAM: Colorway = { name: 'Cream', palette: PALETTES.strawberry, stock: STOCKS.cream };
-const CRIMSON_BAND: Colorway = {
-  name: 'Red',
-  palette: PALETTES.strawberry,
-  stock: STOCKS.blush,
-  bandStock: STOCKS.crimson,
-};
 const DENIM: Colorway = { name: 'Denim', palette: PALETTES.strawberry, stock: STOCKS.denim };
 const GRASS: Colorway = { name: 'Grass', palette: PALETTES.strawberry, stock: STOCKS.grass };
 const GRASS_BAND: Colorway = {
@@ -40,7 +28,6 @@ const GRASS_BAND: Colorway = {
   bandStock: STOCKS.grass,
 };
 const LINEN: Colorway = { name: 'Linen', palette: PALETTES.strawberry, stock: STOCKS.linen };
-const MINT: Colorway = { name: 'Mint', palette: PALETTES.strawberry, stock: STOCKS.mint };
 const NAVY_AND_BUTTER: Colorway = {
   name: 'Navy',
   palette: PALETTES.strawberry,
@@ -96,12 +83,11 @@ export const DESIGNS = createLayeredDesigns(FRUIT_THEME, [
     title: 'Roadside Fruit Stand',
     altText: 'A painted basket of fruit, a pineapple and a pear under a striped awning',
     occasion: INVITATIONS.childBirthday,
-    isFeatured: true,
     tags: ['farmers market', 'basket'],
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [GRASS_BAND, COBALT_BAND, CRIMSON_BAND],
+    colorways: [GRASS_BAND],
     wording: { overline: 'Freshly picked fun' },
   },
   {
@@ -180,7 +166,7 @@ export const DESIGNS = createLayeredDesigns(FRUIT_THEME, [
     layout: 'twinVines',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [COTTON, BLUSH, MINT],
+    colorways: [COTTON, BLUSH],
     wording: { overline: 'A little sweetie is on the way' },
   },
   {

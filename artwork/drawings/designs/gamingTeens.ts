@@ -20,7 +20,6 @@ export const DESIGNS = createLayeredDesigns(GAMING_THEME, [
     altText: 'A risograph arcade cabinet in an arched window',
     occasion: INVITATIONS.teenBirthday,
     isPremium: true,
-    isFeatured: true,
     subjects: GAMING_RISOGRAPH_SUBJECTS,
     layout: 'archPoster',
     technique: 'risograph',

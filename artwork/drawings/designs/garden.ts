@@ -147,11 +147,10 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
     tags: ['pattern', 'engagement', 'save the date'],
     layout: 'archLabel',
     technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.deco,
+    typePairing: TYPE_PAIRINGS.titling,
     colorways: [
       { name: 'Forest', palette: PALETTES.dahlia, stock: STOCKS.forest },
       { name: 'Blush', palette: PALETTES.blush, stock: STOCKS.blush },
-      { name: 'Navy', palette: PALETTES.blush, stock: STOCKS.navy },
     ],
     sample: {
       title: 'Noor & Idris',

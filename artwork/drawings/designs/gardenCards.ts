@@ -9,14 +9,11 @@ import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const IVORY_ON_WHITE: Colorway = { name: 'White', palette: PALETTES.ivory, stock: STOCKS.cotton };
 const LAVENDER_ON_WHITE: Colorway = {
   name: 'White',
   palette: PALETTES.lavender,
   stock: STOCKS.cotton,
 };
-const MINT: Colorway = { name: 'Mint', palette: PALETTES.blush, stock: STOCKS.mint };
-const SAGE: Colorway = { name: 'Sage', palette: PALETTES.ivory, stock: STOCKS.sage };
 
 const ROSEBUDS = {
   focalSubjects: [rose, anemone, pomponDahlia],
@@ -24,17 +21,6 @@ const ROSEBUDS = {
 };
 
 export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
-  {
-    id: 'ivory-roses',
-    title: 'Ivory Roses',
-    altText: 'Watercolor roses and anemones around a white oval',
-    occasion: CARDS.sympathy,
-    layout: 'ovalLabel',
-    technique: 'watercolour',
-    typePairing: TYPE_PAIRINGS.classic,
-    colorways: [SAGE, IVORY_ON_WHITE],
-    wording: { greeting: 'With Heartfelt Sympathy', footer: 'We share in your sorrow' },
-  },
   {
     id: 'a-garden-of-memories',
     title: 'A Garden of Memories',
@@ -47,7 +33,7 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
     layout: 'ovalCrest',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [LAVENDER_ON_WHITE, MINT],
+    colorways: [LAVENDER_ON_WHITE],
     wording: { greeting: 'Always in Our Hearts', footer: 'May loving memories comfort you' },
   },
 ]);

@@ -11,10 +11,8 @@ import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const BLUSH: Colorway = { name: 'Blush', palette: PALETTES.blush, stock: STOCKS.blush };
 const CREAM: Colorway = { name: 'Cream', palette: PALETTES.dahlia, stock: STOCKS.cream };
-const DENIM: Colorway = { name: 'Denim', palette: PALETTES.blush, stock: STOCKS.denim };
 const FOREST: Colorway = { name: 'Forest', palette: PALETTES.dahlia, stock: STOCKS.forest };
 const LILAC: Colorway = { name: 'Lilac', palette: PALETTES.lavender, stock: STOCKS.lilac };
-const LINEN: Colorway = { name: 'Linen', palette: PALETTES.blush, stock: STOCKS.linen };
 const NAVY: Colorway = { name: 'Navy', palette: PALETTES.blush, stock: STOCKS.navy };
 const PLUM: Colorway = { name: 'Plum', palette: PALETTES.blush, stock: STOCKS.plum };
 const WHITE: Colorway = { name: 'White', palette: PALETTES.blush, stock: STOCKS.cotton };
@@ -55,17 +53,6 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
     typePairing: TYPE_PAIRINGS.copperplate,
     colorways: [{ ...WHITE, bandStock: STOCKS.slate }, LILAC, { ...BLUSH, bandStock: STOCKS.plum }],
     wording: { overline: 'Save our date' },
-  },
-  {
-    id: 'needlepoint-roses',
-    title: 'Needlepoint Roses',
-    altText: 'Embroidered roses and anemones climbing both sides',
-    occasion: SAVE_THE_DATES.wedding,
-    isPremium: true,
-    layout: 'twinVines',
-    technique: 'embroidery',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [DENIM, LINEN],
   },
   {
     id: 'paper-rose-promise',

@@ -83,7 +83,6 @@ export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
     colorways: [
       { name: 'Cream', palette: PALETTES.varsity, stock: STOCKS.cream },
       { name: 'Sky', palette: PALETTES.varsity, stock: STOCKS.sky },
-      { name: 'Kraft', palette: PALETTES.varsity, stock: STOCKS.kraft },
     ],
     wording: { overline: 'Come and cheer', replyPrompt: 'RSVP to' },
     sample: {

@@ -22,11 +22,7 @@ export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
     layout: 'gingham',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [
-      GRADUATION_COLORWAYS.sky,
-      GRADUATION_COLORWAYS.butter,
-      GRADUATION_COLORWAYS.crimson,
-    ],
+    colorways: [GRADUATION_COLORWAYS.sky, GRADUATION_COLORWAYS.crimson],
     wording: { greeting: 'Owl Done!', footer: 'Congratulations, wise one' },
   },
   {
@@ -40,11 +36,7 @@ export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
     layout: 'wreath',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [
-      GRADUATION_COLORWAYS.cream,
-      GRADUATION_COLORWAYS.scholarNavy,
-      GRADUATION_COLORWAYS.crimson,
-    ],
+    colorways: [GRADUATION_COLORWAYS.scholarNavy, GRADUATION_COLORWAYS.cream],
     wording: { greeting: 'Well Earned', footer: 'Congratulations, graduate' },
   },
   {
@@ -72,11 +64,7 @@ export const DESIGNS = createLayeredDesigns(GRADUATION_THEME, [
     layout: 'patternBands',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [
-      GRADUATION_COLORWAYS.butter,
-      GRADUATION_COLORWAYS.scholarNavy,
-      GRADUATION_COLORWAYS.sky,
-    ],
+    colorways: [GRADUATION_COLORWAYS.scholarNavy, GRADUATION_COLORWAYS.butter],
     wording: { greeting: 'Congrats, Grad!', footer: 'The best is yet to come' },
   },
 ]);

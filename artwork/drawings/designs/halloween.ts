@@ -21,12 +21,6 @@ const AUBERGINE_GRASS = {
 };
 const BLUSH = { name: 'Blush', palette: PALETTE, stock: STOCKS.blush };
 const CHARCOAL = { name: 'Charcoal', palette: PALETTE, stock: STOCKS.charcoal };
-const CHARCOAL_TERRACOTTA = {
-  name: 'Charcoal',
-  palette: PALETTE,
-  stock: STOCKS.charcoal,
-  bandStock: STOCKS.terracotta,
-};
 const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const CREAM_AUBERGINE = {
   name: 'Aubergine',
@@ -34,23 +28,11 @@ const CREAM_AUBERGINE = {
   stock: STOCKS.cream,
   bandStock: STOCKS.aubergine,
 };
-const CREAM_GRASS = {
-  name: 'Grass',
-  palette: PALETTE,
-  stock: STOCKS.cream,
-  bandStock: STOCKS.grass,
-};
 const CREAM_TERRACOTTA = {
   name: 'Cream',
   palette: PALETTE,
   stock: STOCKS.cream,
   bandStock: STOCKS.terracotta,
-};
-const KRAFT_CHARCOAL = {
-  name: 'Kraft',
-  palette: PALETTE,
-  stock: STOCKS.kraft,
-  bandStock: STOCKS.charcoal,
 };
 const LILAC = { name: 'Lilac', palette: PALETTE, stock: STOCKS.lilac };
 const LILAC_CHARCOAL = {
@@ -107,7 +89,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     layout: 'stage',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [PEACH, LILAC_CHARCOAL, TEAL_AUBERGINE],
+    colorways: [TEAL_AUBERGINE, PEACH, LILAC_CHARCOAL],
     wording: { overline: 'Enter if you dare' },
     sample: { title: 'Haunted House Party' },
   },
@@ -157,22 +139,6 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     colorways: [BLUSH, SKY],
     wording: { overline: 'Dance till you drop' },
     sample: { title: 'Monster Disco' },
-  },
-  {
-    id: 'black-cat-ball',
-    title: 'Black Cat Ball',
-    altText: 'Block-printed black cats and jack-o’-lanterns in a diamond trellis behind a ribbon',
-    occasion: INVITATIONS.halloween,
-    isPremium: true,
-    isFeatured: true,
-    tags: ['cat', 'vintage'],
-    subjects: { focalSubjects: [halloweenCat, halloweenCat, smallJackOLantern, bat] },
-    layout: 'wallpaper',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.antique,
-    colorways: [KRAFT_CHARCOAL, LILAC],
-    wording: { overline: 'Masks on at dusk' },
-    sample: { title: 'All Hallows’ Ball' },
   },
   {
     id: 'big-grin',
@@ -245,7 +211,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     layout: 'clothesline',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
-    colorways: [AUBERGINE, CHARCOAL_TERRACOTTA, TEAL_AUBERGINE],
+    colorways: [AUBERGINE, TEAL_AUBERGINE],
     wording: { overline: 'Come hang out with us' },
     sample: { title: 'A Boo Bash' },
   },
@@ -258,7 +224,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [CREAM_AUBERGINE, CREAM_GRASS],
+    colorways: [CREAM_AUBERGINE],
     wording: { overline: 'Costumes and candy' },
     sample: { title: 'Trunk or Treat' },
   },

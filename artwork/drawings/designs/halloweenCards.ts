@@ -10,12 +10,6 @@ import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const PALETTE = PALETTES.midnight;
-const BUTTER_COBALT = {
-  name: 'Butter',
-  palette: PALETTE,
-  stock: STOCKS.butter,
-  bandStock: STOCKS.cobalt,
-};
 const CHARCOAL = { name: 'Charcoal', palette: PALETTE, stock: STOCKS.charcoal };
 const CHARCOAL_TERRACOTTA = {
   name: 'Charcoal',
@@ -33,7 +27,6 @@ const TEAL_AUBERGINE = {
   stock: STOCKS.teal,
   bandStock: STOCKS.aubergine,
 };
-const TERRACOTTA = { name: 'Terracotta', palette: PALETTE, stock: STOCKS.terracotta };
 
 export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
   {
@@ -46,7 +39,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     layout: 'ovalLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [TEAL, CHARCOAL, TERRACOTTA],
+    colorways: [CHARCOAL, TEAL],
     wording: { greeting: 'Hey, Boo!', footer: 'Have a fang-tastic Halloween' },
   },
   {
@@ -67,6 +60,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     title: 'Purrfectly Spooky',
     altText: 'A block-printed black cat in an arch on gingham',
     occasion: CARDS.halloween,
+    isFeatured: true,
     tags: ['cat'],
     subjects: { primarySubject: halloweenCat },
     layout: 'gingham',
@@ -86,7 +80,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     layout: 'halfPattern',
     technique: 'risograph',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [LILAC, BUTTER_COBALT],
+    colorways: [LILAC],
     wording: { greeting: 'Trick or Treat', footer: 'Hope your bag is extra heavy' },
   },
   {

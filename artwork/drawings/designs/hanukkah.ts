@@ -22,18 +22,6 @@ const BLUSH_COBALT = {
 };
 const BLUSH_TEAL = { name: 'Blush', palette: PALETTE, stock: STOCKS.blush, bandStock: STOCKS.teal };
 const BUTTER = { name: 'Butter', palette: PALETTE, stock: STOCKS.butter };
-const BUTTER_TEAL = {
-  name: 'Butter',
-  palette: PALETTE,
-  stock: STOCKS.butter,
-  bandStock: STOCKS.teal,
-};
-const COBALT_NAVY = {
-  name: 'Cobalt',
-  palette: PALETTE,
-  stock: STOCKS.cobalt,
-  bandStock: STOCKS.navy,
-};
 const COTTON = { name: 'Cotton', palette: PALETTE, stock: STOCKS.cotton };
 const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const CREAM_COBALT = {
@@ -56,6 +44,7 @@ export const DESIGNS = createLayeredDesigns(HANUKKAH_THEME, [
     title: 'Eight Nights',
     altText: 'A lit painted menorah between a jelly doughnut and a plate of latkes',
     occasion: INVITATIONS.hanukkah,
+    isFeatured: true,
     tags: ['candles', 'latkes'],
     subjects: { groundSubjects: [sufganiyah, latkePlate] },
     layout: 'stage',
@@ -70,7 +59,6 @@ export const DESIGNS = createLayeredDesigns(HANUKKAH_THEME, [
     title: 'Light the Shamash',
     altText: 'A painted menorah in an oval crest of olive branches',
     occasion: INVITATIONS.hanukkah,
-    isFeatured: true,
     tags: ['candles', 'olive'],
     subjects: { sprigs: [oliveBough], focalSubjects: [starOfDavidMedallion, dreidel, dreidel] },
     layout: 'ovalCrest',
@@ -104,7 +92,7 @@ export const DESIGNS = createLayeredDesigns(HANUKKAH_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [SKY, BUTTER_TEAL],
+    colorways: [SKY],
     wording: { overline: 'Applesauce or sour cream?' },
     sample: { title: 'Latke Party', host: 'Ari' },
   },
@@ -168,19 +156,6 @@ export const DESIGNS = createLayeredDesigns(HANUKKAH_THEME, [
     sample: { title: 'Hanukkah Dinner', host: 'Ruth' },
   },
   {
-    id: 'hanukkah-cupboard',
-    title: 'Hanukkah Cupboard',
-    altText: 'A menorah, dreidel, oil jug and holiday treats on two shelves',
-    occasion: INVITATIONS.hanukkah,
-    tags: ['latkes', 'open house'],
-    layout: 'shelves',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [COBALT_NAVY, SKY],
-    wording: { overline: 'Drop in for candles and treats' },
-    sample: { title: 'Hanukkah Open House', host: 'Leah' },
-  },
-  {
     id: 'doves-and-candles',
     title: 'Doves and Candles',
     altText: 'A symmetric frame of painted doves, olive branches and menorahs',
@@ -205,7 +180,7 @@ export const DESIGNS = createLayeredDesigns(HANUKKAH_THEME, [
     layout: 'confetti',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [CREAM_COBALT, NAVY, BLUSH_TEAL],
+    colorways: [NAVY, CREAM_COBALT, BLUSH_TEAL],
     wording: { overline: 'Games, gelt and gifts' },
     sample: { title: 'Kids’ Hanukkah Party', host: 'Jonah' },
   },

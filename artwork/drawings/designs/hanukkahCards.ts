@@ -3,12 +3,7 @@ import { HOLIDAY_PALETTES } from '@/artwork/drawings/palettes/holidays';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { oliveBough, starOfDavidMedallion } from '@/artwork/drawings/subjects/hanukkah';
 import { dreidel } from '@/artwork/drawings/subjects/hanukkahKeepsakes';
-import {
-  geltCoins,
-  latkePlate,
-  oliveDove,
-  sufganiyah,
-} from '@/artwork/drawings/subjects/hanukkahTreats';
+import { oliveDove } from '@/artwork/drawings/subjects/hanukkahTreats';
 import { HANUKKAH_THEME } from '@/artwork/drawings/themes/hanukkah';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
@@ -17,30 +12,15 @@ const PALETTE = HOLIDAY_PALETTES.hanukkahBlue;
 const COBALT = { name: 'Cobalt', palette: PALETTE, stock: STOCKS.cobalt };
 const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const NAVY = { name: 'Navy', palette: PALETTE, stock: STOCKS.navy };
-const SKY = { name: 'Sky', palette: PALETTE, stock: STOCKS.sky };
 const SKY_COBALT = { name: 'Sky', palette: PALETTE, stock: STOCKS.sky, bandStock: STOCKS.cobalt };
-const TEAL = { name: 'Teal', palette: PALETTE, stock: STOCKS.teal };
 
 export const DESIGNS = createLayeredDesigns(HANUKKAH_THEME, [
-  {
-    id: 'love-and-latkes',
-    title: 'Love and Latkes',
-    altText: 'A heart filled with a menorah, latkes, dreidels and jelly doughnuts',
-    occasion: CARDS.hanukkah,
-    tags: ['latkes'],
-    subjects: { focalSubjects: [latkePlate, dreidel, sufganiyah, geltCoins] },
-    layout: 'heart',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.brush,
-    colorways: [COBALT, SKY],
-    wording: { greeting: 'Love and Latkes', footer: 'Happy Hanukkah to you all' },
-    sample: { recipient: 'the Adlers' },
-  },
   {
     id: 'shine-all-eight',
     title: 'Shine All Eight',
     altText: 'A painted menorah on a sunburst between a dreidel and an oil jug',
     occasion: CARDS.hanukkah,
+    isFeatured: true,
     tags: ['candles'],
     layout: 'rays',
     technique: 'gouache',
@@ -88,7 +68,7 @@ export const DESIGNS = createLayeredDesigns(HANUKKAH_THEME, [
     layout: 'archLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [COBALT, NAVY, TEAL],
+    colorways: [NAVY, COBALT],
     wording: { greeting: 'Peace and Light', footer: 'Happy Hanukkah' },
     sample: { recipient: 'the Golds' },
   },

@@ -9,7 +9,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, denim, lilac, linen, mint, plum, sage } = HEARTS_COLORWAYS;
+const { blush, denim, linen, mint, plum } = HEARTS_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(HEARTS_THEME, [
   {
@@ -17,6 +17,7 @@ export const DESIGNS = createLayeredDesigns(HEARTS_THEME, [
     title: 'Tweet Hearts',
     altText: 'A painted pair of lovebirds in an arched window',
     occasion: CARDS.valentinesDay,
+    isFeatured: true,
     layout: 'archPoster',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
@@ -30,6 +31,7 @@ export const DESIGNS = createLayeredDesigns(HEARTS_THEME, [
       'Embroidered lace-edged hearts, roses and heart-tipped sprigs at two corners of a thin frame',
     occasion: CARDS.valentinesDay,
     isPremium: true,
+    isFeatured: true,
     subjects: HEARTS_EMBROIDERY_SUBJECTS,
     layout: 'cornerSprays',
     technique: 'embroidery',
@@ -46,7 +48,7 @@ export const DESIGNS = createLayeredDesigns(HEARTS_THEME, [
     layout: 'gingham',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [blush, mint, lilac],
+    colorways: [blush, mint],
     wording: { greeting: 'Be Mine', footer: 'You’re sweeter than chocolate' },
   },
   {
@@ -60,7 +62,7 @@ export const DESIGNS = createLayeredDesigns(HEARTS_THEME, [
     layout: 'patternBands',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [blush, sage],
+    colorways: [blush],
     wording: { greeting: 'Love You Lots', footer: 'Today and every day' },
   },
 ]);

@@ -1,5 +1,4 @@
 import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
-import { loveLetter } from '@/artwork/drawings/subjects/heartGifts';
 import { sweetheartRose } from '@/artwork/drawings/subjects/heartRoses';
 import {
   HEARTS_COLORWAYS,
@@ -9,7 +8,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, cream, forest, mint, navy, plum, white } = HEARTS_COLORWAYS;
+const { blush, cream, forest, navy, plum, white } = HEARTS_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(HEARTS_THEME, [
   {
@@ -23,17 +22,6 @@ export const DESIGNS = createLayeredDesigns(HEARTS_THEME, [
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.copperplate,
     colorways: [cream, blush, forest],
-  },
-  {
-    id: 'love-letter-days',
-    title: 'Love Letter Days',
-    altText: 'A painted pair of lovebirds inside a border of love letters and roses',
-    occasion: SAVE_THE_DATES.wedding,
-    subjects: { focalSubjects: [loveLetter, sweetheartRose] },
-    layout: 'subjectBorder',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.classic,
-    colorways: [mint, blush],
   },
   {
     id: 'sweetheart-cameo',

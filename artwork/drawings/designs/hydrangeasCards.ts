@@ -12,20 +12,9 @@ import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const BLUSH: Colorway = {
-  name: 'Blush',
-  palette: FLORAL_PALETTES.porcelainBlue,
-  stock: STOCKS.blush,
-};
-const MINT: Colorway = { name: 'Mint', palette: FLORAL_PALETTES.pinkMophead, stock: STOCKS.mint };
 const PINK_MOPHEAD_ON_BUTTER: Colorway = {
   name: 'Butter',
   palette: FLORAL_PALETTES.pinkMophead,
-  stock: STOCKS.butter,
-};
-const PORCELAIN_BLUE_ON_BUTTER: Colorway = {
-  name: 'Butter',
-  palette: FLORAL_PALETTES.porcelainBlue,
   stock: STOCKS.butter,
 };
 const SKY: Colorway = { name: 'Sky', palette: FLORAL_PALETTES.porcelainBlue, stock: STOCKS.sky };
@@ -42,18 +31,6 @@ const JARS = {
 
 export const DESIGNS = createLayeredDesigns(HYDRANGEAS_THEME, [
   {
-    id: 'hydrangeas-for-mom',
-    title: 'Hydrangeas for Mom',
-    altText: 'A heart filled with watercolor hydrangeas',
-    occasion: CARDS.mothersDay,
-    isPremium: true,
-    layout: 'heart',
-    technique: 'watercolour',
-    typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [SKY, BLUSH],
-    wording: { greeting: 'Love You Bunches', footer: 'Happy Mother’s Day' },
-  },
-  {
     id: 'porcelain-thanks',
     title: 'Porcelain Thanks',
     altText: 'A pattern of block-printed ginger jars and hydrangeas above a scalloped band',
@@ -63,10 +40,7 @@ export const DESIGNS = createLayeredDesigns(HYDRANGEAS_THEME, [
     layout: 'halfPattern',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [
-      { ...SKY, bandStock: STOCKS.navy },
-      { ...PORCELAIN_BLUE_ON_BUTTER, bandStock: STOCKS.cobalt },
-    ],
+    colorways: [{ ...SKY, bandStock: STOCKS.navy }],
     wording: { greeting: 'With Gratitude', footer: 'for your thoughtful ways' },
   },
   {
@@ -78,7 +52,7 @@ export const DESIGNS = createLayeredDesigns(HYDRANGEAS_THEME, [
     layout: 'tallMeadow',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [PINK_MOPHEAD_ON_BUTTER, MINT],
+    colorways: [PINK_MOPHEAD_ON_BUTTER],
     wording: { greeting: 'Get Well Soon', footer: 'A little better every day' },
   },
   {
@@ -89,7 +63,7 @@ export const DESIGNS = createLayeredDesigns(HYDRANGEAS_THEME, [
     layout: 'twinVines',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [WHITE, SKY],
+    colorways: [WHITE],
     wording: { greeting: 'In Loving Memory', footer: 'Our hearts are with you' },
   },
 ]);

@@ -17,11 +17,6 @@ const BLUSH: Colorway = {
   palette: FLORAL_PALETTES.porcelainBlue,
   stock: STOCKS.blush,
 };
-const BUTTER: Colorway = {
-  name: 'Butter',
-  palette: FLORAL_PALETTES.porcelainBlue,
-  stock: STOCKS.butter,
-};
 const CREAM: Colorway = {
   name: 'Cream',
   palette: FLORAL_PALETTES.porcelainBlue,
@@ -65,7 +60,7 @@ export const DESIGNS = createLayeredDesigns(HYDRANGEAS_THEME, [
     layout: 'bottomBorder',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [WHITE, BUTTER, SKY],
+    colorways: [WHITE, SKY],
   },
   {
     id: 'ginger-jar-trellis',
@@ -101,6 +96,7 @@ export const DESIGNS = createLayeredDesigns(HYDRANGEAS_THEME, [
     altText: 'A symmetrical frame of block-printed ginger jars and hydrangeas',
     occasion: SAVE_THE_DATES.wedding,
     isPremium: true,
+    isFeatured: true,
     subjects: JARS,
     layout: 'mirrorFrame',
     technique: 'linocut',
@@ -128,10 +124,10 @@ export const DESIGNS = createLayeredDesigns(HYDRANGEAS_THEME, [
   {
     id: 'porch-portrait',
     title: 'Porch Portrait',
-    altText: 'An arched picture with watercolor hydrangeas at two corners',
+    altText: 'An arched picture with painted hydrangeas at two corners',
     occasion: SAVE_THE_DATES.wedding,
     layout: 'archPhoto',
-    technique: 'watercolour',
+    technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
     colorways: [WHITE, LILAC],
   },

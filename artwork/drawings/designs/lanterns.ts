@@ -38,13 +38,6 @@ const KRAFT_FOREST = {
   bandStock: STOCKS.forest,
 };
 const MINT = { name: 'Mint', palette: PALETTE, stock: STOCKS.mint };
-const MINT_FOREST = {
-  name: 'Mint',
-  palette: PALETTE,
-  stock: STOCKS.mint,
-  bandStock: STOCKS.forest,
-};
-const NAVY = { name: 'Navy', palette: PALETTE, stock: STOCKS.navy };
 const NAVY_CRIMSON = {
   name: 'Navy',
   palette: PALETTE,
@@ -105,7 +98,7 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [BUTTER, MINT_FOREST],
+    colorways: [BUTTER],
     wording: { overline: 'Come fold with us' },
     sample: { title: 'Dumpling Night', host: 'Lian' },
   },
@@ -115,6 +108,7 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     altText: 'Painted peonies and plum blossom branches in two corners',
     occasion: INVITATIONS.lunarNewYear,
     isPremium: true,
+    isFeatured: true,
     tags: ['plum blossom', 'peony'],
     subjects: { focalSubjects: [luckyPeony, paperLantern, luckyPeony], sprigs: [plumBough] },
     layout: 'cornerSprays',
@@ -130,7 +124,6 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     altText: 'Gold foil lanterns and fans in a diamond trellis behind a ribbon',
     occasion: INVITATIONS.lunarNewYear,
     isPremium: true,
-    isFeatured: true,
     tags: ['elegant', 'banquet'],
     subjects: { focalSubjects: [paperLantern, paperLantern, foldingFan, foldingFan] },
     layout: 'wallpaper',
@@ -180,7 +173,7 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     layout: 'patternBands',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [FOREST, MINT, NAVY],
+    colorways: [FOREST, MINT],
     wording: { overline: 'To a year of plenty' },
     sample: { title: 'A New Year Feast', host: 'Ming' },
   },

@@ -19,7 +19,6 @@ const FOREST_CORAL = {
   stock: STOCKS.forest,
   bandStock: STOCKS.coral,
 };
-const SAGE = { name: 'Sage', palette: PALETTE, stock: STOCKS.sage };
 const TEAL = { name: 'Teal', palette: PALETTE, stock: STOCKS.teal };
 
 export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
@@ -28,12 +27,13 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     title: 'Roaring Good Luck',
     altText: 'A painted lion dance head in an oval crest of plum blossoms',
     occasion: CARDS.lunarNewYear,
+    isFeatured: true,
     tags: ['lion dance'],
     subjects: { focalSubjects: [luckyPeony, luckyMandarins, luckyMandarins], sprigs: [plumBough] },
     layout: 'ovalCrest',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [CRIMSON, TEAL, BUTTER],
+    colorways: [CRIMSON, TEAL],
     wording: { greeting: 'Gong Xi Fa Cai', footer: 'Wishing you a roaring good year' },
     sample: { recipient: 'the Wongs' },
   },
@@ -57,6 +57,7 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     altText: 'Peonies, mandarins, plum blossoms and a lantern rising from a red envelope',
     occasion: CARDS.lunarNewYear,
     isPremium: true,
+    isFeatured: true,
     tags: ['red envelope', 'peony'],
     subjects: {
       primarySubject: paperLantern,
@@ -95,7 +96,7 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     layout: 'archLabel',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [BLUSH, SAGE],
+    colorways: [BLUSH],
     wording: { greeting: 'A Bright New Spring', footer: 'Happy Lunar New Year' },
     sample: { recipient: 'the Nguyens' },
   },

@@ -13,9 +13,7 @@ import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const LILAC: Colorway = { name: 'Lilac', palette: FLORAL_PALETTES.lilyWhite, stock: STOCKS.lilac };
 const NAVY: Colorway = { name: 'Navy', palette: FLORAL_PALETTES.lilyWhite, stock: STOCKS.navy };
-const SAGE: Colorway = { name: 'Sage', palette: FLORAL_PALETTES.lilyWhite, stock: STOCKS.sage };
 const SKY: Colorway = { name: 'Sky', palette: FLORAL_PALETTES.lilyWhite, stock: STOCKS.sky };
 
 const PINK_LILIES = { focalSubjects: [speckledLily, madonnaLily] };
@@ -31,7 +29,7 @@ export const DESIGNS = createLayeredDesigns(LILIES_THEME, [
     layout: 'tallMeadow',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [SKY, NAVY],
+    colorways: [NAVY],
     wording: { greeting: 'Happy Mother’s Day', footer: 'With all my love' },
   },
   {
@@ -45,7 +43,7 @@ export const DESIGNS = createLayeredDesigns(LILIES_THEME, [
     layout: 'ovalCrest',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [SKY, SAGE],
+    colorways: [SKY],
     wording: { greeting: 'Peace Be with You', footer: 'With our heartfelt sympathy' },
   },
   {
@@ -58,18 +56,7 @@ export const DESIGNS = createLayeredDesigns(LILIES_THEME, [
     layout: 'ovalLabel',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [SAGE, SKY],
+    colorways: [SKY],
     wording: { greeting: 'So Sorry for Your Loss', footer: 'You are in our hearts' },
-  },
-  {
-    id: 'lilies-in-remembrance',
-    title: 'Lilies in Remembrance',
-    altText: 'A sheaf of lilies tied with a bow in a thin frame',
-    occasion: CARDS.sympathy,
-    layout: 'medallion',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [SAGE, SKY, LILAC],
-    wording: { greeting: 'In Remembrance', footer: 'With love to you and your family' },
   },
 ]);

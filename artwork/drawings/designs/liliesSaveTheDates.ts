@@ -19,11 +19,6 @@ const FOREST: Colorway = {
   palette: FLORAL_PALETTES.lilyWhite,
   stock: STOCKS.forest,
 };
-const LILY_NAVY_ON_NAVY: Colorway = {
-  name: 'Navy',
-  palette: FLORAL_PALETTES.lilyNavy,
-  stock: STOCKS.navy,
-};
 const LILY_WHITE_ON_NAVY: Colorway = {
   name: 'Navy',
   palette: FLORAL_PALETTES.lilyWhite,
@@ -66,18 +61,6 @@ export const DESIGNS = createLayeredDesigns(LILIES_THEME, [
     wording: { overline: 'Save our date' },
   },
   {
-    id: 'golden-ferns',
-    title: 'Golden Ferns',
-    altText: 'Gold foil lilies, ferns and lily of the valley climbing both sides',
-    occasion: SAVE_THE_DATES.wedding,
-    isPremium: true,
-    subjects: WHITE_LILIES,
-    layout: 'twinVines',
-    technique: 'foil',
-    typePairing: TYPE_PAIRINGS.deco,
-    colorways: [LILY_NAVY_ON_NAVY, FOREST],
-  },
-  {
     id: 'may-bells',
     title: 'May Bells',
     altText: 'A hexagonal frame with cut-paper lilies, ferns and lily of the valley at two corners',
@@ -87,7 +70,7 @@ export const DESIGNS = createLayeredDesigns(LILIES_THEME, [
     layout: 'hexagonSprays',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [SAGE, FOREST],
+    colorways: [FOREST, SAGE],
     wording: { overline: 'Please save the date' },
   },
   {
@@ -110,7 +93,7 @@ export const DESIGNS = createLayeredDesigns(LILIES_THEME, [
     layout: 'archPhoto',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.copperplate,
-    colorways: [SLATE, BLUSH],
+    colorways: [BLUSH, SLATE],
     wording: { overline: 'Save our date' },
   },
 ]);

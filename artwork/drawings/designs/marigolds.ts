@@ -36,7 +36,6 @@ const CREAM_MAGENTA = {
   stock: STOCKS.cream,
   bandStock: STOCKS.magenta,
 };
-const CREAM_TEAL = { name: 'Teal', palette: PALETTE, stock: STOCKS.cream, bandStock: STOCKS.teal };
 const DENIM_MAGENTA = {
   name: 'Denim',
   palette: PALETTE,
@@ -70,6 +69,7 @@ export const DESIGNS = createLayeredDesigns(MARIGOLDS_THEME, [
     title: 'Rows of Light',
     altText: 'A symmetric frame of cut-paper diya lamps and marigolds',
     occasion: INVITATIONS.diwali,
+    isFeatured: true,
     tags: ['diwali', 'deepavali', 'diya', 'lamps'],
     subjects: { focalSubjects: [diya, marigold, diya] },
     layout: 'mirrorFrame',
@@ -172,7 +172,7 @@ export const DESIGNS = createLayeredDesigns(MARIGOLDS_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [CREAM_MAGENTA, CREAM_TEAL],
+    colorways: [CREAM_MAGENTA],
     wording: { overline: 'Save room for laddoos' },
     sample: { title: 'Diwali Dinner', host: 'Arjun' },
   },

@@ -18,8 +18,6 @@ const PALETTE = PALETTES.marigold;
 const AUBERGINE = { name: 'Aubergine', palette: PALETTE, stock: STOCKS.aubergine };
 const BLUSH = { name: 'Blush', palette: PALETTE, stock: STOCKS.blush };
 const BUTTER = { name: 'Butter', palette: PALETTE, stock: STOCKS.butter };
-const FOREST = { name: 'Forest', palette: PALETTE, stock: STOCKS.forest };
-const MINT_TEAL = { name: 'Mint', palette: PALETTE, stock: STOCKS.mint, bandStock: STOCKS.teal };
 const NAVY = { name: 'Navy', palette: PALETTE, stock: STOCKS.navy };
 const NAVY_MAGENTA = {
   name: 'Navy',
@@ -42,6 +40,7 @@ export const DESIGNS = createLayeredDesigns(MARIGOLDS_THEME, [
     altText: 'A painted peacock above a mound of marigolds, lotuses and rangoli',
     occasion: CARDS.diwali,
     isPremium: true,
+    isFeatured: true,
     tags: ['peacock', 'deepavali'],
     subjects: { focalSubjects: [marigold, pinkLotus, yellowMarigold, rangoli] },
     layout: 'heap',
@@ -75,7 +74,7 @@ export const DESIGNS = createLayeredDesigns(MARIGOLDS_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [PEACH_MAGENTA, MINT_TEAL],
+    colorways: [PEACH_MAGENTA],
     wording: { footer: 'Wishing you a year as sweet as laddoos' },
     sample: { recipient: 'Nani' },
   },
@@ -104,7 +103,7 @@ export const DESIGNS = createLayeredDesigns(MARIGOLDS_THEME, [
     layout: 'notchedLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [AUBERGINE, BUTTER, FOREST],
+    colorways: [AUBERGINE, BUTTER],
     wording: { greeting: 'Shubh Diwali', footer: 'Health, joy and prosperity' },
     sample: { recipient: 'the Mehtas' },
   },

@@ -70,7 +70,7 @@ export const DESIGNS = createLayeredDesigns(MARIGOLDS_THEME, [
     subjects: { focalSubjects: [marigold] },
     layout: 'hexagonSprays',
     technique: 'paperCut',
-    typePairing: TYPE_PAIRINGS.deco,
+    typePairing: TYPE_PAIRINGS.titling,
     colorways: [TEAL, MAGENTA, BUTTER],
     sample: { title: 'Neha & Sameer', host: 'Neha' },
   },

@@ -22,6 +22,7 @@ export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
     title: 'Bee Well Soon',
     altText: 'Painted flowers, a butterfly and a bee bursting out of an envelope',
     occasion: CARDS.getWell,
+    isFeatured: true,
     tags: ['bee'],
     subjects: {
       ...HEDGEROW_SUBJECTS,
@@ -57,12 +58,13 @@ export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
     altText: 'A painted wren on a flowering twig in an arched window',
     occasion: CARDS.thankYou,
     isPremium: true,
+    isFeatured: true,
     tags: ['bird', 'wren'],
     subjects: HEDGEROW_SUBJECTS,
     layout: 'archPoster',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [MEADOW_COLORWAYS.forest, MEADOW_COLORWAYS.terracotta],
+    colorways: [MEADOW_COLORWAYS.forest],
     wording: { greeting: 'Thank You', footer: 'You make my heart sing' },
   },
   {
@@ -75,7 +77,7 @@ export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
     layout: 'twinVines',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [MEADOW_COLORWAYS.cotton, MEADOW_COLORWAYS.butter],
+    colorways: [MEADOW_COLORWAYS.cotton],
     wording: { greeting: 'Many Thanks', footer: 'for all that you do' },
   },
 ]);

@@ -48,7 +48,7 @@ export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
     subjects: HEDGEROW_SUBJECTS,
     layout: 'hexagonSprays',
     technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.deco,
+    typePairing: TYPE_PAIRINGS.titling,
     colorways: [MEADOW_COLORWAYS.plum, MEADOW_COLORWAYS.sage],
   },
   {
@@ -73,7 +73,7 @@ export const DESIGNS = createLayeredDesigns(MEADOW_THEME, [
     layout: 'ovalLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [MEADOW_COLORWAYS.peach, MEADOW_COLORWAYS.sky, MEADOW_COLORWAYS.teal],
+    colorways: [MEADOW_COLORWAYS.teal, MEADOW_COLORWAYS.peach, MEADOW_COLORWAYS.sky],
   },
   {
     id: 'daisy-chain-day',

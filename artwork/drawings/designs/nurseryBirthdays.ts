@@ -1,7 +1,5 @@
 import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
-import { rockingPony } from '@/artwork/drawings/subjects/nurseryRockingHorse';
-import { bowTieTeddy, heirloomPram } from '@/artwork/drawings/subjects/nurseryTeddy';
-import { pictureBlocks, stackingRings } from '@/artwork/drawings/subjects/nurseryToys';
+import { bowTieTeddy } from '@/artwork/drawings/subjects/nurseryTeddy';
 import {
   NURSERY_COLORWAYS,
   NURSERY_THEME,
@@ -16,6 +14,7 @@ export const DESIGNS = createLayeredDesigns(NURSERY_THEME, [
     title: 'Rocking Into One',
     altText: 'A painted rocking horse, teddy bear and blocks on a hill',
     occasion: INVITATIONS.firstBirthday,
+    isFeatured: true,
     tags: ['rocking horse'],
     subjects: ROCKING_HORSE_SUBJECTS,
     layout: 'stage',
@@ -37,35 +36,6 @@ export const DESIGNS = createLayeredDesigns(NURSERY_THEME, [
     colorways: [NURSERY_COLORWAYS.mintAndTeal, NURSERY_COLORWAYS.duskButter],
     wording: { overline: 'A beary first birthday' },
     sample: { title: 'Otis is one!' },
-  },
-  {
-    id: 'toy-box-one',
-    title: 'Toy Box One',
-    altText: 'A number one cut out of a pattern of painted toys',
-    occasion: INVITATIONS.firstBirthday,
-    isPremium: true,
-    layout: 'dieCutNumeral',
-    age: 1,
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.brush,
-    colorways: [NURSERY_COLORWAYS.duskSky, NURSERY_COLORWAYS.blush],
-    wording: { overline: 'One year of play' },
-    sample: { title: 'Mila is one!' },
-  },
-  {
-    id: 'toys-on-parade',
-    title: 'Toys on Parade',
-    altText: 'Three rows of painted rocking horses, teddy bears and blocks',
-    occasion: INVITATIONS.firstBirthday,
-    tags: ['rocking horse'],
-    subjects: {
-      groundSubjects: [rockingPony, bowTieTeddy, pictureBlocks, stackingRings, heirloomPram],
-    },
-    layout: 'rows',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.poster,
-    colorways: [NURSERY_COLORWAYS.creamAndTeal, NURSERY_COLORWAYS.duskNavy],
-    wording: { overline: 'Come and play' },
   },
   {
     id: 'teddys-rainbow',

@@ -7,11 +7,7 @@ import {
   ribbonRattle,
   stackingRings,
 } from '@/artwork/drawings/subjects/nurseryToys';
-import {
-  NURSERY_COLORWAYS,
-  NURSERY_EMBROIDERY_SUBJECTS,
-  NURSERY_THEME,
-} from '@/artwork/drawings/themes/nursery';
+import { NURSERY_COLORWAYS, NURSERY_THEME } from '@/artwork/drawings/themes/nursery';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
@@ -22,6 +18,7 @@ export const DESIGNS = createLayeredDesigns(NURSERY_THEME, [
     altText: 'A painted teddy bear and toys bursting out of an envelope',
     occasion: CARDS.newBaby,
     isPremium: true,
+    isFeatured: true,
     subjects: {
       primarySubject: bowTieTeddy,
       focalSubjects: [ribbonRattle, milkBottle, pictureBlocks, stackingRings, heart, heart],
@@ -40,35 +37,7 @@ export const DESIGNS = createLayeredDesigns(NURSERY_THEME, [
     layout: 'archPoster',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [NURSERY_COLORWAYS.duskSky, NURSERY_COLORWAYS.blush, NURSERY_COLORWAYS.butter],
+    colorways: [NURSERY_COLORWAYS.duskSky, NURSERY_COLORWAYS.blush],
     wording: { greeting: 'Welcome Home', footer: 'Wishing you sweet dreams and slow strolls' },
-  },
-  {
-    id: 'a-heart-full-of-toys',
-    title: 'A Heart Full of Toys',
-    altText: 'A heart filled with a painted teddy bear, rattles and blocks',
-    occasion: CARDS.thankYou,
-    subjects: {
-      primarySubject: bowTieTeddy,
-      focalSubjects: [ribbonRattle, pictureBlocks, milkBottle, stackingRings],
-    },
-    layout: 'heart',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [NURSERY_COLORWAYS.mint, NURSERY_COLORWAYS.duskNavy],
-    wording: { greeting: 'Thanks Beary Much', footer: 'from our growing family' },
-  },
-  {
-    id: 'stitched-teddy-thanks',
-    title: 'Stitched Teddy Thanks',
-    altText: 'Embroidered teddy bears and rattles above a scalloped band',
-    occasion: CARDS.thankYou,
-    isPremium: true,
-    subjects: NURSERY_EMBROIDERY_SUBJECTS,
-    layout: 'halfPattern',
-    technique: 'embroidery',
-    typePairing: TYPE_PAIRINGS.classic,
-    colorways: [NURSERY_COLORWAYS.linenAndSlate, NURSERY_COLORWAYS.denim],
-    wording: { greeting: 'Tiny Thanks', footer: 'for spoiling our little one' },
   },
 ]);

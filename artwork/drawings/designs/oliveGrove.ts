@@ -62,7 +62,6 @@ export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
     title: 'Olive Wreath',
     altText: 'A wreath of watercolor olive branches',
     occasion: INVITATIONS.wedding,
-    isFeatured: true,
     tags: ['wreath'],
     subjects: OLIVES,
     layout: 'wreath',
@@ -108,7 +107,7 @@ export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
     layout: 'topGarland',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [CREAM, KRAFT, SAGE],
+    colorways: [CREAM, SAGE],
     wording: { overline: 'Join us among the vines', replyPrompt: 'Kindly reply to' },
   },
   {
@@ -176,7 +175,7 @@ export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
     layout: 'ovalLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [BLUSH, SAGE, BUTTER],
+    colorways: [BLUSH, BUTTER],
     wording: { overline: 'A toast to the bride' },
   },
   {

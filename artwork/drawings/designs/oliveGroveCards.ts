@@ -1,7 +1,7 @@
 import { CARDS } from '@/artwork/drawings/occasions/cards';
 import { FLORAL_PALETTES } from '@/artwork/drawings/palettes/weddingFlorals';
 import { STOCKS } from '@/artwork/drawings/stocks';
-import { figCluster, halvedFig, vineyardGrapes } from '@/artwork/drawings/subjects/figsAndGrapes';
+import { figCluster, vineyardGrapes } from '@/artwork/drawings/subjects/figsAndGrapes';
 import {
   fruitingOliveSprig,
   lavenderBunch,
@@ -14,17 +14,9 @@ import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const BLUSH: Colorway = { name: 'Blush', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.blush };
-const BUTTER: Colorway = {
-  name: 'Butter',
-  palette: FLORAL_PALETTES.tuscanFig,
-  stock: STOCKS.butter,
-};
-const LILAC: Colorway = { name: 'Lilac', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.lilac };
-const PEACH: Colorway = { name: 'Peach', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.peach };
 const SAGE: Colorway = { name: 'Sage', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.sage };
 const WHITE: Colorway = { name: 'White', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.cotton };
 
-const FRUIT = { focalSubjects: [halvedFig, vineyardGrapes, oliveCluster, figCluster] };
 const FIGS = {
   focalSubjects: [figCluster, vineyardGrapes],
   sprigs: [lavenderBunch, fruitingOliveSprig],
@@ -37,19 +29,6 @@ const LAVENDER = {
 
 export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
   {
-    id: 'olive-you-so-much',
-    title: 'Olive You So Much',
-    altText: 'A border of painted figs, grapes and olives around an amphora of olive branches',
-    occasion: CARDS.thankYou,
-    tags: ['grape'],
-    subjects: FRUIT,
-    layout: 'subjectBorder',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [SAGE, PEACH],
-    wording: { greeting: 'Olive My Thanks', footer: 'for all that you do' },
-  },
-  {
     id: 'a-fig-deal',
     title: 'A Fig Deal',
     altText: 'Block-printed figs, grapes and lavender above and below a slanted band',
@@ -59,7 +38,7 @@ export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
     layout: 'patternBands',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [BUTTER, BLUSH],
+    colorways: [BLUSH],
     wording: { greeting: 'Kind of a Fig Deal', footer: 'Congratulations to you' },
   },
   {
@@ -84,7 +63,7 @@ export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
     layout: 'notchedLabel',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [WHITE, LILAC],
+    colorways: [WHITE],
     wording: { greeting: 'With Deepest Sympathy', footer: 'May memories bring comfort' },
   },
 ]);

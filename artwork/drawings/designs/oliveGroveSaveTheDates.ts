@@ -19,10 +19,8 @@ const FOREST: Colorway = {
   palette: FLORAL_PALETTES.tuscanFig,
   stock: STOCKS.forest,
 };
-const KRAFT: Colorway = { name: 'Kraft', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.kraft };
 const LILAC: Colorway = { name: 'Lilac', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.lilac };
 const PEACH: Colorway = { name: 'Peach', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.peach };
-const PLUM: Colorway = { name: 'Plum', palette: FLORAL_PALETTES.tuscanPlum, stock: STOCKS.plum };
 const SAGE: Colorway = { name: 'Sage', palette: FLORAL_PALETTES.tuscanFig, stock: STOCKS.sage };
 const TERRACOTTA: Colorway = {
   name: 'Terracotta',
@@ -40,7 +38,6 @@ const GRAPES = {
   sprigs: [fruitingOliveSprig, lavenderBunch],
 };
 const FRUIT = { focalSubjects: [halvedFig, vineyardGrapes, oliveCluster, figCluster] };
-const OLIVES = { focalSubjects: [oliveCluster], sprigs: [fruitingOliveSprig, oliveLeafSprig] };
 
 export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
   {
@@ -55,20 +52,6 @@ export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
     colorways: [WHITE, LILAC],
   },
   {
-    id: 'vintage-year',
-    title: 'Vintage Year',
-    altText: 'Block-printed grapes and figs around a white arch',
-    occasion: SAVE_THE_DATES.wedding,
-    isPremium: true,
-    tags: ['grape'],
-    subjects: GRAPES,
-    layout: 'archLabel',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [KRAFT, SAGE],
-    wording: { overline: 'Save our date' },
-  },
-  {
     id: 'fig-season',
     title: 'Fig Season',
     altText: 'Painted figs, grapes and olive branches cascading down one side',
@@ -76,8 +59,8 @@ export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
     tags: ['grape'],
     layout: 'sideCascade',
     technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.deco,
-    colorways: [PEACH, SAGE, WHITE],
+    typePairing: TYPE_PAIRINGS.titling,
+    colorways: [WHITE, PEACH],
   },
   {
     id: 'postmarked-tuscany',
@@ -93,18 +76,6 @@ export const DESIGNS = createLayeredDesigns(OLIVE_GROVE_THEME, [
     colorways: [CREAM, SAGE],
     wording: { overline: 'Meet us in Tuscany' },
     sample: { location: 'Montalcino, Italy' },
-  },
-  {
-    id: 'gilt-olive-leaves',
-    title: 'Gilt Olive Leaves',
-    altText: 'A symmetrical frame of gold foil olive branches',
-    occasion: SAVE_THE_DATES.wedding,
-    isPremium: true,
-    subjects: OLIVES,
-    layout: 'mirrorFrame',
-    technique: 'foil',
-    typePairing: TYPE_PAIRINGS.deco,
-    colorways: [PLUM, FOREST],
   },
   {
     id: 'vineyard-portrait',

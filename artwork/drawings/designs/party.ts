@@ -4,12 +4,7 @@ import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { balloons, SINGLE_BALLOONS } from '@/artwork/drawings/subjects/balloons';
 import { gift, partyHat, sparkle, star } from '@/artwork/drawings/subjects/party';
-import {
-  confettiPopper,
-  paperPinwheel,
-  partyCrown,
-  sprinkleSlice,
-} from '@/artwork/drawings/subjects/partyFavors';
+import { confettiPopper, paperPinwheel } from '@/artwork/drawings/subjects/partyFavors';
 import { partyPinata } from '@/artwork/drawings/subjects/partyPinata';
 import {
   PARTY_FAVOR_SUBJECTS,
@@ -53,18 +48,11 @@ const SKY_AND_MAGENTA: Colorway = {
   stock: STOCKS.sky,
   bandStock: STOCKS.magenta,
 };
-const SKY_AND_NAVY: Colorway = {
-  name: 'Sky',
-  palette: PALETTES.carnival,
-  stock: STOCKS.sky,
-  bandStock: STOCKS.navy,
-};
 const SORBET_AUBERGINE: Colorway = {
   name: 'Aubergine',
   palette: PALETTES.sorbet,
   stock: STOCKS.aubergine,
 };
-const SORBET_BLUSH: Colorway = { name: 'Blush', palette: PALETTES.sorbet, stock: STOCKS.blush };
 const SORBET_COTTON_AND_MAGENTA: Colorway = {
   name: 'Cotton',
   palette: PALETTES.sorbet,
@@ -110,6 +98,7 @@ export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
     title: 'Balloon Arch',
     altText: 'An arch of painted balloons sprinkled with stars',
     occasion: INVITATIONS.firstBirthday,
+    isFeatured: true,
     tags: ['balloons', 'first birthday', 'kids'],
     subjects: { focalSubjects: SINGLE_BALLOONS, fillers: [star] },
     layout: 'balloonArch',
@@ -157,7 +146,7 @@ export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
     subjects: { fillers: [sparkle] },
     layout: 'medallion',
     technique: 'foil',
-    typePairing: TYPE_PAIRINGS.deco,
+    typePairing: TYPE_PAIRINGS.titling,
     colorways: [
       { name: 'Navy', palette: PALETTES.carnival, stock: STOCKS.navy },
       { name: 'Plum', palette: PALETTES.sorbet, stock: STOCKS.plum },
@@ -225,30 +214,12 @@ export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
     title: 'Poppers at the Ready',
     altText: 'Painted poppers, crowns, pinwheels and presents tumbling from the top edge',
     occasion: SAVE_THE_DATES.childBirthday,
-    isFeatured: true,
     tags: ['crown', 'pinwheel'],
     subjects: PARTY_FAVOR_SUBJECTS,
     layout: 'confetti',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
     colorways: [NAVY_AND_CORAL, SORBET_COTTON_AND_MAGENTA],
-  },
-  {
-    id: 'crowned-for-a-day',
-    title: 'Crowned for a Day',
-    altText: 'A ring of painted crowns, cake slices, pinwheels and presents',
-    occasion: INVITATIONS.firstBirthday,
-    isPremium: true,
-    tags: ['crown', 'cake'],
-    subjects: {
-      ...PARTY_FAVOR_SUBJECTS,
-      focalSubjects: [partyCrown, sprinkleSlice, paperPinwheel, gift],
-    },
-    layout: 'subjectRing',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [SORBET_BLUSH, SKY_AND_NAVY],
-    wording: { overline: 'One whole year' },
   },
   {
     id: 'party-by-post',

@@ -1,11 +1,7 @@
 import { CARDS } from '@/artwork/drawings/occasions/cards';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
-import {
-  PARTY_FAVOR_SUBJECTS,
-  PARTY_FOIL_SUBJECTS,
-  PARTY_THEME,
-} from '@/artwork/drawings/themes/party';
+import { PARTY_FOIL_SUBJECTS, PARTY_THEME } from '@/artwork/drawings/themes/party';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
@@ -17,12 +13,6 @@ const SORBET_AUBERGINE_AND_LILAC: Colorway = {
   stock: STOCKS.aubergine,
   bandStock: STOCKS.lilac,
 };
-const SORBET_BLUSH_AND_TEAL: Colorway = {
-  name: 'Blush',
-  palette: PALETTES.sorbet,
-  stock: STOCKS.blush,
-  bandStock: STOCKS.teal,
-};
 const SORBET_MINT: Colorway = { name: 'Mint', palette: PALETTES.sorbet, stock: STOCKS.mint };
 const SORBET_PLUM: Colorway = { name: 'Plum', palette: PALETTES.sorbet, stock: STOCKS.plum };
 
@@ -32,6 +22,7 @@ export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
     title: 'Cake for You',
     altText: 'A cut-paper birthday cake and gifts in front of sunbeams',
     occasion: CARDS.childBirthday,
+    isFeatured: true,
     layout: 'rays',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.retro,
@@ -49,20 +40,6 @@ export const DESIGNS = createLayeredDesigns(PARTY_THEME, [
       { name: 'Mint', palette: PALETTES.sorbet, stock: STOCKS.mint },
       SORBET_AUBERGINE_AND_LILAC,
     ],
-  },
-  {
-    id: 'a-shelf-of-thanks',
-    title: 'A Shelf of Thanks',
-    altText: 'A painted piñata, present, crown and party favors on two shelves',
-    occasion: CARDS.thankYou,
-    isPremium: true,
-    tags: ['piñata'],
-    subjects: PARTY_FAVOR_SUBJECTS,
-    layout: 'shelves',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.brush,
-    colorways: [SORBET_BLUSH_AND_TEAL, NAVY],
-    wording: { greeting: 'Thank You!', footer: 'for making my party so much fun' },
   },
   {
     id: 'pop-pop-hooray',

@@ -3,7 +3,6 @@ import { FLORAL_PALETTES } from '@/artwork/drawings/palettes/weddingFlorals';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { cuppedPeony, openPeony } from '@/artwork/drawings/subjects/peonies';
 import { satinBow } from '@/artwork/drawings/subjects/peonyBouquet';
-import { peonyBudSprig, peonyLeafSprig } from '@/artwork/drawings/subjects/peonySprigs';
 import { PEONIES_THEME } from '@/artwork/drawings/themes/peonies';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
@@ -22,16 +21,6 @@ const FOREST: Colorway = {
 const MINT: Colorway = { name: 'Mint', palette: FLORAL_PALETTES.peonyPink, stock: STOCKS.mint };
 const NAVY: Colorway = { name: 'Navy', palette: FLORAL_PALETTES.peonyPink, stock: STOCKS.navy };
 const PEACH: Colorway = { name: 'Peach', palette: FLORAL_PALETTES.peonyPink, stock: STOCKS.peach };
-const PEONY_CORAL_ON_BLUSH: Colorway = {
-  name: 'Blush',
-  palette: FLORAL_PALETTES.peonyCoral,
-  stock: STOCKS.blush,
-};
-const PEONY_CORAL_ON_PLUM: Colorway = {
-  name: 'Plum',
-  palette: FLORAL_PALETTES.peonyCoral,
-  stock: STOCKS.plum,
-};
 const PEONY_CORAL_ON_WHITE: Colorway = {
   name: 'White',
   palette: FLORAL_PALETTES.peonyCoral,
@@ -55,8 +44,6 @@ const PEONY_PINK_ON_WHITE: Colorway = {
 const SAGE: Colorway = { name: 'Sage', palette: FLORAL_PALETTES.peonyCoral, stock: STOCKS.sage };
 const SKY: Colorway = { name: 'Sky', palette: FLORAL_PALETTES.peonyPink, stock: STOCKS.sky };
 
-const PEONY_STEMS = { focalSubjects: [cuppedPeony], sprigs: [peonyLeafSprig, peonyBudSprig] };
-const BOW_REPEAT = { focalSubjects: [satinBow, cuppedPeony] };
 const BOWS = { focalSubjects: [cuppedPeony, satinBow, openPeony] };
 
 export const DESIGNS = createLayeredDesigns(PEONIES_THEME, [
@@ -65,7 +52,6 @@ export const DESIGNS = createLayeredDesigns(PEONIES_THEME, [
     title: 'Peony Season',
     altText: 'Watercolor peonies and ranunculus over two corners of a thin frame',
     occasion: INVITATIONS.wedding,
-    isFeatured: true,
     layout: 'cornerSprays',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.copperplate,
@@ -82,21 +68,8 @@ export const DESIGNS = createLayeredDesigns(PEONIES_THEME, [
     layout: 'sideCascade',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [FOREST, PEONY_PINK_ON_BLUSH, NAVY],
+    colorways: [FOREST, PEONY_PINK_ON_BLUSH],
     wording: { overline: 'Join us as we say I do', replyPrompt: 'Kindly reply to' },
-  },
-  {
-    id: 'gilded-peony',
-    title: 'Gilded Peony',
-    altText: 'A hexagonal frame with gold foil peonies and buds at two corners',
-    occasion: INVITATIONS.wedding,
-    isPremium: true,
-    subjects: PEONY_STEMS,
-    layout: 'hexagonSprays',
-    technique: 'foil',
-    typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [PEONY_CORAL_ON_PLUM, FOREST],
-    wording: { overline: 'The marriage of', replyPrompt: 'Kindly reply to' },
   },
   {
     id: 'peony-bower',
@@ -135,22 +108,6 @@ export const DESIGNS = createLayeredDesigns(PEONIES_THEME, [
     wording: { overline: 'We’re getting married', replyPrompt: 'Kindly reply to' },
   },
   {
-    id: 'ribbons-and-bows',
-    title: 'Ribbons and Bows',
-    altText: 'A diamond wallpaper of watercolor ribbon bows and peonies',
-    occasion: INVITATIONS.bridalShower,
-    isPremium: true,
-    subjects: BOW_REPEAT,
-    layout: 'wallpaper',
-    technique: 'watercolour',
-    typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [
-      { ...PEONY_CORAL_ON_BLUSH, bandStock: STOCKS.plum },
-      { ...PEONY_CORAL_ON_WHITE, bandStock: STOCKS.slate },
-    ],
-    wording: { overline: 'She’s tying the knot' },
-  },
-  {
     id: 'petals-and-prosecco',
     title: 'Petals and Prosecco',
     altText: 'A canopy of painted peonies and ranunculus',
@@ -158,7 +115,7 @@ export const DESIGNS = createLayeredDesigns(PEONIES_THEME, [
     isPremium: true,
     layout: 'topGarland',
     technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.deco,
+    typePairing: TYPE_PAIRINGS.titling,
     colorways: [{ ...MINT, bandStock: STOCKS.forest }, PEONY_PINK_ON_PLUM, PEONY_PINK_ON_WHITE],
     wording: { overline: 'Petals and prosecco' },
   },

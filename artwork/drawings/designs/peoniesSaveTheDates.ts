@@ -10,7 +10,6 @@ import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const BLUSH: Colorway = { name: 'Blush', palette: FLORAL_PALETTES.peonyPink, stock: STOCKS.blush };
-const CREAM: Colorway = { name: 'Cream', palette: FLORAL_PALETTES.peonyPink, stock: STOCKS.cream };
 const FOREST: Colorway = {
   name: 'Forest',
   palette: FLORAL_PALETTES.peonyPink,
@@ -61,6 +60,7 @@ export const DESIGNS = createLayeredDesigns(PEONIES_THEME, [
     altText: 'An open envelope overflowing with painted peonies and ranunculus',
     occasion: SAVE_THE_DATES.wedding,
     isPremium: true,
+    isFeatured: true,
     tags: ['envelope'],
     layout: 'envelope',
     technique: 'gouache',
@@ -77,21 +77,6 @@ export const DESIGNS = createLayeredDesigns(PEONIES_THEME, [
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
     colorways: [PEONY_CORAL_ON_WHITE, SKY],
-  },
-  {
-    id: 'peony-press',
-    title: 'Peony Press',
-    altText: 'A pattern of risograph peonies and buds above a scalloped band',
-    occasion: SAVE_THE_DATES.wedding,
-    subjects: PEONY_STEMS,
-    layout: 'halfPattern',
-    technique: 'risograph',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [
-      { ...CREAM, bandStock: STOCKS.cobalt },
-      { ...BLUSH, bandStock: STOCKS.magenta },
-    ],
-    wording: { overline: 'Mark your calendar' },
   },
   {
     id: 'ring-of-peonies',

@@ -1,7 +1,7 @@
 import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
-import { heartPizza, pizzaSlice, wholePizza } from '@/artwork/drawings/subjects/pizza';
-import { basilSprig, buttonMushroom, tomato } from '@/artwork/drawings/subjects/pizzaToppings';
-import { brickOven, pizzaCutter, sodaCup } from '@/artwork/drawings/subjects/pizzeria';
+import { pizzaSlice, wholePizza } from '@/artwork/drawings/subjects/pizza';
+import { basilSprig, tomato } from '@/artwork/drawings/subjects/pizzaToppings';
+import { brickOven, sodaCup } from '@/artwork/drawings/subjects/pizzeria';
 import {
   PIZZA_COLORWAYS,
   PIZZA_LINOCUT_SUBJECTS,
@@ -38,11 +38,10 @@ export const DESIGNS = createLayeredDesigns(PIZZA_THEME, [
     title: 'Little Pizzeria',
     altText: 'A painted pepperoni pizza under a striped awning',
     occasion: INVITATIONS.childBirthday,
-    isFeatured: true,
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [cream, mint, sky],
+    colorways: [cream],
     wording: { overline: 'The pizzeria is open' },
   },
   {
@@ -72,19 +71,6 @@ export const DESIGNS = createLayeredDesigns(PIZZA_THEME, [
     sample: { title: 'Nico is six!' },
   },
   {
-    id: 'top-your-own',
-    title: 'Top Your Own',
-    altText: 'A ring of painted pizza slices, tomatoes and mushrooms',
-    occasion: INVITATIONS.childBirthday,
-    isPremium: true,
-    subjects: { focalSubjects: [pizzaSlice, tomato, pizzaSlice, buttonMushroom] },
-    layout: 'subjectRing',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [sky, butter, black],
-    wording: { overline: 'Top your own' },
-  },
-  {
     id: 'slice-of-eight',
     title: 'Slice of Eight',
     altText: 'A polka-dot number 8 beside a painted pepperoni pizza',
@@ -109,7 +95,7 @@ export const DESIGNS = createLayeredDesigns(PIZZA_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [cream, sage],
+    colorways: [cream],
     wording: { overline: 'Aprons on, chefs' },
   },
   {
@@ -179,7 +165,6 @@ export const DESIGNS = createLayeredDesigns(PIZZA_THEME, [
     altText: 'A painted brick pizza oven in an arched window',
     occasion: INVITATIONS.gathering,
     isPremium: true,
-    isFeatured: true,
     subjects: { primarySubject: brickOven },
     layout: 'archPoster',
     technique: 'gouache',
@@ -213,36 +198,5 @@ export const DESIGNS = createLayeredDesigns(PIZZA_THEME, [
     colorways: [cream, kraft],
     wording: { overline: 'Buon appetito' },
     sample: { title: 'Family Pizza Night', startsAt: '2027-06-12T17:00' },
-  },
-  {
-    id: 'friday-night-pies',
-    title: 'Friday Night Pies',
-    altText: 'A diamond wallpaper of block-printed pizza slices and tomatoes',
-    occasion: INVITATIONS.gathering,
-    subjects: PIZZA_LINOCUT_SUBJECTS,
-    layout: 'wallpaper',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [cream, sage],
-    wording: { overline: 'Come hungry' },
-    sample: { title: 'Pizza Friday', startsAt: '2027-05-21T18:30' },
-  },
-  {
-    id: 'nonnas-kitchen',
-    title: 'Nonna’s Kitchen',
-    altText:
-      'A painted brick pizza oven on cabinet shelves with pizzas, heart-shaped pizzas and tomatoes',
-    occasion: INVITATIONS.gathering,
-    isPremium: true,
-    subjects: {
-      primarySubject: brickOven,
-      groundSubjects: [wholePizza, heartPizza, tomato, pizzaCutter, sodaCup, buttonMushroom],
-    },
-    layout: 'shelves',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.antique,
-    colorways: [cream, forest],
-    wording: { overline: 'We’ll make the dough' },
-    sample: { title: 'Homemade Pizza Party' },
   },
 ]);

@@ -1,6 +1,5 @@
 import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
 import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
-import { mortarboard } from '@/artwork/drawings/subjects/graduation';
 import { scholarOwl } from '@/artwork/drawings/subjects/graduationCampus';
 import { star } from '@/artwork/drawings/subjects/party';
 import { appleOnBooks, littleSchoolhouse } from '@/artwork/drawings/subjects/schoolCenterpieces';
@@ -10,7 +9,6 @@ import { bus } from '@/artwork/drawings/subjects/vehicles';
 import {
   SCHOOL_DAYS_COLORWAYS,
   SCHOOL_DAYS_THEME,
-  SCHOOL_PRINT_SUBJECTS,
   YOUNG_GRADUATE_SUBJECTS,
 } from '@/artwork/drawings/themes/schoolDays';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
@@ -22,7 +20,6 @@ export const DESIGNS = createLayeredDesigns(SCHOOL_DAYS_THEME, [
     title: 'Little Red Schoolhouse',
     altText: 'A painted schoolhouse, backpack and apple on sunny hills',
     occasion: INVITATIONS.graduation,
-    isFeatured: true,
     tags: ['kindergarten'],
     subjects: { groundSubjects: [schoolBackpack, teachersApple] },
     layout: 'hills',
@@ -69,28 +66,11 @@ export const DESIGNS = createLayeredDesigns(SCHOOL_DAYS_THEME, [
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
     colorways: [
-      SCHOOL_DAYS_COLORWAYS.cottonAndCobalt,
       SCHOOL_DAYS_COLORWAYS.navy,
+      SCHOOL_DAYS_COLORWAYS.cottonAndCobalt,
       SCHOOL_DAYS_COLORWAYS.mint,
     ],
     wording: { overline: 'Looking sharp' },
-  },
-  {
-    id: 'the-world-is-next',
-    title: 'The World Is Next',
-    altText: 'Block-printed globes, apples and pencils around a notched label',
-    occasion: INVITATIONS.graduation,
-    isPremium: true,
-    tags: ['high school', 'globe'],
-    subjects: {
-      ...SCHOOL_PRINT_SUBJECTS,
-      focalSubjects: [classroomGlobe, mortarboard, crossedPencils],
-    },
-    layout: 'notchedLabel',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.antique,
-    colorways: [SCHOOL_DAYS_COLORWAYS.kraft, SCHOOL_DAYS_COLORWAYS.sky],
-    wording: { overline: 'The world is next' },
   },
   {
     id: 'moving-up-day',
@@ -183,23 +163,9 @@ export const DESIGNS = createLayeredDesigns(SCHOOL_DAYS_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [SCHOOL_DAYS_COLORWAYS.cobaltBand, SCHOOL_DAYS_COLORWAYS.coralBand],
+    colorways: [SCHOOL_DAYS_COLORWAYS.cobaltBand],
     wording: { overline: 'Meet your classmates' },
     sample: { title: 'Back-to-School Bash' },
-  },
-  {
-    id: 'circle-time',
-    title: 'Circle Time',
-    altText: 'A ring of painted apples, pencils and globes',
-    occasion: INVITATIONS.gathering,
-    tags: ['class party'],
-    subjects: { focalSubjects: [teachersApple, crossedPencils, classroomGlobe], fillers: [star] },
-    layout: 'subjectRing',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [SCHOOL_DAYS_COLORWAYS.cottonAndGrass, SCHOOL_DAYS_COLORWAYS.skyAndNavy],
-    wording: { overline: 'Families welcome' },
-    sample: { title: 'Class Picnic', location: 'Maple Park' },
   },
   {
     id: 'the-book-fair',
@@ -212,24 +178,9 @@ export const DESIGNS = createLayeredDesigns(SCHOOL_DAYS_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [SCHOOL_DAYS_COLORWAYS.skyAndNavy, SCHOOL_DAYS_COLORWAYS.butterAndGrass],
+    colorways: [SCHOOL_DAYS_COLORWAYS.skyAndNavy],
     wording: { overline: 'Find your next favorite' },
     sample: { title: 'Spring Book Fair', location: 'Oakfield School Library' },
-  },
-  {
-    id: 'apples-and-argyle',
-    title: 'Apples and Argyle',
-    altText: 'Block-printed apples, pencils and globes in a diamond trellis',
-    occasion: INVITATIONS.gathering,
-    isPremium: true,
-    tags: ['pta'],
-    subjects: SCHOOL_PRINT_SUBJECTS,
-    layout: 'wallpaper',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [SCHOOL_DAYS_COLORWAYS.creamAndForest, SCHOOL_DAYS_COLORWAYS.mintAndCrimson],
-    wording: { overline: 'In honor of our teachers' },
-    sample: { title: 'Teachers’ Lunch', location: 'The Staff Lounge' },
   },
   {
     id: 'homeroom-social',

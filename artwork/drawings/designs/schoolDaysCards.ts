@@ -21,7 +21,7 @@ export const DESIGNS = createLayeredDesigns(SCHOOL_DAYS_THEME, [
     layout: 'gingham',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [SCHOOL_DAYS_COLORWAYS.mint, SCHOOL_DAYS_COLORWAYS.sky, SCHOOL_DAYS_COLORWAYS.blush],
+    colorways: [SCHOOL_DAYS_COLORWAYS.mint, SCHOOL_DAYS_COLORWAYS.sky],
     wording: { greeting: 'Thank You, Teacher', footer: 'You’re good to the core' },
   },
   {
@@ -46,11 +46,7 @@ export const DESIGNS = createLayeredDesigns(SCHOOL_DAYS_THEME, [
     layout: 'heart',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
-    colorways: [
-      SCHOOL_DAYS_COLORWAYS.forest,
-      SCHOOL_DAYS_COLORWAYS.butter,
-      SCHOOL_DAYS_COLORWAYS.sky,
-    ],
+    colorways: [SCHOOL_DAYS_COLORWAYS.forest],
     wording: { greeting: 'Teacher, You Rule', footer: 'Thanks for a wonderful year' },
   },
   {
@@ -73,7 +69,7 @@ export const DESIGNS = createLayeredDesigns(SCHOOL_DAYS_THEME, [
     layout: 'envelope',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [SCHOOL_DAYS_COLORWAYS.skyAndCoral, SCHOOL_DAYS_COLORWAYS.creamAndCobalt],
+    colorways: [SCHOOL_DAYS_COLORWAYS.skyAndCoral],
     wording: { greeting: 'A+ Teacher', footer: 'You make school the best' },
   },
 ]);

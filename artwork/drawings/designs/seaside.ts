@@ -12,7 +12,7 @@ import {
   whale,
 } from '@/artwork/drawings/subjects/seaside';
 import { stripedLighthouse } from '@/artwork/drawings/subjects/seasideLandmarks';
-import { lifeBuoy, sandPail, shoreCrab } from '@/artwork/drawings/subjects/seasideShore';
+import { lifeBuoy, shoreCrab } from '@/artwork/drawings/subjects/seasideShore';
 import {
   SEASIDE_LINOCUT_SUBJECTS,
   SEASIDE_PAPER_SUBJECTS,
@@ -28,12 +28,6 @@ const BLUSH_AND_COBALT: Colorway = {
   name: 'Blush',
   palette: PALETTES.marine,
   stock: STOCKS.blush,
-  bandStock: STOCKS.cobalt,
-};
-const COBALT_BAND: Colorway = {
-  name: 'Cobalt',
-  palette: PALETTES.marine,
-  stock: STOCKS.sky,
   bandStock: STOCKS.cobalt,
 };
 const CREAM: Colorway = { name: 'Cream', palette: PALETTES.marine, stock: STOCKS.cream };
@@ -76,12 +70,6 @@ const TEAL_AND_PEACH: Colorway = {
   palette: PALETTES.marine,
   stock: STOCKS.teal,
   bandStock: STOCKS.peach,
-};
-const TEAL_BAND: Colorway = {
-  name: 'Teal',
-  palette: PALETTES.marine,
-  stock: STOCKS.cream,
-  bandStock: STOCKS.teal,
 };
 
 export const DESIGNS = createLayeredDesigns(SEASIDE_THEME, [
@@ -159,7 +147,6 @@ export const DESIGNS = createLayeredDesigns(SEASIDE_THEME, [
     title: 'Sandcastle Summer',
     altText: 'A painted sandcastle between a pail and a crab against rays',
     occasion: INVITATIONS.childBirthday,
-    isFeatured: true,
     tags: ['sandcastle', 'crab'],
     layout: 'rays',
     technique: 'gouache',
@@ -167,21 +154,6 @@ export const DESIGNS = createLayeredDesigns(SEASIDE_THEME, [
     colorways: [SKY_AND_CREAM, TEAL_AND_BUTTER, BLUSH_AND_COBALT],
     wording: { overline: 'Bring your bucket' },
     sample: { location: 'Pelican Point Beach' },
-  },
-  {
-    id: 'beach-hut-bash',
-    title: 'Beach Hut Bash',
-    altText: 'A painted sandcastle, a beach ball and a pail under a striped awning',
-    occasion: INVITATIONS.childBirthday,
-    isPremium: true,
-    tags: ['sandcastle', 'boardwalk'],
-    subjects: { groundSubjects: [beachBall, sandPail] },
-    layout: 'shopfront',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.brush,
-    colorways: [COBALT_BAND, TEAL_BAND],
-    wording: { overline: 'Meet us on the boardwalk' },
-    sample: { location: 'Gull Cove Boardwalk' },
   },
   {
     id: 'snappy-shellabration',

@@ -4,35 +4,16 @@ import { STOCKS } from '@/artwork/drawings/stocks';
 import { confetti, star } from '@/artwork/drawings/subjects/party';
 import { fish, sailboat, whale } from '@/artwork/drawings/subjects/seaside';
 import { lifeBuoy, shoreCrab } from '@/artwork/drawings/subjects/seasideShore';
-import {
-  SEASIDE_LINOCUT_SUBJECTS,
-  SEASIDE_THEME,
-  SEASIDE_WATERCOLOR_SUBJECTS,
-} from '@/artwork/drawings/themes/seaside';
+import { SEASIDE_LINOCUT_SUBJECTS, SEASIDE_THEME } from '@/artwork/drawings/themes/seaside';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const BLUSH: Colorway = { name: 'Blush', palette: PALETTES.marine, stock: STOCKS.blush };
-const BUTTER: Colorway = { name: 'Butter', palette: PALETTES.marine, stock: STOCKS.butter };
-const CORAL_BAND: Colorway = {
-  name: 'Coral',
-  palette: PALETTES.marine,
-  stock: STOCKS.cotton,
-  bandStock: STOCKS.coral,
-};
 const CREAM_AND_NAVY: Colorway = {
   name: 'Cream',
   palette: PALETTES.marine,
   stock: STOCKS.cream,
   bandStock: STOCKS.navy,
-};
-const MINT: Colorway = { name: 'Mint', palette: PALETTES.marine, stock: STOCKS.mint };
-const MINT_AND_TEAL: Colorway = {
-  name: 'Mint',
-  palette: PALETTES.marine,
-  stock: STOCKS.mint,
-  bandStock: STOCKS.teal,
 };
 const PEACH_AND_TEAL: Colorway = {
   name: 'Peach',
@@ -40,7 +21,6 @@ const PEACH_AND_TEAL: Colorway = {
   stock: STOCKS.peach,
   bandStock: STOCKS.teal,
 };
-const SKY: Colorway = { name: 'Sky', palette: PALETTES.marine, stock: STOCKS.sky };
 const SKY_AND_CORAL: Colorway = {
   name: 'Sky',
   palette: PALETTES.marine,
@@ -76,7 +56,7 @@ export const DESIGNS = createLayeredDesigns(SEASIDE_THEME, [
     layout: 'seascape',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [SKY_AND_NAVY, PEACH_AND_TEAL, BUTTER],
+    colorways: [SKY_AND_NAVY, PEACH_AND_TEAL],
     wording: { greeting: 'Happy Birthday!', footer: 'Have a whale of a day' },
   },
   {
@@ -89,7 +69,7 @@ export const DESIGNS = createLayeredDesigns(SEASIDE_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [TEAL_BAND, CORAL_BAND],
+    colorways: [TEAL_BAND],
     wording: { greeting: 'Happy Birthday!', footer: 'Wishing you buckets of fun' },
   },
   {
@@ -106,20 +86,7 @@ export const DESIGNS = createLayeredDesigns(SEASIDE_THEME, [
     layout: 'wallpaper',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [SKY_AND_CORAL, CREAM_AND_NAVY, MINT_AND_TEAL],
+    colorways: [SKY_AND_CORAL, CREAM_AND_NAVY],
     wording: { greeting: 'Snappy Birthday!', footer: 'Hope it’s claw-some' },
-  },
-  {
-    id: 'oceans-of-gratitude',
-    title: 'Oceans of Gratitude',
-    altText: 'A heart filled with a watercolor sailboat, whales, crabs and shells',
-    occasion: CARDS.thankYou,
-    tags: ['sailboat', 'heart'],
-    subjects: SEASIDE_WATERCOLOR_SUBJECTS,
-    layout: 'heart',
-    technique: 'watercolour',
-    typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [SKY, BLUSH, MINT],
-    wording: { greeting: 'Thank You', footer: 'You shore are kind' },
   },
 ]);

@@ -58,6 +58,7 @@ export const DESIGNS = createLayeredDesigns(SKY_THEME, [
     title: 'Little Dreamer',
     altText: 'A cut-paper moon asleep on clouds in a starry arched window',
     occasion: SAVE_THE_DATES.babyShower,
+    isFeatured: true,
     tags: ['moon', 'night', 'twinkle', 'save the date'],
     layout: 'archPoster',
     technique: 'paperCut',
@@ -99,11 +100,11 @@ export const DESIGNS = createLayeredDesigns(SKY_THEME, [
   {
     id: 'hello-little-one',
     title: 'Hello, Little One',
-    altText: 'A round picture among watercolor hot air balloons, rainbows and clouds',
+    altText: 'A round picture among painted hot air balloons, rainbows and clouds',
     occasion: INVITATIONS.babyShower,
     tags: ['sip and see', 'sonogram', 'rainbow'],
     layout: 'patternPhoto',
-    technique: 'watercolour',
+    technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
     colorways: [
       { name: 'Peach', palette: PALETTES.dawn, stock: STOCKS.cotton },

@@ -28,7 +28,7 @@ export const DESIGNS = createLayeredDesigns(SKY_THEME, [
     layout: 'subjectBorder',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [SKY_COLORWAYS.dawnSlate, SKY_COLORWAYS.sky],
+    colorways: [SKY_COLORWAYS.dawnSlate],
     wording: { greeting: 'Just Landed', footer: 'Welcome to the world' },
   },
   {
@@ -41,7 +41,7 @@ export const DESIGNS = createLayeredDesigns(SKY_THEME, [
     layout: 'wallpaper',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [SKY_COLORWAYS.navy, SKY_COLORWAYS.dawnLilacAndAubergine],
+    colorways: [SKY_COLORWAYS.navy],
     wording: { greeting: 'Sweet Dreams', footer: 'to the brightest new star' },
   },
   {
@@ -54,7 +54,7 @@ export const DESIGNS = createLayeredDesigns(SKY_THEME, [
     layout: 'notchedLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [SKY_COLORWAYS.sky, SKY_COLORWAYS.dawnTeal, SKY_COLORWAYS.dawnBlush],
+    colorways: [SKY_COLORWAYS.dawnTeal, SKY_COLORWAYS.sky],
     wording: { greeting: 'Feel Better Soon', footer: 'Sunnier days are on the way' },
   },
   {
@@ -68,7 +68,7 @@ export const DESIGNS = createLayeredDesigns(SKY_THEME, [
     layout: 'halfPattern',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [SKY_COLORWAYS.skyAndSlate, SKY_COLORWAYS.cotton],
+    colorways: [SKY_COLORWAYS.cotton],
     wording: { greeting: 'Thinking of You', footer: 'May gentler skies find you' },
   },
 ]);

@@ -4,18 +4,16 @@ import {
   lashSleepMask,
   tasselPillow,
 } from '@/artwork/drawings/subjects/sleepoverBedding';
-import { popcornTub } from '@/artwork/drawings/subjects/sleepoverMovies';
 import { starryPajamas } from '@/artwork/drawings/subjects/sleepoverPampering';
 import {
   SLEEPOVER_COLORWAYS,
-  SLEEPOVER_EMBROIDERY_SUBJECTS,
   SLEEPOVER_PAMPER_SUBJECTS,
   SLEEPOVER_THEME,
 } from '@/artwork/drawings/themes/sleepover';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, denim, lilac, linen, mint, navy, violet } = SLEEPOVER_COLORWAYS;
+const { blush, lilac, mint, navy, violet } = SLEEPOVER_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(SLEEPOVER_THEME, [
   {
@@ -23,7 +21,6 @@ export const DESIGNS = createLayeredDesigns(SLEEPOVER_THEME, [
     title: 'Blanket Fort',
     altText: 'A painted blanket fort full of pillows in an arched window',
     occasion: INVITATIONS.childBirthday,
-    isFeatured: true,
     layout: 'archPoster',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
@@ -64,26 +61,9 @@ export const DESIGNS = createLayeredDesigns(SLEEPOVER_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [lilac, mint],
+    colorways: [lilac],
     wording: { overline: 'Pack your sleeping bag' },
     sample: { title: 'Cleo is ten!', startsAt: '2027-08-14T18:00' },
-  },
-  {
-    id: 'pillow-pile',
-    title: 'Pillow Pile',
-    altText:
-      'A painted blanket fort full of pillows on a pile of pillows, sleep masks and bunny slippers',
-    occasion: INVITATIONS.childBirthday,
-    isPremium: true,
-    subjects: {
-      focalSubjects: [tasselPillow, lashSleepMask, tasselPillow, bunnySlippers, popcornTub],
-    },
-    layout: 'heap',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.brush,
-    colorways: [navy, blush],
-    wording: { overline: 'Pillow fight at eight' },
-    sample: { startsAt: '2027-06-12T17:00' },
   },
   {
     id: 'nine-and-up-late',
@@ -97,21 +77,6 @@ export const DESIGNS = createLayeredDesigns(SLEEPOVER_THEME, [
     colorways: [blush, mint],
     wording: { overline: 'Eat, play, stay over' },
     sample: { title: 'Esme is nine!', startsAt: '2027-09-18T17:00' },
-  },
-  {
-    id: 'stitched-slumber',
-    title: 'Stitched Slumber',
-    altText: 'A symmetric frame of embroidered bunny slippers, sleep masks and pillows',
-    occasion: INVITATIONS.childBirthday,
-    isPremium: true,
-    isFeatured: true,
-    subjects: SLEEPOVER_EMBROIDERY_SUBJECTS,
-    layout: 'mirrorFrame',
-    technique: 'embroidery',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [denim, linen],
-    wording: { overline: 'A slumber party' },
-    sample: { title: 'Hana is turning 10', startsAt: '2027-08-14T18:00' },
   },
   {
     id: 'pajama-portrait',
@@ -147,21 +112,8 @@ export const DESIGNS = createLayeredDesigns(SLEEPOVER_THEME, [
     layout: 'ovalLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [navy, blush, mint],
+    colorways: [navy, blush],
     wording: { overline: 'Sleep is optional' },
-  },
-  {
-    id: 'masks-and-manicures',
-    title: 'Masks and Manicures',
-    altText: 'A diamond wallpaper of cut-paper sleep masks, nail polish and bunny slippers',
-    occasion: INVITATIONS.teenBirthday,
-    isPremium: true,
-    subjects: SLEEPOVER_PAMPER_SUBJECTS,
-    layout: 'wallpaper',
-    technique: 'paperCut',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [blush, mint],
-    wording: { overline: 'Masks and manicures' },
   },
   {
     id: 'do-not-disturb',

@@ -1,14 +1,9 @@
 import { CARDS } from '@/artwork/drawings/occasions/cards';
-import {
-  SLEEPOVER_COLORWAYS,
-  SLEEPOVER_EMBROIDERY_SUBJECTS,
-  SLEEPOVER_PAMPER_SUBJECTS,
-  SLEEPOVER_THEME,
-} from '@/artwork/drawings/themes/sleepover';
+import { SLEEPOVER_COLORWAYS, SLEEPOVER_THEME } from '@/artwork/drawings/themes/sleepover';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, denim, lilac, linen, mint, navy } = SLEEPOVER_COLORWAYS;
+const { lilac, navy } = SLEEPOVER_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(SLEEPOVER_THEME, [
   {
@@ -20,7 +15,7 @@ export const DESIGNS = createLayeredDesigns(SLEEPOVER_THEME, [
     layout: 'subjectBorder',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [navy, lilac],
+    colorways: [navy],
     wording: { greeting: 'Happy Birthday!', footer: 'Hope it’s a total dream' },
   },
   {
@@ -31,33 +26,7 @@ export const DESIGNS = createLayeredDesigns(SLEEPOVER_THEME, [
     layout: 'gingham',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [lilac, mint, blush],
+    colorways: [lilac],
     wording: { greeting: 'Get Cozy', footer: 'and feel better soon' },
-  },
-  {
-    id: 'snug-wishes',
-    title: 'Snug Wishes',
-    altText: 'Embroidered bunny slippers, sleep masks and pillows above a scalloped band',
-    occasion: CARDS.getWell,
-    isPremium: true,
-    subjects: SLEEPOVER_EMBROIDERY_SUBJECTS,
-    layout: 'halfPattern',
-    technique: 'embroidery',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [linen, denim],
-    wording: { greeting: 'Rest Up', footer: 'Slippers on, feet up' },
-  },
-  {
-    id: 'thanks-for-staying-over',
-    title: 'Thanks for Staying Over',
-    altText:
-      'A cut-paper pair of bunny slippers in a heart filled with sleep masks, nail polish and bunny slippers',
-    occasion: CARDS.thankYou,
-    subjects: SLEEPOVER_PAMPER_SUBJECTS,
-    layout: 'heart',
-    technique: 'paperCut',
-    typePairing: TYPE_PAIRINGS.marker,
-    colorways: [mint, navy],
-    wording: { greeting: 'Thank You!', footer: 'for the best night ever' },
   },
 ]);

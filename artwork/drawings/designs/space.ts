@@ -12,11 +12,7 @@ import {
 } from '@/artwork/drawings/subjects/space';
 import { flyingSaucer } from '@/artwork/drawings/subjects/spacecraft';
 import { homePlanet, spaceExplorer } from '@/artwork/drawings/subjects/spaceExplorer';
-import {
-  SPACE_FOIL_SUBJECTS,
-  SPACE_RISOGRAPH_SUBJECTS,
-  SPACE_THEME,
-} from '@/artwork/drawings/themes/space';
+import { SPACE_RISOGRAPH_SUBJECTS, SPACE_THEME } from '@/artwork/drawings/themes/space';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
@@ -32,12 +28,6 @@ const AUBERGINE_AND_BUTTER: Colorway = {
   stock: STOCKS.aubergine,
   bandStock: STOCKS.butter,
 };
-const AUBERGINE_AND_SKY: Colorway = {
-  name: 'Aubergine',
-  palette: PALETTES.crayon,
-  stock: STOCKS.aubergine,
-  bandStock: STOCKS.sky,
-};
 const BUTTER: Colorway = { name: 'Butter', palette: PALETTES.crayon, stock: STOCKS.butter };
 const CARNIVAL_CREAM_AND_COBALT: Colorway = {
   name: 'Cream',
@@ -45,7 +35,6 @@ const CARNIVAL_CREAM_AND_COBALT: Colorway = {
   stock: STOCKS.cream,
   bandStock: STOCKS.cobalt,
 };
-const CARNIVAL_NAVY: Colorway = { name: 'Navy', palette: PALETTES.carnival, stock: STOCKS.navy };
 const CARNIVAL_SKY_AND_AUBERGINE: Colorway = {
   name: 'Sky',
   palette: PALETTES.carnival,
@@ -168,7 +157,7 @@ export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
     layout: 'stage',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [NAVY_AND_LILAC, TEAL_AND_BUTTER, AUBERGINE_AND_SKY],
+    colorways: [NAVY_AND_LILAC, TEAL_AND_BUTTER],
     wording: { overline: 'Suit up, crew' },
     sample: { location: 'Starfield Science Museum' },
   },
@@ -239,21 +228,6 @@ export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
     typePairing: TYPE_PAIRINGS.rounded,
     colorways: [COBALT, BUTTER, AUBERGINE],
     wording: { overline: 'Astronaut in training' },
-  },
-  {
-    id: 'golden-orbit',
-    title: 'Golden Orbit',
-    altText: 'Gold foil rockets, ringed planets and comets around an arch',
-    occasion: INVITATIONS.teenBirthday,
-    isPremium: true,
-    tags: ['gold', 'galaxy'],
-    subjects: SPACE_FOIL_SUBJECTS,
-    layout: 'archLabel',
-    technique: 'foil',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [CARNIVAL_NAVY],
-    wording: { overline: 'A night under the stars' },
-    sample: { location: 'Hilltop Observatory' },
   },
   {
     id: 'tiny-stargazer',

@@ -2,7 +2,7 @@ import { CARDS } from '@/artwork/drawings/occasions/cards';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { spaceExplorer } from '@/artwork/drawings/subjects/spaceExplorer';
-import { SPACE_RISOGRAPH_SUBJECTS, SPACE_THEME } from '@/artwork/drawings/themes/space';
+import { SPACE_THEME } from '@/artwork/drawings/themes/space';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
@@ -14,34 +14,14 @@ const AUBERGINE_AND_BUTTER: Colorway = {
   bandStock: STOCKS.butter,
 };
 const BLUSH: Colorway = { name: 'Blush', palette: PALETTES.crayon, stock: STOCKS.blush };
-const CARNIVAL_BUTTER_AND_COBALT: Colorway = {
-  name: 'Butter',
-  palette: PALETTES.carnival,
-  stock: STOCKS.butter,
-  bandStock: STOCKS.cobalt,
-};
-const CARNIVAL_SKY_AND_AUBERGINE: Colorway = {
-  name: 'Sky',
-  palette: PALETTES.carnival,
-  stock: STOCKS.sky,
-  bandStock: STOCKS.aubergine,
-};
 const COBALT_AND_NAVY: Colorway = {
   name: 'Cobalt',
   palette: PALETTES.crayon,
   stock: STOCKS.cobalt,
   bandStock: STOCKS.navy,
 };
-const CORAL: Colorway = { name: 'Coral', palette: PALETTES.crayon, stock: STOCKS.coral };
 const NAVY: Colorway = { name: 'Navy', palette: PALETTES.crayon, stock: STOCKS.navy };
 const SKY: Colorway = { name: 'Sky', palette: PALETTES.crayon, stock: STOCKS.sky };
-const TEAL: Colorway = { name: 'Teal', palette: PALETTES.crayon, stock: STOCKS.teal };
-const TEAL_AND_PEACH: Colorway = {
-  name: 'Teal',
-  palette: PALETTES.crayon,
-  stock: STOCKS.teal,
-  bandStock: STOCKS.peach,
-};
 
 export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
   {
@@ -55,22 +35,8 @@ export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
     layout: 'rays',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [COBALT_AND_NAVY, AUBERGINE_AND_BUTTER, TEAL_AND_PEACH],
+    colorways: [COBALT_AND_NAVY, AUBERGINE_AND_BUTTER],
     wording: { greeting: 'Happy Birthday!', footer: 'to the best kid in the galaxy' },
-  },
-  {
-    id: 'rocket-wallpaper',
-    title: 'Rocket Wallpaper',
-    altText: 'Printed rockets, planets and flying saucers in a diamond trellis',
-    occasion: CARDS.childBirthday,
-    isPremium: true,
-    tags: ['alien', 'retro'],
-    subjects: SPACE_RISOGRAPH_SUBJECTS,
-    layout: 'wallpaper',
-    technique: 'risograph',
-    typePairing: TYPE_PAIRINGS.retro,
-    colorways: [CARNIVAL_BUTTER_AND_COBALT, CARNIVAL_SKY_AND_AUBERGINE],
-    wording: { greeting: 'Have a Blast!', footer: 'Happy birthday, space explorer' },
   },
   {
     id: 'astronomical-thanks',
@@ -82,7 +48,7 @@ export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
     layout: 'heart',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
-    colorways: [NAVY, BLUSH, CORAL],
+    colorways: [NAVY, BLUSH],
     wording: { greeting: 'Thank You', footer: 'to the moon and back' },
   },
   {
@@ -94,7 +60,7 @@ export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
     layout: 'patternBands',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [NAVY, TEAL, SKY],
+    colorways: [NAVY, SKY],
     wording: { greeting: 'Happy Father’s Day', footer: 'Best dad in the universe' },
   },
 ]);

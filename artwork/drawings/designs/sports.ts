@@ -21,12 +21,6 @@ import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const BUTTER: Colorway = { name: 'Butter', palette: PALETTES.crayon, stock: STOCKS.butter };
-const BUTTER_AND_COBALT: Colorway = {
-  name: 'Butter',
-  palette: PALETTES.crayon,
-  stock: STOCKS.butter,
-  bandStock: STOCKS.cobalt,
-};
 const CORAL: Colorway = { name: 'Coral', palette: PALETTES.crayon, stock: STOCKS.coral };
 const CORAL_AND_NAVY: Colorway = {
   name: 'Coral',
@@ -129,23 +123,6 @@ export const DESIGNS = createLayeredDesigns(SPORTS_THEME, [
     },
   },
   {
-    id: 'the-trophy-case',
-    title: 'The Trophy Case',
-    altText: 'A painted trophy, balls, a sneaker, a racket and a jersey on two shelves',
-    occasion: INVITATIONS.childBirthday,
-    isPremium: true,
-    tags: ['trophy', 'soccer', 'tennis'],
-    subjects: {
-      groundSubjects: [soccerBall, basketball, highTopSneaker, courtRacket, football, teamJersey],
-    },
-    layout: 'shelves',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.poster,
-    colorways: [NAVY, BUTTER_AND_COBALT, GRASS],
-    wording: { overline: 'Calling all champions' },
-    sample: { location: 'Eastside Sports Center' },
-  },
-  {
     id: 'courtside-seats',
     title: 'Courtside Seats',
     altText: 'A ticket with a block-printed trophy between a sneaker and a basketball',
@@ -209,7 +186,6 @@ export const DESIGNS = createLayeredDesigns(SPORTS_THEME, [
     altText: 'Embroidered jerseys and medals hanging on two lines',
     occasion: INVITATIONS.firstBirthday,
     isPremium: true,
-    isFeatured: true,
     tags: ['rookie', 'jersey', 'medal'],
     subjects: SPORTS_EMBROIDERY_SUBJECTS,
     layout: 'clothesline',

@@ -13,12 +13,6 @@ import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const BUTTER: Colorway = { name: 'Butter', palette: PALETTES.crayon, stock: STOCKS.butter };
-const CREAM_AND_GRASS: Colorway = {
-  name: 'Cream',
-  palette: PALETTES.crayon,
-  stock: STOCKS.cream,
-  bandStock: STOCKS.grass,
-};
 const DENIM: Colorway = { name: 'Denim', palette: PALETTES.crayon, stock: STOCKS.denim };
 const GRASS: Colorway = { name: 'Grass', palette: PALETTES.crayon, stock: STOCKS.grass };
 const GRASS_BAND: Colorway = {
@@ -26,20 +20,6 @@ const GRASS_BAND: Colorway = {
   palette: PALETTES.crayon,
   stock: STOCKS.cream,
   bandStock: STOCKS.grass,
-};
-const KRAFT_AND_NAVY: Colorway = {
-  name: 'Kraft',
-  palette: PALETTES.crayon,
-  stock: STOCKS.kraft,
-  bandStock: STOCKS.navy,
-};
-const LINEN: Colorway = { name: 'Linen', palette: PALETTES.crayon, stock: STOCKS.linen };
-const NAVY: Colorway = { name: 'Navy', palette: PALETTES.crayon, stock: STOCKS.navy };
-const NAVY_BAND: Colorway = {
-  name: 'Navy',
-  palette: PALETTES.crayon,
-  stock: STOCKS.cotton,
-  bandStock: STOCKS.navy,
 };
 const SKY_AND_CORAL: Colorway = {
   name: 'Sky',
@@ -58,7 +38,7 @@ export const DESIGNS = createLayeredDesigns(SPORTS_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [GRASS_BAND, NAVY_BAND],
+    colorways: [GRASS_BAND],
     wording: { greeting: 'Happy Birthday, Champ!', footer: 'Here’s to another winning year' },
   },
   {
@@ -75,7 +55,7 @@ export const DESIGNS = createLayeredDesigns(SPORTS_THEME, [
     layout: 'subjectRing',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [CREAM_AND_GRASS, SKY_AND_CORAL, KRAFT_AND_NAVY],
+    colorways: [SKY_AND_CORAL],
     wording: { greeting: 'Have a Ball!', footer: 'Happy birthday, all-star' },
   },
   {
@@ -87,7 +67,7 @@ export const DESIGNS = createLayeredDesigns(SPORTS_THEME, [
     layout: 'subjectBorder',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
-    colorways: [GRASS, BUTTER, NAVY],
+    colorways: [GRASS, BUTTER],
     wording: { greeting: 'Thanks, Coach!', footer: 'for a season to remember' },
     sample: { recipient: 'Coach Kim' },
   },
@@ -102,7 +82,7 @@ export const DESIGNS = createLayeredDesigns(SPORTS_THEME, [
     layout: 'notchedLabel',
     technique: 'embroidery',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [DENIM, LINEN],
+    colorways: [DENIM],
     wording: { greeting: 'Happy Father’s Day', footer: 'from your biggest fan' },
   },
 ]);

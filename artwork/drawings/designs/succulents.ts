@@ -27,7 +27,6 @@ export const DESIGNS = createLayeredDesigns(SUCCULENTS_THEME, [
     title: 'A Little Prickle',
     altText: 'A painted bowl of cacti and succulents under a rainbow',
     occasion: INVITATIONS.babyShower,
-    isFeatured: true,
     tags: ['rainbow', 'fiesta'],
     layout: 'rainbowArches',
     technique: 'gouache',
@@ -45,7 +44,7 @@ export const DESIGNS = createLayeredDesigns(SUCCULENTS_THEME, [
     layout: 'subjectBorder',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [SUCCULENTS_COLORWAYS.peach, SUCCULENTS_COLORWAYS.forest],
+    colorways: [SUCCULENTS_COLORWAYS.forest, SUCCULENTS_COLORWAYS.peach],
     wording: { overline: 'Watch our family grow' },
   },
   {
@@ -122,11 +121,11 @@ export const DESIGNS = createLayeredDesigns(SUCCULENTS_THEME, [
     tags: ['arch'],
     layout: 'floralArch',
     technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.deco,
+    typePairing: TYPE_PAIRINGS.titling,
     colorways: [
+      SUCCULENTS_COLORWAYS.charcoal,
       SUCCULENTS_COLORWAYS.terracotta,
       SUCCULENTS_COLORWAYS.cream,
-      SUCCULENTS_COLORWAYS.charcoal,
     ],
     wording: { overline: 'Under the desert sky' },
   },
@@ -135,7 +134,6 @@ export const DESIGNS = createLayeredDesigns(SUCCULENTS_THEME, [
     title: 'The Plant Shelf',
     altText: 'Painted potted cacti and succulents on two scalloped shelves',
     occasion: INVITATIONS.gathering,
-    isFeatured: true,
     tags: ['housewarming'],
     subjects: {
       groundSubjects: [
@@ -178,7 +176,7 @@ export const DESIGNS = createLayeredDesigns(SUCCULENTS_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [SUCCULENTS_COLORWAYS.sageAndForest, SUCCULENTS_COLORWAYS.peachAndPlum],
+    colorways: [SUCCULENTS_COLORWAYS.sageAndForest],
     wording: { overline: 'Bring a cutting to share' },
     sample: { title: 'Plant Swap' },
   },

@@ -1,7 +1,6 @@
 import { CARDS } from '@/artwork/drawings/occasions/cards';
 import { pottedAloe } from '@/artwork/drawings/subjects/succulentPots';
 import {
-  CACTUS_LINOCUT_SUBJECTS,
   POTTED_CACTUS_SUBJECTS,
   SUCCULENTS_COLORWAYS,
   SUCCULENTS_THEME,
@@ -32,7 +31,7 @@ export const DESIGNS = createLayeredDesigns(SUCCULENTS_THEME, [
     layout: 'envelope',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [SUCCULENTS_COLORWAYS.blushAndForest, SUCCULENTS_COLORWAYS.cream],
+    colorways: [SUCCULENTS_COLORWAYS.blushAndForest],
     wording: { greeting: 'Thank You', footer: 'aloe-t, from the bottom of my pot' },
   },
   {
@@ -44,20 +43,7 @@ export const DESIGNS = createLayeredDesigns(SUCCULENTS_THEME, [
     layout: 'archLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [SUCCULENTS_COLORWAYS.butter, SUCCULENTS_COLORWAYS.plum, SUCCULENTS_COLORWAYS.blush],
+    colorways: [SUCCULENTS_COLORWAYS.butter, SUCCULENTS_COLORWAYS.plum],
     wording: { greeting: 'Get Well Soon', footer: 'Sorry things are prickly' },
-  },
-  {
-    id: 'looking-sharp-dad',
-    title: 'Looking Sharp, Dad',
-    altText: 'Block-printed potted cacti above a scalloped band',
-    occasion: CARDS.fathersDay,
-    isPremium: true,
-    subjects: CACTUS_LINOCUT_SUBJECTS,
-    layout: 'halfPattern',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.poster,
-    colorways: [SUCCULENTS_COLORWAYS.kraftAndForest, SUCCULENTS_COLORWAYS.sky],
-    wording: { greeting: 'Looking Sharp, Dad', footer: 'Happy Father’s Day' },
   },
 ]);

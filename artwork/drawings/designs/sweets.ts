@@ -19,12 +19,6 @@ const AUBERGINE: Colorway = {
   palette: PALETTES.sorbet,
   stock: STOCKS.aubergine,
 };
-const AUBERGINE_BAND: Colorway = {
-  name: 'Grape',
-  palette: PALETTES.sorbet,
-  stock: STOCKS.butter,
-  bandStock: STOCKS.aubergine,
-};
 const BLUSH: Colorway = { name: 'Blush', palette: PALETTES.sorbet, stock: STOCKS.blush };
 const BUTTER: Colorway = { name: 'Butter', palette: PALETTES.sorbet, stock: STOCKS.butter };
 const BUTTER_AND_MAGENTA: Colorway = {
@@ -44,12 +38,6 @@ const CARNIVAL_CREAM: Colorway = { name: 'Cream', palette: PALETTES.carnival, st
 const CARNIVAL_MINT: Colorway = { name: 'Mint', palette: PALETTES.carnival, stock: STOCKS.mint };
 const CARNIVAL_SKY: Colorway = { name: 'Sky', palette: PALETTES.carnival, stock: STOCKS.sky };
 const LILAC: Colorway = { name: 'Lilac', palette: PALETTES.sorbet, stock: STOCKS.lilac };
-const MAGENTA_BAND: Colorway = {
-  name: 'Berry',
-  palette: PALETTES.sorbet,
-  stock: STOCKS.cream,
-  bandStock: STOCKS.magenta,
-};
 const MINT: Colorway = { name: 'Mint', palette: PALETTES.sorbet, stock: STOCKS.mint };
 const PLUM: Colorway = { name: 'Mint', palette: PALETTES.sorbet, stock: STOCKS.plum };
 const SKY_AND_MAGENTA: Colorway = {
@@ -153,13 +141,12 @@ export const DESIGNS = createLayeredDesigns(SWEETS_THEME, [
     title: 'Corner Creamery',
     altText: 'A painted sundae, a gumball machine and macarons under a striped awning',
     occasion: INVITATIONS.childBirthday,
-    isFeatured: true,
     tags: ['ice cream', 'sundae', 'gumball'],
     subjects: CANDY_SHOP_SUBJECTS,
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [TEAL_BAND, MAGENTA_BAND, AUBERGINE_BAND],
+    colorways: [TEAL_BAND],
     wording: { overline: 'The sweet shop is open' },
     sample: { location: 'Dolly’s Creamery' },
   },
@@ -221,7 +208,6 @@ export const DESIGNS = createLayeredDesigns(SWEETS_THEME, [
     title: 'First Little Scoop',
     altText: 'A painted sundae, a cupcake and macarons under a rainbow',
     occasion: INVITATIONS.firstBirthday,
-    isFeatured: true,
     tags: ['sundae', 'ice cream', 'rainbow'],
     subjects: { ...CANDY_SHOP_SUBJECTS, groundSubjects: [cupcake, macaronTrio] },
     layout: 'rainbowArches',
@@ -256,7 +242,7 @@ export const DESIGNS = createLayeredDesigns(SWEETS_THEME, [
     layout: 'heap',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [BUTTER, AUBERGINE],
+    colorways: [AUBERGINE, BUTTER],
   },
   {
     id: 'sundae-best',

@@ -2,7 +2,6 @@ import { CARDS } from '@/artwork/drawings/occasions/cards';
 import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { macaronTrio, twistCandy } from '@/artwork/drawings/subjects/candyCounter';
-import { parlorSundae } from '@/artwork/drawings/subjects/sundae';
 import { cupcake, doughnut, lollipop } from '@/artwork/drawings/subjects/sweets';
 import {
   CANDY_SHOP_SUBJECTS,
@@ -25,42 +24,17 @@ const BLUSH_AND_TEAL: Colorway = {
   stock: STOCKS.blush,
   bandStock: STOCKS.teal,
 };
-const BUTTER_AND_MAGENTA: Colorway = {
-  name: 'Butter',
-  palette: PALETTES.sorbet,
-  stock: STOCKS.butter,
-  bandStock: STOCKS.magenta,
-};
-const CARNIVAL_BLUSH: Colorway = { name: 'Blush', palette: PALETTES.carnival, stock: STOCKS.blush };
-const CARNIVAL_BUTTER: Colorway = {
-  name: 'Butter',
-  palette: PALETTES.carnival,
-  stock: STOCKS.butter,
-};
 const CARNIVAL_CREAM_AND_MAGENTA: Colorway = {
   name: 'Cream',
   palette: PALETTES.carnival,
   stock: STOCKS.cream,
   bandStock: STOCKS.magenta,
 };
-const CARNIVAL_MINT_AND_COBALT: Colorway = {
-  name: 'Mint',
-  palette: PALETTES.carnival,
-  stock: STOCKS.mint,
-  bandStock: STOCKS.cobalt,
-};
-const CARNIVAL_SKY: Colorway = { name: 'Sky', palette: PALETTES.carnival, stock: STOCKS.sky };
 const MAGENTA_BAND: Colorway = {
   name: 'Berry',
   palette: PALETTES.sorbet,
   stock: STOCKS.cream,
   bandStock: STOCKS.magenta,
-};
-const TEAL_BAND: Colorway = {
-  name: 'Teal',
-  palette: PALETTES.sorbet,
-  stock: STOCKS.cotton,
-  bandStock: STOCKS.teal,
 };
 
 export const DESIGNS = createLayeredDesigns(SWEETS_THEME, [
@@ -74,7 +48,7 @@ export const DESIGNS = createLayeredDesigns(SWEETS_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [MAGENTA_BAND, TEAL_BAND],
+    colorways: [MAGENTA_BAND],
     wording: { greeting: 'Happy Birthday!', footer: 'with extra sprinkles on top' },
   },
   {
@@ -88,7 +62,7 @@ export const DESIGNS = createLayeredDesigns(SWEETS_THEME, [
     layout: 'confetti',
     technique: 'risograph',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [CARNIVAL_CREAM_AND_MAGENTA, CARNIVAL_MINT_AND_COBALT],
+    colorways: [CARNIVAL_CREAM_AND_MAGENTA],
     wording: { greeting: 'Treat Yourself!', footer: 'Have the sweetest birthday' },
   },
   {
@@ -105,20 +79,7 @@ export const DESIGNS = createLayeredDesigns(SWEETS_THEME, [
     layout: 'envelope',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [BLUSH_AND_TEAL, BUTTER_AND_MAGENTA, AUBERGINE_AND_LILAC],
+    colorways: [AUBERGINE_AND_LILAC, BLUSH_AND_TEAL],
     wording: { greeting: 'Sweet Wishes', footer: 'Happy birthday, sugar' },
-  },
-  {
-    id: 'how-sweet-of-you',
-    title: 'How Sweet of You',
-    altText: 'A heart filled with a watercolor sundae, donuts and cupcakes',
-    occasion: CARDS.thankYou,
-    tags: ['heart', 'sundae'],
-    subjects: { primarySubject: parlorSundae },
-    layout: 'heart',
-    technique: 'watercolour',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [CARNIVAL_BLUSH, CARNIVAL_SKY, CARNIVAL_BUTTER],
-    wording: { greeting: 'How Sweet of You', footer: 'Thank you, with a cherry on top' },
   },
 ]);

@@ -4,7 +4,6 @@ import { creamerPosy, teaRose } from '@/artwork/drawings/subjects/teaPosies';
 import { macaronStack, tieredCakeStand } from '@/artwork/drawings/subjects/teaTreats';
 import {
   TEA_PARTY_COLORWAYS,
-  TEA_PARTY_EMBROIDERY_SUBJECTS,
   TEA_PARTY_FLORAL_SUBJECTS,
   TEA_PARTY_THEME,
   TEA_PARTY_WATERCOLOUR_SUBJECTS,
@@ -12,7 +11,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, butter, cream, denim, lilac, linen, mint, navy, sky, white } = TEA_PARTY_COLORWAYS;
+const { blush, butter, lilac, mint, navy, sky, white } = TEA_PARTY_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
   {
@@ -20,7 +19,6 @@ export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
     title: 'Tea for the Bride',
     altText: 'A watercolor teapot in an oval crest between leafy branches',
     occasion: INVITATIONS.bridalShower,
-    isFeatured: true,
     subjects: { ...TEA_PARTY_FLORAL_SUBJECTS, focalSubjects: [teaRose] },
     layout: 'ovalCrest',
     technique: 'watercolour',
@@ -81,38 +79,12 @@ export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
     wording: { overline: 'A baby is brewing' },
   },
   {
-    id: 'stitched-teacups',
-    title: 'Stitched Teacups',
-    altText: 'A wreath of embroidered teacups, roses and violet sprigs',
-    occasion: INVITATIONS.babyShower,
-    isPremium: true,
-    subjects: TEA_PARTY_EMBROIDERY_SUBJECTS,
-    layout: 'wreath',
-    technique: 'embroidery',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [linen, denim],
-    wording: { overline: 'A little cu-tea' },
-  },
-  {
-    id: 'tea-and-tiny-toes',
-    title: 'Tea and Tiny Toes',
-    altText: 'A painted tiered cake stand inside a border of teacups and macarons',
-    occasion: INVITATIONS.babyShower,
-    subjects: { primarySubject: tieredCakeStand, focalSubjects: [roseTeacup, macaronStack] },
-    layout: 'subjectBorder',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [mint, navy],
-    wording: { overline: 'Tea and tiny toes' },
-  },
-  {
     id: 'the-china-cabinet',
     title: 'The China Cabinet',
     altText:
       'A painted tiered cake stand on cabinet shelves with teapots, stacked cups and teacups',
     occasion: INVITATIONS.adultBirthday,
     isPremium: true,
-    isFeatured: true,
     subjects: {
       primarySubject: tieredCakeStand,
       groundSubjects: [roseTeapot, teacupStack, roseTeacup, creamerPosy, macaronStack],
@@ -146,7 +118,7 @@ export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [mint, lilac],
+    colorways: [mint],
     wording: { overline: 'Time for a par-tea' },
   },
   {
@@ -178,19 +150,6 @@ export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
     typePairing: TYPE_PAIRINGS.storybook,
     colorways: [lilac, blush],
     wording: { overline: 'Pinkies up!' },
-  },
-  {
-    id: 'afternoon-tea',
-    title: 'Afternoon Tea',
-    altText: 'A diamond wallpaper of painted teapots, teacups and macarons',
-    occasion: INVITATIONS.gathering,
-    subjects: { focalSubjects: [roseTeapot, roseTeacup, macaronStack] },
-    layout: 'wallpaper',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [cream, navy],
-    wording: { overline: 'The kettle is on' },
-    sample: { title: 'Afternoon Tea', startsAt: '2027-07-17T15:00' },
   },
   {
     id: 'teapot-garden',

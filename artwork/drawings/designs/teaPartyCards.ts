@@ -11,7 +11,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, denim, lilac, linen, navy, sage, white } = TEA_PARTY_COLORWAYS;
+const { blush, denim, linen, navy, white } = TEA_PARTY_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
   {
@@ -23,7 +23,7 @@ export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
     layout: 'mirrorFrame',
     technique: 'embroidery',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [linen, denim],
+    colorways: [denim, linen],
     wording: { greeting: 'Feel Better', footer: 'Sending a warm cup of comfort' },
   },
   {
@@ -38,7 +38,7 @@ export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
     layout: 'envelope',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.handwritten,
-    colorways: [blush, lilac, navy],
+    colorways: [navy, blush],
     wording: { greeting: 'Happy Mother’s Day', footer: 'You’re simply tea-rrific' },
   },
   {
@@ -62,7 +62,7 @@ export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
     layout: 'cornerSprays',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [white, sage],
+    colorways: [white],
     wording: { greeting: 'Thinking of You', footer: 'Here whenever you want to talk' },
   },
 ]);

@@ -1,29 +1,13 @@
 import { SAVE_THE_DATES } from '@/artwork/drawings/occasions/saveTheDates';
 import { teacupStack } from '@/artwork/drawings/subjects/teaChina';
 import { tieredCakeStand } from '@/artwork/drawings/subjects/teaTreats';
-import {
-  TEA_PARTY_COLORWAYS,
-  TEA_PARTY_FLORAL_SUBJECTS,
-  TEA_PARTY_THEME,
-} from '@/artwork/drawings/themes/teaParty';
+import { TEA_PARTY_COLORWAYS, TEA_PARTY_THEME } from '@/artwork/drawings/themes/teaParty';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const { cream, mint, navy, plum } = TEA_PARTY_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(TEA_PARTY_THEME, [
-  {
-    id: 'steeped-in-love',
-    title: 'Steeped in Love',
-    altText: 'Two climbing vines of painted roses, teacups and violet sprigs',
-    occasion: SAVE_THE_DATES.wedding,
-    isPremium: true,
-    subjects: TEA_PARTY_FLORAL_SUBJECTS,
-    layout: 'twinVines',
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.copperplate,
-    colorways: [navy, cream],
-  },
   {
     id: 'teatime-post',
     title: 'Teatime Post',

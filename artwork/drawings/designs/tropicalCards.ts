@@ -27,7 +27,7 @@ export const DESIGNS = createLayeredDesigns(TROPICAL_THEME, [
     layout: 'scallopFrame',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [TROPICAL_COLORWAYS.blush, TROPICAL_COLORWAYS.mintAndMagenta],
+    colorways: [TROPICAL_COLORWAYS.blush],
     wording: { greeting: 'Stay Flamazing', footer: 'Happy birthday to you' },
   },
   {
@@ -41,7 +41,7 @@ export const DESIGNS = createLayeredDesigns(TROPICAL_THEME, [
     layout: 'ovalLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [TROPICAL_COLORWAYS.butter, TROPICAL_COLORWAYS.sky],
+    colorways: [TROPICAL_COLORWAYS.butter],
     wording: { greeting: 'Happy Birthday', footer: 'You’re on island time today' },
   },
   {
@@ -50,6 +50,7 @@ export const DESIGNS = createLayeredDesigns(TROPICAL_THEME, [
     altText: 'A painted pineapple and hibiscus bursting out of an envelope',
     occasion: CARDS.congratulations,
     isPremium: true,
+    isFeatured: true,
     tags: ['pineapple'],
     subjects: { primarySubject: goldenPineapple },
     layout: 'envelope',
@@ -67,7 +68,7 @@ export const DESIGNS = createLayeredDesigns(TROPICAL_THEME, [
     layout: 'bottomBorder',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [TROPICAL_COLORWAYS.butter, TROPICAL_COLORWAYS.aubergine, TROPICAL_COLORWAYS.sky],
+    colorways: [TROPICAL_COLORWAYS.aubergine, TROPICAL_COLORWAYS.butter],
     wording: { greeting: 'Hip, Hip, Hooray', footer: 'Warmest congratulations' },
   },
 ]);

@@ -66,8 +66,8 @@ export const DESIGNS = createLayeredDesigns(TROPICAL_THEME, [
     tags: ['destination', 'monstera'],
     layout: 'archLabel',
     technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.deco,
-    colorways: [TROPICAL_COLORWAYS.navy, TROPICAL_COLORWAYS.blush, TROPICAL_COLORWAYS.forest],
+    typePairing: TYPE_PAIRINGS.titling,
+    colorways: [TROPICAL_COLORWAYS.navy, TROPICAL_COLORWAYS.blush],
     sample: { location: 'Key West, Florida' },
   },
 ]);

@@ -36,39 +36,14 @@ const CORAL_AND_NAVY: Colorway = {
   stock: STOCKS.coral,
   bandStock: STOCKS.navy,
 };
-const CORAL_BAND: Colorway = {
-  name: 'Red',
-  palette: PALETTES.crayon,
-  stock: STOCKS.cotton,
-  bandStock: STOCKS.coral,
-};
 const COTTON: Colorway = { name: 'Cotton', palette: PALETTES.crayon, stock: STOCKS.cotton };
 const CREAM: Colorway = { name: 'Cream', palette: PALETTES.crayon, stock: STOCKS.cream };
 const GRASS: Colorway = { name: 'Grass', palette: PALETTES.crayon, stock: STOCKS.grass };
-const KRAFT: Colorway = { name: 'Kraft', palette: PALETTES.crayon, stock: STOCKS.kraft };
-const KRAFT_AND_NAVY: Colorway = {
-  name: 'Kraft',
-  palette: PALETTES.crayon,
-  stock: STOCKS.kraft,
-  bandStock: STOCKS.navy,
-};
-const MINT_AND_CORAL: Colorway = {
-  name: 'Mint',
-  palette: PALETTES.crayon,
-  stock: STOCKS.mint,
-  bandStock: STOCKS.coral,
-};
 const NAVY_AND_BUTTER: Colorway = {
   name: 'Navy',
   palette: PALETTES.crayon,
   stock: STOCKS.navy,
   bandStock: STOCKS.butter,
-};
-const PEACH_AND_TEAL: Colorway = {
-  name: 'Peach',
-  palette: PALETTES.crayon,
-  stock: STOCKS.peach,
-  bandStock: STOCKS.teal,
 };
 const SKY: Colorway = { name: 'Sky', palette: PALETTES.crayon, stock: STOCKS.sky };
 const SKY_AND_CORAL: Colorway = {
@@ -76,12 +51,6 @@ const SKY_AND_CORAL: Colorway = {
   palette: PALETTES.crayon,
   stock: STOCKS.sky,
   bandStock: STOCKS.coral,
-};
-const SKY_AND_NAVY: Colorway = {
-  name: 'Sky',
-  palette: PALETTES.crayon,
-  stock: STOCKS.sky,
-  bandStock: STOCKS.navy,
 };
 const SKY_AND_SLATE: Colorway = {
   name: 'Sky',
@@ -117,7 +86,6 @@ export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
     altText: 'A ticket with a painted steam engine between a signal and a car',
     occasion: INVITATIONS.childBirthday,
     isPremium: true,
-    isFeatured: true,
     tags: ['train', 'ticket', 'choo choo'],
     subjects: { primarySubject: steamEngine, groundSubjects: [trafficLight, car], fillers: [star] },
     layout: 'ticket',
@@ -160,13 +128,12 @@ export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
     title: 'Things That Go',
     altText: 'A painted fire truck, plane, car, helicopter, train and tractor on pastel blocks',
     occasion: INVITATIONS.childBirthday,
-    isFeatured: true,
     tags: ['fire truck', 'plane', 'train'],
     subjects: { groundSubjects: [propellerPlane, car, rescueHelicopter, steamEngine, tractor] },
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.rounded,
-    colorways: [COBALT_BAND, CORAL_BAND],
+    colorways: [COBALT_BAND],
     wording: { overline: 'Drive, fly or chug on over' },
   },
   {
@@ -184,7 +151,7 @@ export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
     layout: 'patternBands',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [CREAM, SKY, KRAFT],
+    colorways: [CREAM, SKY],
     wording: { overline: 'Start your engines' },
   },
   {
@@ -197,7 +164,7 @@ export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
     layout: 'confetti',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [SKY_AND_CORAL, NAVY_AND_BUTTER],
+    colorways: [NAVY_AND_BUTTER, SKY_AND_CORAL],
     wording: { overline: 'Time flies' },
   },
   {
@@ -245,23 +212,6 @@ export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
     wording: { overline: 'Precious cargo on the way' },
   },
   {
-    id: 'roll-on-by',
-    title: 'Roll On By',
-    altText: 'Block-printed cars, buses and helicopters in a diamond trellis',
-    occasion: INVITATIONS.gathering,
-    tags: ['block party', 'playdate'],
-    subjects: {
-      ...VEHICLES_LINOCUT_SUBJECTS,
-      focalSubjects: [car, bus, stripedRaceCar, rescueHelicopter],
-    },
-    layout: 'wallpaper',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [KRAFT_AND_NAVY, MINT_AND_CORAL],
-    wording: { overline: 'Roll on by' },
-    sample: { title: 'Touch-a-Truck Day', location: 'Alder Street Lot' },
-  },
-  {
     id: 'next-stop-cake',
     title: 'Next Stop, Cake',
     altText: 'Postage stamps of a painted steam engine, plane, car and helicopter',
@@ -277,17 +227,5 @@ export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
     colorways: [CREAM, COBALT],
-  },
-  {
-    id: 'little-roundabout',
-    title: 'Little Roundabout',
-    altText: 'A ring of block-printed cars, planes, helicopters and buses',
-    occasion: SAVE_THE_DATES.firstBirthday,
-    tags: ['plane', 'bus'],
-    subjects: { focalSubjects: [car, propellerPlane, rescueHelicopter, bus], fillers: [star] },
-    layout: 'subjectRing',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [SKY_AND_NAVY, PEACH_AND_TEAL],
   },
 ]);

@@ -26,18 +26,6 @@ const BUTTER_AND_SLATE: Colorway = {
   stock: STOCKS.butter,
   bandStock: STOCKS.slate,
 };
-const COBALT_AND_BUTTER: Colorway = {
-  name: 'Cobalt',
-  palette: PALETTES.crayon,
-  stock: STOCKS.cobalt,
-  bandStock: STOCKS.butter,
-};
-const CORAL_AND_NAVY: Colorway = {
-  name: 'Coral',
-  palette: PALETTES.crayon,
-  stock: STOCKS.coral,
-  bandStock: STOCKS.navy,
-};
 const CREAM_AND_COBALT: Colorway = {
   name: 'Cream',
   palette: PALETTES.crayon,
@@ -113,20 +101,5 @@ export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
     colorways: [BUTTER_AND_SLATE, SKY_AND_COBALT],
     wording: { overline: 'Honk if you’re coming' },
     sample: { title: 'Ravi is three!' },
-  },
-  {
-    id: 'four-wheel-drive',
-    title: 'Four-Wheel Drive',
-    altText: 'A cut-out number 4 filled with painted trucks, planes, cars and trains',
-    occasion: INVITATIONS.childBirthday,
-    isPremium: true,
-    tags: ['4th'],
-    layout: 'dieCutNumeral',
-    age: 4,
-    technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.poster,
-    colorways: [COBALT_AND_BUTTER, CORAL_AND_NAVY],
-    wording: { overline: 'Four on the floor' },
-    sample: { title: 'Ezra is four!' },
   },
 ]);

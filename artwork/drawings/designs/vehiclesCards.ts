@@ -3,23 +3,12 @@ import { PALETTES } from '@/artwork/drawings/palettes';
 import { STOCKS } from '@/artwork/drawings/stocks';
 import { star } from '@/artwork/drawings/subjects/party';
 import { steamEngine } from '@/artwork/drawings/subjects/vehiclesTrack';
-import {
-  VEHICLES_LINOCUT_SUBJECTS,
-  VEHICLES_PAPER_SUBJECTS,
-  VEHICLES_THEME,
-} from '@/artwork/drawings/themes/vehicles';
+import { VEHICLES_PAPER_SUBJECTS, VEHICLES_THEME } from '@/artwork/drawings/themes/vehicles';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const BUTTER_AND_COBALT: Colorway = {
-  name: 'Butter',
-  palette: PALETTES.crayon,
-  stock: STOCKS.butter,
-  bandStock: STOCKS.cobalt,
-};
 const CREAM: Colorway = { name: 'Cream', palette: PALETTES.crayon, stock: STOCKS.cream };
-const KRAFT: Colorway = { name: 'Kraft', palette: PALETTES.crayon, stock: STOCKS.kraft };
 const MINT_AND_CORAL: Colorway = {
   name: 'Mint',
   palette: PALETTES.crayon,
@@ -32,14 +21,12 @@ const PEACH_AND_COBALT: Colorway = {
   stock: STOCKS.peach,
   bandStock: STOCKS.cobalt,
 };
-const SKY: Colorway = { name: 'Sky', palette: PALETTES.crayon, stock: STOCKS.sky };
 const SKY_AND_GRASS: Colorway = {
   name: 'Sky',
   palette: PALETTES.crayon,
   stock: STOCKS.sky,
   bandStock: STOCKS.grass,
 };
-const SLATE: Colorway = { name: 'Slate', palette: PALETTES.crayon, stock: STOCKS.slate };
 
 export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
   {
@@ -79,20 +66,7 @@ export const DESIGNS = createLayeredDesigns(VEHICLES_THEME, [
     layout: 'halfPattern',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [MINT_AND_CORAL, BUTTER_AND_COBALT],
+    colorways: [MINT_AND_CORAL],
     wording: { greeting: 'Truckloads of Thanks', footer: 'You went the extra mile' },
-  },
-  {
-    id: 'dad-in-the-drivers-seat',
-    title: 'Dad in the Driver’s Seat',
-    altText: 'Block-printed cars, planes, buses and helicopters around an oval',
-    occasion: CARDS.fathersDay,
-    tags: ['dad', 'race car'],
-    subjects: VEHICLES_LINOCUT_SUBJECTS,
-    layout: 'ovalLabel',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.oldStyle,
-    colorways: [KRAFT, SLATE, SKY],
-    wording: { greeting: 'Happy Father’s Day', footer: 'Thanks for steering me right' },
   },
 ]);

@@ -13,11 +13,6 @@ const BUTTER: Colorway = {
   stock: STOCKS.butter,
 };
 const DENIM: Colorway = { name: 'Denim', palette: FLORAL_PALETTES.poppyField, stock: STOCKS.denim };
-const HAZY_MEADOW_ON_MINT: Colorway = {
-  name: 'Mint',
-  palette: FLORAL_PALETTES.hazyMeadow,
-  stock: STOCKS.mint,
-};
 const LINEN: Colorway = { name: 'Linen', palette: FLORAL_PALETTES.poppyField, stock: STOCKS.linen };
 const NAVY: Colorway = { name: 'Navy', palette: FLORAL_PALETTES.poppyField, stock: STOCKS.navy };
 const POPPY_FIELD_ON_MINT: Colorway = {
@@ -25,7 +20,6 @@ const POPPY_FIELD_ON_MINT: Colorway = {
   palette: FLORAL_PALETTES.poppyField,
   stock: STOCKS.mint,
 };
-const SKY: Colorway = { name: 'Sky', palette: FLORAL_PALETTES.poppyField, stock: STOCKS.sky };
 const WHITE: Colorway = {
   name: 'White',
   palette: FLORAL_PALETTES.hazyMeadow,
@@ -42,11 +36,12 @@ export const DESIGNS = createLayeredDesigns(WILDFLOWERS_THEME, [
       'An oval crest of a watering can of wildflowers, framed by painted poppies, cornflowers and cosmos',
     occasion: CARDS.mothersDay,
     isPremium: true,
+    isFeatured: true,
     tags: ['cornflower', 'crest'],
     layout: 'ovalCrest',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [POPPY_FIELD_ON_MINT, NAVY],
+    colorways: [NAVY, POPPY_FIELD_ON_MINT],
     wording: { greeting: 'Happy Mother’s Day', footer: 'Thank you for helping me grow' },
   },
   {
@@ -71,7 +66,7 @@ export const DESIGNS = createLayeredDesigns(WILDFLOWERS_THEME, [
     layout: 'heart',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
-    colorways: [BUTTER, SKY],
+    colorways: [BUTTER],
     wording: { greeting: 'Feel Better Soon', footer: 'Sunnier days are on the way' },
   },
   {
@@ -84,7 +79,7 @@ export const DESIGNS = createLayeredDesigns(WILDFLOWERS_THEME, [
     layout: 'hexagonSprays',
     technique: 'watercolour',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [HAZY_MEADOW_ON_MINT, WHITE],
+    colorways: [WHITE],
     wording: { greeting: 'With Sympathy', footer: 'Wishing you gentle days' },
   },
 ]);

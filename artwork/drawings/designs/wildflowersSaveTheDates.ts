@@ -31,7 +31,6 @@ const POPPY_FIELD_ON_WHITE: Colorway = {
   palette: FLORAL_PALETTES.poppyField,
   stock: STOCKS.cotton,
 };
-const SAGE: Colorway = { name: 'Sage', palette: FLORAL_PALETTES.poppyField, stock: STOCKS.sage };
 
 export const DESIGNS = createLayeredDesigns(WILDFLOWERS_THEME, [
   {
@@ -54,7 +53,7 @@ export const DESIGNS = createLayeredDesigns(WILDFLOWERS_THEME, [
     layout: 'notchedLabel',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [CREAM, NAVY, SAGE],
+    colorways: [NAVY, CREAM],
     wording: { overline: 'Save our date' },
   },
   {
@@ -63,6 +62,7 @@ export const DESIGNS = createLayeredDesigns(WILDFLOWERS_THEME, [
     altText: 'A symmetrical frame of embroidered poppies, cornflowers and cosmos',
     occasion: SAVE_THE_DATES.wedding,
     isPremium: true,
+    isFeatured: true,
     tags: ['cornflower'],
     layout: 'mirrorFrame',
     technique: 'embroidery',

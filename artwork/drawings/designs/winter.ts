@@ -41,6 +41,7 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     title: 'Deck the Halls',
     altText: 'Painted poinsettias, holly and fir down one side',
     occasion: INVITATIONS.christmas,
+    isFeatured: true,
     tags: ['poinsettia', 'holly', 'dinner'],
     layout: 'sideCascade',
     technique: 'gouache',

@@ -18,18 +18,11 @@ import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
 const PALETTE = PALETTES.festive;
 const BLUSH = { name: 'Blush', palette: PALETTE, stock: STOCKS.blush };
-const BLUSH_FOREST = {
-  name: 'Blush',
-  palette: PALETTE,
-  stock: STOCKS.blush,
-  bandStock: STOCKS.forest,
-};
 const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const CRIMSON = { name: 'Crimson', palette: PALETTE, stock: STOCKS.crimson };
 const DENIM = { name: 'Denim', palette: PALETTE, stock: STOCKS.denim };
 const FOREST = { name: 'Forest', palette: PALETTE, stock: STOCKS.forest };
 const MINT = { name: 'Mint', palette: PALETTE, stock: STOCKS.mint };
-const NAVY = { name: 'Navy', palette: PALETTE, stock: STOCKS.navy };
 const NAVY_CRIMSON = {
   name: 'Navy',
   palette: PALETTE,
@@ -37,7 +30,6 @@ const NAVY_CRIMSON = {
   bandStock: STOCKS.crimson,
 };
 const PLUM = { name: 'Plum', palette: PALETTE, stock: STOCKS.plum };
-const SAGE = { name: 'Sage', palette: PALETTE, stock: STOCKS.sage };
 
 export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
   {
@@ -45,7 +37,6 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     title: 'North Pole Post',
     altText: 'Postage stamps of a gingerbread house, a snowman, a stocking and a pudding',
     occasion: CARDS.christmas,
-    isFeatured: true,
     tags: ['gingerbread', 'stamps'],
     subjects: {
       primarySubject: gingerbreadCottage,
@@ -86,7 +77,7 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     layout: 'bottomBorder',
     technique: 'linocut',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [CREAM, SAGE],
+    colorways: [CREAM],
     wording: { greeting: 'Joy to You', footer: 'this Christmas and all year' },
   },
   {
@@ -99,7 +90,7 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     layout: 'patternBands',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.brush,
-    colorways: [MINT, NAVY_CRIMSON, BLUSH_FOREST],
+    colorways: [NAVY_CRIMSON, MINT],
     wording: { footer: 'Wishing you the sweetest season' },
   },
   {
@@ -107,11 +98,12 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     title: 'O Christmas Tree',
     altText: 'A painted Christmas tree in an oval crest of fir and poinsettias',
     occasion: CARDS.christmas,
+    isFeatured: true,
     tags: ['tree'],
     layout: 'ovalCrest',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.copperplate,
-    colorways: [PLUM, BLUSH, NAVY],
+    colorways: [PLUM, BLUSH],
     wording: { greeting: 'Peace and Joy', footer: 'Merry Christmas from our home to yours' },
   },
 ]);

@@ -137,7 +137,7 @@ export const DESIGNS = createLayeredDesigns(WINTER_THEME, [
     layout: 'shopfront',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [MINT_FOREST, BLUSH],
+    colorways: [MINT_FOREST],
     wording: { overline: 'Sugarplums at five' },
     sample: { title: 'A Nutcracker Tea' },
   },

@@ -5,7 +5,7 @@ import {
   type Subject,
 } from '@/artwork/engine/techniques/subject';
 import { GINGHAM_CLOTH, LEMON_WHEEL } from './barbecueTrim';
-import { repeatWithStep } from './stepCopies';
+import { repeatWithStep } from './repeats';
 
 export const picnicHamper: Subject = {
   id: 'picnicHamper',

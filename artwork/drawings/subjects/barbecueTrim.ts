@@ -1,5 +1,5 @@
 import { repeatAround, type Part, type Subject } from '@/artwork/engine/techniques/subject';
-import { repeatWithStep } from './stepCopies';
+import { repeatWithStep } from './repeats';
 
 export const LEMON_WHEEL: Part[] = [
   { name: 'rind', kind: 'dot', role: 'accent', tone: -0.12, shape: { radius: 100 } },

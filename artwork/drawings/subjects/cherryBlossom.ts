@@ -7,7 +7,7 @@ import {
   type PartKind,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
+import { repeatInArc } from './repeats';
 
 const NOTCHED_PETAL = 'M0 0 C-40 -22 -54 -72 -14 -100 L0 -87 L14 -100 C54 -72 40 -22 0 0 Z';
 

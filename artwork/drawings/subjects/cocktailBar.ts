@@ -4,10 +4,9 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
 import { ORANGE_WHEEL } from './cocktailGarnishes';
 import { COUPE_GLASS } from './cocktailGlasses';
-import { repeatWithStep } from './stepCopies';
+import { repeatInArc, repeatWithStep } from './repeats';
 
 const CHAMPAGNE_COUPE: Part[] = [
   ...COUPE_GLASS,

@@ -5,7 +5,6 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
 import {
   cherryLeafSprig,
   PALE_SAKURA,
@@ -14,6 +13,7 @@ import {
   sakuraBudTwig,
   sakuraCluster,
 } from './cherryBlossom';
+import { repeatInArc } from './repeats';
 
 export const blossomFan: Subject = {
   id: 'blossomFan',

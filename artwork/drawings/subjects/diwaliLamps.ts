@@ -7,7 +7,7 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
+import { repeatInArc } from './repeats';
 
 export const diya: Subject = {
   id: 'diya',
@@ -19,7 +19,13 @@ export const diya: Subject = {
       kind: 'detail',
       role: 'accent',
       shape: { blade: 'pointed', length: 15, width: 5 },
-      copies: repeatInArc({ count: 7, sweep: 170, radius: 50, center: [0, -46] }),
+      copies: repeatInArc({
+        count: 7,
+        startAngle: -85,
+        endAngle: 85,
+        radius: 50,
+        center: [0, -46],
+      }),
     },
     {
       name: 'bowl',
@@ -74,7 +80,7 @@ export const diya: Subject = {
       kind: 'detail',
       role: 'accent',
       shape: { blade: 'pointed', length: 32, width: 13 },
-      copies: repeatInArc({ count: 5, sweep: 140, center: [0, 58] }),
+      copies: repeatInArc({ count: 5, startAngle: -70, endAngle: 70, center: [0, 58] }),
     },
     {
       name: 'jewel setting',

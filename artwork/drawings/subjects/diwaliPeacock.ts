@@ -4,7 +4,7 @@ import {
   repeatAt,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
+import { repeatInArc } from './repeats';
 
 export const festivalPeacock: Subject = {
   id: 'festivalPeacock',
@@ -27,14 +27,26 @@ export const festivalPeacock: Subject = {
       role: 'foliage',
       tone: 0.12,
       shape: { blade: 'round', length: 62, width: 34 },
-      copies: repeatInArc({ count: 13, sweep: 216, radius: 58, center: [0, 24] }),
+      copies: repeatInArc({
+        count: 13,
+        startAngle: -108,
+        endAngle: 108,
+        radius: 58,
+        center: [0, 24],
+      }),
     },
     {
       name: 'outer eyespot',
       kind: 'detail',
       role: 'accent',
       shape: { blade: 'round', length: 28, width: 21 },
-      copies: repeatInArc({ count: 13, sweep: 216, radius: 85, center: [0, 24] }),
+      copies: repeatInArc({
+        count: 13,
+        startAngle: -108,
+        endAngle: 108,
+        radius: 85,
+        center: [0, 24],
+      }),
     },
     {
       name: 'outer eyespot ring',
@@ -42,35 +54,65 @@ export const festivalPeacock: Subject = {
       role: 'contrast',
       tone: -0.1,
       shape: { radius: 7 },
-      copies: repeatInArc({ count: 13, sweep: 216, radius: 101, center: [0, 24] }),
+      copies: repeatInArc({
+        count: 13,
+        startAngle: -108,
+        endAngle: 108,
+        radius: 101,
+        center: [0, 24],
+      }),
     },
     {
       name: 'outer eyespot pupil',
       kind: 'detail',
       role: 'ink',
       shape: { radius: 3.6 },
-      copies: repeatInArc({ count: 13, sweep: 216, radius: 100, center: [0, 24] }),
+      copies: repeatInArc({
+        count: 13,
+        startAngle: -108,
+        endAngle: 108,
+        radius: 100,
+        center: [0, 24],
+      }),
     },
     {
       name: 'inner plume',
       kind: 'body',
       role: 'paleFoliage',
       shape: { blade: 'round', length: 56, width: 24 },
-      copies: repeatInArc({ count: 10, sweep: 206, radius: 26, center: [0, 24] }),
+      copies: repeatInArc({
+        count: 10,
+        startAngle: -103,
+        endAngle: 103,
+        radius: 26,
+        center: [0, 24],
+      }),
     },
     {
       name: 'inner eyespot',
       kind: 'detail',
       role: 'secondary',
       shape: { blade: 'round', length: 20, width: 14 },
-      copies: repeatInArc({ count: 10, sweep: 206, radius: 57, center: [0, 24] }),
+      copies: repeatInArc({
+        count: 10,
+        startAngle: -103,
+        endAngle: 103,
+        radius: 57,
+        center: [0, 24],
+      }),
     },
     {
       name: 'inner eyespot pupil',
       kind: 'detail',
       role: 'accent',
       shape: { radius: 3.2 },
-      copies: repeatInArc({ count: 10, sweep: 206, radius: 69, center: [0, 24] }),
+      copies: repeatInArc({
+        count: 10,
+        startAngle: -103,
+        endAngle: 103,
+        radius: 69,
+        center: [0, 24],
+      }),
     },
     {
       name: 'covert',
@@ -106,7 +148,7 @@ export const festivalPeacock: Subject = {
       kind: 'detail',
       role: 'ink',
       shape: { stroke: 'M0 0 L0 -13', width: 1.2 },
-      copies: repeatInArc({ count: 3, sweep: 56, center: [1, -27] }),
+      copies: repeatInArc({ count: 3, startAngle: -28, endAngle: 28, center: [1, -27] }),
     },
     {
       name: 'crest tip',
@@ -114,7 +156,13 @@ export const festivalPeacock: Subject = {
       role: 'contrast',
       tone: -0.3,
       shape: { radius: 3 },
-      copies: repeatInArc({ count: 3, sweep: 56, radius: 15, center: [1, -27] }),
+      copies: repeatInArc({
+        count: 3,
+        startAngle: -28,
+        endAngle: 28,
+        radius: 15,
+        center: [1, -27],
+      }),
     },
     {
       name: 'body',

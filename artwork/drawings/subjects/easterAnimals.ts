@@ -5,9 +5,9 @@ import {
   repeatAt,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
 import { daisyEgg } from './easterEggs';
 import { springFloret } from './easterFlowers';
+import { repeatInArc } from './repeats';
 
 export const easterBunny: Subject = {
   id: 'easterBunny',
@@ -125,7 +125,7 @@ export const easterChick: Subject = {
       kind: 'body',
       role: 'accent',
       shape: { blade: 'pointed', length: 28, width: 12 },
-      copies: repeatInArc({ count: 3, sweep: 70, center: [0, -68] }),
+      copies: repeatInArc({ count: 3, startAngle: -35, endAngle: 35, center: [0, -68] }),
     },
     {
       name: 'wing',
@@ -187,7 +187,7 @@ export const hatchingChick: Subject = {
       kind: 'body',
       role: 'accent',
       shape: { blade: 'pointed', length: 24, width: 11 },
-      copies: repeatInArc({ count: 3, sweep: 70, center: [0, -72] }),
+      copies: repeatInArc({ count: 3, startAngle: -35, endAngle: 35, center: [0, -72] }),
     },
     {
       name: 'wing',

@@ -5,7 +5,7 @@ import {
   repeatAt,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
+import { repeatInArc } from './repeats';
 
 const EGG_OUTLINE =
   'M0 -92 C40 -92 70 -26 70 20 C70 66 38 92 0 92 C-38 92 -70 66 -70 20 C-70 -26 -40 -92 0 -92 Z';
@@ -185,7 +185,7 @@ export const tulipEgg: Subject = {
       kind: 'detail',
       role: 'foliage',
       shape: { blade: 'pointed', length: 46, width: 17 },
-      copies: repeatInArc({ count: 2, sweep: 90, center: [0, 68] }),
+      copies: repeatInArc({ count: 2, startAngle: -45, endAngle: 45, center: [0, 68] }),
     },
     {
       name: 'painted tulip',

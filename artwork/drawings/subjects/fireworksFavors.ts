@@ -1,10 +1,5 @@
-import {
-  MIRRORED,
-  repeatAround,
-  repeatAt,
-  type Subject,
-} from '@/artwork/engine/techniques/subject';
-import { repeatWithStep } from './stepCopies';
+import { MIRRORED, repeatAt, type Subject } from '@/artwork/engine/techniques/subject';
+import { repeatWithStep } from './repeats';
 
 export const fringedHorn: Subject = {
   id: 'fringedHorn',
@@ -129,58 +124,6 @@ export const stripedSkyrocket: Subject = {
       role: 'accent',
       shape: { starPointCount: 5, outerRadius: 13, innerRadius: 6 },
       copies: repeatAt([0, -66]),
-    },
-  ],
-};
-
-export const litSparkler: Subject = {
-  id: 'litSparkler',
-  pixelSize: 420,
-  maxTilt: 40,
-  parts: [
-    {
-      name: 'wire',
-      kind: 'detail',
-      role: 'wood',
-      tone: 0.3,
-      shape: { stroke: 'M0 110 L0 -40', width: 3.5 },
-    },
-    {
-      name: 'coating',
-      kind: 'detail',
-      role: 'secondary',
-      shape: { stroke: 'M0 50 L0 -36', width: 8 },
-    },
-    {
-      name: 'long spark',
-      kind: 'detail',
-      role: 'accent',
-      shape: { blade: 'pointed', length: 48, width: 5 },
-      copies: repeatAround({ count: 12, radius: 8, phase: 15, center: [0, -44] }),
-    },
-    {
-      name: 'short spark',
-      kind: 'detail',
-      role: 'primary',
-      tone: 0.3,
-      shape: { blade: 'pointed', length: 28, width: 4 },
-      copies: repeatAround({ count: 12, radius: 12, center: [0, -44] }),
-    },
-    {
-      name: 'spark tip',
-      kind: 'detail',
-      role: 'accent',
-      tone: 0.2,
-      shape: { starPointCount: 4, outerRadius: 8, innerRadius: 2.4 },
-      copies: repeatAround({ count: 12, radius: 56, center: [0, -44] }),
-    },
-    {
-      name: 'core',
-      kind: 'detail',
-      role: 'accent',
-      tone: 0.5,
-      shape: { starPointCount: 8, outerRadius: 18, innerRadius: 8 },
-      copies: repeatAt([0, -44]),
     },
   ],
 };

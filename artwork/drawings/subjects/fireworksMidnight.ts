@@ -5,8 +5,8 @@ import {
   repeatAt,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
 import { PEONY_BURST, STAR_BURST, WILLOW_BURST } from './fireworks';
+import { repeatInArc } from './repeats';
 
 export const midnightClock: Subject = {
   id: 'midnightClock',

@@ -5,7 +5,7 @@ import {
   type Subject,
 } from '@/artwork/engine/techniques/subject';
 import { pixelHeart } from './gamingPixels';
-import { repeatWithStep } from './stepCopies';
+import { repeatWithStep } from './repeats';
 
 export const arcadeCabinet: Subject = {
   id: 'arcadeCabinet',

@@ -1,5 +1,5 @@
 import { MIRRORED, repeatAt, type Subject } from '@/artwork/engine/techniques/subject';
-import { repeatWithStep } from './stepCopies';
+import { repeatWithStep } from './repeats';
 
 export const gameController: Subject = {
   id: 'gameController',

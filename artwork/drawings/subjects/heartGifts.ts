@@ -1,6 +1,6 @@
 import { MIRRORED, repeatAt, type Subject } from '@/artwork/engine/techniques/subject';
 import { HEART_OUTLINE } from './heartOutline';
-import { repeatWithStep } from './stepCopies';
+import { repeatWithStep } from './repeats';
 
 export const loveLetter: Subject = {
   id: 'loveLetter',

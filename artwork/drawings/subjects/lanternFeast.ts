@@ -6,7 +6,7 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
+import { repeatInArc } from './repeats';
 
 const MANDARIN: Part[] = [
   { name: 'fruit', kind: 'body', role: 'blush', shape: { radius: 50, radiusY: 44 } },
@@ -71,7 +71,7 @@ const DUMPLING: Part[] = [
     role: 'wood',
     tone: 0.45,
     shape: { stroke: 'M0 0 Q-2 -7 0 -14', width: 2 },
-    copies: repeatInArc({ count: 5, sweep: 84, radius: 28, center: [0, 18] }),
+    copies: repeatInArc({ count: 5, startAngle: -42, endAngle: 42, radius: 28, center: [0, 18] }),
   },
 ];
 

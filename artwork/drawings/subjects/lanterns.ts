@@ -6,8 +6,8 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
 import { plumFlower } from './lanternBlossoms';
+import { repeatInArc } from './repeats';
 
 export const luckyCoin: Subject = {
   id: 'luckyCoin',
@@ -123,14 +123,14 @@ export const foldingFan: Subject = {
       kind: 'detail',
       role: 'wood',
       shape: { stroke: 'M0 10 L0 -50', width: 3.4 },
-      copies: repeatInArc({ count: 8, sweep: 136, center: [0, 44] }),
+      copies: repeatInArc({ count: 8, startAngle: -68, endAngle: 68, center: [0, 44] }),
     },
     {
       name: 'pleat',
       kind: 'body',
       role: 'primary',
       shape: { outline: 'M-6 -40 L-16 -104 Q0 -112 16 -104 L6 -40 Z' },
-      copies: repeatInArc({ count: 9, sweep: 136, center: [0, 44] }),
+      copies: repeatInArc({ count: 9, startAngle: -68, endAngle: 68, center: [0, 44] }),
     },
     {
       name: 'pleat shadow',
@@ -138,21 +138,21 @@ export const foldingFan: Subject = {
       role: 'primary',
       tone: -0.2,
       shape: { outline: 'M0 -40 L0 -107 L16 -104 L6 -40 Z' },
-      copies: repeatInArc({ count: 9, sweep: 136, center: [0, 44] }),
+      copies: repeatInArc({ count: 9, startAngle: -68, endAngle: 68, center: [0, 44] }),
     },
     {
       name: 'outer trim',
       kind: 'detail',
       role: 'accent',
       shape: { stroke: 'M-15 -103 Q0 -111 15 -103', width: 5 },
-      copies: repeatInArc({ count: 9, sweep: 136, center: [0, 44] }),
+      copies: repeatInArc({ count: 9, startAngle: -68, endAngle: 68, center: [0, 44] }),
     },
     {
       name: 'inner trim',
       kind: 'detail',
       role: 'accent',
       shape: { stroke: 'M-6 -41 L6 -41', width: 4 },
-      copies: repeatInArc({ count: 9, sweep: 136, center: [0, 44] }),
+      copies: repeatInArc({ count: 9, startAngle: -68, endAngle: 68, center: [0, 44] }),
     },
     ...includeParts(
       plumFlower.parts,

@@ -1,5 +1,4 @@
 import { includeParts, type Subject } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
 import {
   callaLilyTrio,
   fernFrondSprig,
@@ -9,6 +8,7 @@ import {
   stephanotis,
 } from './lilies';
 import { satinBow } from './peonyBouquet';
+import { repeatInArc } from './repeats';
 
 export const lilySheaf: Subject = {
   id: 'lilySheaf',

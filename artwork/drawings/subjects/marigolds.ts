@@ -1,3 +1,4 @@
+import type { PaletteRole } from '@/artwork/engine/techniques/palette';
 import {
   repeatAlong,
   repeatAround,
@@ -5,8 +6,7 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
-import type { PaletteRole } from '@/artwork/engine/techniques/palette';
+import { repeatInArc } from './repeats';
 
 const createMarigoldPetals = (outerRole: PaletteRole, innerRole: PaletteRole): Part[] =>
   [100, 80, 60, 40, 22].map((length, index) => ({
@@ -93,14 +93,14 @@ export const pinkLotus: Subject = {
       role: 'secondary',
       tone: -0.05,
       shape: { blade: 'pointed', length: 100, width: 44 },
-      copies: repeatInArc({ count: 2, sweep: 144, center: [0, 44] }),
+      copies: repeatInArc({ count: 2, startAngle: -72, endAngle: 72, center: [0, 44] }),
     },
     {
       name: 'back petal',
       kind: 'petal',
       role: 'secondary',
       shape: { blade: 'pointed', length: 112, width: 46 },
-      copies: repeatInArc({ count: 2, sweep: 40, center: [0, 44] }),
+      copies: repeatInArc({ count: 2, startAngle: -20, endAngle: 20, center: [0, 44] }),
     },
     {
       name: 'side petal',
@@ -108,7 +108,7 @@ export const pinkLotus: Subject = {
       role: 'secondary',
       tone: 0.3,
       shape: { blade: 'pointed', length: 104, width: 48 },
-      copies: repeatInArc({ count: 2, sweep: 90, center: [0, 44] }),
+      copies: repeatInArc({ count: 2, startAngle: -45, endAngle: 45, center: [0, 44] }),
     },
     {
       name: 'front petal',

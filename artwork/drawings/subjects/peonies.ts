@@ -6,7 +6,7 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
+import { repeatInArc } from './repeats';
 
 const FRILLED_PETAL =
   'M0 0 C-26 -10 -50 -42 -46 -70 Q-46 -84 -33 -85 Q-30 -98 -16 -95 Q-8 -104 2 -96 Q14 -104 22 -93 Q36 -96 38 -83 Q50 -78 47 -64 C46 -38 24 -10 0 0 Z';

@@ -1,7 +1,7 @@
 import { includeParts, MIRRORED, type Subject } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
 import { cuppedPeony, openPeony, ranunculus, waxflower } from './peonies';
 import { PEONY_LEAF, peonyBudSprig, silverLeafSprig } from './peonySprigs';
+import { repeatInArc } from './repeats';
 
 export const satinBow: Subject = {
   id: 'satinBow',

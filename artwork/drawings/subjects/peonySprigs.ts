@@ -4,7 +4,7 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
+import { repeatInArc } from './repeats';
 
 export const PEONY_LEAF: Part[] = [
   {

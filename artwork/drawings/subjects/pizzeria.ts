@@ -1,5 +1,5 @@
 import { repeatAt, type Subject } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
+import { repeatInArc } from './repeats';
 
 export const brickOven: Subject = {
   id: 'brickOven',

@@ -5,8 +5,8 @@ import {
   type Subject,
 } from '@/artwork/engine/techniques/subject';
 import { HEART_OUTLINE } from './heartOutline';
+import { repeatWithStep } from './repeats';
 import { sleepyCrescent, TASSEL_PILLOW } from './sleepoverBedding';
-import { repeatWithStep } from './stepCopies';
 
 export const blanketFort: Subject = {
   id: 'blanketFort',

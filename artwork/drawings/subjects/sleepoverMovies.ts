@@ -5,7 +5,7 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatWithStep } from './stepCopies';
+import { repeatWithStep } from './repeats';
 
 const POPCORN_KERNEL: Part[] = [
   {

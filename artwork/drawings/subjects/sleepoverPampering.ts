@@ -6,7 +6,7 @@ import {
   type Subject,
 } from '@/artwork/engine/techniques/subject';
 import { HEART_OUTLINE } from './heartOutline';
-import { repeatWithStep } from './stepCopies';
+import { repeatWithStep } from './repeats';
 
 const POLISH_GLASS: Part[] = [
   {

@@ -1,5 +1,5 @@
 import { MIRRORED, repeatAt, type Subject } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
+import { repeatInArc } from './repeats';
 
 export const harvestTurkey: Subject = {
   id: 'harvestTurkey',
@@ -11,14 +11,26 @@ export const harvestTurkey: Subject = {
       kind: 'body',
       role: 'secondary',
       shape: { blade: 'round', length: 104, width: 38 },
-      copies: repeatInArc({ count: 11, sweep: 204, radius: 8, center: [0, 22] }),
+      copies: repeatInArc({
+        count: 11,
+        startAngle: -102,
+        endAngle: 102,
+        radius: 8,
+        center: [0, 22],
+      }),
     },
     {
       name: 'feather tip',
       kind: 'detail',
       role: 'cream',
       shape: { stroke: 'M-10 0 Q0 -9 10 0', width: 3 },
-      copies: repeatInArc({ count: 11, sweep: 204, radius: 96, center: [0, 22] }),
+      copies: repeatInArc({
+        count: 11,
+        startAngle: -102,
+        endAngle: 102,
+        radius: 96,
+        center: [0, 22],
+      }),
     },
     {
       name: 'middle feather',
@@ -26,21 +38,27 @@ export const harvestTurkey: Subject = {
       role: 'primary',
       tone: 0.1,
       shape: { blade: 'round', length: 82, width: 29 },
-      copies: repeatInArc({ count: 10, sweep: 184, radius: 6, center: [0, 22] }),
+      copies: repeatInArc({ count: 10, startAngle: -92, endAngle: 92, radius: 6, center: [0, 22] }),
     },
     {
       name: 'feather shaft',
       kind: 'detail',
       role: 'contrast',
       shape: { blade: 'pointed', length: 20, width: 7 },
-      copies: repeatInArc({ count: 10, sweep: 184, radius: 62, center: [0, 22] }),
+      copies: repeatInArc({
+        count: 10,
+        startAngle: -92,
+        endAngle: 92,
+        radius: 62,
+        center: [0, 22],
+      }),
     },
     {
       name: 'inner feather',
       kind: 'body',
       role: 'accent',
       shape: { blade: 'round', length: 62, width: 23 },
-      copies: repeatInArc({ count: 9, sweep: 184, radius: 4, center: [0, 22] }),
+      copies: repeatInArc({ count: 9, startAngle: -92, endAngle: 92, radius: 4, center: [0, 22] }),
     },
     {
       name: 'leg',

@@ -5,7 +5,7 @@ import {
   type Part,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
+import { repeatInArc } from './repeats';
 
 const DOVE_WING: Part[] = [
   {

@@ -1,5 +1,5 @@
 import { includeParts, repeatAlong, type Subject } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './arcCopies';
+import { repeatInArc } from './repeats';
 import { buttercup, chamomile, cornflower, cosmosFlower, fieldPoppy } from './wildflowers';
 import { chamomileSprig, larkspurSprig, meadowGrass } from './wildflowerSprigs';
 

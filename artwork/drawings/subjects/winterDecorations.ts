@@ -4,7 +4,7 @@ import {
   repeatAt,
   type Subject,
 } from '@/artwork/engine/techniques/subject';
-import { repeatInArc } from './repeatInArc';
+import { repeatInArc } from './repeats';
 import { holly } from './winter';
 
 export const knitStocking: Subject = {
@@ -114,7 +114,7 @@ export const dropOrnament: Subject = {
       kind: 'detail',
       role: 'accent',
       shape: { blade: 'pointed', length: 26, width: 8 },
-      copies: repeatInArc({ count: 3, sweep: 90, center: [0, -26] }),
+      copies: repeatInArc({ count: 3, startAngle: -45, endAngle: 45, center: [0, -26] }),
     },
     {
       name: 'lower ray',

@@ -38,9 +38,3 @@ export const BARBECUE_LINOCUT_SUBJECTS: Partial<ThemeSubjects> = {
   fillers: [cookoutStar],
   groundSubjects: [stackedBurger, mustardHotDog],
 };
-
-export const BARBECUE_PICNIC_SUBJECTS: Partial<ThemeSubjects> = {
-  primarySubject: picnicHamper,
-  focalSubjects: [picnicHamper, lemonadePitcher, butteredCorn],
-  fillers: [lemonWheel],
-};

@@ -83,12 +83,6 @@ export const BERRIES_COLORWAYS = {
   navy: { name: 'Navy', palette: PALETTES.strawberry, stock: STOCKS.navy },
   sage: { name: 'Sage', palette: PALETTES.strawberry, stock: STOCKS.sage },
   sky: { name: 'Sky', palette: PALETTES.strawberry, stock: STOCKS.sky },
-  skyAndCobalt: {
-    name: 'Sky',
-    palette: PALETTES.strawberry,
-    stock: STOCKS.sky,
-    bandStock: STOCKS.cobalt,
-  },
   skyAndNavy: {
     name: 'Sky',
     palette: PALETTES.strawberry,

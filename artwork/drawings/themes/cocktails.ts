@@ -35,7 +35,7 @@ export const COCKTAILS_THEME: Theme = {
 
 export const COCKTAILS_COLORWAYS = createFestivityColorways(FESTIVITY_PALETTES.aperitivo);
 
-export const COCKTAILS_WATERCOLOUR_SUBJECTS: Partial<ThemeSubjects> = {
+export const COCKTAILS_STEMWARE_SUBJECTS: Partial<ThemeSubjects> = {
   focalSubjects: [pinkCoupe, orangeSpritz, oliveMartini],
   groundSubjects: [pinkCoupe, orangeSpritz, oliveMartini],
 };

@@ -77,5 +77,4 @@ export const MEADOW_COLORWAYS = {
   },
   slate: { name: 'Slate', palette: PALETTES.dahlia, stock: STOCKS.slate },
   teal: { name: 'Teal', palette: PALETTES.dahlia, stock: STOCKS.teal },
-  terracotta: { name: 'Terracotta', palette: PALETTES.dahlia, stock: STOCKS.terracotta },
 } satisfies Record<string, Colorway>;

@@ -52,19 +52,6 @@ export const NURSERY_EMBROIDERY_SUBJECTS: Partial<ThemeSubjects> = {
 export const NURSERY_COLORWAYS = {
   blush: { name: 'Blush', palette: PALETTES.dawn, stock: STOCKS.blush },
   butter: { name: 'Butter', palette: PALETTES.dawn, stock: STOCKS.butter },
-  butterAndTeal: {
-    name: 'Butter',
-    palette: PALETTES.dawn,
-    stock: STOCKS.butter,
-    bandStock: STOCKS.teal,
-  },
-  cottonAsRose: { name: 'Rose', palette: PALETTES.dawn, stock: STOCKS.cotton },
-  creamAndTeal: {
-    name: 'Cream',
-    palette: PALETTES.dawn,
-    stock: STOCKS.cream,
-    bandStock: STOCKS.teal,
-  },
   creamAndTerracotta: {
     name: 'Cream',
     palette: PALETTES.dawn,
@@ -73,7 +60,6 @@ export const NURSERY_COLORWAYS = {
   },
   denim: { name: 'Denim', palette: PALETTES.dawn, stock: STOCKS.denim },
   duskButter: { name: 'Butter', palette: PALETTES.dusk, stock: STOCKS.butter },
-  duskCottonAsBlue: { name: 'Blue', palette: PALETTES.dusk, stock: STOCKS.cotton },
   duskCream: { name: 'Cream', palette: PALETTES.dusk, stock: STOCKS.cream },
   duskNavy: { name: 'Navy', palette: PALETTES.dusk, stock: STOCKS.navy },
   duskSky: { name: 'Sky', palette: PALETTES.dusk, stock: STOCKS.sky },
@@ -83,19 +69,7 @@ export const NURSERY_COLORWAYS = {
     stock: STOCKS.sky,
     bandStock: STOCKS.cobalt,
   },
-  duskSkyAndSlate: {
-    name: 'Sky',
-    palette: PALETTES.dusk,
-    stock: STOCKS.sky,
-    bandStock: STOCKS.slate,
-  },
   linen: { name: 'Linen', palette: PALETTES.dawn, stock: STOCKS.linen },
-  linenAndSlate: {
-    name: 'Linen',
-    palette: PALETTES.dawn,
-    stock: STOCKS.linen,
-    bandStock: STOCKS.slate,
-  },
   mint: { name: 'Mint', palette: PALETTES.dawn, stock: STOCKS.mint },
   mintAndTeal: { name: 'Mint', palette: PALETTES.dawn, stock: STOCKS.mint, bandStock: STOCKS.teal },
   peachAndTeal: {
@@ -104,11 +78,4 @@ export const NURSERY_COLORWAYS = {
     stock: STOCKS.peach,
     bandStock: STOCKS.teal,
   },
-  peachAndTerracotta: {
-    name: 'Peach',
-    palette: PALETTES.dawn,
-    stock: STOCKS.peach,
-    bandStock: STOCKS.terracotta,
-  },
-  sage: { name: 'Sage', palette: PALETTES.dawn, stock: STOCKS.sage },
 } satisfies Record<string, Colorway>;

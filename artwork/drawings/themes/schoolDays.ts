@@ -35,14 +35,7 @@ export const YOUNG_GRADUATE_SUBJECTS: Partial<ThemeSubjects> = {
   ],
 };
 
-/** A subset that limits the number of linocut bitmaps. */
-export const SCHOOL_PRINT_SUBJECTS: Partial<ThemeSubjects> = {
-  focalSubjects: [teachersApple, crossedPencils, classroomGlobe, bus],
-  fillers: [star],
-};
-
 export const SCHOOL_DAYS_COLORWAYS = {
-  blush: { name: 'Blush', palette: PALETTES.crayon, stock: STOCKS.blush },
   blushAndMagenta: {
     name: 'Blush',
     palette: PALETTES.crayon,
@@ -61,12 +54,6 @@ export const SCHOOL_DAYS_COLORWAYS = {
     palette: PALETTES.crayon,
     stock: STOCKS.butter,
     bandStock: STOCKS.cobalt,
-  },
-  butterAndGrass: {
-    name: 'Butter',
-    palette: PALETTES.crayon,
-    stock: STOCKS.butter,
-    bandStock: STOCKS.grass,
   },
   butterAndNavy: {
     name: 'Butter',
@@ -98,24 +85,12 @@ export const SCHOOL_DAYS_COLORWAYS = {
     stock: STOCKS.cotton,
     bandStock: STOCKS.cobalt,
   },
-  cottonAndGrass: {
-    name: 'Cotton',
-    palette: PALETTES.crayon,
-    stock: STOCKS.cotton,
-    bandStock: STOCKS.grass,
-  },
   cream: { name: 'Cream', palette: PALETTES.crayon, stock: STOCKS.cream },
   creamAndCobalt: {
     name: 'Cream',
     palette: PALETTES.crayon,
     stock: STOCKS.cream,
     bandStock: STOCKS.cobalt,
-  },
-  creamAndForest: {
-    name: 'Cream',
-    palette: PALETTES.crayon,
-    stock: STOCKS.cream,
-    bandStock: STOCKS.forest,
   },
   creamAndGrass: {
     name: 'Cream',
@@ -124,14 +99,7 @@ export const SCHOOL_DAYS_COLORWAYS = {
     bandStock: STOCKS.grass,
   },
   forest: { name: 'Forest', palette: PALETTES.crayon, stock: STOCKS.forest },
-  kraft: { name: 'Kraft', palette: PALETTES.crayon, stock: STOCKS.kraft },
   mint: { name: 'Mint', palette: PALETTES.crayon, stock: STOCKS.mint },
-  mintAndCrimson: {
-    name: 'Mint',
-    palette: PALETTES.crayon,
-    stock: STOCKS.mint,
-    bandStock: STOCKS.crimson,
-  },
   mintAndNavy: {
     name: 'Mint',
     palette: PALETTES.crayon,

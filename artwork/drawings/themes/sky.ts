@@ -32,18 +32,10 @@ export const SKY_COLORWAYS = {
   butter: { name: 'Butter', palette: PALETTES.dusk, stock: STOCKS.butter },
   cobalt: { name: 'Cobalt', palette: PALETTES.dusk, stock: STOCKS.cobalt },
   cotton: { name: 'Cotton', palette: PALETTES.dusk, stock: STOCKS.cotton },
-  cottonAsBlue: { name: 'Blue', palette: PALETTES.dusk, stock: STOCKS.cotton },
   dawnAubergine: { name: 'Aubergine', palette: PALETTES.dawn, stock: STOCKS.aubergine },
   dawnBlush: { name: 'Blush', palette: PALETTES.dawn, stock: STOCKS.blush },
   dawnButter: { name: 'Butter', palette: PALETTES.dawn, stock: STOCKS.butter },
-  dawnCottonAsRose: { name: 'Rose', palette: PALETTES.dawn, stock: STOCKS.cotton },
   dawnLilac: { name: 'Lilac', palette: PALETTES.dawn, stock: STOCKS.lilac },
-  dawnLilacAndAubergine: {
-    name: 'Lilac',
-    palette: PALETTES.dawn,
-    stock: STOCKS.lilac,
-    bandStock: STOCKS.aubergine,
-  },
   dawnMintAndTeal: {
     name: 'Mint',
     palette: PALETTES.dawn,
@@ -61,5 +53,4 @@ export const SKY_COLORWAYS = {
     stock: STOCKS.sky,
     bandStock: STOCKS.cobalt,
   },
-  skyAndSlate: { name: 'Sky', palette: PALETTES.dusk, stock: STOCKS.sky, bandStock: STOCKS.slate },
 } satisfies Record<string, Colorway>;

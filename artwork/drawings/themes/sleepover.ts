@@ -41,8 +41,3 @@ export const SLEEPOVER_PAMPER_SUBJECTS: Partial<ThemeSubjects> = {
   primarySubject: bunnySlippers,
   focalSubjects: [lashSleepMask, nailPolishPair, bunnySlippers, tasselPillow],
 };
-
-export const SLEEPOVER_EMBROIDERY_SUBJECTS: Partial<ThemeSubjects> = {
-  primarySubject: bunnySlippers,
-  focalSubjects: [bunnySlippers, lashSleepMask, tasselPillow],
-};

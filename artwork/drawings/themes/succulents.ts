@@ -73,12 +73,6 @@ export const SUCCULENTS_COLORWAYS = {
   cream: { name: 'Cream', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.cream },
   denim: { name: 'Denim', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.denim },
   forest: { name: 'Forest', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.forest },
-  kraftAndForest: {
-    name: 'Kraft',
-    palette: OUTDOOR_PALETTES.mesa,
-    stock: STOCKS.kraft,
-    bandStock: STOCKS.forest,
-  },
   lilac: { name: 'Lilac', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.lilac },
   linen: { name: 'Linen', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.linen },
   mint: { name: 'Mint', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.mint },
@@ -95,12 +89,6 @@ export const SUCCULENTS_COLORWAYS = {
     bandStock: STOCKS.teal,
   },
   peach: { name: 'Peach', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.peach },
-  peachAndPlum: {
-    name: 'Peach',
-    palette: OUTDOOR_PALETTES.mesa,
-    stock: STOCKS.peach,
-    bandStock: STOCKS.plum,
-  },
   plum: { name: 'Plum', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.plum },
   sage: { name: 'Sage', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.sage },
   sageAndForest: {
@@ -109,7 +97,6 @@ export const SUCCULENTS_COLORWAYS = {
     stock: STOCKS.sage,
     bandStock: STOCKS.forest,
   },
-  sky: { name: 'Sky', palette: OUTDOOR_PALETTES.mesa, stock: STOCKS.sky },
   skyAndForest: {
     name: 'Sky',
     palette: OUTDOOR_PALETTES.mesa,

@@ -48,12 +48,6 @@ export const TROPICAL_COLORWAYS = {
   aubergine: { name: 'Aubergine', palette: OUTDOOR_PALETTES.hibiscus, stock: STOCKS.aubergine },
   blush: { name: 'Blush', palette: OUTDOOR_PALETTES.hibiscus, stock: STOCKS.blush },
   butter: { name: 'Butter', palette: OUTDOOR_PALETTES.hibiscus, stock: STOCKS.butter },
-  butterAndNavy: {
-    name: 'Butter',
-    palette: OUTDOOR_PALETTES.hibiscus,
-    stock: STOCKS.butter,
-    bandStock: STOCKS.navy,
-  },
   cotton: { name: 'Cotton', palette: OUTDOOR_PALETTES.hibiscus, stock: STOCKS.cotton },
   cream: { name: 'Cream', palette: OUTDOOR_PALETTES.hibiscus, stock: STOCKS.cream },
   creamAndMagenta: {
@@ -72,7 +66,6 @@ export const TROPICAL_COLORWAYS = {
   },
   navy: { name: 'Navy', palette: OUTDOOR_PALETTES.hibiscus, stock: STOCKS.navy },
   peach: { name: 'Peach', palette: OUTDOOR_PALETTES.hibiscus, stock: STOCKS.peach },
-  sky: { name: 'Sky', palette: OUTDOOR_PALETTES.hibiscus, stock: STOCKS.sky },
   skyAndNavy: {
     name: 'Sky',
     palette: OUTDOOR_PALETTES.hibiscus,
