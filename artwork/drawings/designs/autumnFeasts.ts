@@ -140,7 +140,7 @@ export const DESIGNS = createLayeredDesigns(AUTUMN_THEME, [
     layout: 'twinVines',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.storybook,
-    colorways: [NAVY, CREAM],
+    colorways: [NAVY, CREAM, FOREST],
     wording: { overline: 'Pull up a chair' },
     sample: { title: 'Our Harvest Table' },
   },

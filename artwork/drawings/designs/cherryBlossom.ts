@@ -21,6 +21,11 @@ const BUTTER: Colorway = {
   stock: STOCKS.butter,
 };
 const CREAM: Colorway = { name: 'Cream', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.cream };
+const FOREST: Colorway = {
+  name: 'Forest',
+  palette: FLORAL_PALETTES.sakuraPink,
+  stock: STOCKS.forest,
+};
 const MINT: Colorway = { name: 'Mint', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.mint };
 const NAVY: Colorway = { name: 'Navy', palette: FLORAL_PALETTES.sakuraPink, stock: STOCKS.navy };
 const SAKURA_PINK_ON_PLUM: Colorway = {
@@ -64,7 +69,7 @@ export const DESIGNS = createLayeredDesigns(CHERRY_BLOSSOM_THEME, [
     layout: 'medallion',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.engraved,
-    colorways: [NAVY, CREAM],
+    colorways: [NAVY, CREAM, FOREST],
     wording: { overline: 'Celebrate the marriage of', replyPrompt: 'Kindly reply to' },
   },
   {

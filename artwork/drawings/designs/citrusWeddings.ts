@@ -92,7 +92,7 @@ export const DESIGNS = createLayeredDesigns(CITRUS_THEME, [
     layout: 'twinVines',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.titling,
-    colorways: [FOREST, CREAM],
+    colorways: [FOREST, CREAM, NAVY],
     wording: { overline: 'Join us as we wed', replyPrompt: 'Kindly reply to' },
   },
   {

@@ -15,7 +15,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { blush, cream, lilac, mint, navy, sky, violet } = DISCO_COLORWAYS;
+const { black, blush, cream, lilac, mint, navy, sky, violet } = DISCO_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
   {
@@ -27,7 +27,7 @@ export const DESIGNS = createLayeredDesigns(DISCO_THEME, [
     layout: 'pendants',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.retro,
-    colorways: [violet, blush],
+    colorways: [violet, blush, black],
     wording: { overline: 'Let’s dance' },
   },
   {

@@ -13,7 +13,7 @@ import {
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
 
-const { black, blush, forest, lilac, mint, navy, plum } = FIREWORKS_COLORWAYS;
+const { black, blush, forest, lilac, mint, navy, plum, violet } = FIREWORKS_COLORWAYS;
 
 export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
   {
@@ -25,7 +25,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'rays',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [navy, blush],
+    colorways: [navy, violet, blush],
     wording: { overline: 'Count down with us' },
   },
   {
@@ -130,7 +130,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'subjectBorder',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [forest, plum],
+    colorways: [forest, navy, plum],
     wording: { overline: 'For auld lang syne' },
   },
   {
@@ -143,7 +143,7 @@ export const DESIGNS = createLayeredDesigns(FIREWORKS_THEME, [
     layout: 'stage',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [navy, black],
+    colorways: [navy, violet, black],
     wording: { overline: 'See the year out with us' },
   },
   {

@@ -151,6 +151,7 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
     colorways: [
       { name: 'Forest', palette: PALETTES.dahlia, stock: STOCKS.forest },
       { name: 'Blush', palette: PALETTES.blush, stock: STOCKS.blush },
+      { name: 'Navy', palette: PALETTES.blush, stock: STOCKS.navy },
     ],
     sample: {
       title: 'Noor & Idris',

@@ -21,6 +21,12 @@ const AUBERGINE_GRASS = {
 };
 const BLUSH = { name: 'Blush', palette: PALETTE, stock: STOCKS.blush };
 const CHARCOAL = { name: 'Charcoal', palette: PALETTE, stock: STOCKS.charcoal };
+const CHARCOAL_TERRACOTTA = {
+  name: 'Charcoal',
+  palette: PALETTE,
+  stock: STOCKS.charcoal,
+  bandStock: STOCKS.terracotta,
+};
 const CREAM = { name: 'Cream', palette: PALETTE, stock: STOCKS.cream };
 const CREAM_AUBERGINE = {
   name: 'Aubergine',
@@ -211,7 +217,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     layout: 'clothesline',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.marker,
-    colorways: [AUBERGINE, TEAL_AUBERGINE],
+    colorways: [AUBERGINE, CHARCOAL_TERRACOTTA, TEAL_AUBERGINE],
     wording: { overline: 'Come hang out with us' },
     sample: { title: 'A Boo Bash' },
   },

@@ -38,6 +38,7 @@ const KRAFT_FOREST = {
   bandStock: STOCKS.forest,
 };
 const MINT = { name: 'Mint', palette: PALETTE, stock: STOCKS.mint };
+const NAVY = { name: 'Navy', palette: PALETTE, stock: STOCKS.navy };
 const NAVY_CRIMSON = {
   name: 'Navy',
   palette: PALETTE,
@@ -173,7 +174,7 @@ export const DESIGNS = createLayeredDesigns(LANTERNS_THEME, [
     layout: 'patternBands',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [FOREST, MINT],
+    colorways: [FOREST, MINT, NAVY],
     wording: { overline: 'To a year of plenty' },
     sample: { title: 'A New Year Feast', host: 'Ming' },
   },

@@ -64,7 +64,7 @@ export const DESIGNS = createLayeredDesigns(LILIES_THEME, [
     layout: 'wreath',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.copperplate,
-    colorways: [FOREST, SLATE],
+    colorways: [FOREST, SAGE, SLATE],
     wording: { overline: 'The wedding of', replyPrompt: 'Kindly reply to' },
   },
   {
@@ -104,7 +104,7 @@ export const DESIGNS = createLayeredDesigns(LILIES_THEME, [
     layout: 'mirrorFrame',
     technique: 'paperCut',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [SLATE, SKY],
+    colorways: [SLATE, SKY, BLUSH],
     wording: { overline: 'Two hearts, one home', replyPrompt: 'Kindly reply to' },
   },
   {

@@ -68,7 +68,7 @@ export const DESIGNS = createLayeredDesigns(PEONIES_THEME, [
     layout: 'sideCascade',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.classic,
-    colorways: [FOREST, PEONY_PINK_ON_BLUSH],
+    colorways: [FOREST, PEONY_PINK_ON_BLUSH, NAVY],
     wording: { overline: 'Join us as we say I do', replyPrompt: 'Kindly reply to' },
   },
   {

@@ -28,6 +28,12 @@ const AUBERGINE_AND_BUTTER: Colorway = {
   stock: STOCKS.aubergine,
   bandStock: STOCKS.butter,
 };
+const AUBERGINE_AND_SKY: Colorway = {
+  name: 'Aubergine',
+  palette: PALETTES.crayon,
+  stock: STOCKS.aubergine,
+  bandStock: STOCKS.sky,
+};
 const BUTTER: Colorway = { name: 'Butter', palette: PALETTES.crayon, stock: STOCKS.butter };
 const CARNIVAL_CREAM_AND_COBALT: Colorway = {
   name: 'Cream',
@@ -157,7 +163,7 @@ export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
     layout: 'stage',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [NAVY_AND_LILAC, TEAL_AND_BUTTER],
+    colorways: [NAVY_AND_LILAC, TEAL_AND_BUTTER, AUBERGINE_AND_SKY],
     wording: { overline: 'Suit up, crew' },
     sample: { location: 'Starfield Science Museum' },
   },
