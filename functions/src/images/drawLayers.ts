@@ -1,8 +1,13 @@
 import { join } from 'node:path';
-import sharp from 'sharp';
-import { findPhotoLayer, type BitmapLayer, type Layer, type ShapeLayer } from '@/domain/design';
+import {
+  CARD_SIZE,
+  findPhotoLayer,
+  type BitmapLayer,
+  type Layer,
+  type ShapeLayer,
+} from '@/domain/design';
 import { drawPhoto, drawSlotSurround, type PhotoImage } from './drawPhoto';
-import { createPngUri } from './rasterizeSvg';
+import { loadBitmapUri } from './layerBitmaps';
 
 interface LayerOptions {
   assetDirectory: string;
@@ -11,19 +16,32 @@ interface LayerOptions {
   photo?: PhotoImage;
 }
 
+function isFullSize({ box, rotation }: BitmapLayer): boolean {
+  return (
+    !rotation &&
+    box.x === 0 &&
+    box.y === 0 &&
+    box.width === CARD_SIZE.width &&
+    box.height === CARD_SIZE.height
+  );
+}
+
 /** Defines `file` as a unit square around the origin, with the pixels that its largest use needs. */
 async function defineBitmap(
   file: string,
   layers: BitmapLayer[],
   { assetDirectory, scale }: LayerOptions,
 ): Promise<string> {
-  const boxes = layers.filter((layer) => layer.file === file).map((layer) => layer.box);
-  const image = sharp(join(assetDirectory, 'layers', file)).resize({
-    width: Math.round(Math.max(1, ...boxes.map((box) => box.width * scale))),
-    height: Math.round(Math.max(1, ...boxes.map((box) => box.height * scale))),
-    fit: 'fill',
+  const uses = layers.filter((layer) => layer.file === file);
+  const uri = await loadBitmapUri({
+    path: join(assetDirectory, 'layers', file),
+    width: Math.round(Math.max(1, ...uses.map(({ box }) => box.width * scale))),
+    height: Math.round(Math.max(1, ...uses.map(({ box }) => box.height * scale))),
   });
-  return `<image id="${file}" x="-0.5" y="-0.5" width="1" height="1" preserveAspectRatio="none" href="${await createPngUri(image)}"/>`;
+  // Nearest-neighbour sampling is exact for a pixel-aligned bitmap, and twice as fast as bicubic.
+  const isPixelAligned = uses.every(isFullSize) && Number.isInteger(CARD_SIZE.height * scale);
+  const rendering = isPixelAligned ? 'optimizeSpeed' : 'optimizeQuality';
+  return `<image id="${file}" x="-0.5" y="-0.5" width="1" height="1" preserveAspectRatio="none" image-rendering="${rendering}" href="${uri}"/>`;
 }
 
 function drawBitmap(layer: BitmapLayer, index: number): string {

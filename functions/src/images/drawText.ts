@@ -10,6 +10,7 @@ interface Drawing {
 
 const EMOJI_SIZE_EM = 1;
 const EMOJI_ASCENT_EM = 0.85;
+const UNMARKED_TEXT = /^[\p{ASCII}‘’“”–—…·]*$/u;
 
 function drawEmoji(uri: string, trackingEm: number): Drawing {
   const x = (EMOJI_ADVANCE_EM - EMOJI_SIZE_EM) / 2;
@@ -23,7 +24,9 @@ function drawRun(run: Run, trackingEm: number): Drawing {
   if (run.type === 'emoji') return drawEmoji(run.uri, trackingEm);
 
   const { font, text, level } = run;
-  const features = { liga: trackingEm === 0 };
+  // A font's mark tables take up to 90 ms to parse, so they are skipped where they have no effect.
+  const canHaveMarks = !UNMARKED_TEXT.test(text);
+  const features = { liga: trackingEm === 0, mark: canHaveMarks, mkmk: canHaveMarks };
   const direction = level % 2 === 1 ? 'rtl' : 'ltr';
   const { glyphs, positions } = font.layout(text, features, null, null, direction);
   let markup = '';

@@ -18,12 +18,23 @@ const BITMAP: BitmapLayer = {
   box: { x: 0, y: 0, width: 1000, height: 1000 },
 };
 
+/** A full-size bitmap whose left half is white and whose right half is transparent. */
+const OVERLAY: BitmapLayer = {
+  type: 'bitmap',
+  file: 'motifs/overlay.webp',
+  box: { x: 0, y: 0, width: 1000, height: 1400 },
+};
+
 beforeAll(async () => {
   mkdirSync(join(assetDirectory, 'layers/motifs'), { recursive: true });
   await sharp({ create: { width: 50, height: 100, channels: 3, background: 'red' } })
     .extend({ right: 50, background: 'blue' })
     .webp({ lossless: true })
     .toFile(join(assetDirectory, 'layers', BITMAP.file));
+  await sharp({ create: { width: 50, height: 140, channels: 4, background: 'white' } })
+    .extend({ right: 50, background: 'transparent' })
+    .webp({ lossless: true })
+    .toFile(join(assetDirectory, 'layers', OVERLAY.file));
 });
 afterAll(() => rmSync(assetDirectory, { recursive: true }));
 
@@ -57,6 +68,10 @@ test('a layer is flipped first and then rotated clockwise', async () => {
 test('a clip path uses canvas coordinates', async () => {
   const layer = { ...BITMAP, isFlipped: true, clipPath: 'M0 0H500V1400H0Z' };
   expect(await sampleLayers([layer])).toEqual([BLUE, WHITE]);
+});
+
+test('a full-size layer keeps its transparency', async () => {
+  expect(await sampleLayers([BITMAP, OVERLAY])).toEqual([WHITE, BLUE]);
 });
 
 test('a later shape covers an earlier layer', async () => {
