@@ -1,11 +1,16 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DesignDocument } from '@/domain/design';
-import { DESIGN_CATEGORIES, DESIGN_SUBCATEGORIES } from '@/domain/designCategories';
-import { readDesigns } from '@/scripts/catalogue/readDesigns';
+import {
+  DESIGN_CATEGORIES,
+  DESIGN_COLLECTIONS,
+  DESIGN_SUBCATEGORIES,
+} from '@/domain/designCategories';
+import { readDesigns, readGroupDesigns } from '@/scripts/catalogue/readDesigns';
 import { listFiles } from './build/files';
 import { GENERATED_DIRECTORY } from './build/paths';
 import { listDuplicateProblems } from './checks/duplicateProblems';
+import type { Character } from './engine/characters/sprite';
 import { LAYOUTS } from './engine/layouts';
 
 const designs = readDesigns();
@@ -45,6 +50,44 @@ test.each([
   ],
 ])('the catalogue has enough %s: at least %i', (_, minimum, count) => {
   expect(count).toBeGreaterThanOrEqual(minimum);
+});
+
+test('the characters in the catalogue belong to at least 100 species', async () => {
+  const characterNames = new Set(designs.flatMap(({ characters }) => characters));
+  const modules = await Promise.all(
+    listFiles('artwork/drawings/worlds', 'characters.ts').map(
+      (file) => import(`./drawings/worlds/${file}`) as Promise<Record<string, Character>>,
+    ),
+  );
+  const speciesNames = modules
+    .flatMap((characters) => Object.values(characters))
+    .filter(({ name }) => characterNames.has(name))
+    .map(({ species }) => species.name);
+  expect(countDistinct(speciesNames)).toBeGreaterThanOrEqual(100);
+});
+
+test('there are at least 8 techniques, and each is a collection with designs', () => {
+  const techniques = DESIGN_COLLECTIONS.filter((collection) => collection !== 'characters');
+  const collections = new Set(designs.map(({ collection }) => collection));
+  expect(techniques.length).toBeGreaterThanOrEqual(8);
+  expect(techniques.filter((technique) => !collections.has(technique))).toEqual([]);
+});
+
+test('the catalogue has the ten bespoke compositions', () => {
+  expect(readGroupDesigns('bespoke').map(({ id }) => id)).toEqual(
+    expect.arrayContaining([
+      'around-the-sun',
+      'folk-garden',
+      'give-thanks',
+      'lets-roll',
+      'main-squeeze',
+      'midnight-toast',
+      'over-the-moon',
+      'pressed-peony',
+      'rose-wreath',
+      'winter-village',
+    ]),
+  );
 });
 
 test('no two designs share an id, a title, a lead character or their artwork', () => {

@@ -1,5 +1,5 @@
 import { readDesigns, readGroupDesigns } from '@/scripts/catalogue/readDesigns';
-import { isBitmapStale, listBitmaps } from './build/bitmaps';
+import { listStaleBitmaps } from './build/bitmaps';
 import { listGroupNames, loadGroup } from './build/designGroups';
 import { computeRevision } from './build/documents';
 import { listFiles } from './build/files';
@@ -14,14 +14,14 @@ describe.each(listGroupNames())('the built designs of %s', (groupName) => {
     expect(documents.map(({ revision }) => revision)).toEqual(sources.map(computeRevision));
   });
 
-  it('have a current rendering of every bitmap', async () => {
-    const staleBitmaps = listBitmaps(await loadGroup(groupName)).filter(isBitmapStale);
-    expect(staleBitmaps.map(({ file }) => file)).toEqual([]);
-  });
-
   it('meet the requirements for layers, slots, contrast and long text', async () => {
     expect((await Promise.all(documents.map(listDesignProblems))).flat()).toEqual([]);
   });
+});
+
+test('every bitmap has a current rendering', async () => {
+  const sources = (await Promise.all(listGroupNames().map(loadGroup))).flat();
+  expect(listStaleBitmaps(sources).map(({ file }) => file)).toEqual([]);
 });
 
 test('every bitmap is used by a design', () => {

@@ -5,7 +5,7 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import type { BitmapSource, DesignSource } from '@/artwork/engine/designSource';
 import { hashContents } from './hash';
-import { readRecordedHash, writeRecordedHash } from './manifest';
+import { readRecordedHashes, writeRecordedHash } from './manifest';
 import { LAYER_DIRECTORY } from './paths';
 
 /** Each worker loads its group again, which takes as long as several motifs. */
@@ -27,9 +27,15 @@ export function hashFingerprint(bitmap: BitmapSource): string {
   return hashContents([bitmap.getFingerprint()]);
 }
 
-export function isBitmapStale(bitmap: BitmapSource): boolean {
-  if (!existsSync(join(LAYER_DIRECTORY, bitmap.file))) return true;
-  return readRecordedHash(bitmap.file) !== hashFingerprint(bitmap);
+/** Returns the bitmaps of `sources` whose file is missing or has another recorded fingerprint. */
+export function listStaleBitmaps(sources: DesignSource[]): BitmapSource[] {
+  const bitmaps = listBitmaps(sources);
+  const recordedHashes = readRecordedHashes(bitmaps.map(({ file }) => file));
+  return bitmaps.filter(
+    (bitmap) =>
+      !existsSync(join(LAYER_DIRECTORY, bitmap.file)) ||
+      recordedHashes.get(bitmap.file) !== hashFingerprint(bitmap),
+  );
 }
 
 async function runWorker(groupName: string, files: string[]): Promise<void> {

@@ -3,14 +3,14 @@ import { listDesignProblems } from '@/artwork/checks/designProblems';
 import { listDuplicateProblems } from '@/artwork/checks/duplicateProblems';
 import type { DesignSource } from '@/artwork/engine/designSource';
 import { readDesigns } from '@/scripts/catalogue/readDesigns';
-import { isBitmapStale, listBitmaps, renderBitmaps } from './bitmaps';
+import { listStaleBitmaps, renderBitmaps } from './bitmaps';
 import { listGroupNames, loadGroup } from './designGroups';
 import { writeGroupDocuments } from './documents';
 import { pruneOutputs } from './prune';
 
 async function buildGroup(name: string): Promise<DesignSource[]> {
   const sources = await loadGroup(name);
-  const staleBitmaps = listBitmaps(sources).filter(isBitmapStale);
+  const staleBitmaps = listStaleBitmaps(sources);
   await renderBitmaps(name, staleBitmaps);
   const documents = await writeGroupDocuments(name, sources);
   const problems = (await Promise.all(documents.map(listDesignProblems))).flat();

@@ -14,8 +14,10 @@ function readManifest(path: string): Manifest {
   return existsSync(path) ? (JSON.parse(readFileSync(path, 'utf8')) as Manifest) : {};
 }
 
-export function readRecordedHash(file: string): string | undefined {
-  return readManifest(getManifestPath(file))[file];
+/** Returns the entries of every manifest that covers one of `files`. */
+export function readRecordedHashes(files: string[]): Map<string, string | undefined> {
+  const paths = [...new Set(files.map(getManifestPath))];
+  return new Map(paths.flatMap((path) => Object.entries(readManifest(path))));
 }
 
 /**

@@ -1,6 +1,7 @@
 // Printed shapes that lie behind the motifs.
 import {
   containsPoint,
+  getBounds,
   getDistance,
   insetBox,
   mapRange,
@@ -77,7 +78,10 @@ export function scatterDots(
   { random }: LayoutContext,
   { area, obstacles, textBox, mask = () => true }: DotOptions,
 ): FillElement[] {
-  const coveredPoints = obstacles.flatMap(getCoveredPoints);
+  const footprints = obstacles.map(getCoveredPoints).map((points) => ({
+    points,
+    bounds: insetBox(getBounds(points), -DOTS.motifClearance),
+  }));
   const centers: Point[] = [];
   for (let attempt = 0; attempt < DOTS.attemptCount && centers.length < DOTS.maxCount; attempt++) {
     const center: Point = [
@@ -92,7 +96,10 @@ export function scatterDots(
       !mask(center) ||
       (textBox !== undefined && containsPoint(insetBox(textBox, -24), center)) ||
       centers.some((other) => getDistance(other, center) < DOTS.spacing) ||
-      coveredPoints.some((point) => containsPoint(clearance, point));
+      footprints.some(
+        ({ points, bounds }) =>
+          containsPoint(bounds, center) && points.some((point) => containsPoint(clearance, point)),
+      );
     if (!isBlocked) centers.push(center);
   }
   return createFills(

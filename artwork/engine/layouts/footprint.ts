@@ -9,10 +9,13 @@ import type { Subject } from '@/artwork/engine/techniques/subject';
 /** The size and opaque sample points of a motif, centred on the origin, with a longest side of 1. */
 interface Footprint extends Size {
   points: Polyline;
+  /** Every `SPARSE_STRIDE`th of `points`. */
+  sparsePoints: Polyline;
 }
 
 const RESOLUTION = 28;
 const MIN_ALPHA = 12;
+const SPARSE_STRIDE = 17;
 
 function measureFootprint(subject: Subject): Footprint {
   const { regions, width, height } = createFigureGeometry(subject);
@@ -27,7 +30,8 @@ function measureFootprint(subject: Subject): Footprint {
     normalizeCell(Math.floor(index / RESOLUTION)),
   ]).filter((_, index) => (pixels[index * 4 + 3] ?? 0) >= MIN_ALPHA);
   const longestSide = Math.max(width, height);
-  return { width: width / longestSide, height: height / longestSide, points };
+  const sparsePoints = points.filter((_, index) => index % SPARSE_STRIDE === 0);
+  return { width: width / longestSide, height: height / longestSide, points, sparsePoints };
 }
 
 export const getFootprint = memoize(measureFootprint);

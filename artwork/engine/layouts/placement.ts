@@ -6,6 +6,7 @@ import {
   transformPoints,
   type Point,
   type Polyline,
+  type Transform,
 } from '@/artwork/engine/core/geometry';
 import { getItem } from '@/artwork/engine/core/random';
 import type { Subject } from '@/artwork/engine/techniques/subject';
@@ -28,19 +29,19 @@ export function getThemeSubject(
   return getItem(subjects, index);
 }
 
-export function getCoveredPoints({
-  subject,
-  center,
-  size,
-  rotation,
-  isFlipped,
-}: MotifElement): Polyline {
-  return transformPoints(getFootprint(subject).points, {
-    offset: center,
-    scale: size,
-    rotation,
-    isFlipped,
-  });
+function getMotifTransform({ center, size, rotation, isFlipped }: MotifElement): Transform {
+  return { offset: center, scale: size, rotation, isFlipped };
+}
+
+export function getCoveredPoints(motif: MotifElement): Polyline {
+  return transformPoints(getFootprint(motif.subject).points, getMotifTransform(motif));
+}
+
+/** Tests a sparse subset of the covered points first, which finds most collisions. */
+export function coversAnyPoint(motif: MotifElement, isMatch: (point: Point) => boolean): boolean {
+  const { sparsePoints, points } = getFootprint(motif.subject);
+  const transform = getMotifTransform(motif);
+  return [sparsePoints, points].some((subset) => transformPoints(subset, transform).some(isMatch));
 }
 
 export function mirrorMotif(motif: MotifElement): MotifElement {

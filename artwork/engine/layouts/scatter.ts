@@ -4,7 +4,7 @@ import type { Subject } from '@/artwork/engine/techniques/subject';
 import type { Box } from '@/domain/design';
 import { CARD, type LayoutContext, type MotifElement, type Theme } from './layout';
 import type { Mask } from './mask';
-import { getCoveredPoints, mirrorMotif } from './placement';
+import { coversAnyPoint, getCoveredPoints, mirrorMotif } from './placement';
 
 interface ScatterTier {
   subjects: Subject[];
@@ -102,7 +102,7 @@ export function scatterMotifs({ random }: LayoutContext, options: ScatterOptions
         rotation: random.getJitter(subject.maxTilt),
         isFlipped: attempt % 2 === 1,
       };
-      if (getCoveredPoints(motif).some(isBlocked)) continue;
+      if (coversAnyPoint(motif, isBlocked)) continue;
       markOccupied(motif);
       motifs.push(...(isMirrored ? [motif, mirrorMotif(motif)] : [motif]));
       placedCount++;
