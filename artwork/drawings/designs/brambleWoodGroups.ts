@@ -117,6 +117,7 @@ export const DESIGNS = createCharacterDesigns(BRAMBLE_WOOD, [
     occasion: INVITATIONS.thanksgiving,
     setting: OLD_OAK,
     firstBackdropIndex: 1,
+    hasSingleBackdrop: true,
     typePairing: TYPE_PAIRINGS.oldStyle,
     wording: { overline: 'Gather with us' },
     tags: ['fall', 'pie'],

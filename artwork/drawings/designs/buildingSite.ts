@@ -180,7 +180,6 @@ export const DESIGNS = createCharacterDesigns(BUILDING_SITE, [
       'A girl builder with a ponytail and a hearing aid raises a hammer beside a wheelbarrow of presents',
     occasion: INVITATIONS.childBirthday,
     tags: ['girl', 'hearing aid'],
-    isFeatured: true,
     leadCharacter: GRETA,
     setting: HOUSE_LOT,
     firstBackdropIndex: 1,

@@ -112,7 +112,6 @@ export const DESIGNS = createCharacterDesigns(CAPE_CITY, [
       'A masked gecko leaps above a tiled roof before the full moon, under the word “Hi-yah!”',
     occasion: INVITATIONS.childBirthday,
     tags: ['ninja', 'karate'],
-    isFeatured: true,
     leadCharacter: JICAMA,
     setting: DOJO_GARDEN,
     typePairing: TYPE_PAIRINGS.poster,

@@ -70,6 +70,7 @@ export const DESIGNS = createCharacterDesigns(CHAMPION_FIELD, [
     tags: ['basketball', 'karate'],
     isPremium: true,
     setting: GYMNASIUM,
+    firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.rounded,
     wording: { greeting: 'Happy Birthday, Champ!', footer: 'Have a ball today' },
     placements: [

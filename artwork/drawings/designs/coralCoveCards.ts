@@ -55,6 +55,7 @@ export const DESIGNS = createCharacterDesigns(CORAL_COVE, [
     altText: 'A sea turtle leads a school of little fish under a giant scallop shell',
     occasion: CARDS.teacher,
     setting: COVE_PEARL_SHELL,
+    firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.rounded,
     wording: { greeting: 'Best in the School', footer: 'Thank you for helping me swim' },
     placements: [

@@ -56,7 +56,6 @@ export const DESIGNS = [
       leadCharacter: WILLA,
       isPremium: true,
       setting: FERN_LAGOON,
-      firstBackdropIndex: 1,
       typePairing: TYPE_PAIRINGS.brush,
       wording: { overline: 'Look who’s getting big' },
       placements: [

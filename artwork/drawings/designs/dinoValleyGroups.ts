@@ -30,7 +30,6 @@ export const DESIGNS = createCharacterDesigns(DINO_VALLEY, [
       'A brachiosaurus, a tyrannosaurus and a hatchling gather by a lagoon as a pteranodon flies over',
     occasion: INVITATIONS.childBirthday,
     isPremium: true,
-    isFeatured: true,
     setting: FERN_LAGOON,
     typePairing: TYPE_PAIRINGS.poster,
     wording: { overline: 'The whole herd is coming' },

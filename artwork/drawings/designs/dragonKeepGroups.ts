@@ -37,7 +37,6 @@ export const DESIGNS = createCharacterDesigns(DRAGON_KEEP, [
       'A dragon and a girl knight stand on a castle wall under a ribbon that reads “A Quest Awaits!”',
     occasion: INVITATIONS.childBirthday,
     isPremium: true,
-    isFeatured: true,
     setting: BATTLEMENTS,
     firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.oldStyle,
@@ -70,7 +69,6 @@ export const DESIGNS = createCharacterDesigns(DRAGON_KEEP, [
       'A donkey, a boar jester and a girl knight parade through a field as a phoenix flies overhead',
     occasion: SAVE_THE_DATES.childBirthday,
     setting: TOURNEY_FIELD,
-    firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.oldStyle,
     wording: { overline: 'Hear ye! Save the date' },
     placements: [

@@ -33,7 +33,6 @@ export const DESIGNS = createCharacterDesigns(PUMPKIN_HOLLOW, [
     occasion: INVITATIONS.halloween,
     tags: ['trick or treat', 'witch'],
     isPremium: true,
-    isFeatured: true,
     setting: TREAT_PORCH,
     typePairing: TYPE_PAIRINGS.rounded,
     wording: { overline: 'Costumes on, pails ready' },

@@ -73,7 +73,6 @@ export const DESIGNS = [
       occasion: INVITATIONS.childBirthday,
       leadCharacter: QUILLA,
       setting: CLOUD_TOPS,
-      firstBackdropIndex: 1,
       typePairing: TYPE_PAIRINGS.storybook,
       wording: { overline: 'Spread your wings and join us' },
       placements: [

@@ -38,7 +38,6 @@ export const DESIGNS = [
       title: 'Swirlina’s Sweet Shop',
       altText: 'A cupcake cheers beside a stack of macarons outside a bakery',
       occasion: INVITATIONS.childBirthday,
-      isFeatured: true,
       leadCharacter: SWIRLINA,
       setting: BAKERY_SHOPFRONT,
       firstBackdropIndex: 1,

@@ -109,6 +109,7 @@ export const DESIGNS = createCharacterDesigns(SUNNYSIDE_FARM, [
     altText: 'A cowgirl greets her pony at a ranch inside a rope frame',
     occasion: SAVE_THE_DATES.childBirthday,
     setting: RANCH,
+    firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.retro,
     tags: ['cowboy', 'western'],
     placements: [

@@ -85,7 +85,6 @@ export const DESIGNS = createCharacterDesigns(TANGLE_JUNGLE, [
       'A tiger cub follows a capybara with a toucan on its back across a rope bridge, under a ribbon that reads “Let’s go wild!”',
     occasion: INVITATIONS.childBirthday,
     setting: JUNGLE_ROPE_BRIDGE,
-    firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.poster,
     wording: { overline: 'Join the jungle parade' },
     placements: [

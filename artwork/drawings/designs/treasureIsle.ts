@@ -40,7 +40,6 @@ export const DESIGNS = [
       altText: 'A girl pirate captain raises her spyglass beside the ship’s wheel',
       occasion: INVITATIONS.childBirthday,
       tags: ['captain', 'girl pirate'],
-      isFeatured: true,
       leadCharacter: NARI,
       setting: ISLE_DECK,
       typePairing: TYPE_PAIRINGS.poster,

@@ -147,7 +147,6 @@ export const DESIGNS = createCharacterDesigns(TREASURE_ISLE, [
     occasion: INVITATIONS.gathering,
     tags: ['playdate'],
     setting: ISLE_DECK,
-    firstBackdropIndex: 1,
     typePairing: TYPE_PAIRINGS.poster,
     wording: { overline: 'Come and walk the plank' },
     sample: { title: 'Pirate Playdate' },

@@ -86,6 +86,7 @@ export const DESIGNS = createCharacterDesigns(WAGGLE_PARK, [
     tags: ['snow'],
     setting: DOGHOUSE,
     firstBackdropIndex: 1,
+    hasSingleBackdrop: true,
     typePairing: TYPE_PAIRINGS.rounded,
     wording: { overline: 'Happy howlidays' },
     placements: [

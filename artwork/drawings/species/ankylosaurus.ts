@@ -10,7 +10,7 @@ const ARMOR_EDGE = '-130,-92! -104,-168 -20,-206 64,-182 108,-110!';
 export const ANKYLOSAURUS: FreeformSpecies = {
   name: 'ankylosaurus',
   color: '#f3c257',
-  portraitSize: 240,
+  portraitSize: 'fullFigure',
   legs: { hipX: -74, shoulderX: 56, length: 66, thighWidth: 60, ankleWidth: 46 },
   hatAnchor: { offset: [150, -196], rotation: 8, scale: 0.72 },
   createBody: ({ color, expression, nearLegs }) => ({

@@ -11,6 +11,7 @@ export const BUMBLEBEE: FreeformSpecies = {
   name: 'bumblebee',
   tags: ['bee', 'honey'],
   color: yellow,
+  portraitSize: 'fullFigure',
   heldItemAnchor: { offset: [122, -86] },
   createBody: ({ color, expression }) => ({
     wings: {

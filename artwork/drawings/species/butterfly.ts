@@ -8,7 +8,7 @@ const { butter, coral, cream, pink, plum, rose, yellow } = COLORS;
 export const BUTTERFLY: FreeformSpecies = {
   name: 'butterfly',
   color: '#a583d9',
-  portraitSize: 250,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     wings: {
       copies: [{}, { isFlipped: true }],

@@ -21,6 +21,7 @@ const SEGMENT_CENTERS: Point[] = [
 export const CATERPILLAR: FreeformSpecies = {
   name: 'caterpillar',
   color: '#5cc2b4',
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [110, -310], rotation: 4, scale: 0.7 },
   neckwearAnchor: { offset: [106, -166] },
   createBody: ({ color, expression }) => ({

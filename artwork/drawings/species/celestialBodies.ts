@@ -43,7 +43,7 @@ export const SLEEPY_CRESCENT: FreeformSpecies = {
   name: 'moon',
   tags: ['crescent'],
   color: '#fbdf8f',
-  portraitSize: 340,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     body: {
       shape:

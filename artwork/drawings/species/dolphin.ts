@@ -5,7 +5,7 @@ import { COLORS, getHighlightColor, getShadowColor } from '@/artwork/engine/char
 export const DOLPHIN: FreeformSpecies = {
   name: 'dolphin',
   color: '#58a9dd',
-  portraitSize: 290,
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [72, -316], rotation: 16, scale: 0.8 },
   createBody: ({ color, expression }) => ({
     farFins: {

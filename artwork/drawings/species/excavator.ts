@@ -11,6 +11,7 @@ export const EXCAVATOR: FreeformSpecies = {
   name: 'excavator',
   tags: ['digger'],
   color: yellow,
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [-64, -286], rotation: -8, scale: 0.95 },
   createBody: ({ color, expression }) => ({
     pistonRod: { line: '20,-130 84,-320', stroke: getShadowColor(silver), width: 8 },

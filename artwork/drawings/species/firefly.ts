@@ -11,6 +11,7 @@ export const FIREFLY: FreeformSpecies = {
   name: 'firefly',
   tags: ['lightning bug'],
   color: '#6f6fb8',
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     halo: [122, 102, 84].map((radius): Part => ({
       shape: { center: [-62, -92], radius },

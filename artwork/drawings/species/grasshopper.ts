@@ -9,6 +9,7 @@ const { forest, lime } = COLORS;
 export const GRASSHOPPER: FreeformSpecies = {
   name: 'grasshopper',
   color: '#8cc544',
+  portraitSize: 'fullFigure',
   neckwearAnchor: { offset: [92, -146], scale: 0.85 },
   createBody: ({ color, expression }) => ({
     farLegs: {

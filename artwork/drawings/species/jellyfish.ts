@@ -8,6 +8,7 @@ const { white } = COLORS;
 export const JELLYFISH: FreeformSpecies = {
   name: 'jellyfish',
   color: '#d3b2ec',
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [0, -304] },
   createBody: ({ color, expression }) => ({
     tentacles: mapRange(4, (index) => ({

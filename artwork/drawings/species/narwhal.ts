@@ -7,7 +7,7 @@ const { butter } = COLORS;
 export const NARWHAL: FreeformSpecies = {
   name: 'narwhal',
   color: '#9a9fe6',
-  portraitSize: 290,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     tusk: {
       shape: '78,-212! 176,-384! 112,-196!',

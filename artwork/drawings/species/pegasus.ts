@@ -19,7 +19,7 @@ export const PEGASUS: FreeformSpecies = {
   name: 'pegasus',
   tags: ['pony', 'horse', 'wings'],
   color: '#ffdccb',
-  portraitSize: 290,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     farWing: {
       parts: createFeatheredWing({ color: cream, featherColors: [butter] }),

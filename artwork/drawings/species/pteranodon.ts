@@ -8,6 +8,7 @@ export const PTERANODON: FreeformSpecies = {
   name: 'pteranodon',
   tags: ['pterodactyl'],
   color: '#b592d8',
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [52, -276], rotation: 6, scale: 0.6 },
   createBody: ({ color, expression }) => ({
     wings: {

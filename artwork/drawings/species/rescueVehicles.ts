@@ -11,6 +11,7 @@ export const FIRE_ENGINE: FreeformSpecies = {
   name: 'fire truck',
   tags: ['fire engine', 'firetruck'],
   color: red,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     ladderMount: { line: ['-30,-214 -30,-246', '-120,-214 -104,-270'], stroke: slate, width: 16 },
     ladder: {
@@ -58,6 +59,7 @@ export const FIRE_ENGINE: FreeformSpecies = {
 export const AMBULANCE: FreeformSpecies = {
   name: 'ambulance',
   color: white,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     beacon: createBeacon(red, [70, -262]),
     body: {
@@ -107,6 +109,7 @@ export const AMBULANCE: FreeformSpecies = {
 export const POLICE_CAR: FreeformSpecies = {
   name: 'police car',
   color: '#35508f',
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     beacons: [createBeacon(red, [-34, -254]), createBeacon(sky, [14, -254])],
     cabin: {
@@ -146,6 +149,7 @@ export const POLICE_CAR: FreeformSpecies = {
 export const HELICOPTER: FreeformSpecies = {
   name: 'helicopter',
   color: yellow,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     skid: {
       line: ['-6,-70 -20,-8', '96,-70 108,-8', '-70,-6! 150,-6 180,-26'],

@@ -7,6 +7,7 @@ const { coral, cream, silver, slate, teal, white, yellow } = COLORS;
 export const ROCKET: FreeformSpecies = {
   name: 'rocket',
   color: coral,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     flame: {
       shape: '-34,-104! -42,-56 -22,-26! -16,-44! 0,8! 16,-44! 24,-28! 42,-58 34,-104!',

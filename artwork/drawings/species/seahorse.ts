@@ -9,7 +9,7 @@ const { cocoa, coral, cream, orange, pink, rose, tan } = COLORS;
 export const SEAHORSE: FreeformSpecies = {
   name: 'seahorse',
   color: '#f9b942',
-  portraitSize: 250,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     dorsalFin: {
       shape: '-40,-190! -104,-226! -122,-198 -114,-182! -128,-160 -112,-146! -108,-116! -40,-140!',

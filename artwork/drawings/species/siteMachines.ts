@@ -11,6 +11,7 @@ export const BULLDOZER: FreeformSpecies = {
   name: 'bulldozer',
   tags: ['dozer'],
   color: orange,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     exhaust: { line: '48,-180 48,-250 36,-266', stroke: slate, width: 13 },
     smoke: { shape: { dots: '34,-292,11 48,-318,15 66,-314,11' }, fill: white },
@@ -66,6 +67,7 @@ export const MOBILE_CRANE: FreeformSpecies = {
   name: 'crane truck',
   tags: ['crane'],
   color: '#8a6cc4',
+  portraitSize: 'fullFigure',
   heldItemAnchor: { offset: [-214, -178] },
   createBody: ({ color, expression }) => ({
     cable: { line: '-214,-384 -214,-300', stroke: slate, width: 5 },
@@ -109,6 +111,7 @@ export const ROAD_ROLLER: FreeformSpecies = {
   name: 'road roller',
   tags: ['steamroller'],
   color: '#ee7f9d',
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [-78, -316], rotation: -6, scale: 0.9 },
   createBody: ({ color, expression }) => ({
     exhaust: { line: '-184,-160 -184,-222 -196,-234', stroke: slate, width: 11 },
@@ -151,6 +154,7 @@ export const ROAD_ROLLER: FreeformSpecies = {
 export const FORKLIFT: FreeformSpecies = {
   name: 'forklift',
   color: '#4f94d4',
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [-50, -316], rotation: -4 },
   heldItemAnchor: { offset: [152, -172], scale: 1.4 },
   createBody: ({ color, expression }) => ({

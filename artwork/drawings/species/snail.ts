@@ -7,7 +7,7 @@ const { coral, cream, tan } = COLORS;
 export const SNAIL: FreeformSpecies = {
   name: 'snail',
   color: '#f4d9a4',
-  portraitSize: 250,
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [-56, -246], rotation: -10 },
   createBody: ({ color, expression }) => ({
     tentacles: {

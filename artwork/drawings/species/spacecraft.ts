@@ -63,6 +63,7 @@ export const MOON_ROVER: FreeformSpecies = {
   name: 'moon rover',
   tags: ['buggy'],
   color: coral,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     masts: { line: ['-120,-150 -128,-216', '64,-270 64,-312'], stroke: silver, width: 10 },
     solarPanel: {

@@ -10,6 +10,7 @@ export const SQUID: FreeformSpecies = {
   name: 'squid',
   tags: ['kraken'],
   color: '#b58ad8',
+  portraitSize: 'fullFigure',
   heldItemAnchor: { offset: [166, -250] },
   createBody: ({ color, expression }) => ({
     fins: {

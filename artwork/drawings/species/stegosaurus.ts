@@ -27,7 +27,7 @@ function createPlates(count: number, fill: string, maximumScale: number): Part {
 export const STEGOSAURUS: FreeformSpecies = {
   name: 'stegosaurus',
   color: '#b39ae0',
-  portraitSize: 230,
+  portraitSize: 'fullFigure',
   legs: { hipX: -76, shoulderX: 56, length: 76, thighWidth: 62, ankleWidth: 44 },
   hatAnchor: { offset: [166, -226], rotation: 10, scale: 0.75 },
   createBody: ({ color, expression, nearLegs }) => ({

@@ -10,6 +10,7 @@ export const STEAM_TRAIN: FreeformSpecies = {
   name: 'train',
   tags: ['choo choo', 'locomotive'],
   color: '#8a58a6',
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     steam: {
       shape: { dots: '116,-342,20 88,-366,27 52,-376,22 70,-352,18 4,-384,14' },
@@ -84,6 +85,7 @@ export const STEAM_TRAIN: FreeformSpecies = {
 export const DOUBLE_DECKER_BUS: FreeformSpecies = {
   name: 'bus',
   color: orange,
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     body: {
       shape:
@@ -123,6 +125,7 @@ export const BIPLANE: FreeformSpecies = {
   name: 'airplane',
   tags: ['plane', 'pilot'],
   color: '#5dbfae',
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     landingGear: { line: ['60,-90 84,-30', '116,-90 84,-30'], stroke: slate, width: 9 },
     wheel: createWheelRow({ radius: 30, hubColor: coral, axleXs: [84] }),
@@ -180,6 +183,7 @@ export const RACE_CAR: FreeformSpecies = {
   name: 'race car',
   tags: ['racing', 'racecar'],
   color: '#3f8fd8',
+  portraitSize: 'fullFigure',
   createBody: ({ color, expression }) => ({
     spoilerStrut: { line: '-186,-120 -204,-196', stroke: slate, width: 13 },
     spoiler: {
@@ -214,6 +218,7 @@ export const RECYCLING_TRUCK: FreeformSpecies = {
   name: 'garbage truck',
   tags: ['recycling', 'trash truck'],
   color: green,
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [108, -256], rotation: 8, scale: 0.9 },
   createBody: ({ color, expression }) => ({
     hopper: {

@@ -23,6 +23,7 @@ const WHEEL: Drawing = {
 export const TRACTOR: FreeformSpecies = {
   name: 'tractor',
   color: '#3f97c9',
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [-60, -356], rotation: -6, scale: 0.85 },
   createBody: ({ color, expression }) => ({
     smoke: { shape: { dots: '112,-318,12 136,-346,17 172,-368,22' }, fill: white, shadowWidth: 4 },

@@ -7,6 +7,7 @@ const { coral, cream, red, slate, teal, yellow } = COLORS;
 export const DUMP_TRUCK: FreeformSpecies = {
   name: 'dump truck',
   color: red,
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [108, -268], rotation: 4, scale: 0.95 },
   heldItemAnchor: { offset: [-99, -202], rotation: -7, scale: 1.1 },
   createBody: ({ color, expression }) => ({
@@ -32,6 +33,7 @@ export const MIXER_TRUCK: FreeformSpecies = {
   name: 'mixer truck',
   tags: ['cement mixer'],
   color: teal,
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [108, -256], rotation: 8, scale: 0.9 },
   createBody: ({ color, expression }) => ({
     struts: { line: ['-140,-84 -134,-150', '0,-84 -4,-130'], stroke: slate, width: 16 },

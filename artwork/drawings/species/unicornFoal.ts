@@ -14,8 +14,8 @@ const createManeLock = (tube: Spline, fill: string): Part => ({
 });
 
 export const UNICORN_FOAL: FreeformSpecies = {
-  name: 'unicorn',
-  tags: ['pony', 'foal'],
+  name: 'unicorn foal',
+  tags: ['unicorn', 'pony'],
   color: white,
   portraitSize: 330,
   createBody: ({ color, expression }) => ({

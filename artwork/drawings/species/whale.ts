@@ -7,6 +7,7 @@ const { navy, sky, white } = COLORS;
 export const WHALE: FreeformSpecies = {
   name: 'whale',
   color: '#5b9ad8',
+  portraitSize: 'fullFigure',
   hatAnchor: { offset: [120, -248], rotation: 22, scale: 0.9 },
   createBody: ({ color, expression }) => ({
     spout: {

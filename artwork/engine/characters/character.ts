@@ -8,8 +8,11 @@ export interface BaseSpecies {
   name: string;
   /** Other words for the species, such as `bunny` for a rabbit. */
   tags?: string[];
-  /** The side of the square around the part named `face` that the portrait shows. Defaults to 270. */
-  portraitSize?: number;
+  /**
+   * The side of the square around the part named `face` that the portrait shows. Defaults to 270.
+   * `fullFigure` suits a species that is recognised by its body, such as a vehicle.
+   */
+  portraitSize?: number | 'fullFigure';
   /** The default colour of the fur, skin or bodywork. */
   color: string;
   hatAnchor?: Transform;

@@ -1,3 +1,4 @@
+import { mapRange } from '@/artwork/engine/core/geometry';
 import { getItem } from '@/artwork/engine/core/random';
 import type { BitmapSource, DesignSource } from '@/artwork/engine/designSource';
 import { createListing, getDesignId } from '@/artwork/engine/listing';
@@ -39,8 +40,9 @@ function createBackdropDesigns(world: World, composition: CharacterComposition):
   const characters = listCharacters(composition);
   const speciesTags = characters.flatMap(({ species }) => [species.name, ...(species.tags ?? [])]);
   const layers = composition.placements.flatMap(createPlacementLayers);
+  const backdropCount = composition.hasSingleBackdrop ? 1 : setting.backdrops.length;
 
-  return setting.backdrops.map((_, index) => {
+  return mapRange(backdropCount, (index) => {
     const backdrop = getItem(setting.backdrops, firstBackdropIndex + index);
     const { name, swatch, colors, inks } = backdrop;
     const backdropBitmap = createBackdropBitmap(setting, backdrop);
@@ -52,7 +54,7 @@ function createBackdropDesigns(world: World, composition: CharacterComposition):
       theme: world.name,
       layout: setting.id,
       characters: characters.map((character) => character.name),
-      colorway: setting.backdrops.length > 1 ? { name, swatch } : null,
+      colorway: backdropCount > 1 ? { name, swatch } : null,
       supportsPhoto: findPhotoLayer(layers) !== undefined,
       colors,
       textBlocks: setting.textAreas.map((area, areaIndex) =>

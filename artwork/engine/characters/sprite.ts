@@ -1,4 +1,9 @@
-import { insetBox, transformPoints, type Transform } from '@/artwork/engine/core/geometry';
+import {
+  insetBox,
+  transformPoints,
+  type Point,
+  type Transform,
+} from '@/artwork/engine/core/geometry';
 import { memoize } from '@/artwork/engine/core/memoize';
 import { getItem } from '@/artwork/engine/core/random';
 import type { BitmapSource } from '@/artwork/engine/designSource';
@@ -30,6 +35,8 @@ const PIXELS_PER_UNIT = { character: 1.6, prop: 1.1 };
 /** Leaves room for rough and blurred edges. */
 const PADDING = 14;
 const DEFAULT_PORTRAIT_SIZE = 270;
+/** Portraits are round, and the corners of a sprite are mostly empty. */
+const FULL_FIGURE_DIAGONAL_RATIO = 0.87;
 const WEBP_OPTIONS = { quality: 78, alphaQuality: 75, smartSubsample: true };
 
 function createSprite(file: string, painting: Painting, pixelsPerUnit: number): Sprite {
@@ -76,13 +83,25 @@ export function createSpriteLayer(figure: Character | Prop, transform: Transform
   };
 }
 
-export function createPortraitLayer(character: Character): BitmapLayer {
+/** Returns the square that the portrait shows, in the coordinates of the character's drawing. */
+function getPortraitSquare(character: Character): { center: Point; size: number } {
+  const { name, portraitSize = DEFAULT_PORTRAIT_SIZE } = character.species;
+  if (portraitSize === 'fullFigure') {
+    const { x, y, width, height } = getSprite(character).box;
+    const size = Math.max(width, height, Math.hypot(width, height) * FULL_FIGURE_DIAGONAL_RATIO);
+    return { center: [x + width / 2, y + height / 2], size };
+  }
   const face = findPartOrigin(drawCharacter(character), 'face');
-  if (!face) throw new Error(`Species "${character.species.name}" has no part named "face"`);
-  const scale = CARD_SIZE.width / (character.species.portraitSize ?? DEFAULT_PORTRAIT_SIZE);
-  const center = CARD_SIZE.width / 2;
+  if (!face) throw new Error(`Species "${name}" has no part named "face"`);
+  return { center: face, size: portraitSize };
+}
+
+export function createPortraitLayer(character: Character): BitmapLayer {
+  const { center, size } = getPortraitSquare(character);
+  const scale = CARD_SIZE.width / size;
+  const radius = CARD_SIZE.width / 2;
   return createSpriteLayer(character, {
     scale,
-    offset: [center - face[0] * scale, center - face[1] * scale],
+    offset: [radius - center[0] * scale, radius - center[1] * scale],
   });
 }

@@ -54,6 +54,8 @@ export interface CharacterComposition extends CompositionListing, CompositionTex
   setting: Setting;
   /** The index of the backdrop that the catalogue shows first. Defaults to 0. */
   firstBackdropIndex?: number;
+  /** Omits the other backdrops, such as a summer one from a winter holiday. */
+  hasSingleBackdrop?: boolean;
   typePairing: TypePairing;
   /** Ordered from back to front. */
   placements: (FigurePlacement | PhotoPlacement)[];

@@ -42,7 +42,7 @@ export const ROOFTOP_HEROES: Scene = {
       { field: 'overline', color: cream, fontSize: 30, trackingEm: 0.14, isUppercase: true },
     ),
     createDetailsBlock({
-      box: { x: 160, y: 456, width: 680, height: 204 },
+      box: { x: 160, y: 452, width: 680, height: 198 },
       title: { fontId: 'LilitaOne_400Regular', fontSize: 70, color: white },
       detailColor: white,
     }),
