@@ -49,7 +49,7 @@ function createSprite(file: string, painting: Painting, pixelsPerUnit: number): 
   return { box, bitmap: { file, getFingerprint: formatSvg, render } };
 }
 
-export function drawCharacter(character: Character): Drawing {
+function drawCharacter(character: Character): Drawing {
   return 'outfit' in character ? createBiped(character) : createFreeform(character);
 }
 
