@@ -147,7 +147,7 @@ export const DESIGNS = createLayeredDesigns(GARDEN_THEME, [
     tags: ['pattern', 'engagement', 'save the date'],
     layout: 'archLabel',
     technique: 'gouache',
-    typePairing: TYPE_PAIRINGS.deco,
+    typePairing: TYPE_PAIRINGS.titling,
     colorways: [
       { name: 'Forest', palette: PALETTES.dahlia, stock: STOCKS.forest },
       { name: 'Blush', palette: PALETTES.blush, stock: STOCKS.blush },

@@ -34,23 +34,11 @@ const CREAM_AUBERGINE = {
   stock: STOCKS.cream,
   bandStock: STOCKS.aubergine,
 };
-const CREAM_GRASS = {
-  name: 'Grass',
-  palette: PALETTE,
-  stock: STOCKS.cream,
-  bandStock: STOCKS.grass,
-};
 const CREAM_TERRACOTTA = {
   name: 'Cream',
   palette: PALETTE,
   stock: STOCKS.cream,
   bandStock: STOCKS.terracotta,
-};
-const KRAFT_CHARCOAL = {
-  name: 'Kraft',
-  palette: PALETTE,
-  stock: STOCKS.kraft,
-  bandStock: STOCKS.charcoal,
 };
 const LILAC = { name: 'Lilac', palette: PALETTE, stock: STOCKS.lilac };
 const LILAC_CHARCOAL = {
@@ -107,7 +95,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     layout: 'stage',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.antique,
-    colorways: [PEACH, LILAC_CHARCOAL, TEAL_AUBERGINE],
+    colorways: [TEAL_AUBERGINE, PEACH, LILAC_CHARCOAL],
     wording: { overline: 'Enter if you dare' },
     sample: { title: 'Haunted House Party' },
   },
@@ -157,22 +145,6 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     colorways: [BLUSH, SKY],
     wording: { overline: 'Dance till you drop' },
     sample: { title: 'Monster Disco' },
-  },
-  {
-    id: 'black-cat-ball',
-    title: 'Black Cat Ball',
-    altText: 'Block-printed black cats and jack-o’-lanterns in a diamond trellis behind a ribbon',
-    occasion: INVITATIONS.halloween,
-    isPremium: true,
-    isFeatured: true,
-    tags: ['cat', 'vintage'],
-    subjects: { focalSubjects: [halloweenCat, halloweenCat, smallJackOLantern, bat] },
-    layout: 'wallpaper',
-    technique: 'linocut',
-    typePairing: TYPE_PAIRINGS.antique,
-    colorways: [KRAFT_CHARCOAL, LILAC],
-    wording: { overline: 'Masks on at dusk' },
-    sample: { title: 'All Hallows’ Ball' },
   },
   {
     id: 'big-grin',
@@ -258,7 +230,7 @@ export const DESIGNS = createLayeredDesigns(HALLOWEEN_THEME, [
     layout: 'colorBlocks',
     technique: 'gouache',
     typePairing: TYPE_PAIRINGS.poster,
-    colorways: [CREAM_AUBERGINE, CREAM_GRASS],
+    colorways: [CREAM_AUBERGINE],
     wording: { overline: 'Costumes and candy' },
     sample: { title: 'Trunk or Treat' },
   },

@@ -12,11 +12,7 @@ import {
 } from '@/artwork/drawings/subjects/space';
 import { flyingSaucer } from '@/artwork/drawings/subjects/spacecraft';
 import { homePlanet, spaceExplorer } from '@/artwork/drawings/subjects/spaceExplorer';
-import {
-  SPACE_FOIL_SUBJECTS,
-  SPACE_RISOGRAPH_SUBJECTS,
-  SPACE_THEME,
-} from '@/artwork/drawings/themes/space';
+import { SPACE_RISOGRAPH_SUBJECTS, SPACE_THEME } from '@/artwork/drawings/themes/space';
 import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
 import type { Colorway } from '@/artwork/engine/layered/composition';
 import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
@@ -45,7 +41,6 @@ const CARNIVAL_CREAM_AND_COBALT: Colorway = {
   stock: STOCKS.cream,
   bandStock: STOCKS.cobalt,
 };
-const CARNIVAL_NAVY: Colorway = { name: 'Navy', palette: PALETTES.carnival, stock: STOCKS.navy };
 const CARNIVAL_SKY_AND_AUBERGINE: Colorway = {
   name: 'Sky',
   palette: PALETTES.carnival,
@@ -239,21 +234,6 @@ export const DESIGNS = createLayeredDesigns(SPACE_THEME, [
     typePairing: TYPE_PAIRINGS.rounded,
     colorways: [COBALT, BUTTER, AUBERGINE],
     wording: { overline: 'Astronaut in training' },
-  },
-  {
-    id: 'golden-orbit',
-    title: 'Golden Orbit',
-    altText: 'Gold foil rockets, ringed planets and comets around an arch',
-    occasion: INVITATIONS.teenBirthday,
-    isPremium: true,
-    tags: ['gold', 'galaxy'],
-    subjects: SPACE_FOIL_SUBJECTS,
-    layout: 'archLabel',
-    technique: 'foil',
-    typePairing: TYPE_PAIRINGS.editorial,
-    colorways: [CARNIVAL_NAVY],
-    wording: { overline: 'A night under the stars' },
-    sample: { location: 'Hilltop Observatory' },
   },
   {
     id: 'tiny-stargazer',
