@@ -14,7 +14,7 @@ export function deleteEvent(
   user: SignedInUser,
 ): Promise<null> {
   const { database, getNow } = dependencies;
-  const deletion = runEventTransaction(dependencies, eventId, user, async (transaction, event) => {
+  const deletion = runEventTransaction(dependencies, eventId, user, (transaction, event) => {
     if (event.ownerId !== user.id) throw new RefusalError({ reason: 'ownerOnly' });
     if (getCurrentStatus(event, getNow()) === 'sent')
       throw new RefusalError({ reason: 'eventUpcoming' });
