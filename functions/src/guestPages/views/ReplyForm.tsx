@@ -74,7 +74,7 @@ export function ReplyForm({
         <div class="headcounts">
           {limits && <small>{limits}</small>}
           <HeadcountField name="adults" value={values.adults} error={fieldErrors.adults} />
-          {!options?.isAdultsOnly && (
+          {(!options?.isAdultsOnly || Number(values.kids) > 0) && (
             <HeadcountField name="kids" value={values.kids} error={fieldErrors.kids} />
           )}
           {options ? (
