@@ -16,7 +16,6 @@ export const pollInputSchema = z.object({
       'optionsRepeated',
     ),
 });
-export type PollInput = z.infer<typeof pollInputSchema>;
 
 export const pollSchema = z.object({
   id: idSchema,

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-export const OUTPUT_DIRECTORY = 'screenshots';
+const OUTPUT_DIRECTORY = 'screenshots';
 
 const VIEWPORTS = [
   { width: 320, height: 640 },

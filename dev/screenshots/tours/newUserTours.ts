@@ -37,7 +37,7 @@ export async function startDraft(app: AppDriver, kindTab: string, title: string)
   await app.press(title, 'Use this design');
 }
 
-export async function pickDate(app: AppDriver, daysFromToday: number): Promise<void> {
+async function pickDate(app: AppDriver, daysFromToday: number): Promise<void> {
   await app.press(/^Date, /);
   await app.type('Choose a date', addCalendarDays(getCurrentInstant().slice(0, 10), daysFromToday));
   await app.press('OK');

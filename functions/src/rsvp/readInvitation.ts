@@ -19,7 +19,7 @@ export interface Invitation {
 type Reader = Pick<Firestore, 'getAll'>;
 
 /** Rejects with the refusal `eventNotFound` unless `link` leads to a guest of a sent event. */
-export async function readLinkedInvitation(
+async function readLinkedInvitation(
   database: Database,
   link: Link,
   reader: Reader = database.firestore,
