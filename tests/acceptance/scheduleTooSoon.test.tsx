@@ -3,16 +3,17 @@ import { launchAtCardSend, pickSendTime } from '@/tests/support/app/cards';
 import { getDateFromToday } from '@/tests/support/app/dates';
 import { createSubscriber } from '@/tests/support/app/hosts';
 import { expectNoText, findRole, findText } from '@/tests/support/app/interactions';
-import { phone, setPhoneClock } from '@/tests/support/app/phone';
+import { phone, returnToForeground, setPhoneClock } from '@/tests/support/app/phone';
 import { pickTime } from '@/tests/support/app/pickers';
 
 const ERROR_MESSAGE = 'Pick a time at least 5 minutes from now.';
 
 describe('a send time that is 2 minutes ahead', () => {
   beforeEach(async () => {
+    await launchAtCardSend(await createSubscriber());
     const date = getDateFromToday(1);
     setPhoneClock(toInstant({ date, time: '12:00' }, phone.timeZone));
-    await launchAtCardSend(await createSubscriber());
+    returnToForeground();
     await pickSendTime({ date, time: '12:02' });
   });
 
