@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Guest } from '@/domain/guest';
 import { getCurrentInstant } from '@/domain/primitives';
-import { listPendingMarks, wasPendingAt } from '@/stores/arrivalStore';
+import { listPendingMarks, wasPendingAt, type ArrivalMark } from '@/stores/arrivalStore';
 import { showToast } from '@/stores/toastStore';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
@@ -12,14 +12,17 @@ import { useSession } from './useSession';
 
 const RETRY_INTERVAL_MS = 20_000;
 
-/** Uploads arrival ticks whenever the phone is online. */
-export function useArrivalSync(): void {
-  const { arrivalStore } = useSession();
-  const { uploadMarks } = arrivalStore.getState();
-  const pendingMarks = useStore(
-    arrivalStore,
+export function usePendingArrivalMarks(): ArrivalMark[] {
+  return useStore(
+    useSession().arrivalStore,
     useShallow(({ marks }) => listPendingMarks(marks)),
   );
+}
+
+/** Uploads arrival ticks whenever the phone is online. */
+export function useArrivalSync(): void {
+  const { uploadMarks } = useSession().arrivalStore.getState();
+  const pendingMarks = usePendingArrivalMarks();
   const isOnline = useIsOnline();
 
   useEffect(() => {

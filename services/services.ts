@@ -70,8 +70,10 @@ export interface SharingService {
   shareFile: (file: SharedFile) => Promise<void>;
   /** Opens the system's print dialog. It also resolves if the user cancels. */
   printHtml: (html: string) => Promise<void>;
-  /** Resolves to null if the user cancels. `readText` works once. */
-  pickTextFile: () => Promise<{ byteCount: number; readText: () => Promise<string> } | null>;
+  /** Resolves to null if the user cancels. A file above `maxByteCount` is not read. */
+  pickTextFile: (maxByteCount: number) => Promise<{ text: string } | 'tooLarge' | null>;
+  /** Deletes the copies that `shareFile` left for the receiving app to read. */
+  removeSharedFiles: () => void;
 }
 
 export interface AdService {

@@ -1,6 +1,7 @@
 import { deviceServices } from '@/services/device/deviceServices';
+import { listFileNames } from '@/tests/support/app/files';
 import { buildContent } from '@/tests/support/builders';
-import { loadSession } from './session';
+import { clearUserStorage, loadSession } from './session';
 
 describe('a session that has ended', () => {
   it('does not upload a queued draft as the next user', async () => {
@@ -20,5 +21,20 @@ describe('a session that has ended', () => {
 
     await expect(upload).rejects.toThrow('session ended');
     expect(callFunction).not.toHaveBeenCalled();
+  });
+});
+
+describe('clearUserStorage', () => {
+  it('deletes an exported guest list', async () => {
+    await deviceServices.sharing.shareFile({
+      name: 'guests.csv',
+      mimeType: 'text/csv',
+      content: 'Aisha Bello',
+      encoding: 'utf8',
+    });
+
+    await clearUserStorage('dana', deviceServices);
+
+    expect(listFileNames()).toEqual([]);
   });
 });

@@ -26,13 +26,14 @@ function createUserStorage(userId: string): Storage {
   return createStorage(`users/${userId}`);
 }
 
-/** Removes the user's drafts, cached data and photos. `storage` then ignores further writes. */
+/** Removes the user's drafts, cached data and files. `storage` then ignores further writes. */
 export async function clearUserStorage(
   userId: string,
   services: Services,
   storage = createUserStorage(userId),
 ): Promise<void> {
   await Promise.all([storage.destroy(), services.openPhotoFiles(userId).removeAll()]);
+  services.sharing.removeSharedFiles();
 }
 
 /** After `signal` aborts, the session starts no request, which would be made as the next user. */

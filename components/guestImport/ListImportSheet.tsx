@@ -34,14 +34,12 @@ export function ListImportSheet({ onImport, onClose }: ImportSheetProps): ReactE
   const [result, setResult] = useState<GuestImport | null>(null);
   const [isFileTooLarge, setIsFileTooLarge] = useState(false);
   const pickFile = useAction(async () => {
-    const file = await sharing.pickTextFile();
-    const isTooLarge = file !== null && file.byteCount > LIMITS.importLength;
-    setIsFileTooLarge(isTooLarge);
-    if (!file || isTooLarge) return;
+    const file = await sharing.pickTextFile(LIMITS.importLength);
+    setIsFileTooLarge(file === 'tooLarge');
+    if (!file || file === 'tooLarge') return;
 
-    const fileText = await file.readText();
-    if (text === '' && fileText.length <= MAX_EDITABLE_LENGTH) setText(fileText);
-    setResult(parseGuestList(fileText, region));
+    if (text === '' && file.text.length <= MAX_EDITABLE_LENGTH) setText(file.text);
+    setResult(parseGuestList(file.text, region));
   });
 
   const actions = (

@@ -21,8 +21,10 @@ export const previewSharing: SharingService = {
     window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
     return Promise.resolve();
   },
-  async pickTextFile() {
+  async pickTextFile(maxByteCount) {
     const file = (await getDocumentAsync({ type: 'text/*' })).assets?.[0]?.file;
-    return file ? { byteCount: file.size, readText: () => file.text() } : null;
+    if (!file) return null;
+    return file.size > maxByteCount ? 'tooLarge' : { text: await file.text() };
   },
+  removeSharedFiles: () => undefined,
 };

@@ -48,6 +48,13 @@ describe('parseSettings', () => {
     expect(() => parseWithOverrides({ [name]: value })).toThrow(name);
   });
 
+  it.each(['APP_STORE_APP_ID', 'APP_STORE_ISSUER_ID', 'APP_STORE_KEY_ID', 'APP_STORE_PRIVATE_KEY'])(
+    'names %s when only the bundle id is set',
+    (name) => {
+      expect(() => parseWithOverrides({ APP_STORE_BUNDLE_ID: 'com.wrenvite.app' })).toThrow(name);
+    },
+  );
+
   it('keeps a malformed secret out of the error', () => {
     expect(() =>
       parseWithOverrides({ SMTP_URL: 'mailer:relay-password@smtp.example.com' }),

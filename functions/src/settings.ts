@@ -14,6 +14,13 @@ const countrySchema = z
   .string()
   .refine(isPhoneCountry, 'Invalid input: expected an ISO 3166 code such as US or GB');
 
+const APP_STORE_CREDENTIAL_NAMES = [
+  'APP_STORE_APP_ID',
+  'APP_STORE_ISSUER_ID',
+  'APP_STORE_KEY_ID',
+  'APP_STORE_PRIVATE_KEY',
+] as const;
+
 const settingsSchema = z
   .object({
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -55,7 +62,18 @@ const settingsSchema = z
       path: ['BOUNCE_IMAP_URL'],
       error: 'Invalid input: expected an imaps:// URL, since BOUNCE_ADDRESS is set',
     },
-  );
+  )
+  .superRefine((settings, context) => {
+    if (!settings.APP_STORE_BUNDLE_ID) return;
+    for (const name of APP_STORE_CREDENTIAL_NAMES) {
+      if (!settings[name])
+        context.addIssue({
+          code: 'custom',
+          path: [name],
+          message: 'Invalid input: expected a value, since APP_STORE_BUNDLE_ID is set',
+        });
+    }
+  });
 
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { sendSMSAsync } from 'expo-sms';
@@ -13,15 +13,19 @@ const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 /** Some Android file providers give a CSV file the type of an Excel workbook. */
 const TEXT_FILE_TYPES = ['text/*', 'application/csv', 'application/vnd.ms-excel'];
 
-/** Also deletes `file`, which is the picker's copy and can hold a whole address book. */
-async function readPickedFile(file: File): Promise<string> {
+/** In points. iOS ignores the margins of a CSS `@page` rule. */
+const PRINT_MARGINS = { top: 28, right: 28, bottom: 28, left: 28 };
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+async function readText(file: File): Promise<string> {
   try {
     return await file.text();
   } catch {
     // iOS rejects a file that is not valid Unicode. This replaces invalid bytes, as Android does.
     return new TextDecoder().decode(await file.bytes());
-  } finally {
-    file.delete();
   }
 }
 
@@ -36,22 +40,31 @@ export const sharingService: SharingService = {
     await Share.share({ message });
   },
   async shareFile({ name, mimeType, content, encoding }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(getSharedDirectory(), name);
+    file.create({ overwrite: true, intermediates: true });
     file.write(content, { encoding });
     await shareAsync(file.uri, { mimeType });
   },
   async printHtml(html) {
     try {
-      await printAsync({ html });
+      await printAsync({ html, margins: PRINT_MARGINS });
     } catch (error) {
       if ((error as { code?: unknown }).code !== PRINT_CANCELLED_CODE) throw error;
     }
   },
-  async pickTextFile() {
+  async pickTextFile(maxByteCount) {
     const uri = (await getDocumentAsync({ type: TEXT_FILE_TYPES })).assets?.[0]?.uri;
     if (!uri) return null;
     const file = new File(uri);
-    return { byteCount: file.size, readText: () => readPickedFile(file) };
+    try {
+      return file.size > maxByteCount ? 'tooLarge' : { text: await readText(file) };
+    } finally {
+      // This is the picker's copy, which can hold a whole address book.
+      file.delete();
+    }
+  },
+  removeSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };

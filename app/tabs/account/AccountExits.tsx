@@ -7,15 +7,18 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { MenuList } from '@/components/ui/MenuList';
 import { hasLocalChanges } from '@/domain/draft';
 import { useSignOut } from '@/hooks/useAccount';
+import { usePendingArrivalMarks } from '@/hooks/useArrivals';
 import { useVisibleDrafts } from '@/hooks/useDrafts';
 
-/** Sign out asks first if it would discard a draft that has not been uploaded. */
+/** Sign out asks first if it would discard a draft or an arrival mark that has not been uploaded. */
 export function AccountExits({ onDelete }: { onDelete: () => void }): ReactElement {
   const { t } = useTranslation('account');
   const signOut = useSignOut();
   const localDraftCount = useVisibleDrafts().filter(hasLocalChanges).length;
   const [isConfirming, setIsConfirming] = useState(false);
-  const onPress = localDraftCount > 0 ? () => setIsConfirming(true) : signOut.run;
+  const hasPendingArrivals = usePendingArrivalMarks().length > 0;
+  const onPress =
+    localDraftCount > 0 || hasPendingArrivals ? () => setIsConfirming(true) : signOut.run;
 
   return (
     <>
@@ -28,9 +31,13 @@ export function AccountExits({ onDelete }: { onDelete: () => void }): ReactEleme
       />
       {isConfirming && (
         <ConfirmationSheet
-          title={t('unsavedDrafts.title')}
-          message={t('unsavedDrafts.message', { count: localDraftCount })}
-          confirmLabel={t('unsavedDrafts.confirm')}
+          title={t('unsavedChanges.title')}
+          message={
+            localDraftCount > 0
+              ? t('unsavedChanges.drafts', { count: localDraftCount })
+              : t('unsavedChanges.arrivals')
+          }
+          confirmLabel={t('unsavedChanges.confirm')}
           onConfirm={signOut.run}
           onCancel={() => setIsConfirming(false)}
         />

@@ -22,6 +22,7 @@ import { isAcceptingReplies } from '@/domain/eventStatus';
 import { joinLines } from '@/domain/joinLines';
 import { renderInvitationSheet } from '@/domain/printing/invitationSheet';
 import { useCallable } from '@/hooks/useCallable';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { useSharing } from '@/hooks/useSharing';
 import { LinkSettings } from './LinkSettings';
@@ -47,6 +48,7 @@ function ShareLink({ navigation, event }: EventScreenProps<'ShareLink'>): ReactE
   const { t } = useTranslation(['share', 'errors']);
   const share = useSharing();
   const now = useNow();
+  const isOnline = useIsOnline();
   const qrCode = useRef<Svg>(null);
   const link = event.shareLink;
 
@@ -74,6 +76,7 @@ function ShareLink({ navigation, event }: EventScreenProps<'ShareLink'>): ReactE
             <IconButton
               label={t('print')}
               icon={PrinterIcon}
+              isDisabled={!isOnline}
               onPress={() =>
                 share(async ({ printHtml }) =>
                   printHtml(await renderInvitationSheet(event, link.url)),
