@@ -20,15 +20,6 @@ function getSharedDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
 }
 
-async function readText(file: File): Promise<string> {
-  try {
-    return await file.text();
-  } catch {
-    // iOS rejects a file that is not valid Unicode. This replaces invalid bytes, as Android does.
-    return new TextDecoder().decode(await file.bytes());
-  }
-}
-
 export const sharingService: SharingService = {
   async copyText(text) {
     await setStringAsync(text);
@@ -57,7 +48,8 @@ export const sharingService: SharingService = {
     if (!uri) return null;
     const file = new File(uri);
     try {
-      return file.size > maxByteCount ? 'tooLarge' : { text: await readText(file) };
+      if (file.size > maxByteCount) return 'tooLarge';
+      return { text: new TextDecoder().decode(await file.bytes()) };
     } finally {
       // This is the picker's copy, which can hold a whole address book.
       file.delete();
