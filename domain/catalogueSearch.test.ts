@@ -28,7 +28,7 @@ describe('createDesignSearch', () => {
     ['a title without its accent', 'FETE', ['fete']],
     ['a character', 'sorbetta', ['tale']],
     ['a kind', 'save the date', ['peony']],
-    ['the American spelling of a collection', 'watercolor', ['fete']],
+    ['the British spelling of a collection', 'watercolour', ['fete']],
     ['a plural', 'peonies', ['peony']],
     ['a synonym', 'diggers', ['five']],
     ['every word of a query', 'midnight dino', ['roar-midnight']],

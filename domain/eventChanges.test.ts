@@ -22,7 +22,7 @@ describe('listEventChanges', () => {
       'When: Saturday, May 15, 2 to 4 PM (Central Time) (was Saturday, May 15, 2 to 4 PM (Eastern Time))',
     ],
     [{ location: 'Elm Park\nHall 2' }, 'Where: Elm Park, Hall 2 (was 48 Fernhollow Lane)'],
-    [{ rsvpDeadline: '2027-05-11T03:59:59.999Z' }, 'Reply by: May 10 (was not set)'],
+    [{ rsvpDeadline: '2027-05-11T03:59:59.999Z' }, 'RSVP by: May 10 (was not set)'],
   ])('describes %j as "%s"', (overrides, expected) => {
     const lines = listChanges(overrides).map(formatEventChange);
 

@@ -17,6 +17,7 @@ import {
   type SearchableContact,
 } from '@/domain/contacts';
 import type { NewRecipient, RecipientRole } from '@/domain/recipient';
+import { useIsKeyboardVisible } from '@/hooks/useBottomInset';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { AddressSheet } from './AddressSheet';
 import { ContactRow } from './ContactRow';
@@ -43,6 +44,7 @@ export function ContactPicker({
 }: ContactPickerProps): ReactElement {
   const { t } = useTranslation('contacts');
   const { region } = useDeviceLocale();
+  const isSearching = useIsKeyboardVisible();
   const [editedSelection, setEditedSelection] = useState<ContactSelection>();
 
   function setAddress(contact: SearchableContact, address: ContactAddress | undefined): void {
@@ -65,7 +67,7 @@ export function ContactPicker({
 
   return (
     <>
-      {onExtendAccess && (
+      {onExtendAccess && !isSearching && (
         <View style={styles.banner}>
           <Banner tone="primary" icon={BookUserIcon} message={t('limited.message')}>
             <Button
@@ -93,9 +95,11 @@ export function ContactPicker({
         }
       />
       <ActionBar hasSurface>
-        <View style={styles.privacy}>
-          <IconLabel icon={ShieldCheckIcon} label={t('privacy')} />
-        </View>
+        {!isSearching && (
+          <View style={styles.privacy}>
+            <IconLabel icon={ShieldCheckIcon} label={t('privacy')} />
+          </View>
+        )}
         <Button
           label={t(`add.${role}`, { count: selections.length })}
           isDisabled={selections.length === 0}

@@ -20,7 +20,8 @@ export function CardArtwork({ shadow, photoView, ...textProps }: CardArtworkProp
         source={artUrl}
         placeholder={{ uri: placeholderUri }}
         placeholderContentFit="fill"
-        alt={altText}
+        accessible
+        alt={[altText, ...Object.values(textProps.text)].filter(Boolean).join('. ')}
         recyclingKey={designId}
         cachePolicy="memory-disk"
         style={StyleSheet.absoluteFill}

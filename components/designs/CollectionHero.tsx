@@ -22,7 +22,7 @@ export function CollectionHero({
   return (
     <TintGradient tone={getCollectionTone(collection)} style={styles.hero}>
       <Column fill gap="xs">
-        <Text role="heading" variant="title1">
+        <Text role="heading" variant="title2">
           {t(`collections.${collection}`)}
         </Text>
         <Text variant="subhead" color="textMuted">

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { formatZonedDate } from '@/domain/dateFormat';
 import type { DesignTemplate } from '@/domain/design';
 import type { PublishedEvent } from '@/domain/event';
@@ -80,7 +81,11 @@ export function EventRow({
               {attachShortLastWord(title)}
             </Text>
           </Column>
-          <Text variant="footnote" color="textMuted">
+          <Text
+            variant="footnote"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+          >
             {date}
           </Text>
         </Row>

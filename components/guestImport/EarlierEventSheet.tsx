@@ -61,14 +61,18 @@ function EventGuests({
 }
 
 /** Copies the names and addresses of another event's guests. */
-export function EarlierEventSheet({ onImport, onClose }: ImportSheetProps): ReactElement {
+export function EarlierEventSheet({
+  currentEventId,
+  onImport,
+  onClose,
+}: ImportSheetProps & { currentEventId?: string }): ReactElement {
   const { t } = useTranslation('guests', { keyPrefix: 'earlierEvent' });
   const bottomInset = useBottomInset();
   const { past, upcoming } = partitionEvents(
     (useEvents().data ?? []).filter((event) => event.status !== 'draft'),
     useNow(),
   );
-  const events = [...past, ...upcoming];
+  const events = [...past, ...upcoming].filter(({ id }) => id !== currentEventId);
   const [source, setSource] = useState<PublishedEvent | null>(null);
 
   function renderEvent({ item, index }: { item: PublishedEvent; index: number }): ReactElement {

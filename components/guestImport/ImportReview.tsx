@@ -105,7 +105,7 @@ export function ImportReview({
       </Column>
       {guests.length > 1 && (
         <Button
-          label={t(skipped.size > 0 ? 'import.tickAll' : 'import.untickAll')}
+          label={t(skipped.size > 0 ? 'import.selectAll' : 'import.deselectAll')}
           variant="text"
           size="small"
           onPress={() => setSkippedAddresses(skipped.size > 0 ? [] : guests.map(getAddress))}

@@ -38,19 +38,23 @@ export function ListImportSheet({ onImport, onClose }: ImportSheetProps): ReactE
     setIsFileTooLarge(file === 'tooLarge');
     if (!file || file === 'tooLarge') return;
 
-    if (text === '' && file.text.length <= MAX_EDITABLE_LENGTH) setText(file.text);
+    if (file.text.length <= MAX_EDITABLE_LENGTH) setText(file.text);
     setResult(parseGuestList(file.text, region));
   });
 
   const actions = (
     <ButtonRow>
-      <Button
-        label={t('pickFile')}
-        icon={FileSpreadsheetIcon}
-        variant="tinted"
-        isLoading={pickFile.isPending}
-        onPress={pickFile.run}
-      />
+      {text === '' ? (
+        <Button
+          label={t('pickFile')}
+          icon={FileSpreadsheetIcon}
+          variant="tinted"
+          isLoading={pickFile.isPending}
+          onPress={pickFile.run}
+        />
+      ) : (
+        <Button label={t('clear')} variant="tinted" onPress={() => setText('')} />
+      )}
       <Button
         label={t('review')}
         trailingIcon={ArrowRightIcon}

@@ -5,12 +5,15 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/domain/limits';
 import type { Recipient } from '@/domain/recipient';
+import { useIsKeyboardVisible } from '@/hooks/useBottomInset';
 import { useRecipientActions, type RecipientListState } from '@/hooks/useRecipientActions';
 import { AddGuestButtons } from './AddGuestButtons';
 import { RecipientList } from './RecipientList';
 import { RecipientSheets, type RecipientSource } from './RecipientSheets';
 
 interface GuestListEditorProps extends Omit<RecipientListState, 'limitMessage'> {
+  /** Omitted for a draft. */
+  eventId?: string;
   /** The sheet that is open at first. */
   initialSource?: RecipientSource;
   emptyTitle: string;
@@ -23,6 +26,7 @@ interface GuestListEditorProps extends Omit<RecipientListState, 'limitMessage'> 
 
 /** Builds a list of guests who have not been invited yet. */
 export function GuestListEditor({
+  eventId,
   initialSource,
   emptyTitle,
   banner,
@@ -37,6 +41,7 @@ export function GuestListEditor({
     initialSource,
   );
   const hasGuests = list.recipients.length > 0;
+  const isSearching = useIsKeyboardVisible() && !sheetTarget;
 
   return (
     <>
@@ -49,21 +54,24 @@ export function GuestListEditor({
       ) : (
         <WrenMessage title={emptyTitle} message={t('empty.message')} />
       )}
-      <ActionBar hasSurface={hasGuests}>
-        {banner}
-        {list.recipients.length < list.capacity ? (
-          <AddGuestButtons isProminent={!hasGuests} onPress={setSheetTarget} />
-        ) : (
-          <Text variant="footnote" color="textMuted" align="center">
-            {t('listFull', { limitMessage })}
-          </Text>
-        )}
-        {hasGuests ? action : emptyAction}
-      </ActionBar>
+      {!isSearching && (
+        <ActionBar hasSurface={hasGuests}>
+          {banner}
+          {list.recipients.length < list.capacity ? (
+            <AddGuestButtons isProminent={!hasGuests} onPress={setSheetTarget} />
+          ) : (
+            <Text variant="footnote" color="textMuted" align="center">
+              {t('listFull', { limitMessage })}
+            </Text>
+          )}
+          {hasGuests ? action : emptyAction}
+        </ActionBar>
+      )}
       {sheetTarget && (
         <RecipientSheets
           target={sheetTarget}
           role="guest"
+          eventId={eventId}
           actions={actions}
           onClose={() => setSheetTarget(undefined)}
         />

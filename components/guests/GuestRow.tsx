@@ -33,13 +33,10 @@ interface GuestRowProps {
   expectsReply?: boolean;
 }
 
-function GuestBadge({
-  guest: { rsvp, delivery, openedAt },
-  expectsReply = true,
-}: GuestRowProps): ReactElement {
+function GuestBadge({ guest, expectsReply = true }: GuestRowProps): ReactElement {
   const { t } = useTranslation(['guests', 'common']);
-  if (rsvp === 'pending' && delivery.status === 'unsent')
-    return <Badge label={t('uninvited')} tone="orange" />;
+  const { rsvp, delivery, openedAt } = guest;
+  if (isUninvited(guest)) return <Badge label={t('uninvited')} tone="orange" />;
   if (rsvp === 'pending' && delivery.status === 'queued')
     return <Badge label={t('sending')} tone="primary" />;
   if (rsvp === 'pending' && openedAt)
@@ -77,12 +74,12 @@ export const GuestRow = memo(function GuestRow({
   const { region } = useDeviceLocale();
   const hasFailed = needsAttention(guest);
   const { childNames, allergies } = guest.rsvp === 'no' ? EMPTY_ANSWERS : guest.answers;
-  const party = [formatHeadcount(guest), childNames].filter(Boolean).join(' · ');
+  const headcountSummary = [formatHeadcount(guest), childNames].filter(Boolean).join(' · ');
   return (
     <ListRow
       leading={hasFailed ? <FailedAvatar name={guest.name} /> : <Avatar name={guest.name} />}
       title={getDisplayName(guest, region)}
-      subtitle={(!hasFailed && party) || (guest.name && formatAddress(guest, region))}
+      subtitle={(!hasFailed && headcountSummary) || (guest.name && formatAddress(guest, region))}
       trailing={!hasFailed && <GuestBadge guest={guest} expectsReply={expectsReply} />}
     >
       {hasFailed && (

@@ -18,6 +18,8 @@ interface RecipientSheetsProps {
   /** A source to add from, or a recipient to edit. */
   target: RecipientSource | Recipient;
   role: RecipientRole;
+  /** The sent event that the list belongs to. */
+  eventId?: string;
   actions: RecipientActions;
   onClose: () => void;
 }
@@ -26,6 +28,7 @@ interface RecipientSheetsProps {
 export function RecipientSheets({
   target: initialTarget,
   role,
+  eventId,
   actions,
   onClose,
 }: RecipientSheetsProps): ReactElement {
@@ -62,7 +65,9 @@ export function RecipientSheets({
     case 'list':
       return <ListImportSheet onImport={importRecipients} onClose={onClose} />;
     case 'earlierEvent':
-      return <EarlierEventSheet onImport={importRecipients} onClose={onClose} />;
+      return (
+        <EarlierEventSheet currentEventId={eventId} onImport={importRecipients} onClose={onClose} />
+      );
     case 'contacts':
       return <ContactImportSheet role={role} onImport={importRecipients} onClose={onClose} />;
     case 'form':

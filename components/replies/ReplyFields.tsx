@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoteField } from '@/components/send/NoteField';
-import { Banner } from '@/components/ui/Banner';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stepper } from '@/components/ui/Stepper';
@@ -47,7 +46,6 @@ export function ReplyFields({ options, values, errors, onChange }: ReplyFieldsPr
       />
       {values.rsvp !== 'no' && (
         <>
-          {!!errors.adults && <Banner tone="error" message={errors.adults} />}
           <FieldGroup>
             {(['adults', 'kids'] as const).map((name) => (
               <Stepper
@@ -90,7 +88,9 @@ export function ReplyFields({ options, values, errors, onChange }: ReplyFieldsPr
                   label: t(`supervision.${value}`),
                 }))}
                 value={values.supervision ?? ''}
-                onChange={(supervision) => onChange({ supervision })}
+                onChange={(supervision) =>
+                  onChange({ supervision: supervision === values.supervision ? '' : supervision })
+                }
               />
               <FieldGroup>
                 <TextField {...getTextProps('dayPhone', t('answers.dayPhone'))} inputMode="tel" />

@@ -17,7 +17,7 @@ export function ChannelCounts({ counts }: { counts: Record<Channel, number> }): 
         <TintGradient
           key={channel}
           accessible
-          aria-label={`${counts[channel]} ${t(`channels.${channel}`)}`}
+          accessibilityLabel={`${counts[channel]} ${t(`channels.${channel}`)}`}
           tone={CHANNEL_ICONS[channel].tone}
           style={styles.tile}
         >

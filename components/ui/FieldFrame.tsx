@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -31,6 +32,7 @@ export function FieldFrame({
   const { colors } = useTheme();
   const accent = error ? 'error' : 'primary';
   const isHighlighted = isFocused || !!error;
+  useAnnouncement(error);
 
   return (
     <View style={styles.frame}>
@@ -41,7 +43,6 @@ export function FieldFrame({
             <Text
               variant="caption"
               color={isHighlighted ? accent : 'textMuted'}
-
               style={styles.label}
             >
               {label}

@@ -20,7 +20,7 @@ export function FormScrollBody({ children }: { children: ReactNode }): ReactElem
   const focusedInput = useRef<HostInstance>(null);
   const viewport = useRef({ offset: 0, height: Infinity });
 
-  function revealFocusedInput(): void {
+  function scrollToFocusedInput(): void {
     if (!form.current || !isKeyboardVisible) return;
     focusedInput.current?.measureLayout(form.current, (_x, top, _width, height) => {
       const y = top + height + MARGIN_BELOW_INPUT - viewport.current.height;
@@ -30,7 +30,7 @@ export function FormScrollBody({ children }: { children: ReactNode }): ReactElem
 
   function handleFocus({ target }: FocusEvent): void {
     focusedInput.current = target;
-    revealFocusedInput();
+    scrollToFocusedInput();
   }
 
   return (
@@ -42,7 +42,7 @@ export function FormScrollBody({ children }: { children: ReactNode }): ReactElem
       }}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
-        revealFocusedInput();
+        scrollToFocusedInput();
       }}
     >
       <View

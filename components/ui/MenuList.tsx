@@ -3,6 +3,7 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -53,7 +54,11 @@ export function MenuList({ isBusy = false, ...props }: MenuListProps): ReactElem
               titleColor={tone === 'error' ? tone : undefined}
               trailing={
                 <Row gap="xs">
-                  {!!value && <Text color="textMuted">{value}</Text>}
+                  {!!value && (
+                    <Text color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}>
+                      {value}
+                    </Text>
+                  )}
                   {isBusy && title === pressedTitle && <ActivityIndicator color={colors.primary} />}
                   {hasChevron && <Icon icon={ChevronRightIcon} color="textMuted" />}
                 </Row>

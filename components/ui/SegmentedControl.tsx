@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -38,6 +39,9 @@ export function SegmentedControl<Value extends string>({
               )}
               <Text
                 variant="label"
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+                style={styles.label}
                 weight={isSelected ? 'semiBold' : 'medium'}
                 color={isSelected ? 'text' : 'textMuted'}
               >
@@ -53,7 +57,8 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { borderRadius: RADII.md, paddingHorizontal: SPACING.xs },
-  target: { flexGrow: 1, paddingVertical: SPACING.xs },
+  label: { flexShrink: 1 },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
   segment: {
     flexDirection: 'row',
     gap: 6,

@@ -1,5 +1,5 @@
 import XIcon from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -12,6 +12,7 @@ import { ActionBar } from './ActionBar';
 import { Entrance } from './Entrance';
 import { FormScrollBody } from './FormScrollBody';
 import { IconButton } from './IconButton';
+import { IsPresentedContext } from './IsPresentedContext';
 import { Column, Row } from './Stack';
 import { BottomPanel } from './Surface';
 import { Text } from './Text';
@@ -42,6 +43,7 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const canPresent = useCanPresentModal();
+  const [isPresented, setIsPresented] = useState(false);
   const isBusy = action?.isPending ?? false;
   const onClose = (): void => (isBusy ? undefined : closeSheet());
   const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
@@ -53,6 +55,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={() => setIsPresented(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -84,7 +87,9 @@ export function Sheet({
                 onPress={onClose}
               />
             </Row>
-            {isFullHeight ? children : <FormScrollBody>{children}</FormScrollBody>}
+            <IsPresentedContext value={isPresented}>
+              {isFullHeight ? children : <FormScrollBody>{children}</FormScrollBody>}
+            </IsPresentedContext>
             {(!isFullHeight || !!actions) && <ActionBar>{actions}</ActionBar>}
           </BottomPanel>
         </Entrance>
@@ -99,7 +104,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end' },
-  toast: { position: 'absolute', left: GUTTER, right: GUTTER },
+  toast: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
   contentHeight: { flexShrink: 1 },
   busy: { pointerEvents: 'box-only' },
   fullHeight: { flex: 1 },

@@ -26,7 +26,8 @@ export function SwitchRow({
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
+          accessibilityHint={description}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -1,21 +1,27 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Pressable,
   StyleSheet,
+  useWindowDimensions,
   type TextInput as NativeTextInput,
   type TextInputProps,
 } from 'react-native';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { IsPresentedContext } from './IsPresentedContext';
 import { TextInput } from './TextInput';
 
 export type TextFieldProps = FieldProps & TextInputProps;
+
+const LINE_HEIGHT = 20.5;
 
 /** A labelled input. A multiline one shows how much of `maxLength` is used. */
 export function TextField({
   label,
   error,
   icon,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -26,6 +32,14 @@ export function TextField({
   const { multiline, maxLength, value = '' } = inputProps;
   const counter =
     multiline && maxLength ? t('characterCount', { length: value.length, maxLength }) : undefined;
+
+  const shouldFocus = use(IsPresentedContext) && autoFocus;
+  const lineHeight =
+    LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.default);
+
+  useEffect(() => {
+    if (shouldFocus) input.current?.focus();
+  }, [shouldFocus]);
 
   return (
     <Pressable
@@ -38,7 +52,12 @@ export function TextField({
         <TextInput
           ref={input}
           aria-label={label}
-          style={multiline && styles.multiline}
+          style={
+            multiline && [
+              styles.multiline,
+              { minHeight: 2 * lineHeight, maxHeight: 3 * lineHeight },
+            ]
+          }
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -56,5 +75,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1 },
-  multiline: { minHeight: 40, maxHeight: 62, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });

@@ -26,7 +26,11 @@ export function ToastView(): ReactElement | null {
   return (
     <Entrance
       key={message}
-      style={[styles.toast, { backgroundColor: colors.toast, boxShadow: shadows.floating }]}
+      style={[
+        styles.toast,
+        !action && styles.passive,
+        { backgroundColor: colors.toast, boxShadow: shadows.floating },
+      ]}
     >
       <Text variant="subhead" color="onHero" numberOfLines={4} style={styles.message}>
         {message}
@@ -62,7 +66,8 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: GUTTER, right: GUTTER },
+  host: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none' },
   toast: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.md },
   message: { flex: 1, padding: SPACING.lg },
   action: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg, justifyContent: 'center' },

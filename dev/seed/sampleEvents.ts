@@ -30,7 +30,7 @@ export const FREE_HOST_EVENTS: SampleEvent[] = [
     designId: 'over-the-moon',
     title: 'Priya’s baby shower',
     location: 'The Glasshouse, 5 Wren Street',
-    details: 'Please bring a favourite picture book instead of a card.',
+    details: 'Please bring a favorite picture book instead of a card.',
     daysUntilStart: 34,
     guestCounts: { yes: 11, maybe: 3, no: 1, pending: 7 },
   },

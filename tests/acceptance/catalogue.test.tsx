@@ -46,7 +46,7 @@ describe('the catalogue', () => {
   it.each([
     ['kind', 'saveTheDate', 'tab', 'Save the dates'],
     ['category', 'graduation', 'radio', 'Graduation'],
-    ['collection', 'watercolour', 'button', /^Watercolour, /],
+    ['collection', 'watercolour', 'button', /^Watercolor, /],
   ] as const)('filters by %s', async (field, value, role, name) => {
     await pressRole(role, name);
 
@@ -79,13 +79,13 @@ describe('the catalogue', () => {
     await expectStoredEvents(host, [{ designId: 'dino-roar-midnight' }]);
   });
 
-  it('lists only a favourite design under Favourites', async () => {
+  it('lists only a favorite design under Favorites', async () => {
     await openDesign('Pizza Party');
-    await pressRole('checkbox', 'Favourite');
+    await pressRole('checkbox', 'Favorite');
     await pressButton('Close');
     await pressButton('Clear search');
 
-    await pressRole('checkbox', 'Favourites');
+    await pressRole('checkbox', 'Favorites');
 
     await expectListedDesigns({ id: 'pizza-party' });
   });

@@ -5,13 +5,14 @@ import { CardRecipientsField } from '@/components/cards/CardRecipientsField';
 import { SendTimeField } from '@/components/cards/SendTimeField';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { SubmitButton } from '@/components/ui/ActionControls';
+import { FormScrollBody } from '@/components/ui/FormScrollBody';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { SubmittedCard } from '@/domain/card';
 import { getSendTimeRefusal } from '@/domain/cardValidation';
 import { getErrorMessage } from '@/domain/errorMessage';
 import { useNow } from '@/hooks/useNow';
 import { CardGate } from './CardGates';
+import { ThankYouLines } from './ThankYouLines';
 import { useCardEdits } from './useCardEdits';
 
 type ScreenProps = MainScreenProps<'RescheduleCard'>;
@@ -31,7 +32,7 @@ function RescheduleCard({ navigation, card }: ScreenProps & { card: SubmittedCar
         subtitle={card.recipientName}
         onExit={() => navigation.goBack()}
       />
-      <ScrollBody>
+      <FormScrollBody>
         <CardRecipientsField
           content={content}
           recipients={recipients}
@@ -44,7 +45,14 @@ function RescheduleCard({ navigation, card }: ScreenProps & { card: SubmittedCar
           error={timeRefusal ? getErrorMessage(timeRefusal) : undefined}
           onChange={edits.changeContent}
         />
-      </ScrollBody>
+        {content.thankYou && (
+          <ThankYouLines
+            recipients={recipients}
+            thankYou={content.thankYou}
+            onChange={(thankYou) => edits.changeContent({ thankYou })}
+          />
+        )}
+      </FormScrollBody>
       <ActionBar>
         <SubmitButton
           action={save}

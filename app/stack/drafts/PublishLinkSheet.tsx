@@ -5,6 +5,7 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MainNavigation } from '@/app/navigation/routes';
+import { ReminderSwitches } from '@/components/replies/ReminderSwitches';
 import { SubmitButton } from '@/components/ui/ActionControls';
 import { Banner } from '@/components/ui/Banner';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,6 +13,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Draft } from '@/domain/draft';
+import type { EventContent } from '@/domain/event';
+import { useDraftActions } from '@/hooks/useDrafts';
 import { useSendDraft } from '@/hooks/useSendDraft';
 import { resetToDashboard } from './DraftGate';
 import { DraftProblems } from './DraftProblems';
@@ -20,11 +23,12 @@ export function PublishLinkSheet({
   draft,
   onClose,
 }: {
-  draft: Draft;
+  draft: Draft<EventContent>;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('share', { keyPrefix: 'intro' });
   const navigation = useNavigation<MainNavigation>();
+  const { changeContent } = useDraftActions();
   const eventId = draft.id;
   const publish = useSendDraft(
     eventId,
@@ -64,6 +68,10 @@ export function PublishLinkSheet({
         message={t('draftNote', { count: draft.guests.length })}
       />
       {draft.conflict && <DraftProblems draft={draft} />}
+      <ReminderSwitches
+        content={draft.content}
+        onChange={(replyOptions) => changeContent(eventId, { replyOptions })}
+      />
     </Sheet>
   );
 }

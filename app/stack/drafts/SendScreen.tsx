@@ -9,6 +9,7 @@ import { ChannelCounts } from '@/components/send/ChannelCounts';
 import { MessagePreview } from '@/components/send/MessagePreview';
 import { NoteField } from '@/components/send/NoteField';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { ActionButton } from '@/components/ui/ActionControls';
 import { Banner, OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -106,11 +107,11 @@ function Send({ navigation, draft }: ScreenProps & { draft: Draft<EventContent> 
           maxLength={LIMITS.sendNoteLength}
           readOnly={send.isPending}
         />
-        <Button
+        <ActionButton
+          action={send}
           label={t(`send.${draft.content.kind}`, { count: guests.length })}
           icon={SendIcon}
-          isDisabled={!isOnline || !content || !!draft.conflict || guests.length === 0}
-          isLoading={send.isPending}
+          isDisabled={!content || !!draft.conflict || guests.length === 0}
           onPress={send.run}
         />
       </ActionBar>

@@ -23,7 +23,7 @@ import { useNow } from '@/hooks/useNow';
 import { useManageSubscription } from '@/hooks/usePurchases';
 import { useServices } from '@/hooks/useServices';
 import { usePreferenceStore } from '@/stores/preferenceStore';
-import { AccountExits } from './AccountExits';
+import { AccountActions } from './AccountActions';
 import { AppearanceSheet, NameSheet, NotificationsSheet } from './AccountSheets';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
@@ -99,7 +99,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
         <PlanCard user={user} now={now} />
         <MenuList items={settings} />
         <MenuList items={pages} />
-        <AccountExits onDelete={() => navigation.navigate('DeleteAccount')} />
+        <AccountActions onDelete={() => navigation.navigate('DeleteAccount')} />
         <Text variant="caption" color="textMuted" align="center">
           {t('version', { version: system.appVersion })}
         </Text>

@@ -28,7 +28,7 @@ export function CardList({ items, header }: CardListProps): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const { timeZone } = useDeviceLocale();
   const today = toLocalDateTime(useNow(), timeZone).date;
-  const [cancelledCardId, setCancelledCardId] = useState<string | null>(null);
+  const [cardIdToCancel, setCardIdToCancel] = useState<string | null>(null);
   const nextCard = items.find((item) => item.type === 'scheduled')?.cards[0];
 
   function renderItem({ item }: { item: CardListItem }): ReactElement {
@@ -58,7 +58,7 @@ export function CardList({ items, header }: CardListProps): ReactElement {
                 <ScheduledCardTile
                   card={card}
                   onPress={() => navigation.navigate('CardDetails', { cardId: card.id })}
-                  onCancel={() => setCancelledCardId(card.id)}
+                  onCancel={() => setCardIdToCancel(card.id)}
                 />
               </View>
             ))}
@@ -84,8 +84,8 @@ export function CardList({ items, header }: CardListProps): ReactElement {
   return (
     <>
       <List data={items} renderItem={renderItem} ListHeaderComponent={header} />
-      {cancelledCardId !== null && (
-        <CancelCardSheet cardId={cancelledCardId} onClose={() => setCancelledCardId(null)} />
+      {cardIdToCancel !== null && (
+        <CancelCardSheet cardId={cardIdToCancel} onClose={() => setCardIdToCancel(null)} />
       )}
     </>
   );

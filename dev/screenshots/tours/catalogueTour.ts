@@ -7,7 +7,7 @@ export const tourCatalogue: Tour = async (app) => {
     await app.press('Catalogue');
     await app.capture('loading');
   });
-  await app.capture('invitations', 'Favourites');
+  await app.capture('invitations', 'Favorites');
   await app.press('Birthday');
   await app.capture('category', 'Teens');
   await app.press(/^Characters, /);
@@ -19,8 +19,8 @@ export const tourCatalogue: Tour = async (app) => {
     .first()
     .click();
   await app.capture('character', /^From /);
-  await app.press('Back', 'Back', 'Back', 'Favourites');
-  await app.capture('favorites-empty', /No favourites/);
+  await app.press('Back', 'Back', 'Back', 'Favorites');
+  await app.capture('favorites-empty', /No favorites/);
   await app.press('Show all designs');
   await app.type('Search designs', 'zeppelin');
   await app.capture('no-results', 'No designs match');
@@ -30,7 +30,7 @@ export const tourCatalogue: Tour = async (app) => {
     .getByLabel(/locked$/)
     .first()
     .click();
-  await app.press('Favourite');
+  await app.press('Favorite');
   await app.capture('preview-locked', 'Use this design');
   await app.press('Close', 'Clear search', 'Save the dates');
   await app.capture('save-the-dates');

@@ -67,7 +67,7 @@ export const tourInvitation: Tour = async (app) => {
   await app.press('Share a link instead');
   await app.capture('link-offer', 'Turn on the link');
   await app.press('Close', 'Import contacts');
-  await app.capture('contacts', /Tick the people/);
+  await app.capture('contacts', /Select the people/);
   await app.press('Close', 'More ways to add', 'Paste a list or pick a CSV');
   await app.capture('list-import', 'Pick a CSV file');
   await app.type(
@@ -119,5 +119,5 @@ export const tourSaveTheDate: Tour = async (app) => {
   await app.press('Send 1 save-the-date');
   await app.capture('dashboard', '1 save-the-date sent');
   await app.press('Send the invitation');
-  await app.capture('choose-design', 'Favourites');
+  await app.capture('choose-design', 'Favorites');
 };

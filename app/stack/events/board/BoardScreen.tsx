@@ -91,6 +91,10 @@ function Board({ navigation, event }: EventScreenProps<'Board'>): ReactElement {
           ) : (
             <List
               inverted
+              maintainVisibleContentPosition={{
+                minIndexForVisible: 0,
+                autoscrollToTopThreshold: 80,
+              }}
               data={data}
               renderItem={renderPost}
               onEndReached={loadEarlierPosts}

@@ -49,8 +49,8 @@ export function UninvitedNotice({
 export function DuplicateChildNotice({ guests }: { guests: Guest[] }): ReactElement | null {
   const { t } = useTranslation('replies', { keyPrefix: 'duplicate' });
   const { region } = useDeviceLocale();
-  const settle = useCallable('updateGuests');
-  useFailureToast(settle);
+  const resolveDuplicate = useCallable('updateGuests');
+  useFailureToast(resolveDuplicate);
   const duplicate = findDuplicateChild(guests);
   if (!duplicate) return null;
 
@@ -72,18 +72,18 @@ export function DuplicateChildNotice({ guests }: { guests: Guest[] }): ReactElem
       })}
     >
       <ActionButton
-        action={settle}
+        action={resolveDuplicate}
         label={t('countOnce')}
         variant="text"
         size="small"
-        onPress={() => settle.run({ ...request, isSameChild: true })}
+        onPress={() => resolveDuplicate.run({ ...request, isSameChild: true })}
       />
       <ActionButton
-        action={settle}
+        action={resolveDuplicate}
         label={t('different')}
         variant="text"
         size="small"
-        onPress={() => settle.run({ ...request, isSameChild: false })}
+        onPress={() => resolveDuplicate.run({ ...request, isSameChild: false })}
       />
     </Banner>
   );

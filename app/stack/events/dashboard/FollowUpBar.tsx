@@ -29,7 +29,7 @@ export function FollowUpBar({ event, guests, now }: FollowUpBarProps): ReactElem
   const pendingCount =
     plan.recipients.length + plan.recentlyContacted.length + plan.unreachable.length;
   const canReply = isAcceptingReplies(event, now);
-  if (pendingCount === 0) return null;
+  if (pendingCount === 0 && !isOpen) return null;
 
   function getHint(): string | null {
     if (!canReply) return t('deadlinePassed');

@@ -54,7 +54,10 @@ function EditEvent({ navigation, route, event }: EventScreenProps<'EditEvent'>):
               event={event}
               base={edits.conflictingBase}
               onKeepOwn={edits.keepOwnEdits}
-              onUseTheirs={edits.dropConflictingEdits}
+              onUseTheirs={() => {
+                setStep('editing');
+                edits.dropConflictingEdits();
+              }}
             />
           )
         }

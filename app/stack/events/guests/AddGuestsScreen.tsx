@@ -60,6 +60,7 @@ function AddGuests({ navigation, route, event }: EventScreenProps<'AddGuests'>):
       <ScreenHeader title={t('title')} subtitle={event.title} onExit={() => navigation.goBack()} />
       <Column fill style={{ pointerEvents: invite.isPending ? 'none' : 'auto' }}>
         <GuestListEditor
+          eventId={event.id}
           recipients={recipients}
           capacity={LIMITS.guestsPerEvent - guests.length + knownCount}
           initialSource={route.params.source}

@@ -1,13 +1,20 @@
 import SendIcon from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { RecipientSheet } from '@/components/guests/RecipientSheet';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { ConflictBanner } from '@/components/ui/ConflictBanner';
 import { getErrorMessage } from '@/domain/errorMessage';
 import type { PublishedEvent } from '@/domain/event';
 import type { Guest } from '@/domain/guest';
-import { getDisplayName, recipientSchema, type NewRecipient } from '@/domain/recipient';
+import {
+  formatAddress,
+  getDisplayName,
+  recipientSchema,
+  type NewRecipient,
+} from '@/domain/recipient';
 import { useCallable } from '@/hooks/useCallable';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useServices } from '@/hooks/useServices';
@@ -36,16 +43,25 @@ export function GuestSheets({
   const { region } = useDeviceLocale();
   const [step, setStep] = useState(initialStep);
   const remove = useCallable('updateGuests', onClose);
-  const [previous] = useState(() => recipientSchema.parse(guest));
+  const current = recipientSchema.parse(guest);
+  const [previous, setPrevious] = useState(current);
+  const [isSaving, setIsSaving] = useState(false);
+  const hasConflict = !isSaving && !shallow(current, previous);
   const eventId = event.id;
 
+  function selectStep(nextStep: GuestSheetStep): void {
+    setPrevious(current);
+    setStep(nextStep);
+  }
+
   async function saveGuest(values: NewRecipient): Promise<null> {
+    setIsSaving(true);
     const response = await callFunction('updateGuests', {
       action: 'edit',
       eventId,
       guest: { ...values, id: guest.id },
       previous,
-    });
+    }).finally(() => setIsSaving(false));
     if (response?.mergedCount) showToast({ message: t('merged', { count: response.mergedCount }) });
     else if (response?.invitedCount) showToast({ message: t('details.reinvited') });
     return null;
@@ -54,7 +70,12 @@ export function GuestSheets({
   switch (step) {
     case 'details':
       return (
-        <GuestDetailsSheet event={event} guest={guest} onSelectStep={setStep} onClose={onClose} />
+        <GuestDetailsSheet
+          event={event}
+          guest={guest}
+          onSelectStep={selectStep}
+          onClose={onClose}
+        />
       );
     case 'reply':
       return <RecordReplySheet event={event} guest={guest} onClose={onClose} />;
@@ -63,7 +84,19 @@ export function GuestSheets({
         <RecipientSheet
           role="guest"
           recipient={previous}
-          notice={<Banner tone="primary" icon={SendIcon} message={t('details.editNotice')} />}
+          notice={
+            hasConflict ? (
+              <ConflictBanner
+                message={t('details.conflict', {
+                  name: guest.name,
+                  address: formatAddress(guest, region),
+                })}
+                onKeepOwn={() => setPrevious(current)}
+              />
+            ) : (
+              <Banner tone="primary" icon={SendIcon} message={t('details.editNotice')} />
+            )
+          }
           onSave={(values) => saveGuest(values).catch(getErrorMessage)}
           onClose={onClose}
         />

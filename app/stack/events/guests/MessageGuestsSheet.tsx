@@ -3,7 +3,6 @@ import SendIcon from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { NoteField } from '@/components/send/NoteField';
 import { SubmitButton } from '@/components/ui/ActionControls';
 import { Banner } from '@/components/ui/Banner';
@@ -14,9 +13,9 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { isReachable, listAudience, type Audience, type Guest } from '@/domain/guest';
 import { toggleItem } from '@/domain/toggleItem';
+import { usePendingArrivalMarks } from '@/hooks/useArrivals';
 import { useCallable } from '@/hooks/useCallable';
 import { useRequestId } from '@/hooks/useRequestId';
-import { useSession } from '@/hooks/useSession';
 import { showToast } from '@/stores/toastStore';
 
 interface MessageGuestsSheetProps {
@@ -35,17 +34,15 @@ export function MessageGuestsSheet({
 }: MessageGuestsSheetProps): ReactElement {
   const { t } = useTranslation('replies', { keyPrefix: 'message' });
   const getRequestId = useRequestId();
-  const hasPendingArrivals = useStore(useSession().arrivalStore, ({ marks }) =>
-    marks.some((mark) => mark.eventId === eventId && !mark.uploadedAt),
-  );
+  const hasPendingArrivals = usePendingArrivalMarks().some((mark) => mark.eventId === eventId);
   const [audiences, setAudiences] = useState(offeredAudiences.slice(0, 1));
   const [note, setNote] = useState('');
   const send = useCallable('messageGuests', () => {
     onClose();
     showToast({ message: t('sent') });
   });
-  // The server picks the guests who have not arrived, so it must have every tick first.
-  const isWaitingForTicks = hasPendingArrivals && audiences.includes('notArrived');
+  // The server picks the guests who have not arrived, so it must have every arrival mark first.
+  const isArrivalSyncPending = hasPendingArrivals && audiences.includes('notArrived');
   const addressees = listAudience(guests, audiences);
   const count = addressees.filter(isReachable).length;
 
@@ -60,7 +57,7 @@ export function MessageGuestsSheet({
           action={send}
           label={t('send', { count })}
           icon={SendIcon}
-          isDisabled={isWaitingForTicks || count === 0 || note.trim() === ''}
+          isDisabled={isArrivalSyncPending || count === 0 || note.trim() === ''}
           onPress={() =>
             send.run({ eventId, requestId: getRequestId([audiences, note]), audiences, note })
           }
@@ -94,8 +91,8 @@ export function MessageGuestsSheet({
         value={note}
         onChangeText={setNote}
       />
-      {isWaitingForTicks && (
-        <Banner tone="primary" icon={ClockIcon} message={t('waitingForTicks')} />
+      {isArrivalSyncPending && (
+        <Banner tone="primary" icon={ClockIcon} message={t('arrivalSyncPending')} />
       )}
       {count < addressees.length && (
         <Text variant="footnote" color="textMuted" align="center">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ReplyFields } from '@/components/replies/ReplyFields';
 import { SubmitButton } from '@/components/ui/ActionControls';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { ConflictBanner } from '@/components/ui/ConflictBanner';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import type { PublishedEvent } from '@/domain/event';
@@ -42,6 +42,9 @@ export function RecordReplySheet({ event, guest, onClose }: RecordReplySheetProp
   const options = { ...event.replyOptions, asksAllergies: true };
   const hasConflict = guest.respondedAt !== respondedAt && !record.isPending;
 
+  // The field that has the error can be scrolled out of view.
+  const [firstError] = Object.values(errors);
+
   function submitReply(): void {
     const { data: reply, error } = replySchema.safeParse(
       readReplyForm(values, { options, region, previousAnswers: guest.answers }),
@@ -60,22 +63,16 @@ export function RecordReplySheet({ event, guest, onClose }: RecordReplySheetProp
   const actions = (
     <>
       {hasConflict && guest.rsvp !== 'pending' && (
-        <Banner
-          tone="warning"
+        <ConflictBanner
           message={t('conflict', {
             reply: [formatReply({ ...guest, rsvp: guest.rsvp }), guest.answers.allergies]
               .filter(Boolean)
               .join(' · '),
           })}
-        >
-          <Button
-            label={t('keepOwn')}
-            variant="text"
-            size="small"
-            onPress={() => setRespondedAt(guest.respondedAt)}
-          />
-        </Banner>
+          onKeepOwn={() => setRespondedAt(guest.respondedAt)}
+        />
       )}
+      {!!firstError && <Banner tone="error" message={firstError} />}
       <SubmitButton
         action={record}
         label={t('save')}

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionBanner, ActionButton } from '@/components/ui/ActionControls';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { ConflictBanner } from '@/components/ui/ConflictBanner';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -99,17 +99,10 @@ export function PotluckItemSheet({
       onClose={onClose}
     >
       {hasConflict && (
-        <Banner
-          tone="warning"
+        <ConflictBanner
           message={t('form.conflict', { name: item.name, qtyNeeded: item.qtyNeeded })}
-        >
-          <Button
-            label={t('form.keepOwn')}
-            variant="text"
-            size="small"
-            onPress={() => setPrevious(potluckItemInputSchema.parse(item))}
-          />
-        </Banner>
+          onKeepOwn={() => setPrevious(potluckItemInputSchema.parse(item))}
+        />
       )}
       <FieldGroup>
         <FormTextField

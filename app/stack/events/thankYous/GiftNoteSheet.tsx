@@ -2,6 +2,7 @@ import GiftIcon from 'lucide-react-native/icons/gift';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '@/components/ui/ActionControls';
+import { ConflictBanner } from '@/components/ui/ConflictBanner';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
@@ -22,6 +23,8 @@ export function GiftNoteSheet({
   const { region } = useDeviceLocale();
   const [giftNote, setGiftNote] = useState(guest.giftNote);
   const save = useCallable('updateGuests', onClose);
+  const [previousNote, setPreviousNote] = useState(guest.giftNote);
+  const hasConflict = guest.giftNote !== previousNote && !save.isPending;
   const submitNote = (): void =>
     save.run({ action: 'noteGift', eventId: guest.eventId, guestId: guest.id, giftNote });
 
@@ -29,10 +32,23 @@ export function GiftNoteSheet({
     <FormSheet
       action={save}
       title={t('addGift')}
-      hasChanges={giftNote !== guest.giftNote}
+      hasChanges={giftNote !== previousNote}
       onClose={onClose}
-      actions={<SubmitButton action={save} label={t('common:save')} onPress={submitNote} />}
+      actions={
+        <SubmitButton
+          action={save}
+          label={t('common:save')}
+          isDisabled={hasConflict}
+          onPress={submitNote}
+        />
+      }
     >
+      {hasConflict && (
+        <ConflictBanner
+          message={t('giftConflict', { giftNote: guest.giftNote })}
+          onKeepOwn={() => setPreviousNote(guest.giftNote)}
+        />
+      )}
       <FieldGroup>
         <TextField
           label={t('giftLabel', { name: getFamilyName(guest, region) })}
@@ -43,7 +59,7 @@ export function GiftNoteSheet({
           maxLength={LIMITS.giftNoteLength}
           autoFocus
           enterKeyHint="done"
-          onSubmitEditing={submitNote}
+          onSubmitEditing={hasConflict ? undefined : submitNote}
         />
       </FieldGroup>
       <Text variant="footnote" color="textMuted" align="center">

@@ -55,9 +55,9 @@ function ThankYouList({
   const draft = useVisibleDrafts()
     .filter(isCardDraft)
     .find(({ content }) => content.thankYou?.eventId === event.id);
-  const [tickedIds, setTickedIds] = useState<string[]>();
+  const [editedSelectionIds, setEditedSelectionIds] = useState<string[]>();
   const [giftGuest, setGiftGuest] = useState<Guest>();
-  const selectedIds = tickedIds ?? plan.suggestedIds;
+  const selectedIds = editedSelectionIds ?? plan.suggestedIds;
   const selectedGuests = [...plan.dueGuests, ...plan.otherGuests].filter(({ id }) =>
     selectedIds.includes(id),
   );
@@ -88,7 +88,7 @@ function ThankYouList({
           guest={item.guest}
           isPending={plan.addressedIds.has(item.id)}
           isSelected={selectedIds.includes(item.id)}
-          onToggle={() => setTickedIds(toggleItem(selectedIds, item.id))}
+          onToggle={() => setEditedSelectionIds(toggleItem(selectedIds, item.id))}
           onEditGift={() => setGiftGuest(item.guest)}
         />
       </ListCell>

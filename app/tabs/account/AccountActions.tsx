@@ -11,7 +11,7 @@ import { usePendingArrivalMarks } from '@/hooks/useArrivals';
 import { useVisibleDrafts } from '@/hooks/useDrafts';
 
 /** Sign out asks first if it would discard a draft or an arrival mark that has not been uploaded. */
-export function AccountExits({ onDelete }: { onDelete: () => void }): ReactElement {
+export function AccountActions({ onDelete }: { onDelete: () => void }): ReactElement {
   const { t } = useTranslation('account');
   const signOut = useSignOut();
   const localDraftCount = useVisibleDrafts().filter(hasLocalChanges).length;
