@@ -26,9 +26,11 @@ export function CatalogueScreen({ navigation, route }: TabScreenProps<'Catalogue
       <CatalogueBrowser
         search={search}
         leading={
-          <Text role="heading" variant="title1">
-            {t('tabs.Catalogue')}
-          </Text>
+          !search.query && (
+            <Text role="heading" variant="title1">
+              {t('tabs.Catalogue')}
+            </Text>
+          )
         }
         canChangeKind
         isSubscribed={isSubscribed}

@@ -14,7 +14,7 @@ export function ProfileRow({ user, onEdit }: { user: User; onEdit: () => void })
       <Avatar name={user.displayName} size={56} tone="turquoise" />
       <Column fill>
         <Text variant="title3">{user.displayName}</Text>
-        <Text variant="subhead" color="textMuted">
+        <Text variant="subhead" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
       </Column>

@@ -4,7 +4,7 @@ import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -23,6 +23,8 @@ import { useTheme } from '@/hooks/useTheme';
 
 /** How far the content after the cover extends over it. */
 const OVERLAP = 46;
+/** In a narrower window, two buttons do not fit beside the card. */
+const MIN_WIDE_LAYOUT_WIDTH = 390;
 
 /** Stays above the scrolling cover and continues its colour under the status bar. */
 export function DashboardToolbar({
@@ -71,37 +73,48 @@ export function DashboardCover({
   const { t } = useTranslation(['dashboard', 'common']);
   const { colors } = useTheme();
   const status = getCurrentStatus(event, now);
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const buttons = <Row style={styles.buttons}>{children}</Row>;
 
   return (
     <View style={styles.cover}>
       <View style={[styles.overscroll, { backgroundColor: colors.heroStart }]} />
       <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={styles.gradient}>
         <Confetti arrangement="trailingEdge" />
-        <View style={styles.card}>
-          <Pressable aria-label={t('common:enlargeCard')} onPress={onEnlargeCard}>
-            {card}
-          </Pressable>
-        </View>
-        <Column fill gap="xs">
-          <Text variant="overline" color="heroAccent">
-            {status === 'sent'
-              ? t('daysToGo', { count: countDaysUntilStart(event, now) })
-              : t(`status.${status}`)}
-          </Text>
-          <Text role="heading" variant="title2" color="onHero" style={styles.title}>
-            {attachShortLastWord(event.title)}
-          </Text>
-          <IconLabel
-            icon={CalendarIcon}
-            label={attachShortLastWord(formatSchedule(event, 'short'))}
-            color="onHero"
-            variant="subhead"
-          />
-          {event.location !== '' && (
-            <IconLabel icon={MapPinIcon} label={event.location} color="onHero" variant="subhead" />
-          )}
-          <Row style={styles.buttons}>{children}</Row>
-        </Column>
+        <Row gap="xl">
+          <View style={styles.card}>
+            <Pressable aria-label={t('common:enlargeCard')} onPress={onEnlargeCard}>
+              {card}
+            </Pressable>
+          </View>
+          <Column fill gap="xs">
+            <Text variant="overline" color="heroAccent">
+              {status === 'sent'
+                ? t('daysToGo', { count: countDaysUntilStart(event, now) })
+                : t(`status.${status}`)}
+            </Text>
+            <Text role="heading" variant="title2" color="onHero" style={styles.title}>
+              {attachShortLastWord(event.title)}
+            </Text>
+            <IconLabel
+              icon={CalendarIcon}
+              label={attachShortLastWord(formatSchedule(event, 'short'))}
+              color="onHero"
+              variant="subhead"
+            />
+            {event.location !== '' && (
+              <IconLabel
+                icon={MapPinIcon}
+                label={event.location}
+                color="onHero"
+                variant="subhead"
+              />
+            )}
+            {isWide && buttons}
+          </Column>
+        </Row>
+        {!isWide && buttons}
       </LinearGradient>
     </View>
   );
@@ -109,7 +122,7 @@ export function DashboardCover({
 
 const styles = StyleSheet.create({
   buttons: { flexWrap: 'wrap', gap: 6, marginTop: SPACING.sm },
-  button: { paddingHorizontal: 10, borderRadius: RADII.full },
+  button: { flexGrow: 1, paddingHorizontal: 10, borderRadius: RADII.full },
   toolbar: {
     justifyContent: 'space-between',
     paddingHorizontal: GUTTER,
@@ -118,9 +131,7 @@ const styles = StyleSheet.create({
   cover: { marginBottom: -OVERLAP },
   overscroll: { position: 'absolute', bottom: '100%', width: '100%', height: 600 },
   gradient: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xl,
+    gap: SPACING.xs,
     paddingTop: SPACING.sm,
     paddingBottom: OVERLAP + SPACING.xl,
     paddingHorizontal: SPACING.xl,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/brand/Wren';
 import { EnvelopeScene } from '@/components/designs/EnvelopeScene';
 import { ItemCard } from '@/components/designs/ItemCard';
+import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { Column, Row } from '@/components/ui/Stack';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
@@ -29,7 +30,7 @@ export function EmailPreview({ content, template }: PreviewProps): ReactElement 
         <AppIcon size={36} />
         <Column fill>
           <Text variant="label" numberOfLines={2}>
-            {formatMessageSubject(content, createInvitationMessage(content))}
+            {attachShortLastWord(formatMessageSubject(content, createInvitationMessage(content)))}
           </Text>
           <Text variant="footnote" color="textMuted" numberOfLines={1}>
             {t('preview.from', { sender: formatSenderName(content.hostName) })}

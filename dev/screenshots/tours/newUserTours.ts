@@ -32,6 +32,8 @@ export const tourSignIn: Tour = async (app) => {
 
 export async function startDraft(app: AppDriver, kindTab: string, title: string): Promise<void> {
   await app.press('Catalogue');
+  // Until the catalogue has loaded, the only tab named Cards is in the tab bar.
+  await app.page.getByRole('tab', { name: 'Invitations' }).waitFor();
   await app.page.getByRole('tab', { name: kindTab }).first().click();
   await app.type('Search designs', title);
   await app.press(title, 'Use this design');
