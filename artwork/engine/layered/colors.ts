@@ -61,7 +61,7 @@ export function getSurfaceStock(
     case 'band':
       return bandStock ?? (stock.isDark ? palette.tintStock : palette.bandStock);
     case 'inset': {
-      const isOpaque = ['gouache', 'paperCut', 'embroidery'].includes(technique);
+      const isOpaque = ['gouache', 'paperCut', 'embroidery', 'collage'].includes(technique);
       return isOpaque && !stock.isDark ? palette.darkStock : palette.tintStock;
     }
   }

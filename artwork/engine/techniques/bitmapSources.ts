@@ -5,6 +5,7 @@ import { createRandom } from '@/artwork/engine/core/random';
 import type { BitmapSource } from '@/artwork/engine/designSource';
 import { compileModule } from './compileModule';
 import { createFigure } from './figure';
+import { renderPaintedStock } from './paintedStock';
 import { PAINTERS, type TechniqueId } from './painters';
 import type { Palette } from './palette';
 import { renderStock, type Stock } from './stock';
@@ -33,10 +34,6 @@ export function getMotifFile({ subject, technique, palette }: Motif): string {
   return `motifs/${subject.id}-${technique}-${palette.id}.webp`;
 }
 
-export function getStockFile(stock: Stock): string {
-  return `stocks/${stock.id}.webp`;
-}
-
 export function createMotifBitmap(motif: Motif): BitmapSource {
   const { subject, technique, palette } = motif;
   const inputs = [subject, palette.colors, palette.darkStock.color, MOTIF_WEBP_OPTIONS];
@@ -50,8 +47,17 @@ export function createMotifBitmap(motif: Motif): BitmapSource {
 
 export function createStockBitmap(stock: Stock): BitmapSource {
   return {
-    file: getStockFile(stock),
+    file: `stocks/${stock.id}.webp`,
     getFingerprint: () => stock.color + stock.texture + getModuleCode('stock'),
     render: () => renderStock(stock),
+  };
+}
+
+export function createPaintedStockBitmap(stock: Stock): BitmapSource {
+  return {
+    file: `stocks/${stock.id}-painted.webp`,
+    getFingerprint: () =>
+      JSON.stringify([stock.color, stock.isDark]) + getModuleCode('paintedStock'),
+    render: () => renderPaintedStock(stock),
   };
 }

@@ -1,6 +1,8 @@
+import { paintCollage } from './collage';
 import { paintEmbroidery } from './embroidery';
 import { paintFoil } from './foil';
 import { paintGouache } from './gouache';
+import { paintLetterpress } from './letterpress';
 import { paintLinocut } from './linocut';
 import { paintPaperCut } from './paperCut';
 import { paintRisograph } from './risograph';
@@ -15,5 +17,7 @@ export const PAINTERS = {
   risograph: paintRisograph,
   foil: paintFoil,
   embroidery: paintEmbroidery,
+  letterpress: paintLetterpress,
+  collage: paintCollage,
 };
 export type TechniqueId = keyof typeof PAINTERS;

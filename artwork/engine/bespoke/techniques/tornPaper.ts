@@ -29,7 +29,7 @@ export interface PaperStyle {
   roughness?: number;
 }
 
-const CORE_COLOR = '#fffdf6';
+export const CORE_COLOR = '#fffdf6';
 const PATTERN_COLOR = '#fff8ea';
 const ELEVATION: Elevation = { height: 4.5, shadowColor: '#3a2814', shadowOpacity: 0.5 };
 const PATTERNS = { dots: drawDots, stripes: drawStripes, grid: drawGrid };
@@ -73,13 +73,13 @@ function drawGrid(random: Random, box: Box): Markup {
     .map((line) => strokeLine(line, { color: '#5b8fb0', width: 1, opacity: 0.45 }));
 }
 
-function tearEdge(random: Random, edge: Polyline, amplitude: number): Polyline {
+export function tearEdge(random: Random, edge: Polyline, amplitude: number): Polyline {
   const wavy = distortPoints(random, edge, { amplitude, cellSize: 40 });
   const ragged = distortPoints(random, wavy, { amplitude: amplitude * 0.36, cellSize: 8 });
   return distortPoints(random, ragged, { amplitude: 0.8, cellSize: 1.4 });
 }
 
-function drawBrushwork(random: Random, box: Box, color: string): Markup {
+export function drawBrushwork(random: Random, box: Box, color: string): Markup {
   const angle = 90 + random.getJitter(40);
   const strokeCount = Math.round(Math.max(box.width, box.height) / 12) + 3;
   return mapRange(strokeCount, () => {
