@@ -96,8 +96,8 @@ export const DESIGNS = [
   ]),
   ...createLayeredDesigns(KWANZAA_THEME, [
     {
-      id: 'seven-candles',
-      title: 'Seven Candles',
+      id: 'kinara-light',
+      title: 'Kinara Light',
       altText: 'A torn-paper kinara with seven lit candles, between a unity cup and an ear of corn',
       occasion: INVITATIONS.gathering,
       isFeatured: true,

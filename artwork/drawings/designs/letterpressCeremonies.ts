@@ -180,8 +180,8 @@ export const DESIGNS = [
       sample: { title: 'Passover Seder', startsAt: '2027-04-21T18:30', host: 'Miriam' },
     },
     {
-      id: 'four-cups',
-      title: 'Four Cups',
+      id: 'matzah-and-wine',
+      title: 'Matzah and Wine',
       altText:
         'A letterpress pattern of matzah, kiddush cups, grapes and olive branches around an arched label',
       occasion: INVITATIONS.gathering,

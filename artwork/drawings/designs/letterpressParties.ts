@@ -72,8 +72,8 @@ export const DESIGNS = [
   ]),
   ...createLayeredDesigns(BOOKS_THEME, [
     {
-      id: 'one-more-chapter',
-      title: 'One More Chapter',
+      id: 'tea-and-chapters',
+      title: 'Tea and Chapters',
       altText:
         'A letterpress teacup on a stack of books, inside a border of books, cups and reading glasses',
       occasion: INVITATIONS.gathering,
