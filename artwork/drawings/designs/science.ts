@@ -1,0 +1,176 @@
+import { CARDS } from '@/artwork/drawings/occasions/cards';
+import { INVITATIONS } from '@/artwork/drawings/occasions/invitations';
+import {
+  horseshoeMagnet,
+  labGoggles,
+  labMicroscope,
+} from '@/artwork/drawings/subjects/scienceEquipment';
+import { slimeJar } from '@/artwork/drawings/subjects/scienceExperiments';
+import {
+  conicalFlask,
+  roundFlask,
+  testTubeRack,
+} from '@/artwork/drawings/subjects/scienceGlassware';
+import { atomModel } from '@/artwork/drawings/subjects/scienceParticles';
+import { SCIENCE_COLORWAYS, SCIENCE_THEME } from '@/artwork/drawings/themes/science';
+import { TYPE_PAIRINGS } from '@/artwork/drawings/typePairings';
+import { createLayeredDesigns } from '@/artwork/engine/layered/layeredDesigns';
+import type { ThemeSubjects } from '@/artwork/engine/layouts/layout';
+
+const { black, blush, butter, cream, lilac, mint, navy, sky, violet } = SCIENCE_COLORWAYS;
+
+const CHEMISTRY_SUBJECTS: Partial<ThemeSubjects> = {
+  focalSubjects: [conicalFlask, atomModel, roundFlask, labGoggles],
+};
+
+export const DESIGNS = createLayeredDesigns(SCIENCE_THEME, [
+  {
+    id: 'mad-science',
+    title: 'Mad Science',
+    altText: 'A painted flask foams over beside a coiled tube and a test tube on a sunburst',
+    occasion: INVITATIONS.childBirthday,
+    isFeatured: true,
+    subjects: { groundSubjects: [] },
+    layout: 'rays',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [navy, lilac],
+    wording: { overline: 'Calling all scientists' },
+    sample: { title: 'Bao is seven!', location: 'The Science Center' },
+  },
+  {
+    id: 'science-lab-shelves',
+    title: 'Science Lab Shelves',
+    altText: 'Shelves of painted flasks, test tubes, slime and a microscope',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
+    subjects: {
+      groundSubjects: [labMicroscope, testTubeRack, roundFlask, labGoggles, slimeJar, conicalFlask],
+    },
+    layout: 'shelves',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.rounded,
+    colorways: [mint, violet],
+    wording: { overline: 'Report to the lab' },
+    sample: { title: 'Omar turns nine', location: 'The Science Center' },
+  },
+  {
+    id: 'slime-time',
+    title: 'Slime Time',
+    altText: 'A smiling cut-paper jar overflows with slime between two flasks',
+    occasion: INVITATIONS.childBirthday,
+    tags: ['slime'],
+    subjects: { primarySubject: slimeJar, groundSubjects: [roundFlask, conicalFlask] },
+    layout: 'stage',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.rounded,
+    colorways: [lilac, black],
+    wording: { overline: 'Ooey, gooey fun' },
+    sample: { title: 'Sana turns eight' },
+  },
+  {
+    id: 'good-chemistry',
+    title: 'Good Chemistry',
+    altText: 'Risograph flasks, atoms and goggles around a notched label',
+    occasion: INVITATIONS.teenBirthday,
+    isPremium: true,
+    subjects: CHEMISTRY_SUBJECTS,
+    layout: 'notchedLabel',
+    technique: 'risograph',
+    typePairing: TYPE_PAIRINGS.retro,
+    colorways: [cream, sky],
+    wording: { overline: 'The formula for fun' },
+    sample: { location: 'Starfield Science Museum' },
+  },
+  {
+    id: 'in-our-element',
+    title: 'In Our Element',
+    altText: 'A column of painted flasks, atoms and goggles beside a microscope',
+    occasion: INVITATIONS.teenBirthday,
+    subjects: { primarySubject: labMicroscope },
+    layout: 'sideColumn',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [navy, butter],
+    wording: { overline: 'Elements of fun' },
+    sample: { location: 'The Science Center' },
+  },
+  {
+    id: 'experiment-eight',
+    title: 'Experiment Eight',
+    altText: 'A cut-out number 8 filled with painted flasks, atoms and goggles',
+    occasion: INVITATIONS.childBirthday,
+    layout: 'dieCutNumeral',
+    age: 8,
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [butter, sky],
+    wording: { overline: 'The results are in' },
+    sample: { title: 'Ivy is eight!', location: 'Starfield Science Museum' },
+  },
+  {
+    id: 'under-the-microscope',
+    title: 'Under the Microscope',
+    altText: 'Postage stamps of a cut-paper microscope, flasks and an atom',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
+    subjects: {
+      primarySubject: labMicroscope,
+      groundSubjects: [conicalFlask, atomModel, roundFlask],
+    },
+    layout: 'postageStamps',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.marker,
+    colorways: [lilac, navy],
+    wording: { overline: 'Come take a closer look' },
+    sample: { title: 'Caleb is ten!', location: 'Starfield Science Museum' },
+  },
+  {
+    id: 'goggles-on',
+    title: 'Goggles On',
+    altText: 'A ring of cut-paper flasks, atoms and goggles',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
+    subjects: CHEMISTRY_SUBJECTS,
+    layout: 'subjectRing',
+    technique: 'paperCut',
+    typePairing: TYPE_PAIRINGS.rounded,
+    colorways: [violet, butter],
+    wording: { overline: 'Goggles on!' },
+    sample: { title: 'Leo is seven!' },
+  },
+  {
+    id: 'young-scientist-photo',
+    title: 'Young Scientist Photo',
+    altText: 'A round photo among painted flasks, atoms, goggles and magnets',
+    occasion: INVITATIONS.childBirthday,
+    isPremium: true,
+    layout: 'patternPhoto',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.poster,
+    colorways: [navy, blush],
+    wording: { overline: 'Fizz, bubble, pop' },
+    sample: { location: 'The Science Center' },
+  },
+  {
+    id: 'birthday-formula',
+    title: 'Birthday Formula',
+    altText: 'A foaming painted flask, slime and lab gear burst from an envelope',
+    occasion: CARDS.childBirthday,
+    subjects: {
+      focalSubjects: [
+        atomModel,
+        horseshoeMagnet,
+        labMicroscope,
+        slimeJar,
+        labGoggles,
+        testTubeRack,
+      ],
+    },
+    layout: 'envelope',
+    technique: 'gouache',
+    typePairing: TYPE_PAIRINGS.retro,
+    colorways: [blush, navy],
+    wording: { greeting: 'Happy Birthday!', footer: 'Up and atom, it’s your day' },
+  },
+]);
