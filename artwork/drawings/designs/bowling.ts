@@ -141,8 +141,8 @@ export const DESIGNS = createLayeredDesigns(BOWLING_THEME, [
     sample: { title: 'Leo is six!', location: 'Millrace Bowl' },
   },
   {
-    id: 'ten-pin-classic',
-    title: 'Ten Pin Classic',
+    id: 'tenpin-classic',
+    title: 'Tenpin Classic',
     altText: 'A painted bowling strike inside a border of pins, balls and shoes',
     occasion: INVITATIONS.childBirthday,
     tags: ['retro'],
