@@ -167,7 +167,7 @@ export const DESIGNS = [
       title: 'The Seder Plate',
       altText:
         'A symmetric frame of letterpress seder plates, kiddush cups, grapes and olive branches',
-      occasion: INVITATIONS.gathering,
+      occasion: INVITATIONS.otherHoliday,
       subjects: { focalSubjects: [sederPlate, kiddushCup, matzahSquare, vineyardGrapes] },
       layout: 'mirrorFrame',
       technique: 'letterpress',
@@ -184,7 +184,7 @@ export const DESIGNS = [
       title: 'Matzah and Wine',
       altText:
         'A letterpress pattern of matzah, kiddush cups, grapes and olive branches around an arched label',
-      occasion: INVITATIONS.gathering,
+      occasion: INVITATIONS.otherHoliday,
       isPremium: true,
       layout: 'archLabel',
       technique: 'letterpress',

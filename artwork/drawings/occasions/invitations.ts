@@ -108,6 +108,9 @@ export const INVITATIONS = {
   gathering: createOccasion({ category: 'gathering' }, 'Please join us', {
     title: ['Sunday Lunch', 'Open House', 'A Get-Together'],
   }),
+  otherHoliday: createOccasion({ category: 'holiday' }, 'Please join us', {
+    title: ['A Holiday Party'],
+  }),
   christmas: createHoliday('christmas', '2027-12-18T17:00', [
     'Christmas Party',
     'Cocoa and Carols',

@@ -8,7 +8,7 @@ import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const HOLI_THEME: Theme = {
   name: 'Holi',
-  tags: ['festival of colors', 'gulal', 'indian', 'desi', 'spring', 'holiday'],
+  tags: ['festival of colors', 'gulal', 'indian', 'desi', 'spring'],
   primarySubject: gulalThali,
   focalSubjects: [holiPichkari, ...GULAL_BOWLS],
   fillers: GULAL_PUFFS,

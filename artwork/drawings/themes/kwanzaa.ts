@@ -5,7 +5,7 @@ import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const KWANZAA_THEME: Theme = {
   name: 'Kwanzaa',
-  tags: ['kinara', 'karamu', 'candles', 'harvest', 'holiday'],
+  tags: ['kinara', 'karamu', 'candles', 'harvest'],
   primarySubject: sevenCandleKinara,
   focalSubjects: [unityCup, flintCorn, wovenMkeka, harvestPear],
   fillers: [sparkle],

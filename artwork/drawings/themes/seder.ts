@@ -7,7 +7,7 @@ import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const SEDER_THEME: Theme = {
   name: 'Seder Table',
-  tags: ['passover', 'pesach', 'jewish', 'matzah', 'holiday'],
+  tags: ['passover', 'pesach', 'jewish', 'matzah'],
   primarySubject: sederPlate,
   focalSubjects: [matzahSquare, kiddushCup, vineyardGrapes],
   fillers: [waxflower],

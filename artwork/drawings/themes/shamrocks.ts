@@ -9,7 +9,7 @@ import type { Theme } from '@/artwork/engine/layouts/layout';
 
 export const SHAMROCKS_THEME: Theme = {
   name: 'Shamrocks',
-  tags: ['st patrick’s day', 'saint patrick', 'st paddy', 'irish', 'clover', 'holiday'],
+  tags: ['st patrick’s day', 'saint patrick', 'st paddy', 'irish', 'clover'],
   primarySubject: potOfGold,
   focalSubjects: [darkShamrock, paleShamrock],
   fillers: [tinyShamrock, goldPiece],
