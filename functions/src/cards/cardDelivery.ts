@@ -50,7 +50,7 @@ export function createCardDeliveryHandler(
   const recipientReference = database.getCardRecipients(delivery.cardId).doc(delivery.targetId);
   const suppression = database.getSuppression(delivery.address);
   const thankYouMark = createThankYouMark(database, delivery);
-  const hasWhollyFailed = (card: CardDocument | undefined): boolean =>
+  const haveAllDeliveriesFailed = (card: CardDocument | undefined): boolean =>
     card?.status === 'sent' && card.failedRecipientIds.length === card.recipients.length;
 
   return {
@@ -67,7 +67,7 @@ export function createCardDeliveryHandler(
       if (getData(suppression)) return { isAccepted: false, reason: 'optedOut' };
       return sendCardMessage(dependencies, delivery, { card, recipient });
     },
-    recordState(batch, state, getData) {
+    recordState(batch, state, { getData }) {
       const card = getData(cardReference);
       const recipient = getData(recipientReference);
       if (!card || recipient?.latestDeliveryId !== delivery.id) return;
@@ -88,9 +88,9 @@ export function createCardDeliveryHandler(
     },
     async handleFailure() {
       // The first read keeps all but the last of many simultaneous failures from locking the card.
-      if (!hasWhollyFailed(await readDocument(cardReference))) return;
+      if (!haveAllDeliveriesFailed(await readDocument(cardReference))) return;
       await database.firestore.runTransaction(async (transaction) => {
-        if (hasWhollyFailed(await readDocument(cardReference, transaction)))
+        if (haveAllDeliveriesFailed(await readDocument(cardReference, transaction)))
           transaction.update(cardReference, { status: 'failed' });
       });
     },

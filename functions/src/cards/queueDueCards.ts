@@ -23,7 +23,7 @@ function queueNextCards(dependencies: Dependencies): Promise<number> {
     if (cards.length === 0) return 0;
 
     // An interrupted account deletion can leave scheduled cards. This read takes no locks.
-    const getData = await readDocuments(
+    const { getData } = await readDocuments(
       database.firestore,
       cards.map(({ senderId }) => database.users.doc(senderId)),
     );

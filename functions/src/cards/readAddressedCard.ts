@@ -24,7 +24,10 @@ export async function readAddressedCard(
   if (link.targetType === 'card') {
     const cardReference = database.cards.doc(link.cardId);
     const recipientReference = database.getCardRecipients(link.cardId).doc(link.recipientId);
-    const getData = await readDocuments(database.firestore, [cardReference, recipientReference]);
+    const { getData } = await readDocuments(database.firestore, [
+      cardReference,
+      recipientReference,
+    ]);
     const card = getData(cardReference);
     const recipient = getData(recipientReference);
     if (isDispatched(card) && recipient) return { card, recipient };

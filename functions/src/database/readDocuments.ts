@@ -3,6 +3,7 @@ import type {
   DocumentReference,
   Firestore,
   Query,
+  Timestamp,
   Transaction,
 } from 'firebase-admin/firestore';
 
@@ -10,16 +11,24 @@ export type GetData = <Data extends DocumentData>(
   reference: DocumentReference<Data, Data>,
 ) => Data | undefined;
 
-/** Reads `references` in one request and returns a typed lookup of their data. */
+export interface DocumentLookup {
+  getData: GetData;
+  getUpdateTime: (reference: DocumentReference) => Timestamp | undefined;
+}
+
+/** Reads `references` in one request. */
 export async function readDocuments(
   reader: Pick<Firestore, 'getAll'>,
   references: DocumentReference[],
-): Promise<GetData> {
+): Promise<DocumentLookup> {
   const uniqueReferences = new Map(references.map((reference) => [reference.path, reference]));
   const snapshots = await reader.getAll(...uniqueReferences.values());
   const dataByPath = new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
-  return <Data extends DocumentData>(reference: DocumentReference<Data, Data>) =>
-    dataByPath.get(reference.path) as Data | undefined;
+  return {
+    getData: <Data extends DocumentData>({ path }: DocumentReference<Data, Data>) =>
+      dataByPath.get(path) as Data | undefined,
+    getUpdateTime: ({ path }) => snapshots.find(({ ref }) => ref.path === path)?.updateTime,
+  };
 }
 
 /** Returns the data of every document that `query` matches. */

@@ -2,7 +2,11 @@ import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import type { DeliveryState } from '@/domain/delivery';
 import type { SendResult } from '@/functions/src/adapters/messaging';
 import { createCardDeliveryHandler } from '@/functions/src/cards/cardDelivery';
-import { readDocuments, type GetData } from '@/functions/src/database/readDocuments';
+import {
+  readDocuments,
+  type DocumentLookup,
+  type GetData,
+} from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { createGuestDeliveryHandler } from '@/functions/src/guests/guestDelivery';
 import { createNoticeDeliveryHandler } from '@/functions/src/notifications/noticeDelivery';
@@ -15,7 +19,7 @@ export interface DeliveryHandler {
   /** Sends the message if it is still due. */
   sendMessage: (getData: GetData) => Promise<SendResult>;
   /** Adds the writes that show `state` to the sender. */
-  recordState?: (batch: WriteBatch, state: DeliveryState, getData: GetData) => void;
+  recordState?: (batch: WriteBatch, state: DeliveryState, targets: DocumentLookup) => void;
   /** Runs after a final failure has been recorded. */
   handleFailure?: () => Promise<void>;
   /** Whether nothing refers to the delivery any more, so that it is erased once it is final. */
@@ -39,7 +43,7 @@ export function createDeliveryHandler(
 export function readDeliveryTargets(
   dependencies: Dependencies,
   deliveries: Delivery[],
-): Promise<GetData> {
+): Promise<DocumentLookup> {
   const references = deliveries.flatMap(
     (delivery) => createDeliveryHandler(dependencies, delivery).references,
   );

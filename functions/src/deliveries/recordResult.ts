@@ -1,8 +1,8 @@
 import { isUndelivered, type DeliveryState } from '@/domain/delivery';
 import { addDuration } from '@/domain/primitives';
 import type { SendResult } from '@/functions/src/adapters/messaging';
-import { isNotFoundError } from '@/functions/src/database/isNotFoundError';
-import type { GetData } from '@/functions/src/database/readDocuments';
+import { isPreconditionError } from '@/functions/src/database/isPreconditionError';
+import type { DocumentLookup } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
 import type { Delivery } from './deliveryDocuments';
 import { createDeliveryHandler, readDeliveryTargets } from './deliveryHandler';
@@ -23,14 +23,14 @@ export async function recordResult(
   dependencies: Dependencies,
   delivery: Delivery,
   result: SendResult,
-  getData: GetData,
+  targets: DocumentLookup,
 ): Promise<void> {
   const { database, getNow } = dependencies;
   const handler = createDeliveryHandler(dependencies, delivery);
   const retryDelayMs = getRetryDelaysMs(delivery)[delivery.attemptCount];
   const state = getDeliveryState(result, retryDelayMs !== undefined);
   const reference = database.deliveries.doc(delivery.id);
-  if (state.status !== 'queued' && handler.isOrphaned(getData)) {
+  if (state.status !== 'queued' && handler.isOrphaned(targets.getData)) {
     await reference.delete();
     return;
   }
@@ -42,13 +42,13 @@ export async function recordResult(
     providerId: result.isAccepted ? result.providerId : delivery.providerId,
     error: result.isAccepted ? null : (result.diagnostic ?? null),
   });
-  handler.recordState?.(batch, state, getData);
+  handler.recordState?.(batch, state, targets);
   try {
     await batch.commit();
     if (isUndelivered(state)) await handler.handleFailure?.();
   } catch (error) {
-    if (!isNotFoundError(error)) throw error;
-    // The target or the delivery was deleted during the attempt.
+    if (!isPreconditionError(error)) throw error;
+    // The target was changed, or it or the delivery was deleted, after `targets` was read.
     if ((await reference.get()).exists)
       await recordResult(
         dependencies,

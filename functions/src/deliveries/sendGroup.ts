@@ -27,16 +27,16 @@ async function attemptDelivery(
 
 /** Checks in one read that `deliveries` are still due, then sends them and records each result. */
 export async function sendGroup(dependencies: Dependencies, deliveries: Delivery[]): Promise<void> {
-  const getData = await readDeliveryTargets(dependencies, deliveries);
+  const targets = await readDeliveryTargets(dependencies, deliveries);
   await pMap(
     deliveries,
     async (delivery) => {
-      const result = await attemptDelivery(dependencies, delivery, getData);
-      // A failure can take until a timeout, by when a later delivery may have replaced this one.
-      const getCurrentData = result.isAccepted
-        ? getData
+      const result = await attemptDelivery(dependencies, delivery, targets.getData);
+      // A failure notifies the event's members, who can have changed during a timeout.
+      const currentTargets = result.isAccepted
+        ? targets
         : await readDeliveryTargets(dependencies, [delivery]);
-      await recordResult(dependencies, delivery, result, getCurrentData);
+      await recordResult(dependencies, delivery, result, currentTargets);
     },
     { stopOnError: false },
   );

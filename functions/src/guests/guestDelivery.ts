@@ -80,7 +80,7 @@ export function createGuestDeliveryHandler(
       if (getData(suppression) && !ignoresOptOut) return { isAccepted: false, reason: 'optedOut' };
       return sendEventMessage(dependencies, delivery, addressee);
     },
-    recordState(batch, state, getData) {
+    recordState(batch, state, { getData, getUpdateTime }) {
       const event = getData(eventReference);
       const guest = getData(guestReference);
       if (!event || guest?.latestDeliveryId !== delivery.id) return;
@@ -88,7 +88,8 @@ export function createGuestDeliveryHandler(
         delivery: state,
         ...(state.failureReason === 'optedOut' && { isOptedOut: true }),
       };
-      batch.update(guestReference, changes);
+      // A later delivery can have replaced `latestDeliveryId` since the guest was read.
+      batch.update(guestReference, changes, { lastUpdateTime: getUpdateTime(guestReference) });
       if (!needsAttention({ ...guest, ...changes })) return;
       const body = translate('notifications:deliveryFailure', {
         name: getDisplayName(guest, null),

@@ -1,4 +1,6 @@
+import { DAY_MS } from '@/domain/primitives';
 import { buildEmailRecipient } from '@/tests/support/builders';
+import { HOST } from '@/tests/support/server/createTestServer';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import {
   createHostedEvent,
@@ -6,6 +8,7 @@ import {
   listUserNotifications,
   type HostedEvent,
 } from '@/tests/support/server/hostedEvents';
+import { exhaustRateLimit } from '@/tests/support/server/rateLimits';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 
 const NO_SUCH_USER = '550 5.1.1 No such user';
@@ -59,6 +62,14 @@ describe('an invitation that the relay refused', () => {
       { subject: 'Cancelled: Theo is turning 4' },
     ]);
   });
+
+  it('is not retried as a cancellation beyond the owner’s daily send limit', async () => {
+    await event.cancel();
+    server.clock.advance(DAY_MS);
+    await exhaustRateLimit(server, 'messagesPerOwner', HOST.id);
+
+    await expectRefusal(resendToGuest(event, 'email'), { reason: 'sendLimitReached' });
+  });
 });
 
 describe('a retry by a channel that has no address', () => {
@@ -102,4 +113,19 @@ describe('an address is corrected during an attempt at the old one', () => {
       expect((await event.readGuest()).delivery).toEqual({ status: 'sent', failureReason: null });
     },
   );
+
+  it('shows the new invitation as bounced although the attempt succeeds', async () => {
+    const event = await createHostedEvent(server);
+    await event.edit({ location: 'Elm Park' }, { notifiesGuests: true });
+    server.relay.refusals.set('aisha.bello@example.com', NO_SUCH_USER);
+    jest.spyOn(server.dependencies.mailer, 'sendEmail').mockImplementationOnce(async () => {
+      await event.editGuest({ email: 'aisha.bello@example.com' });
+      await server.runDeliveryJobs();
+      return { isAccepted: true, providerId: 'first' };
+    });
+
+    await server.runDeliveryJobs();
+
+    expect((await event.readGuest()).delivery.status).toBe('bounced');
+  });
 });

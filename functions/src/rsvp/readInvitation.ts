@@ -28,7 +28,7 @@ async function readLinkedInvitation(
   if (link.targetType !== 'guest') throw new RefusalError({ reason: 'eventNotFound' });
   const eventReference = database.events.doc(link.eventId);
   const guestReference = database.getGuests(link.eventId).doc(link.guestId);
-  const getData = await readDocuments(reader, [eventReference, guestReference]);
+  const { getData } = await readDocuments(reader, [eventReference, guestReference]);
   const event = getData(eventReference);
   const guest = getData(guestReference);
   if (!event || event.status === 'draft' || !guest)
