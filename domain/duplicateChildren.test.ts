@@ -1,7 +1,14 @@
+import fc from 'fast-check';
 import { TEST_NOW } from '@/tests/support/builders';
 import { buildRepliedGuest } from '@/tests/support/replyBuilders';
-import { findDuplicateChild } from './duplicateChildren';
+import {
+  findDuplicateChild,
+  markAsDuplicate,
+  markAsNamesakes,
+  resetDuplicates,
+} from './duplicateChildren';
 import { addDuration } from './primitives';
+import { summarizeReplies } from './rsvpSummary';
 
 /** Guests reply in the order of their ids. */
 function buildParent(index, childNames, overrides = {}) {
@@ -11,8 +18,13 @@ function buildParent(index, childNames, overrides = {}) {
   );
 }
 
-function countWith(index) {
-  return { duplicateOf: { guestId: String(index), kidCount: 1 } };
+/** Answers "Count once" to every reported pair. */
+function markAllDuplicates(guests) {
+  const pair = findDuplicateChild(guests);
+  if (!pair) return guests;
+  return markAllDuplicates(
+    guests.map((guest) => (guest === pair.guest ? markAsDuplicate(guest, pair.otherGuest) : guest)),
+  );
 }
 
 describe("two replies with children's names", () => {
@@ -24,19 +36,27 @@ describe("two replies with children's names", () => {
     ['Ava', 'Avani', undefined],
     ['Ava, Ava', '', undefined],
   ])('%j and %j share %j', (first, second, expected) => {
-    expect(findDuplicateChild([buildParent(0, first), buildParent(1, second)])?.childNames).toEqual(
-      expected,
-    );
+    const guests = [first, second].map((names, index) => buildParent(index, names, { kids: 2 }));
+
+    expect(findDuplicateChild(guests)?.childNames).toEqual(expected);
   });
 
   it.each([
     ['one is not a "yes"', { rsvp: 'maybe' }],
-    ['they are counted once', countWith(0)],
     ['they are marked as different', { namesakeGuestIds: ['0'] }],
   ])('are not reported if %s', (_name, overrides) => {
     expect(
       findDuplicateChild([buildParent(0, 'Ava'), buildParent(1, 'Ava', overrides)]),
     ).toBeNull();
+  });
+
+  it.each([
+    ['Ava, Leo', 1, 'Ava, Leo', 2],
+    ['Ava, Leo', 2, 'Ava Lee, Ava M.', 3],
+  ])('%j for %i kids and %j for 2 count as %i kids', (first, kids, second, expected) => {
+    const guests = [buildParent(0, first, { kids }), buildParent(1, second, { kids: 2 })];
+
+    expect(summarizeReplies(markAllDuplicates(guests)).kids).toBe(expected);
   });
 });
 
@@ -53,23 +73,43 @@ describe('three replies', () => {
     ).toMatchObject({ guest: { id: '2' }, otherGuest: { id: '1' } });
   });
 
-  it("report a car pool's second child after the first is counted once", () => {
-    expect(
-      findDuplicateChild([
-        buildParent(0, 'Ava'),
-        buildParent(1, 'Leo'),
-        buildParent(2, 'Ava, Leo', countWith(0)),
-      ]),
-    ).toMatchObject({ guest: { id: '1' }, otherGuest: { id: '2' }, childNames: ['Leo'] });
+  it('keep one child counted once after the other is marked as different', () => {
+    const guests = markAllDuplicates([
+      buildParent(0, 'Ava'),
+      buildParent(1, 'Leo'),
+      buildParent(2, 'Ava, Leo', { kids: 2 }),
+    ]);
+
+    expect(markAsNamesakes(guests[2], guests[1]).duplicateOf).toMatchObject({
+      guestId: '0',
+      kidCount: 1,
+    });
+  });
+});
+
+describe('any replies whose reported pairs are all counted once', () => {
+  it('count each child once', () => {
+    const names = fc.shuffledSubarray(['Ava', 'Leo', 'Mia', 'Zuri'], { minLength: 1 });
+    const property = fc.property(fc.array(names, { maxLength: 6 }), (replies) => {
+      const guests = replies.map((reply, index) =>
+        buildParent(index, reply.join(), { kids: reply.length }),
+      );
+
+      expect(summarizeReplies(markAllDuplicates(guests)).kids).toBe(new Set(replies.flat()).size);
+    });
+
+    fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('a `duplicateOf` without `marks`', () => {
+  const guest = buildParent(1, 'Ava', { duplicateOf: { guestId: '0', kidCount: 1 } });
+
+  it('is not reported again', () => {
+    expect(findDuplicateChild([buildParent(0, 'Ava'), guest])).toBeNull();
   });
 
-  it('report nothing if the latest is the only one that counts the child', () => {
-    expect(
-      findDuplicateChild([
-        buildParent(0, 'Ava', countWith(2)),
-        buildParent(1, 'Ava', countWith(0)),
-        buildParent(2, 'Ava'),
-      ]),
-    ).toBeNull();
+  it('is reset with its `guestId`', () => {
+    expect(resetDuplicates([guest], '0')).toMatchObject([{ duplicateOf: null }]);
   });
 });

@@ -5,87 +5,150 @@ import { normalizeSearchText } from './searchText';
 const NAME_SEPARATOR = /[,;&+/\n]|\sand\s/i;
 
 export interface DuplicateChild {
-  /** The later of the two replies, unless that one is already counted with a third. */
+  /** The later of the two replies. */
   guest: Guest;
   otherGuest: Guest;
   childNames: string[];
 }
 
-interface Child {
-  guest: Guest;
+/** Records that the child `name` is counted with the guest `guestId`. */
+interface DuplicateMark {
   name: string;
-  words: string[];
+  guestId: string;
 }
 
-function listChildren(guest: Guest): Child[] {
-  if (guest.rsvp !== 'yes' || guest.kids === 0) return [];
-  return guest.answers.childNames
-    .replace(/\(.*?\)/g, '')
-    .split(NAME_SEPARATOR)
-    .map((name) => ({
-      guest,
-      name: name.trim(),
-      words: normalizeSearchText(name).match(/\p{L}+/gu) ?? [],
-    }))
-    .filter(({ words }) => words.length > 0);
+function splitWords(name: string): string[] {
+  return normalizeSearchText(name).match(/\p{L}+/gu) ?? [];
 }
 
 /** "Ava" and "Ava L." can be "Ava Lee", but "Ava M." cannot. */
-function isSameName(
-  { words: [firstName, surname = ''] }: Child,
-  { words: [otherFirstName, otherSurname = ''] }: Child,
-): boolean {
+function isSameName(name: string, otherName: string): boolean {
+  const [firstName, surname = ''] = splitWords(name);
+  const [otherFirstName, otherSurname = ''] = splitWords(otherName);
   return (
     firstName === otherFirstName &&
     (surname.startsWith(otherSurname) || otherSurname.startsWith(surname))
   );
 }
 
-/** Returns the children of `guest` whom `otherGuest` also brings, judging by their names. */
-export function listSharedChildNames(guest: Guest, otherGuest: Guest): string[] {
-  const otherChildren = listChildren(otherGuest);
-  return listChildren(guest)
-    .filter((child) => otherChildren.some((other) => isSameName(child, other)))
-    .map(({ name }) => name);
+function listMarks({ duplicateOf }: Guest): DuplicateMark[] {
+  return duplicateOf?.marks ?? [];
 }
 
-/** Returns `guest`, then each guest whom following `duplicateOf` reaches. It has no cycles. */
-export function listDuplicateChain(guest: Guest, guests: Guest[]): Guest[] {
-  const next = guest.duplicateOf && guests.find(({ id }) => id === guest.duplicateOf?.guestId);
-  return next ? [guest, ...listDuplicateChain(next, guests)] : [guest];
+function setMarks(guest: Guest, marks: DuplicateMark[]): Guest {
+  const guestId = marks[0]?.guestId;
+  return { ...guest, duplicateOf: guestId ? { guestId, kidCount: marks.length, marks } : null };
 }
 
-/** A host's decision about a guest also applies to those who are counted with that guest. */
-function isSettled(guest: Guest, otherGuest: Guest, guests: Guest[]): boolean {
-  const otherChain = listDuplicateChain(otherGuest, guests);
-  return listDuplicateChain(guest, guests).some((first) =>
-    otherChain.some(
-      (second) =>
-        first === second ||
-        first.namesakeGuestIds.includes(second.id) ||
-        second.namesakeGuestIds.includes(first.id),
-    ),
+function addMarks(guest: Guest, guestId: string, names: string[]): Guest {
+  if (names.length === 0) return guest;
+  return setMarks(guest, [...names.map((name) => ({ name, guestId })), ...listMarks(guest)]);
+}
+
+function removeMarks(guest: Guest, guestId: string): Guest {
+  if (!isCountedWith(guest, guestId)) return guest;
+  return setMarks(
+    guest,
+    listMarks(guest).filter((mark) => mark.guestId !== guestId),
   );
 }
 
-/** Returns null if both guests are already counted with others, because each has one `duplicateOf`. */
-function describeDuplicate(later: Guest, earlier: Guest): DuplicateChild | null {
-  const [guest, otherGuest] = later.duplicateOf ? [earlier, later] : [later, earlier];
-  if (guest.duplicateOf) return null;
-  return { guest, otherGuest, childNames: listSharedChildNames(guest, otherGuest) };
+function listMarkedNames(guest: Guest, guestId: string): string[] {
+  return listMarks(guest).flatMap((mark) => (mark.guestId === guestId ? [mark.name] : []));
 }
 
-/** Returns the first pair of "yes" replies that name the same child and that no host has settled. */
-export function findDuplicateChild(guests: Guest[]): DuplicateChild | null {
-  const childrenByFirstName = new Map<string | undefined, Child[]>();
-  for (const child of listReplies(guests).reverse().flatMap(listChildren)) {
-    const namesakes = childrenByFirstName.get(child.words[0]) ?? [];
-    for (const other of namesakes) {
-      if (!isSameName(child, other) || isSettled(child.guest, other.guest, guests)) continue;
-      const duplicate = describeDuplicate(child.guest, other.guest);
-      if (duplicate) return duplicate;
+export function isCountedWith(guest: Guest, guestId: string): boolean {
+  return guest.duplicateOf?.guestId === guestId || listMarkedNames(guest, guestId).length > 0;
+}
+
+/** Only these children can get or be the target of a mark, so marks never form a cycle. */
+function listCountedNames(guest: Guest): string[] {
+  const { rsvp, kids, answers, duplicateOf } = guest;
+  if (rsvp !== 'yes' || kids === 0 || (duplicateOf && !duplicateOf.marks)) return [];
+  return answers.childNames
+    .replace(/\(.*?\)/g, '')
+    .split(NAME_SEPARATOR)
+    .map((name) => name.trim())
+    .filter((name) => /\p{L}/u.test(name) && !listMarks(guest).some((mark) => mark.name === name));
+}
+
+/** Describes the counted children of `guest` to whom no mark of `otherGuest` refers. */
+function getUnmatchedChildren(guest: Guest, otherGuest: Guest): { names: string[]; count: number } {
+  const matchedNames = listMarkedNames(otherGuest, guest.id);
+  return {
+    names: listCountedNames(guest).filter(
+      (name) => !matchedNames.some((matchedName) => isSameName(name, matchedName)),
+    ),
+    count: guest.kids - listMarks(guest).length - matchedNames.length,
+  };
+}
+
+/** Returns the children whom both replies count, judging by their names. Each matches once. */
+function listSharedNames(guest: Guest, otherGuest: Guest): string[] {
+  if (guest.id === otherGuest.id) return [];
+  const children = getUnmatchedChildren(guest, otherGuest);
+  const otherChildren = getUnmatchedChildren(otherGuest, guest);
+  const maxCount = Math.min(children.count, otherChildren.count);
+  const sharedNames: string[] = [];
+  for (const name of children.names) {
+    const index = otherChildren.names.findIndex((otherName) => isSameName(name, otherName));
+    if (index < 0 || sharedNames.length >= maxCount) continue;
+    otherChildren.names.splice(index, 1);
+    sharedNames.push(name);
+  }
+  return sharedNames;
+}
+
+function areNamesakes(guest: Guest, otherGuest: Guest): boolean {
+  return (
+    guest.namesakeGuestIds.includes(otherGuest.id) || otherGuest.namesakeGuestIds.includes(guest.id)
+  );
+}
+
+/** Counts with `otherGuest` the children whom both replies count. */
+export function markAsDuplicate(guest: Guest, otherGuest: Guest): Guest {
+  return {
+    ...addMarks(guest, otherGuest.id, listSharedNames(guest, otherGuest)),
+    namesakeGuestIds: guest.namesakeGuestIds.filter((id) => id !== otherGuest.id),
+  };
+}
+
+export function markAsNamesakes(guest: Guest, otherGuest: Guest): Guest {
+  return {
+    ...removeMarks(guest, otherGuest.id),
+    namesakeGuestIds: [...new Set([...guest.namesakeGuestIds, otherGuest.id])],
+  };
+}
+
+/** Removes the marks that refer to `guestId`. The first of `guests` to name a child now counts it. */
+export function resetDuplicates(guests: Guest[], guestId: string): Guest[] {
+  const resetGuests: Guest[] = [];
+  for (const stored of guests) {
+    const resetNames = listMarkedNames(stored, guestId);
+    let guest = removeMarks(stored, guestId);
+    for (const other of resetGuests.filter((earlier) => !areNamesakes(stored, earlier))) {
+      const names = listSharedNames(guest, other).filter((name) => resetNames.includes(name));
+      guest = addMarks(guest, other.id, names);
     }
-    childrenByFirstName.set(child.words[0], [...namesakes, child]);
+    resetGuests.push(guest);
+  }
+  return resetGuests;
+}
+
+/** Returns the first pair of "yes" replies that count the same child and that no host has settled. */
+export function findDuplicateChild(guests: Guest[]): DuplicateChild | null {
+  const childrenByFirstName = new Map<string | undefined, { guest: Guest; name: string }[]>();
+  for (const guest of listReplies(guests).reverse()) {
+    for (const name of listCountedNames(guest)) {
+      const [firstName] = splitWords(name);
+      const others = childrenByFirstName.get(firstName) ?? [];
+      for (const { guest: otherGuest, name: otherName } of others) {
+        if (areNamesakes(guest, otherGuest) || !isSameName(name, otherName)) continue;
+        const childNames = listSharedNames(guest, otherGuest);
+        if (childNames.length > 0) return { guest, otherGuest, childNames };
+      }
+      childrenByFirstName.set(firstName, [...others, { guest, name }]);
+    }
   }
   return null;
 }

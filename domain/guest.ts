@@ -13,8 +13,15 @@ export const guestSchema = recipientSchema.extend({
   note: z.string(),
   answers: answersSchema,
   isHostEntered: z.boolean(),
-  /** `kidCount` of this guest's `kids` are counted with `guestId`. */
-  duplicateOf: z.object({ guestId: idSchema, kidCount: z.int() }).nullable(),
+  /** `kidCount` of this guest's `kids` are counted with other guests, most recently `guestId`. */
+  duplicateOf: z
+    .object({
+      guestId: idSchema,
+      kidCount: z.int(),
+      /** The guest who counts each of those children. Without it, `guestId` counts them all. */
+      marks: z.array(z.object({ name: z.string(), guestId: idSchema })).optional(),
+    })
+    .nullable(),
   /** The guests whose children a host has marked as different, although they share a name. */
   namesakeGuestIds: z.array(idSchema),
   invitedAt: instantSchema,

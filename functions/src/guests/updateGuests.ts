@@ -24,7 +24,7 @@ function removeGuest(
     if (!guest) return null;
     const links = await readGuestLinks(database, transaction, { eventId, guestId });
     const deleteGuest = await checkGuestRemoval(database, transaction, eventId, [guest]);
-    const resetDuplicates = await checkDuplicateReset(database, transaction, eventId, [guestId]);
+    const resetDuplicates = await checkDuplicateReset(database, transaction, guest);
     deleteGuest();
     resetDuplicates();
     for (const { token } of links) transaction.delete(database.links.doc(token));

@@ -48,12 +48,10 @@ export async function applyReply(
     reply.kids === guest.kids &&
     reply.answers.childNames === guest.answers.childNames;
   const revokedTokens = await listRevokedTokens(database, transaction, guest, source);
-  const resetDuplicates = await checkDuplicateReset(
-    database,
-    transaction,
-    eventId,
-    guest.answers.childNames && !hasSameChildren ? [guest.id] : [],
-  );
+  const resetDuplicates =
+    guest.answers.childNames && !hasSameChildren
+      ? await checkDuplicateReset(database, transaction, guest)
+      : undefined;
   const releaseClaims =
     reply.rsvp === 'no'
       ? await checkClaimRelease(database, transaction, eventId, [guest.id])
@@ -68,7 +66,7 @@ export async function applyReply(
     duplicateOf: hasSameChildren ? guest.duplicateOf : null,
     hasUnverifiedLink: guest.hasUnverifiedLink && revokedTokens.length === 0,
   };
-  resetDuplicates();
+  resetDuplicates?.();
   releaseClaims?.();
   for (const token of revokedTokens) transaction.delete(database.links.doc(token));
   transaction.set(database.getGuests(eventId).doc(guest.id), replied);

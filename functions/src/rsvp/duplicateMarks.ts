@@ -1,6 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ActionRequest } from '@/domain/callables';
-import { listDuplicateChain, listSharedChildNames } from '@/domain/duplicateChildren';
+import {
+  isCountedWith,
+  markAsDuplicate,
+  markAsNamesakes,
+  resetDuplicates,
+} from '@/domain/duplicateChildren';
 import type { Guest } from '@/domain/guest';
 import type { SignedInUser } from '@/functions/src/callables/callable';
 import type { Database } from '@/functions/src/database/database';
@@ -10,52 +15,24 @@ import { runEventTransaction } from '@/functions/src/events/eventAccess';
 import { readGuest } from '@/functions/src/guests/readGuest';
 import { updateSummaries } from './updateSummaries';
 
-/** Returns a function that counts again the children who were counted with any of `guestIds`. */
+/** Returns a function that counts again the children who were counted with the guest. */
 export async function checkDuplicateReset(
   database: Database,
   transaction: Transaction,
-  eventId: string,
-  guestIds: string[],
+  { eventId, id: guestId }: Guest,
 ): Promise<() => void> {
   const guests = database.getGuests(eventId);
-  const results = await Promise.all(
-    guestIds.map((guestId) =>
-      queryDocuments(guests.where('duplicateOf.guestId', '==', guestId), transaction),
-    ),
+  const markedGuests = await queryDocuments(
+    guests.where('duplicateOf.kidCount', '>', 0),
+    transaction,
   );
-  const before = results.flat().filter(({ id }) => !guestIds.includes(id));
+  const before = markedGuests.filter((guest) => isCountedWith(guest, guestId));
 
   return () => {
     if (before.length === 0) return;
-    for (const { id } of before) transaction.update(guests.doc(id), { duplicateOf: null });
-    updateSummaries(database, transaction, eventId, {
-      before,
-      after: before.map((guest) => ({ ...guest, duplicateOf: null })),
-    });
-  };
-}
-
-function markAsNamesakes(guest: Guest, otherGuestId: string): Guest {
-  return {
-    ...guest,
-    duplicateOf: guest.duplicateOf?.guestId === otherGuestId ? null : guest.duplicateOf,
-    namesakeGuestIds: [...new Set([...guest.namesakeGuestIds, otherGuestId])],
-  };
-}
-
-/** Returns `guest` unchanged if the mark would close a cycle, in which no reply counts the child. */
-function markAsDuplicate(guest: Guest, otherGuest: Guest, markedGuests: Guest[]): Guest {
-  const kidCount = Math.min(
-    guest.kids,
-    otherGuest.kids,
-    listSharedChildNames(guest, otherGuest).length,
-  );
-  const chain = listDuplicateChain(otherGuest, [guest, ...markedGuests]);
-  if (kidCount === 0 || chain.some(({ id }) => id === guest.id)) return guest;
-  return {
-    ...guest,
-    duplicateOf: { guestId: otherGuest.id, kidCount },
-    namesakeGuestIds: guest.namesakeGuestIds.filter((id) => id !== otherGuest.id),
+    const after = resetDuplicates(before, guestId);
+    for (const { id, duplicateOf } of after) transaction.update(guests.doc(id), { duplicateOf });
+    updateSummaries(database, transaction, eventId, { before, after });
   };
 }
 
@@ -66,19 +43,14 @@ export function settleDuplicate(
   user: SignedInUser,
 ): Promise<null> {
   const { database } = dependencies;
-  const guests = database.getGuests(eventId);
   return runEventTransaction(dependencies, eventId, user, async (transaction) => {
     const guest = await readGuest(database, transaction, { eventId, guestId });
     const otherGuest = await readGuest(database, transaction, { eventId, guestId: otherGuestId });
-    const markedGuests = await queryDocuments(
-      guests.where('duplicateOf.kidCount', '>', 0),
-      transaction,
-    );
 
     const settled = isSameChild
-      ? markAsDuplicate(guest, otherGuest, markedGuests)
-      : markAsNamesakes(guest, otherGuestId);
-    transaction.set(guests.doc(guestId), settled);
+      ? markAsDuplicate(guest, otherGuest)
+      : markAsNamesakes(guest, otherGuest);
+    transaction.set(database.getGuests(eventId).doc(guestId), settled);
     updateSummaries(database, transaction, eventId, { before: [guest], after: [settled] });
     return null;
   });

@@ -41,6 +41,11 @@ function recordReply(index, reply = buildReply(), respondedAt = null) {
   return updateGuest(index, { action: 'recordReply', reply, respondedAt });
 }
 
+function settleDuplicate(index, otherIndex, isSameChild = true) {
+  const otherGuestId = event.guests[otherIndex].id;
+  return updateGuest(index, { action: 'settleDuplicate', otherGuestId, isSameChild });
+}
+
 describe("a guest's answers", () => {
   const fields = {
     kids: '1',
@@ -119,12 +124,6 @@ describe('a reply that a host records', () => {
 
 describe('replies that name the same child', () => {
   const reply = buildReply({ childNames: 'Ava' });
-  const settleDuplicate = (index, otherIndex, isSameChild = true) =>
-    updateGuest(index, {
-      action: 'settleDuplicate',
-      otherGuestId: event.guests[otherIndex].id,
-      isSameChild,
-    });
 
   beforeEach(async () => {
     await createParty();
@@ -155,11 +154,41 @@ describe('replies that name the same child', () => {
 
   it('still count the child if three replies are each counted with the next', async () => {
     await recordReply(2, reply);
-    await settleDuplicate(2, 1);
-
     await settleDuplicate(0, 2);
 
+    await settleDuplicate(2, 1);
+
     expect((await event.readSummary()).kids).toBe(1);
+  });
+
+  it('still count the child once if the first of three parents declines', async () => {
+    await recordReply(2, reply);
+    await settleDuplicate(2, 0);
+
+    await postReply(event.pageUrl, { rsvp: 'no' });
+
+    expect((await event.readSummary()).kids).toBe(1);
+  });
+});
+
+describe('a reply whose two children are each counted with a different reply', () => {
+  beforeEach(async () => {
+    await createParty();
+    await recordReply(0, buildReply({ childNames: 'Ava' }));
+    await recordReply(1, buildReply({ childNames: 'Leo' }));
+    await recordReply(2, buildReply({ childNames: 'Ava, Leo' }, { kids: 2 }));
+    await settleDuplicate(2, 0);
+    await settleDuplicate(2, 1);
+  });
+
+  it('adds no child', async () => {
+    expect((await event.readSummary()).kids).toBe(2);
+  });
+
+  it.each([0, 1])('adds one child after guest %i is removed', async (index) => {
+    await updateGuest(index, { action: 'remove' });
+
+    expect((await event.readSummary()).kids).toBe(2);
   });
 });
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findDuplicateChild, listSharedChildNames } from '@/domain/duplicateChildren';
+import { findDuplicateChild } from '@/domain/duplicateChildren';
 import { listRecipients } from '@/domain/guestListing';
 import { getPublicName } from '@/domain/guestText';
 import { summarizeReplies } from '@/domain/rsvpSummary';
@@ -113,17 +113,21 @@ async function runOperation({ eventId, linkUrl }, guests, step) {
   });
 }
 
-/** Returns the guests whose `duplicateOf` subtracts a child whom the other guest does not bring. */
-function listStaleDuplicates(guests) {
-  return guests.filter((guest) => {
-    if (!guest.duplicateOf) return false;
-    const other = guests.find(({ id }) => id === guest.duplicateOf.guestId);
-    return (
-      !other ||
-      guest.duplicateOf.kidCount >
-        Math.min(guest.kids, other.kids, listSharedChildNames(guest, other).length)
+/** Returns the marks that subtract a child whom one of the two guests does not bring. */
+function listStaleMarks(guests) {
+  const bringsChild = (guestId, name) =>
+    guests.some(
+      ({ id, rsvp, kids, answers }) =>
+        id === guestId &&
+        rsvp === 'yes' &&
+        kids > 0 &&
+        answers.childNames.includes(name.split(' ')[0]),
     );
-  });
+  return guests.flatMap(({ id, duplicateOf }) =>
+    (duplicateOf?.marks ?? []).filter(
+      ({ name, guestId }) => !bringsChild(id, name) || !bringsChild(guestId, name),
+    ),
+  );
 }
 
 describe('any sequence of changes to guests and replies', () => {
@@ -152,7 +156,7 @@ describe('any sequence of changes to guests and replies', () => {
                 .map((guest) => [guest.id, getPublicName(guest.name)]),
             ),
           );
-          expect(listStaleDuplicates(guests)).toEqual([]);
+          expect(listStaleMarks(guests)).toEqual([]);
         }
       }),
       PARAMETERS,
