@@ -8,7 +8,7 @@ import { enqueueDeliveries, listSendUsages } from '@/functions/src/deliveries/en
 import type { Dependencies } from '@/functions/src/dependencies';
 import { checkPhotoChange } from '@/functions/src/photos/photoUsage';
 import { checkRateLimits } from '@/functions/src/rateLimits/checkRateLimits';
-import { checkRecipientAllowance } from '@/functions/src/subscriptions/checkRecipientAllowance';
+import { checkCardAllowance } from './checkCardAllowance';
 import { dispatchCard } from './dispatchCard';
 
 /**
@@ -36,11 +36,11 @@ export async function saveSubmittedCard(
     nextKey: photo?.key,
     userId: card.senderId,
   });
-  const recordRecipients = await checkRecipientAllowance(
+  const recordRecipients = await checkCardAllowance(
     dependencies,
     transaction,
-    card.senderId,
-    newRecipients.length,
+    stored,
+    card.recipients.length,
   );
   const recordUsages = await checkRateLimits(
     dependencies,

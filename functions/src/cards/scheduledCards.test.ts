@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { addDuration, DAY_MS, MINUTE_MS } from '@/domain/primitives';
 import { queryDocuments } from '@/functions/src/database/readDocuments';
-import { buildRecipients, TEST_NOW } from '@/tests/support/builders';
+import { buildEmailRecipient, buildRecipients, TEST_NOW } from '@/tests/support/builders';
 import { createCardDraft } from '@/tests/support/server/cards';
 import { listReceivedAddresses } from '@/tests/support/server/deliveries';
 import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import { runSchedulerAt } from '@/tests/support/server/runSchedulerAt';
 import { CARD_SEND_TIME, createScheduledCard } from '@/tests/support/server/sentCards';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
-import { setSubscription } from '@/tests/support/server/subscriptions';
+import { readUser, setSubscription } from '@/tests/support/server/subscriptions';
 
 const NEXT_DAY = addDuration(CARD_SEND_TIME, DAY_MS);
 const server = setUpTestServer();
@@ -117,6 +117,37 @@ describe('a card that is scheduled 10 minutes ahead', () => {
     await expectRefusal(server.call('updateCard', { action: 'delete', cardId: card.cardId }), {
       reason: 'cardScheduled',
     });
+  });
+});
+
+describe('the monthly usage of a scheduled card with 2 recipients', () => {
+  let card;
+
+  beforeEach(async () => {
+    card = await createScheduledCard(server, { recipients: buildRecipients(2) });
+  });
+
+  it.each([
+    [0, 'it is cancelled', () => card.cancel()],
+    [2, 'it is rescheduled', () => card.edit({ sendAt: NEXT_DAY })],
+    [
+      1,
+      'one recipient replaces both',
+      () => card.edit({}, { recipients: [buildEmailRecipient()] }),
+    ],
+  ])('is %i after %s', async (count, _name, changeCard) => {
+    await changeCard();
+
+    expect((await readUser(server)).recipientUsage.count).toBe(count);
+  });
+
+  it('is not subtracted from a later month by a cancellation', async () => {
+    server.clock.advance(31 * DAY_MS);
+    await (await createCardDraft(server)).send();
+
+    await card.cancel();
+
+    expect((await readUser(server)).recipientUsage.count).toBe(1);
   });
 });
 

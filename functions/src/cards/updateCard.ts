@@ -12,6 +12,7 @@ import { writeItemDeletion } from '@/functions/src/deletion/writeItemDeletion';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { assertPaidItemsAllowed } from '@/functions/src/subscriptions/assertPaidItemsAllowed';
 import { readOwnCard, runCardTransaction } from './cardAccess';
+import { checkCardAllowance } from './checkCardAllowance';
 import { resendCard } from './resendCard';
 import { saveSubmittedCard } from './saveSubmittedCard';
 
@@ -60,12 +61,14 @@ async function editCard(
 
 function cancelCard(dependencies: Dependencies, cardId: string, user: SignedInUser): Promise<null> {
   const { database, getNow } = dependencies;
-  return runCardTransaction(dependencies, cardId, user, (transaction, { status, version }) => {
-    if (status === 'cancelled') return;
-    if (status !== 'scheduled') throw new RefusalError({ reason: 'cardNotScheduled' });
+  return runCardTransaction(dependencies, cardId, user, async (transaction, card) => {
+    if (card.status === 'cancelled') return;
+    if (card.status !== 'scheduled') throw new RefusalError({ reason: 'cardNotScheduled' });
+    const refundRecipients = await checkCardAllowance(dependencies, transaction, card, 0);
+    refundRecipients();
     transaction.update(database.cards.doc(cardId), {
       status: 'cancelled',
-      version: version + 1,
+      version: card.version + 1,
       updatedAt: getNow(),
     });
   });

@@ -5,8 +5,8 @@ import { readUser } from '@/functions/src/auth/accounts';
 import type { Dependencies } from '@/functions/src/dependencies';
 
 /**
- * Throws a refusal if `recipientCount` exceeds what the user's plan has left this month. A
- * transaction must read before it writes, so the usage is recorded by the returned function.
+ * Throws a refusal if `recipientCount` exceeds what the user's plan has left this month. A negative
+ * count is a refund. A transaction must read before it writes, so the returned function records it.
  */
 export async function checkRecipientAllowance(
   { database, getNow }: Dependencies,
@@ -21,6 +21,7 @@ export async function checkRecipientAllowance(
   if (recipientCount > getEntitlement(user, now).remainingRecipientCount)
     throw new RefusalError({ reason: 'recipientLimitReached' });
   return () => {
-    transaction.update(reference, { recipientUsage: addRecipientUsage(user, recipientCount, now) });
+    const usage = addRecipientUsage(user, recipientCount, now);
+    transaction.update(reference, { recipientUsage: usage && usage.count >= 0 ? usage : null });
   };
 }
