@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import { finishAccountDeletions } from '@/functions/src/deletion/deleteAccount';
 import { purgeDeletedItems } from '@/functions/src/deletion/purgeDeletedItems';
 import { processBounces } from '@/functions/src/deliveries/processBounces';
@@ -23,7 +24,5 @@ const TASKS = [
 
 /** Runs every minute. Runs can overlap, and a task that fails does not stop the others. */
 export async function runScheduledTasks(dependencies: Dependencies): Promise<void> {
-  const runs = TASKS.map((runTask) => runTask(dependencies));
-  await Promise.allSettled(runs);
-  await Promise.all(runs);
+  await pMap(TASKS, (runTask) => runTask(dependencies), { stopOnError: false });
 }
