@@ -7,6 +7,7 @@ import { expectRefusal } from '@/tests/support/server/expectRefusal';
 import { fetchPage, getText, getToken } from '@/tests/support/server/guestPages';
 import { runSchedulerAt } from '@/tests/support/server/runSchedulerAt';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
+import { readUser } from '@/tests/support/server/subscriptions';
 
 const server = setUpTestServer();
 
@@ -24,6 +25,12 @@ describe("turning on a draft's link", () => {
 
     expect(await event.listGuests()).toMatchObject([{ delivery: { status: 'unsent' } }]);
     expect(server.relay.messages).toEqual([]);
+  });
+
+  it('counts those guests against the monthly allowance', async () => {
+    await createSharedEvent(server, { guests: buildRecipients(2) });
+
+    expect((await readUser(server)).recipientUsage.count).toBe(2);
   });
 
   it('lets a later Send invite those guests once', async () => {
