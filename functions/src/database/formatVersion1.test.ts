@@ -1,3 +1,4 @@
+// The fixture is data that a release has stored. A change that fails here needs a migration.
 import { z } from 'zod';
 import { cardRecipientSchema, cardSchema } from '@/domain/card';
 import { coHostInvitationSchema, coHostSchema } from '@/domain/coHost';
@@ -17,7 +18,6 @@ import { getPhoto, PHOTO_DESIGN_ID } from '@/tests/support/server/photos';
 import { runSchedulerAt } from '@/tests/support/server/runSchedulerAt';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 import { queryDocuments } from './readDocuments';
-// The fixture is data that a release has stored. A change that fails here needs a migration.
 
 const server = setUpTestServer();
 

@@ -18,6 +18,7 @@ import {
 } from '@/tests/support/server/sentCards';
 import { setUpTestServer } from '@/tests/support/server/setUpTestServer';
 import { readUser, setSubscription } from '@/tests/support/server/subscriptions';
+
 const server = setUpTestServer();
 
 captureLogs();

@@ -1,5 +1,8 @@
 import PostalMime from 'postal-mime';
-import { classifyRecipientFailure } from '@/functions/src/adapters/recipientFailure';
+import {
+  classifyRecipientFailure,
+  type RecipientFailureReason,
+} from '@/functions/src/adapters/recipientFailure';
 import { isDeliveryNotification, isFailureNotice } from './bounceDetection';
 import { findDeliveryId, findRecipient } from './bounceIdentifiers';
 import { readField, splitBounceParts } from './bounceParts';
@@ -9,7 +12,7 @@ export interface Bounce {
   recipient: string | null;
   /** An RFC 3463 status, such as 5.1.1. */
   status: string | null;
-  reason: 'badMailbox' | 'refusedByRecipient';
+  reason: RecipientFailureReason;
   deliveryId: string | null;
 }
 

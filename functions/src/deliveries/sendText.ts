@@ -7,7 +7,7 @@ import {
   type Usage,
 } from '@/functions/src/rateLimits/checkRateLimits';
 
-/** Sends `text` unless `phoneE164` has had its daily share, counted across all hosts. */
+/** Sends `text` unless `phoneE164` has reached `textsPerNumber`, which all hosts share. */
 export async function sendTextWithinLimit(
   dependencies: Dependencies,
   phoneE164: string,

@@ -38,7 +38,7 @@ interface Submission {
   formId: string;
 }
 
-/** The owner's limits are no business of a guest's. */
+/** These become `eventFull`, so that a guest learns nothing of the owner's limits. */
 const CAPACITY_REASONS: (RefusalReason | null)[] = ['recipientLimitReached', 'sendLimitReached'];
 
 const MESSAGE: EventMessage = { kind: 'personalLink', note: '' };
