@@ -74,6 +74,7 @@ describe('the whole input', () => {
     ['text over the limit', 'tooLong', 'a'.repeat(LIMITS.importLength + 1)],
     ['an .xlsx file', 'unreadable', 'PK\u0003\u0004\u0014\nann@example.com'],
     ['a vCard', 'unreadable', 'BEGIN:VCARD\nEMAIL:ann@example.com\nEND:VCARD'],
+    ['a vCard after a blank line', 'unreadable', '\nBEGIN:VCARD\nEMAIL:ann@example.com'],
     ['UTF-16', 'unreadable', Buffer.from('Ann,ann@example.com\nBo', 'utf16le').toString()],
   ])('rejects %s as %s', (_description, reason, text) => {
     expect(parseGuestList(text, 'US')).toEqual({

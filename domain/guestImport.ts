@@ -8,7 +8,9 @@ import {
 } from './guestImportAddresses';
 import { readRow } from './guestImportCells';
 import { detectColumns, isHeaderByContent } from './guestImportColumns';
+import { joinEntryLines } from './guestImportEntries';
 import { isKnownHeader } from './guestImportHeaders';
+import { TITLE } from './guestImportNames';
 import { splitRows, type Row } from './guestImportRows';
 import { LIMITS } from './limits';
 import { resolveChannel, type NewRecipient } from './recipient';
@@ -60,7 +62,6 @@ const UNREADABLE_SIGNATURES = [
   'þÿ',
 ];
 const REPLACEMENT_CHARACTER = '\ufffd';
-const TITLE = /^# |\b(?:list|guests|party|birthday|class|invit\w+|contacts|roster|directory)\b/i;
 
 /** Removes the title and an unrecognised header from the rows before the first known header. */
 function createLeadingSection(rows: Row[], precedesHeader: boolean): Section {
@@ -77,17 +78,24 @@ function createLeadingSection(rows: Row[], precedesHeader: boolean): Section {
     : { headerCells: [], rows: bodyRows };
 }
 
+function isHeaderRow({ text, cells }: Row): boolean {
+  return !containsAddress(text) && isKnownHeader(cells);
+}
+
 /** Starts a section at each header, because lists that are pasted together each have their own. */
 function splitSections(rows: Row[]): Section[] {
   const leadingRows: Row[] = [];
   const sections: Section[] = [];
   for (const row of rows) {
     const currentRows = sections.at(-1)?.rows ?? leadingRows;
-    if (containsAddress(row.text) || !isKnownHeader(row.cells)) currentRows.push(row);
+    if (!isHeaderRow(row)) currentRows.push(row);
     else if (row.cells.filter(Boolean).length > 1)
       sections.push({ headerCells: row.cells, rows: [] });
+    // A single heading, such as "Mobile", can be the label of an address in an entry.
+    else if (sections.length === 0) leadingRows.push(row);
   }
-  return [createLeadingSection(leadingRows, sections.length > 0), ...sections];
+  const joinedRows = joinEntryLines(leadingRows).filter((row) => !isHeaderRow(row));
+  return [createLeadingSection(joinedRows, sections.length > 0), ...sections];
 }
 
 function getInvalidReason({ channel, text }: AddressCandidate): RejectionReason {
@@ -147,7 +155,7 @@ export function parseGuestList(text: string, region: string | null): GuestImport
   if (text.length > LIMITS.importLength) return rejectInput('tooLong');
   if (
     text.includes('\0') ||
-    UNREADABLE_SIGNATURES.some((signature) => text.startsWith(signature))
+    UNREADABLE_SIGNATURES.some((signature) => text.trimStart().startsWith(signature))
   ) {
     return rejectInput('unreadable');
   }
@@ -157,7 +165,9 @@ export function parseGuestList(text: string, region: string | null): GuestImport
     const columns = rows.length > 0 ? detectColumns(headerCells, rows) : [];
     for (const row of rows) {
       const { lineNumber } = row;
-      const candidates = readRow(row, columns, headerCells.length);
+      const candidates = row.candidate
+        ? [row.candidate]
+        : readRow(row, columns, headerCells.length);
       if (candidates.length === 0) {
         const reason = row.text.includes(REPLACEMENT_CHARACTER) ? 'unreadable' : 'noAddress';
         rejectedRows.push({ lineNumber, text: row.text, reason });

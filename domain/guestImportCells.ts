@@ -11,8 +11,8 @@ import {
 import {
   FAX_LABEL,
   isAddressColumn,
+  isLandlineLabel,
   isNameColumn,
-  LANDLINE_LABEL,
   MOBILE_LABEL,
   type Column,
   type NameOwner,
@@ -56,7 +56,7 @@ function readAddressCell(cells: string[], column: Column, columns: Column[]): Ce
   const label = normalizeSearchText(cells[labelColumn?.index ?? -1] ?? column.heading);
   if (FAX_LABEL.test(label)) return [];
   const isMobile = MOBILE_LABEL.test(label);
-  const isLandline = column.role === 'sms' && !isMobile && LANDLINE_LABEL.test(label);
+  const isLandline = isLandlineLabel(column.role, label);
   const rank = (column.owner === 'child' ? 3 : 0) + Number(isLandline) - Number(isMobile);
   return cell.split(VALUE_SEPARATOR).map((value) => ({
     rank,

@@ -52,7 +52,7 @@ const HEADING_WORDS = new RegExp(
   'g',
 );
 export const MOBILE_LABEL = createWordPattern(MOBILE_WORDS);
-export const LANDLINE_LABEL = createWordPattern('home|work|business|company|office|landline');
+const LANDLINE_LABEL = createWordPattern('home|work|business|company|office|landline');
 export const FAX_LABEL = createWordPattern('(?:tele)?fax|pager|telex|tty');
 
 /** The first match applies. */
@@ -94,6 +94,10 @@ function getRole(heading: string): Column['role'] {
 function getOwner(heading: string): NameOwner {
   if (PARENT.test(heading) || PARTNER.test(heading)) return 'parent';
   return CHILD.test(heading) ? 'child' : 'unspecified';
+}
+
+export function isLandlineLabel(channel: Channel, label: string): boolean {
+  return channel === 'sms' && !MOBILE_LABEL.test(label) && LANDLINE_LABEL.test(label);
 }
 
 export function isAddressColumn(column: Column): column is Column & { role: Channel } {

@@ -14,6 +14,8 @@ describe('one person on a line', () => {
     '12) Ann Lee, ann@example.com',
     "To: 'Ann Lee' <ann@example.com>;",
     'ann@example.com (Ann Lee)',
+    'Ann Lee ann@example.com<mailto:ann@example.com>',
+    '[Ann Lee](mailto:ann@example.com)',
     "Ann Lee's email is ann@example.com!",
     'Ann Lee - ann@example.com - 2 kids, replied 09-01-2027',
     "Mia's party 2026-2027\nAnn Lee: ann@example.com",
@@ -27,6 +29,10 @@ describe('one person on a line', () => {
     '1. 202-555-0143 Bo Kim',
     '(202) 555-0143 - Bo Kim',
     'Bo Kim 202 555 0143 2 kids',
+    'Bo Kim Ph: 202-555-0143',
+    'Bo Kim......202-555-0143',
+    '~Bo Kim +1 202-555-0143',
+    'Bo Kim https://wa.me/12025550143',
     'Bo Kim (mobile): \u202a+1\u00a0202\u2011555\u20110143\u202c',
   ])('reads the number in %j', (text) => expectGuests(text, [BO]));
 

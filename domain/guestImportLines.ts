@@ -35,6 +35,16 @@ export function isChatLine(line: string): boolean {
   return matchChatPrefix(line) !== undefined;
 }
 
+/** `message` is the whole of `line` if it has no chat prefix. */
+export function splitChatLine(line: string): { sender: string | undefined; message: string } {
+  const [prefix = '', ...senderCaptures] = matchChatPrefix(line) ?? [];
+  return { sender: senderCaptures.find(Boolean), message: line.slice(prefix.length) };
+}
+
+export function isMessageText(text: string): boolean {
+  return SENTENCE.test(text) || SELF_REFERENCE.test(text);
+}
+
 /** Starts a group at each name, and around each address in angle brackets. */
 function groupAddresses(text: string, matches: AddressMatch[]): GuestCandidate[] {
   const names = splitAroundAddresses(text, matches).map(
@@ -75,10 +85,8 @@ function groupAddresses(text: string, matches: AddressMatch[]): GuestCandidate[]
 
 /** Reads a line of free text. A chat message that names nobody is about its sender. */
 export function readLine(line: string): GuestCandidate[] {
-  const [prefix = '', ...senderCaptures] = matchChatPrefix(line) ?? [];
-  const text = removeMarkup(line.slice(prefix.length))
-    .replace(MAIL_FIELD, '')
-    .replace(REPEATED_ADDRESS, '');
+  const chatLine = splitChatLine(line);
+  const text = removeMarkup(chatLine.message).replace(MAIL_FIELD, '').replace(REPEATED_ADDRESS, '');
   const matches = findAddresses(text);
   if (matches.length === 0) return [];
 
@@ -93,7 +101,7 @@ export function readLine(line: string): GuestCandidate[] {
     if (name && !SELF_REFERENCE.test(name)) {
       return { name: isCapitalizedName(message) ? message : name, addresses, isAmbiguous };
     }
-    const sender = senderCaptures.find(Boolean) ?? speaker;
+    const sender = chatLine.sender ?? speaker;
     return { ...group, name: containsAddress(sender) ? '' : extractName(sender.replace(/^~/, '')) };
   });
 }

@@ -1,13 +1,15 @@
 import { LIMITS } from './limits';
 
+export const TITLE =
+  /^# |\b(?:list|guests|party|birthday|class|invit\w+|contacts|roster|directory)\b/i;
 const LIST_MARKER =
   /^\s*(?:[-–—*•·◦▪‣●○☐☑✓✔✅>]+\ufe0f?\s*)?(?:\[[ x]?\]\s*|[#(]?\d{1,4}(?:[.):]| -)\s*(?=[^\d\s])|\d\d?[.)]\s+)?/;
 const QUOTED_NAME = /^["“'‘]([^"“”]*)["”'’]$/;
 const FORMULA_ESCAPE = /^'(?=[=+@-])/;
 const ADDRESS_LABEL =
-  /(?:['’]s)?(?:(?:^|[\s,;|(]+)(?:e-?mail|mailto|address|phone|tel|mobile|mob|cell|number|whatsapp|(?<![a-z] )(?:home|work|[a-z](?=:))))+(?: is)?[\s.:=)<-]*$/i;
+  /(?:['’]s)?(?:(?:^|[\s,;|(<[]+)(?:e-?mail|mailto|address|i?phone|ph(?=:)|tel|mobile|mob|cell|number|whatsapp|(?:https:\/\/)?wa\.me\/|(?<![a-z] )(?:home|work|[a-z](?=:))))+(?: is)?[\s.:=)\]<-]*$/i;
 const CONJUNCTION = /^(?:and|or|&)(?: |$)/;
-const LEADING_PUNCTUATION = /^[\s,;:|/<>)\].!=*–—-]+/;
+const LEADING_PUNCTUATION = /^[\s,;:|/<>)\].!=*~–—-]+/;
 const TRAILING_PUNCTUATION = /(?:[\s,;:|/<>([=*→–—-]|(?<!\p{L}|\.)['"])+$/u;
 const UNPAIRED_QUOTE = /^([^"]*)"([^"]*)$/;
 const NAME_SYNTAX = /^\p{L}[\p{L}\p{M} .,'’&()"/-]*$/u;
@@ -31,7 +33,7 @@ export function cleanName(text: string): string {
 /** Returns the name in the text beside an address, without labels and separators. */
 export function extractName(text: string): string {
   if (!hasLetter(text)) return '';
-  const compactText = text.replace(/[\s;|]+/g, ' ').replace(/,[, ]+/g, ', ');
+  const compactText = text.replace(/(?:[\s;|…]|\.{3,})+/g, ' ').replace(/,[, ]+/g, ', ');
   // The patterns are quadratic, and a name of this length is rejected in any case.
   if (compactText.length > 2 * LIMITS.recipientNameLength) return compactText;
   const name = compactText
@@ -40,7 +42,7 @@ export function extractName(text: string): string {
     .replace(TRAILING_PUNCTUATION, '')
     .replace(CONJUNCTION, '')
     .replace(UNPAIRED_QUOTE, '$1$2')
-    .replace(/^\(([^()]*)\)$/, '$1');
+    .replace(/^\(([^()]*)\)$|^\[([^[\]]*)\]$/, '$1$2');
   return cleanName(name.split(',').filter(hasLetter).join(','));
 }
 

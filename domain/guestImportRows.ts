@@ -1,11 +1,13 @@
 import Papa from 'papaparse';
-import { containsAddress } from './guestImportAddresses';
+import { containsAddress, type GuestCandidate } from './guestImportAddresses';
 
 export interface Row {
   /** The 1-based line on which the row starts. */
   lineNumber: number;
   text: string;
   cells: string[];
+  /** Set if the row was joined from the lines of one guest. */
+  candidate?: GuestCandidate;
 }
 
 /** In order of precedence, for delimiters that occur on equally many lines. */
