@@ -47,8 +47,12 @@ export function getStackHeight(slots: FittedSlot[]): number {
 }
 
 function fitWidth(measured: MeasuredSlot, targetSize: number, width: number): FittedSlot {
+  // An empty paragraph is one blank line.
   const countLinesAt = (size: number): number =>
-    measured.paragraphs.reduce((sum, paragraph) => sum + countLines(paragraph, width / size), 0);
+    measured.paragraphs.reduce(
+      (sum, paragraph) => sum + Math.max(1, countLines(paragraph, width / size)),
+      0,
+    );
   const maxSize = Math.min(targetSize, width / measured.widestSegmentEm);
   const minSize = Math.min(maxSize, Math.max(measured.minFontSize, maxSize * LINE_SAVING_SCALE));
   const lineCount = countLinesAt(minSize);

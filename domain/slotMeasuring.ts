@@ -3,12 +3,10 @@ import type { TextSlot } from './design';
 import { getFontMetrics, hasAllLetters, measureGrapheme } from './fontMetrics';
 import { splitGraphemes } from './graphemes';
 import { splitSegments, type Segment } from './lineBreaking';
-import { NO_BREAK_SPACE, splitParagraphs } from './paragraphs';
+import { NO_BREAK_SPACE, splitParagraphs, type ParagraphOptions } from './paragraphs';
 
 /** A slot with the options that no stored design has. */
-export interface LayoutSlot extends TextSlot {
-  maxParagraphCount?: number;
-}
+export type LayoutSlot = TextSlot & ParagraphOptions;
 
 /** A slot and its text, measured once for every font size. */
 export interface MeasuredSlot {
@@ -37,10 +35,9 @@ const MIN_FALLBACK_LINE_HEIGHT = 1.3;
 const JOINING_SCRIPT = /[\u0600-\u109F]/;
 
 export function measureSlot(slot: LayoutSlot, text: string, boxWidth: number): MeasuredSlot {
-  const paragraphs = splitParagraphs(
-    slot.isUppercase ? text.toUpperCase() : text,
-    slot.maxParagraphCount,
-  ).map(splitGraphemes);
+  const paragraphs = splitParagraphs(slot.isUppercase ? text.toUpperCase() : text, slot).map(
+    splitGraphemes,
+  );
   const isCovered = paragraphs.every((graphemes) => hasAllLetters(slot.fontId, graphemes));
   const fontId = isCovered ? slot.fontId : null;
   const metrics = getFontMetrics(fontId);

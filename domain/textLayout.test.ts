@@ -1,5 +1,6 @@
 import type { TextField } from './cardText';
 import type { TextBlock, TextSlot } from './design';
+import type { LayoutSlot } from './slotMeasuring';
 import { layoutCardText, type SlotLayout } from './textLayout';
 
 const BOX = { x: 200, y: 100, width: 600, height: 500 };
@@ -15,7 +16,7 @@ function buildBlock(overrides: Partial<TextBlock> = {}): TextBlock {
   return { box: BOX, align: 'center', slots, ...overrides };
 }
 
-function layoutTitle(title: string, overrides: Partial<TextSlot> = {}): SlotLayout {
+function layoutTitle(title: string, overrides: Partial<LayoutSlot> = {}): SlotLayout {
   return layoutCardText([buildBlock({ slots: [buildSlot('title', overrides)] })], { title })[0];
 }
 
@@ -68,6 +69,23 @@ describe('wrapping', () => {
 
   test('Chinese wraps without spaces, and punctuation never starts a line', () => {
     expect(getLines(layoutTitle('小明过生日，欢迎光临'))).toEqual(['小明过生日，', '欢迎光临']);
+  });
+});
+
+describe('blank lines', () => {
+  const STANZA_SLOT = { keepsBlankLines: true, maxParagraphCount: 3 };
+
+  test('a slot omits them by default', () => {
+    expect(getLines(layoutTitle('a\n\nb'))).toEqual(['a', 'b']);
+  });
+
+  test.each([
+    ['a\n\nb', ['a', '', 'b']],
+    ['\n\na\n \n\n\nb\n\n', ['a', '', 'b']],
+    ['a\r\nb', ['a', 'b']],
+    ['a\n\nb\n\nc', ['a', 'b', 'c']],
+  ])('a slot of 3 paragraphs with keepsBlankLines lays out %j as %j', (text, expected) => {
+    expect(getLines(layoutTitle(text, STANZA_SLOT))).toEqual(expected);
   });
 });
 

@@ -16,6 +16,7 @@ const MESSAGE_SLOT: LayoutSlot = {
   marginTop: 48,
   // This many lines of a poem or a list still fit at a legible size.
   maxParagraphCount: 30,
+  keepsBlankLines: true,
 };
 
 function createInsideDesign({
