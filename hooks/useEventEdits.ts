@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { z } from 'zod';
 import { eventContentSchema, type EventContent, type PublishedEvent } from '@/domain/event';
 import { scheduleSchema } from '@/domain/eventSchedule';
+import { useRestorableState } from './useRestorableState';
 
 type Field = keyof EventContent;
 type Values = Partial<EventContent>;
@@ -15,6 +16,10 @@ interface EventEdits {
   dropConflictingEdits: () => void;
 }
 
+/** Omits `photo`, because the file of an unsaved photo is removed at the next launch. */
+const storedValuesSchema = eventContentSchema.omit({ photo: true }).partial();
+const storedStateSchema = z.object({ edits: storedValuesSchema, base: storedValuesSchema });
+
 const SCHEDULE_FIELDS: Field[] = scheduleSchema.keyof().options;
 
 function pickFields(source: Values, fields: Field[]): Values {
@@ -23,10 +28,11 @@ function pickFields(source: Values, fields: Field[]): Values {
 
 /** Edits a sent event field by field, so that another host's changes to other fields are kept. */
 export function useEventEdits(event: PublishedEvent): EventEdits {
-  const [{ edits, base }, setState] = useState<{ edits: Values; base: Values }>({
-    edits: {},
-    base: {},
-  });
+  const [{ edits, base }, setState] = useRestorableState<{ edits: Values; base: Values }>(
+    `events/${event.id}`,
+    storedStateSchema,
+    { edits: {}, base: {} },
+  );
   const editedFields = Object.keys(edits) as Field[];
   const differsFrom = (values: Values, field: Field): boolean =>
     JSON.stringify(values[field]) !== JSON.stringify(event[field]);

@@ -13,6 +13,7 @@ import { evictOldSnapshots } from './snapshotEviction';
 /** The state that belongs to one signed-in user. */
 export interface Session {
   userId: string;
+  storage: Storage;
   arrivalStore: ArrivalStore;
   draftStore: DraftStore;
   uploadDraft: UploadDraft;
@@ -59,6 +60,7 @@ export async function loadSession(
 
   return {
     userId,
+    storage,
     arrivalStore: await loadArrivalStore(storage, callFunction),
     draftStore,
     uploadDraft: createDraftUploader(draftStore, callFunction, photoStore.getState().uploadPhoto),
