@@ -40,7 +40,8 @@ export const EMPTY_ANSWERS: Answers = {
 
 export interface AnswerLine {
   label: string;
-  /** Null if the guest did not answer. */ value: string | null;
+  /** Null if the guest did not answer. */
+  value: string | null;
 }
 
 /** Returns every question that the event asks or the guest has answered, with the answer. */

@@ -19,7 +19,7 @@ export function usePendingArrivalMarks(): ArrivalMark[] {
   );
 }
 
-/** Uploads arrival ticks whenever the phone is online. */
+/** Uploads arrival marks whenever the phone is online. */
 export function useArrivalSync(): void {
   const { uploadMarks } = useSession().arrivalStore.getState();
   const pendingMarks = usePendingArrivalMarks();
@@ -33,7 +33,7 @@ export function useArrivalSync(): void {
   }, [isOnline, pendingMarks, uploadMarks]);
 }
 
-/** Returns `storedGuests` with the ticks of this phone that are newer than their snapshot. */
+/** Returns `storedGuests` with the marks of this phone that are newer than their snapshot. */
 export function useArrivals(storedGuests: Guest[]): {
   guests: Guest[];
   toggleArrival: (guest: Guest) => void;

@@ -43,7 +43,7 @@ export function listPendingMarks(marks: ArrivalMark[]): ArrivalMark[] {
   return marks.filter(({ uploadedAt }) => uploadedAt === null);
 }
 
-/** Returns a store that keeps arrival ticks on the phone until the server has them. */
+/** Returns a store that keeps arrival marks on the phone until the server has them. */
 export async function loadArrivalStore(
   storage: Storage,
   callFunction: CallFunction,

@@ -5,7 +5,7 @@ import type {
   StorePurchase,
 } from '@/services/billing/billingService';
 import type { CallFunction } from '@/services/services';
-import { isWorthRetrying, verifyPurchases, type Verification } from './purchaseVerification';
+import { isRetryable, verifyPurchases, type Verification } from './purchaseVerification';
 
 export type PurchaseProgress =
   | { status: 'idle' | 'purchasing' | 'restoring' | 'verifying' }
@@ -15,7 +15,7 @@ export type PurchaseProgress =
 interface PurchaseState {
   progress: PurchaseProgress;
   requestedProductId: string | null;
-  /** Whether the latest verification failed for a reason that can pass. */
+  /** Whether the latest verification failed with a transient error. */
   needsSync: boolean;
   buyProduct: (productId: string) => Promise<void>;
   restorePurchases: () => Promise<void>;
@@ -37,7 +37,7 @@ export function createPurchaseStore(
   return createStore<PurchaseState>((set, get) => {
     async function verifyAll(purchases: StorePurchase[]): Promise<Verification> {
       const verification = await verifyPurchases(callFunction, purchases);
-      set({ needsSync: isWorthRetrying(verification) });
+      set({ needsSync: isRetryable(verification) });
       return verification;
     }
 

@@ -45,7 +45,7 @@ export async function verifyPurchases(
   );
 }
 
-export function isWorthRetrying(verification: Verification): boolean {
+export function isRetryable(verification: Verification): boolean {
   return (
     verification.status === 'unverified' &&
     (verification.reason === null || verification.reason === 'storeUnavailable')

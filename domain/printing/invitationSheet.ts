@@ -6,6 +6,7 @@ import { formatReplyRequest } from '@/domain/guestText';
 import { joinLines } from '@/domain/joinLines';
 import { translate } from '@/locales/i18n';
 import { renderPrintDocument, type Markup } from './printDocument';
+
 const INVITATIONS_PER_SHEET = 4;
 
 /** Two rows fit on both Letter and A4 paper. */

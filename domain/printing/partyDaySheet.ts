@@ -14,6 +14,7 @@ import {
 } from '@/domain/partyDay';
 import { translate } from '@/locales/i18n';
 import { renderPrintDocument, type Markup } from './printDocument';
+
 const STYLES = `
 h1 { font-size: 18pt; }
 h2 { font-size: 13pt; }

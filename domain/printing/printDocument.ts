@@ -1,4 +1,5 @@
 import { html, raw } from 'hono/html';
+
 /** Markup in which every interpolated string has been escaped. */
 export type Markup = ReturnType<typeof html>;
 

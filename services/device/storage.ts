@@ -24,7 +24,7 @@ export function createStorage(namespace: string): Storage {
   let lastOperation = Promise.resolve();
   let isDestroyed = false;
 
-  function enqueue(operation: () => Promise<void>): Promise<void> {
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     lastOperation = lastOperation.then(operation, operation);
     return lastOperation;
   }
@@ -44,7 +44,7 @@ export function createStorage(namespace: string): Storage {
 
   function writeValue(key: string, value: unknown): Promise<void> {
     unwrittenValues.set(key, value);
-    return enqueue(() => writeLatestValue(key));
+    return enqueueOperation(() => writeLatestValue(key));
   }
 
   async function listKeys(keyPrefix: string): Promise<string[]> {
@@ -85,7 +85,7 @@ export function createStorage(namespace: string): Storage {
 
     destroy() {
       isDestroyed = true;
-      return enqueue(async () =>
+      return enqueueOperation(async () =>
         AsyncStorage.multiRemove((await listKeys('')).map((key) => prefix + key)),
       );
     },
