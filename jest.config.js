@@ -13,6 +13,8 @@ function createNodeProject(displayName, testMatch) {
     testMatch: [`<rootDir>/${testMatch}`],
     moduleNameMapper,
     modulePathIgnorePatterns,
+    // Reading a global is slow inside Jest's sandbox, and the artwork tests read this one most.
+    sandboxInjectedGlobals: ['Math'],
     transform: { '\\.(js|tsx?)$': ESBUILD_TRANSFORMER },
     // These packages are published as ES modules only.
     transformIgnorePatterns: [

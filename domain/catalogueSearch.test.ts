@@ -29,6 +29,7 @@ describe('createDesignSearch', () => {
     ['a character', 'sorbetta', ['tale']],
     ['a kind', 'save the date', ['peony']],
     ['the British spelling of a collection', 'watercolour', ['fete']],
+    ['a number that is not an age', '50th fete', ['fete']],
     ['a plural', 'peonies', ['peony']],
     ['a synonym', 'diggers', ['five']],
     ['every word of a query', 'midnight dino', ['roar-midnight']],

@@ -149,6 +149,7 @@ export function createDesignSearch(designs: Design[]): (query: string) => Design
     const scoredWords = words.map((word) => ({
       scores: scoreWord(designs, index, word, word === typedWords.at(-1)),
       isOptional: OPTIONAL_WORDS.includes(stemWord(word)),
+      isNumber: NUMBER_PATTERN.test(index.getTerm(word)),
     }));
     const matches = rankMatches(designs, scoredWords);
     if (matches.length > 0) return matches;
@@ -156,6 +157,11 @@ export function createDesignSearch(designs: Design[]): (query: string) => Design
     const isUnfinished = [...STOP_WORDS, ...OPTIONAL_WORDS].some((word) =>
       word.startsWith(lastWord),
     );
-    return isUnfinished ? rankMatches(designs, scoredWords.slice(0, -1)) : matches;
+    if (isUnfinished) return rankMatches(designs, scoredWords.slice(0, -1));
+    // The number in "50th anniversary" is not an age.
+    const nonNumericWords = scoredWords.filter(({ isNumber }) => !isNumber);
+    return nonNumericWords.some(({ isOptional }) => !isOptional)
+      ? rankMatches(designs, nonNumericWords)
+      : [];
   };
 }

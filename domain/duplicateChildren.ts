@@ -11,12 +11,6 @@ export interface DuplicateChild {
   childNames: string[];
 }
 
-/** Records that the child `name` is counted with the guest `guestId`. */
-interface DuplicateMark {
-  name: string;
-  guestId: string;
-}
-
 function splitWords(name: string): string[] {
   return normalizeSearchText(name).match(/\p{L}+/gu) ?? [];
 }
@@ -31,45 +25,32 @@ function isSameName(name: string, otherName: string): boolean {
   );
 }
 
-function listMarks({ duplicateOf }: Guest): DuplicateMark[] {
-  return duplicateOf?.marks ?? [];
-}
-
-function setMarks(guest: Guest, marks: DuplicateMark[]): Guest {
-  const guestId = marks[0]?.guestId;
-  return { ...guest, duplicateOf: guestId ? { guestId, kidCount: marks.length, marks } : null };
-}
-
 function addMarks(guest: Guest, guestId: string, names: string[]): Guest {
-  if (names.length === 0) return guest;
-  return setMarks(guest, [...names.map((name) => ({ name, guestId })), ...listMarks(guest)]);
+  const marks = names.map((name) => ({ name, guestId }));
+  return { ...guest, duplicateMarks: [...marks, ...guest.duplicateMarks] };
 }
 
 function removeMarks(guest: Guest, guestId: string): Guest {
-  if (!isCountedWith(guest, guestId)) return guest;
-  return setMarks(
-    guest,
-    listMarks(guest).filter((mark) => mark.guestId !== guestId),
-  );
+  const duplicateMarks = guest.duplicateMarks.filter((mark) => mark.guestId !== guestId);
+  return { ...guest, duplicateMarks };
 }
 
 function listMarkedNames(guest: Guest, guestId: string): string[] {
-  return listMarks(guest).flatMap((mark) => (mark.guestId === guestId ? [mark.name] : []));
+  return guest.duplicateMarks.flatMap((mark) => (mark.guestId === guestId ? [mark.name] : []));
 }
 
 export function isCountedWith(guest: Guest, guestId: string): boolean {
-  return guest.duplicateOf?.guestId === guestId || listMarkedNames(guest, guestId).length > 0;
+  return listMarkedNames(guest, guestId).length > 0;
 }
 
 /** Only these children can get or be the target of a mark, so marks never form a cycle. */
-function listCountedNames(guest: Guest): string[] {
-  const { rsvp, kids, answers, duplicateOf } = guest;
-  if (rsvp !== 'yes' || kids === 0 || (duplicateOf && !duplicateOf.marks)) return [];
+function listCountedNames({ rsvp, kids, answers, duplicateMarks }: Guest): string[] {
+  if (rsvp !== 'yes' || kids === 0) return [];
   return answers.childNames
     .replace(/\(.*?\)/g, '')
     .split(NAME_SEPARATOR)
     .map((name) => name.trim())
-    .filter((name) => /\p{L}/u.test(name) && !listMarks(guest).some((mark) => mark.name === name));
+    .filter((name) => /\p{L}/u.test(name) && !duplicateMarks.some((mark) => mark.name === name));
 }
 
 /** Describes the counted children of `guest` to whom no mark of `otherGuest` refers. */
@@ -79,7 +60,7 @@ function getUnmatchedChildren(guest: Guest, otherGuest: Guest): { names: string[
     names: listCountedNames(guest).filter(
       (name) => !matchedNames.some((matchedName) => isSameName(name, matchedName)),
     ),
-    count: guest.kids - listMarks(guest).length - matchedNames.length,
+    count: guest.kids - guest.duplicateMarks.length - matchedNames.length,
   };
 }
 

@@ -13,15 +13,8 @@ export const guestSchema = recipientSchema.extend({
   note: z.string(),
   answers: answersSchema,
   isHostEntered: z.boolean(),
-  /** `kidCount` of this guest's `kids` are counted with other guests, most recently `guestId`. */
-  duplicateOf: z
-    .object({
-      guestId: idSchema,
-      kidCount: z.int(),
-      /** The guest who counts each of those children. Without it, `guestId` counts them all. */
-      marks: z.array(z.object({ name: z.string(), guestId: idSchema })).optional(),
-    })
-    .nullable(),
+  /** The children among `kids` who are counted with the guest `guestId` instead, latest first. */
+  duplicateMarks: z.array(z.object({ name: z.string(), guestId: idSchema })),
   /** The guests whose children a host has marked as different, although they share a name. */
   namesakeGuestIds: z.array(idSchema),
   invitedAt: instantSchema,
@@ -57,7 +50,7 @@ export function createInvitedGuest(recipient: Recipient, eventId: string, now: I
     note: '',
     answers: EMPTY_ANSWERS,
     isHostEntered: false,
-    duplicateOf: null,
+    duplicateMarks: [],
     namesakeGuestIds: [],
     invitedAt: now,
     respondedAt: null,

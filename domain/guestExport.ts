@@ -27,7 +27,7 @@ function createRow(
     guest.phoneE164 ? formatPhone(guest.phoneE164, region) : '',
     translate(`common:rsvp.${guest.rsvp}`),
     guest.adults,
-    guest.kids - (guest.duplicateOf?.kidCount ?? 0),
+    guest.kids - guest.duplicateMarks.length,
     guest.note,
     guest.arrivedAt ? formatTime(toLocalDateTime(guest.arrivedAt, timeZone).time) : '',
     guest.giftNote,

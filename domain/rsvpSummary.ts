@@ -20,7 +20,7 @@ interface Attendance {
   rsvp: RsvpStatus;
   adults: number;
   kids: number;
-  duplicateOf?: { kidCount: number } | null;
+  duplicateMarks?: unknown[];
 }
 
 export function summarizeReplies(replies: Attendance[]): RsvpSummary {
@@ -34,11 +34,11 @@ export function summarizeReplies(replies: Attendance[]): RsvpSummary {
     maybeAdults: 0,
     maybeKids: 0,
   };
-  for (const { rsvp, adults, kids, duplicateOf } of replies) {
+  for (const { rsvp, adults, kids, duplicateMarks = [] } of replies) {
     summary[rsvp] += 1;
     if (rsvp === 'yes') {
       summary.adults += adults;
-      summary.kids += kids - (duplicateOf?.kidCount ?? 0);
+      summary.kids += kids - duplicateMarks.length;
     } else if (rsvp === 'maybe') {
       summary.maybeAdults += adults;
       summary.maybeKids += kids;

@@ -31,6 +31,7 @@ import { useCallable } from '@/hooks/useCallable';
 import { useEvents } from '@/hooks/useEvents';
 import { useNow } from '@/hooks/useNow';
 import { useManageSubscription } from '@/hooks/usePurchases';
+
 export function DeleteAccountScreen({
   navigation,
 }: MainScreenProps<'DeleteAccount'>): ReactElement {

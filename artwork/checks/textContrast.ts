@@ -83,11 +83,9 @@ function listSamplePoints({ slot: { bounds }, block }: PlacedSlot): Polyline {
 }
 
 function listDistinctColors(pixels: Buffer, points: Polyline): string[] {
-  // Reading a global is slow inside Jest's sandbox, and this loop runs millions of times.
-  const { floor } = Math;
   const values = new Set<number>();
   for (const [x, y] of points) {
-    const index = floor(y / PIXEL_SIZE) * IMAGE_WIDTH + floor(x / PIXEL_SIZE);
+    const index = Math.floor(y / PIXEL_SIZE) * IMAGE_WIDTH + Math.floor(x / PIXEL_SIZE);
     values.add(pixels.readUIntBE(index * 3, 3));
   }
   return [...values].map((value) => `#${value.toString(16).padStart(6, '0')}`);

@@ -7,6 +7,7 @@ import type { CardContent } from '@/domain/card';
 import type { TextField as CardField } from '@/domain/cardText';
 import { hasSenderName } from '@/domain/cardValidation';
 import { LIMITS } from '@/domain/limits';
+
 export function CardEditor({
   showsErrors,
   ...props

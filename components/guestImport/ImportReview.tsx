@@ -21,6 +21,7 @@ import { getAddress, type NewRecipient } from '@/domain/recipient';
 import { toggleItem } from '@/domain/toggleItem';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useTheme } from '@/hooks/useTheme';
+
 interface ImportReviewProps extends GuestImport {
   backLabel: string;
   onBack: () => void;

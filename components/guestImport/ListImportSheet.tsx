@@ -17,6 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useServices } from '@/hooks/useServices';
 import { ImportReview } from './ImportReview';
+
 export interface ImportSheetProps {
   onImport: (guests: NewRecipient[]) => void;
   onClose: () => void;

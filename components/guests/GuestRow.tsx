@@ -91,10 +91,10 @@ export const GuestRow = memo(function GuestRow({
       {guest.isHostEntered && (
         <IconLabel icon={ClipboardPenIcon} label={t('replies:record.enteredByHost')} />
       )}
-      {!!guest.duplicateOf?.kidCount && (
+      {guest.duplicateMarks.length > 0 && (
         <IconLabel
           icon={UsersIcon}
-          label={t('replies:duplicate.counted', { count: guest.duplicateOf.kidCount })}
+          label={t('replies:duplicate.counted', { count: guest.duplicateMarks.length })}
         />
       )}
       {guest.isOptedOut && <IconLabel icon={BellOffIcon} label={t('optedOut')} color="warning" />}

@@ -15,6 +15,7 @@ import {
 } from '@/domain/replyForm';
 import { getAskedFields, type ReplyOptions } from '@/domain/replyOptions';
 import { RSVP_ANSWERS } from '@/domain/rsvp';
+
 interface ReplyFieldsProps {
   options: ReplyOptions;
   values: ReplyFormValues;

@@ -19,6 +19,7 @@ import { formatStart, formatZonedDate } from '@/domain/dateFormat';
 import type { PublishedEvent } from '@/domain/event';
 import { joinLines } from '@/domain/joinLines';
 import { useTheme } from '@/hooks/useTheme';
+
 const QR_CODE_SIZE = 250;
 
 interface QrTicketProps {

@@ -9,6 +9,7 @@ import {
 import { SPACING } from '@/constants/layout';
 import { useIsKeyboardVisible } from '@/hooks/useBottomInset';
 import { ScrollBody } from './ScrollBody';
+
 /** Leaves room for a field's error and the start of the next field. */
 const MARGIN_BELOW_INPUT = 44;
 

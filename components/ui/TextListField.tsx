@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from './Button';
 import { FieldGroup } from './FieldGroup';
 import { TextField, type TextFieldProps } from './TextField';
+
 interface TextListFieldProps {
   values: string[];
   maxCount: number;

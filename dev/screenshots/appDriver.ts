@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Dependencies } from '@/functions/src/dependencies';
+
 type Name = string | RegExp;
 
 /** Drives the browser preview by the labels that a screen reader would speak. */

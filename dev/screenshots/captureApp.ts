@@ -8,6 +8,7 @@ import { tourCards } from './tours/cardTour';
 import { tourCatalogue } from './tours/catalogueTour';
 import { tourEventList, tourLongText, tourSentEvent, tourThankYous } from './tours/eventTours';
 import { tourInvitation, tourSaveTheDate, tourSignIn } from './tours/newUserTours';
+
 const TOURS: Record<string, Tour> = {
   'sign-in': tourSignIn,
   catalogue: tourCatalogue,

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 
 const VIEWPORTS = [

@@ -7,6 +7,7 @@ import { runMain } from '@/dev/stack/prerequisites';
 import { getCurrentStack } from '@/dev/stack/stack';
 import { startExpo } from '@/dev/stack/startExpo';
 import { captureApp } from './captureApp';
+
 async function waitForServer(url: string): Promise<void> {
   while (!(await fetch(url).catch(() => null))) await setTimeout(1000);
 }

@@ -1,6 +1,7 @@
 import type { LaunchOptions } from '@playwright/test';
 import { findChromium } from './prerequisites';
 import { LOOPBACK_HOST } from './stack';
+
 /** The arguments stop Chromium's own background traffic. */
 export function getChromiumOptions(): LaunchOptions {
   return {

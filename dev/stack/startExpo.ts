@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { LOOPBACK_HOST, type Stack } from './stack';
+
 /** Serves the dev entry to the browser preview and to Expo Go. */
 export function startExpo({ host, ports }: Stack): ChildProcess {
   const hostFlag = host === LOOPBACK_HOST ? '--localhost' : '--lan';

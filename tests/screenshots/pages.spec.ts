@@ -3,6 +3,7 @@ import { captureVariants } from '@/dev/screenshots/captureVariants';
 import { createEmailHtml, EMAIL_STATES } from '@/tests/browser/emailStates';
 import { openPageState, PAGE_STATES } from '@/tests/browser/pageStates';
 import { CARD_IMAGE_URLS, test } from '../browser/fixtures';
+
 function toFileName(prefix: string, name: string) {
   return `${prefix} ${name}`.toLowerCase().replace(/\W+/g, '-');
 }

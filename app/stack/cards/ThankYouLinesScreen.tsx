@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useDraftActions } from '@/hooks/useDrafts';
 import { CardDraftGate } from './CardGates';
 import { ThankYouLines } from './ThankYouLines';
+
 export function ThankYouLinesScreen({
   navigation,
   route,

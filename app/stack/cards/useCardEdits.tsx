@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LeaveConfirmation } from '@/app/navigation/LeaveConfirmation';
@@ -6,6 +7,7 @@ import { isSameContent, type ContentChanges } from '@/domain/item';
 import type { Recipient } from '@/domain/recipient';
 import type { ActionState } from '@/hooks/useAction';
 import { useSaveCard } from '@/hooks/useCards';
+import { useRestorableState } from '@/hooks/useRestorableState';
 import { showToast } from '@/stores/toastStore';
 
 interface CardEdits {
@@ -20,10 +22,17 @@ interface CardEdits {
   changeRecipients: (recipients: Recipient[]) => void;
 }
 
+/** Omits `photo`, because the file of an unsaved photo is removed at the next launch. */
+const storedChangesSchema = cardContentSchema.omit({ kind: true, photo: true }).partial();
+
 /** Holds the unsaved edits of a scheduled card. */
 export function useCardEdits(card: SubmittedCard, designId = card.designId): CardEdits {
   const { t } = useTranslation('editor', { keyPrefix: 'sentEvent' });
-  const [changes, setChanges] = useState<ContentChanges>({});
+  const [changes, setChanges] = useRestorableState<ContentChanges>(
+    `cards/${card.id}/${useRoute().name}`,
+    storedChangesSchema,
+    {},
+  );
   const [editedRecipients, changeRecipients] = useState<Recipient[]>();
   const [isSaved, setIsSaved] = useState(false);
   const save = useSaveCard(card, () => {

@@ -13,7 +13,7 @@ const SINGLE_FIELDS = {
     deletedEvents: 'isPurged',
     deliveries: 'jobId status eventId cardId targetId targetType',
     events: 'ownerId memberIds photo.key reminderTimes.pending reminderTimes.attending',
-    guests: 'email phoneE164 rsvp delivery.status duplicateOf.kidCount',
+    guests: 'email phoneE164 rsvp delivery.status duplicateMarks',
     links: 'eventId guestId cardId userId email targetType',
     media: 'key',
     notifications: 'targetId digestAt createdAt',

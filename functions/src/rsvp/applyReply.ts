@@ -63,7 +63,7 @@ export async function applyReply(
     respondedAt: getNow(),
     openedAt: guest.openedAt ?? (source === 'host' ? null : getNow()),
     isHostEntered: source === 'host',
-    duplicateOf: hasSameChildren ? guest.duplicateOf : null,
+    duplicateMarks: hasSameChildren ? guest.duplicateMarks : [],
     hasUnverifiedLink: guest.hasUnverifiedLink && revokedTokens.length === 0,
   };
   resetDuplicates?.();

@@ -22,16 +22,14 @@ export async function checkDuplicateReset(
   { eventId, id: guestId }: Guest,
 ): Promise<() => void> {
   const guests = database.getGuests(eventId);
-  const markedGuests = await queryDocuments(
-    guests.where('duplicateOf.kidCount', '>', 0),
-    transaction,
-  );
+  const markedGuests = await queryDocuments(guests.where('duplicateMarks', '!=', []), transaction);
   const before = markedGuests.filter((guest) => isCountedWith(guest, guestId));
 
   return () => {
     if (before.length === 0) return;
     const after = resetDuplicates(before, guestId);
-    for (const { id, duplicateOf } of after) transaction.update(guests.doc(id), { duplicateOf });
+    for (const { id, duplicateMarks } of after)
+      transaction.update(guests.doc(id), { duplicateMarks });
     updateSummaries(database, transaction, eventId, { before, after });
   };
 }

@@ -123,8 +123,8 @@ function listStaleMarks(guests) {
         kids > 0 &&
         answers.childNames.includes(name.split(' ')[0]),
     );
-  return guests.flatMap(({ id, duplicateOf }) =>
-    (duplicateOf?.marks ?? []).filter(
+  return guests.flatMap(({ id, duplicateMarks }) =>
+    duplicateMarks.filter(
       ({ name, guestId }) => !bringsChild(id, name) || !bringsChild(guestId, name),
     ),
   );

@@ -44,7 +44,7 @@ export function GuestDetailsSheet({
     phoneE164: guest.phoneE164,
     message: formatMessageSms(event, getCurrentMessage(event)),
   });
-  const { duplicateOf } = guest;
+  const [duplicateMark] = guest.duplicateMarks;
   const otherChannel = guest.channel === 'email' ? 'sms' : 'email';
   const canResend = needsAttention(guest) && event.pastAt > now;
   const hasOtherChannel = getAddress({ ...guest, channel: otherChannel }) !== '';
@@ -78,7 +78,7 @@ export function GuestDetailsSheet({
               tone: 'success',
               onPress: () => onSelectStep('reply'),
             },
-          !!duplicateOf?.kidCount && {
+          !!duplicateMark && {
             title: t('countSeparately'),
             icon: UsersIcon,
             tone: 'yellow',
@@ -87,7 +87,7 @@ export function GuestDetailsSheet({
               update.run({
                 action: 'settleDuplicate',
                 ...target,
-                otherGuestId: duplicateOf.guestId,
+                otherGuestId: duplicateMark.guestId,
                 isSameChild: false,
               }),
           },

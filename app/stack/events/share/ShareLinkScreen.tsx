@@ -26,6 +26,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { useSharing } from '@/hooks/useSharing';
 import { LinkSettings } from './LinkSettings';
+
 function LinkIntroduction({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation('share', { keyPrefix: 'intro' });
   const open = useCallable('updateEventLink');

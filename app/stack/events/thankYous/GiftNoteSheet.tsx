@@ -12,6 +12,7 @@ import { LIMITS } from '@/domain/limits';
 import { getFamilyName } from '@/domain/partyDay';
 import { useCallable } from '@/hooks/useCallable';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+
 export function GiftNoteSheet({
   guest,
   onClose,

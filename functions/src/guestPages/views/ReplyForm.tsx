@@ -9,6 +9,7 @@ import { translate } from '@/locales/i18n';
 import { AnswerFields } from './AnswerFields';
 import { AnswerField, FormAlert, HeadcountField, NoteField } from './FormFields';
 import { Icon } from './Icon';
+
 interface ReplyFormProps {
   pageUrl: string;
   guestName: string;
