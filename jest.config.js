@@ -95,8 +95,8 @@ function createAcceptanceProject(platform, fileNameGlob) {
 module.exports = {
   // With an empty cache, the first test of a file also compiles the modules that it loads lazily.
   testTimeout: 180_000,
-  // Tests often wait for the emulators, so two workers pay off even on two cores.
-  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // Tests often wait for the emulators, so three workers pay off even on two cores.
+  maxWorkers: Math.max(3, Math.floor(availableParallelism() / 2)),
   projects: [
     createNodeProject('unit', '{artwork,config,constants,domain,locales}/**/*.test.ts'),
     createNodeProject('server', '{dev,functions/src,scripts}/**/*.test.{ts,tsx}'),

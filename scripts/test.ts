@@ -11,8 +11,19 @@ interface Suite {
 /** Rendering and compiling allocate so quickly that V8's default of 16 MB causes constant collections. */
 const JEST = 'node --max-semi-space-size=64 node_modules/.bin/jest';
 
+/** The Firestore emulator otherwise spends half of its CPU time in Java's optimizing compiler. */
+const JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
+/**
+ * The scheduler tests process every user's data, so they run before the other acceptance tests
+ * add theirs. They use one core, and the browser tests use the rest.
+ */
+const SCHEDULER_AND_BROWSER_TESTS = `(playwright test & ${JEST} --selectProjects acceptance-scheduler; code=$?; wait $! && exit $code)`;
+
 const SUITES: Record<string, Suite> = {
-  all: { command: `${JEST} && playwright test` },
+  all: {
+    command: `${SCHEDULER_AND_BROWSER_TESTS} && ${JEST} --ignoreProjects acceptance-scheduler --`,
+  },
   server: { command: `${JEST} --selectProjects server --`, emulators: ['auth', 'firestore'] },
   rules: { command: `${JEST} --selectProjects rules --`, emulators: ['firestore'] },
   acceptance: {
@@ -29,6 +40,7 @@ runMain(async () => {
     throw new SetupError(`Suite "${suiteName}" is not one of ${Object.keys(SUITES).join(', ')}.`);
   if (suite.command.includes('playwright')) findChromium();
 
+  process.env.JDK_JAVA_OPTIONS ??= JAVA_OPTIONS;
   const command = [suite.command, ...patterns.map((pattern) => JSON.stringify(pattern))].join(' ');
   const options = { ...suite, command, entryPoint: 'tests/support/app/setup/functions.ts' };
   return runWithTemporaryStack(options);

@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EventTitle } from '@/components/events/EventTitle';
 import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
@@ -94,9 +95,7 @@ export function DashboardCover({
                 ? t('daysToGo', { count: countDaysUntilStart(event, now) })
                 : t(`status.${status}`)}
             </Text>
-            <Text role="heading" variant="title2" color="onHero" style={styles.title}>
-              {attachShortLastWord(event.title)}
-            </Text>
+            <EventTitle role="heading" title={event.title} color="onHero" style={styles.title} />
             <IconLabel
               icon={CalendarIcon}
               label={attachShortLastWord(formatSchedule(event, 'short'))}

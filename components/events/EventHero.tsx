@@ -13,6 +13,7 @@ import { formatStart } from '@/domain/dateFormat';
 import { countDaysUntilStart } from '@/domain/eventStatus';
 import { useTheme } from '@/hooks/useTheme';
 import type { EventItemProps } from './EventRow';
+import { EventTitle } from './EventTitle';
 import { describeSummary, RsvpSummaryView, SaveTheDateSummary } from './RsvpSummaryView';
 
 function Countdown({ dayCount }: { dayCount: number }): ReactElement {
@@ -67,9 +68,7 @@ export function EventHero({
             <Text variant="overline" color="heroAccent">
               {t(isCoHost ? 'hero.coHostOverline' : 'hero.overline')}
             </Text>
-            <Text variant="title2" color="onHero" numberOfLines={3}>
-              {attachShortLastWord(event.title)}
-            </Text>
+            <EventTitle title={event.title} color="onHero" numberOfLines={3} />
             <Text variant="subhead" weight="medium" color="onHero">
               {attachShortLastWord(start)}
             </Text>

@@ -8,6 +8,7 @@ import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { AppIcon } from '@/components/brand/Wren';
 import { ItemThumbnail } from '@/components/designs/ItemCard';
+import { EventTitle } from '@/components/events/EventTitle';
 import { attachShortLastWord } from '@/components/ui/attachShortLastWord';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Column } from '@/components/ui/Stack';
@@ -17,7 +18,6 @@ import { QR_CODE_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { formatStart, formatZonedDate } from '@/domain/dateFormat';
 import type { PublishedEvent } from '@/domain/event';
-import { joinLines } from '@/domain/joinLines';
 import { useTheme } from '@/hooks/useTheme';
 
 const QR_CODE_SIZE = 250;
@@ -48,10 +48,12 @@ export function QrTicket({ event, link, onQrCodeRef }: QrTicketProps): ReactElem
           <Text variant="overline" color="primary">
             {t('overline')}
           </Text>
-          <Text variant="title2" numberOfLines={3}>
-            {attachShortLastWord(joinLines(event.title))}
-          </Text>
-          <IconLabel icon={CalendarIcon} label={formatStart(event, 'short')} variant="subhead" />
+          <EventTitle title={event.title} numberOfLines={3} />
+          <IconLabel
+            icon={CalendarIcon}
+            label={attachShortLastWord(formatStart(event, 'short'))}
+            variant="subhead"
+          />
           {event.rsvpDeadline !== null && (
             <IconLabel
               icon={ReplyIcon}

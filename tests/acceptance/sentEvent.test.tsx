@@ -56,6 +56,22 @@ describe('a text to a country that is not allowed', () => {
   });
 });
 
+describe('a guest whom another host renames during an edit', () => {
+  it('is saved with this host’s name after "Use my version"', async () => {
+    const { eventId, guests } = await launchAtDashboard();
+    await pressButton(/^Guests, /);
+    await pressButton(/^Aisha Bello, Pending/);
+    await pressButton('Edit name or address');
+    await fillField('Name', 'Aisha B.');
+    await writeDocuments({ [`events/${eventId}/guests/${guests[0].id}`]: { name: 'Dr. Bello' } });
+    await pressButton('Use my version');
+
+    await pressButton('Save guest');
+
+    expect(await findRole('button', /^Aisha B\., Pending/)).toBeOnTheScreen();
+  });
+});
+
 describe('an email that failed at the relay', () => {
   it('is delivered on a retry', async () => {
     const { eventId, guests } = await launchAtDashboard();

@@ -1,6 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { formatSchedule, getGuestDateStyle } from '@/domain/dateFormat';
+import { formatSchedule, formatTimeRange, getGuestDateStyle } from '@/domain/dateFormat';
 import { formatHostedBy, formatReplyRequest } from '@/domain/guestText';
 import { joinLines } from '@/domain/joinLines';
 import { RSVP_ANSWERS } from '@/domain/rsvp';
@@ -42,9 +42,24 @@ const TITLE_STYLE = {
   lineHeight: '120%',
 };
 
+/** Keeps the time in one piece, so that "May 15, 2" never stands above "to 4 PM". */
+function ScheduleText({ event }: Pick<RowProps, 'event'>): JSX.Element {
+  const schedule = formatSchedule(event, getGuestDateStyle(event));
+  if (event.allDayDate) return <>{schedule}</>;
+  const time = formatTimeRange(event);
+  const [before, after] = schedule.split(time);
+  return (
+    <>
+      {before}
+      <span style={{ display: 'inline-block', textDecoration: 'inherit' }}>{time}</span>
+      {after}
+    </>
+  );
+}
+
 export function SummaryRow(props: RowProps): JSX.Element {
   const { event, theme } = props;
-  const schedule = formatSchedule(event, getGuestDateStyle(event));
+  const schedule = <ScheduleText event={event} />;
   return (
     <Row style={{ padding: '26px 20px 18px', borderTop: `6px solid ${theme.envelope}` }}>
       <Text size={17} color={theme.muted} style={ITALIC_STYLE}>

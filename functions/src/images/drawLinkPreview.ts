@@ -1,11 +1,9 @@
 import type { DesignColors } from '@/domain/design';
+import { SPRIG_PATH } from './sprigPath';
 
 export const LINK_PREVIEW_SIZE = { width: 1200, height: 630 } as const;
 /** The card lies inside the central square, to which some messaging apps crop the image. */
 export const LINK_PREVIEW_CARD_BOX = { x: 470, y: 35, width: 400, height: 560 } as const;
-
-const SPRIG_PATH =
-  'M9 8Q5 4 9 0q4 4 0 8m0 4Q3 12 2 6q6 0 7 6 1-6 7-6-1 6-7 6m0 5q-6 0-7-5 6 0 7 5 1-5 7-5-1 5-7 5';
 
 /** Draws an open envelope whose pocket is 350 × 250 units, with its flap above the origin. */
 function drawEnvelope({ envelope, liner, accent }: DesignColors): string {

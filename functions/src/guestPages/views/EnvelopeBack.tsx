@@ -1,9 +1,7 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { SPRIG_PATH } from '@/functions/src/images/sprigPath';
 import { Logo } from './Logo';
-
-const SPRIG_PATH =
-  'M9 8Q5 4 9 0q4 4 0 8m0 4Q3 12 2 6q6 0 7 6 1-6 7-6-1 6-7 6m0 5q-6 0-7-5 6 0 7 5 1-5 7-5-1 5-7 5';
 
 function LinerPattern(): JSX.Element {
   return (
