@@ -73,8 +73,6 @@ async function removeFromOtherEvents(
         deleteCoHostDocuments(database, transaction, invitation);
     });
   }
-  await deleteDocuments(database.allNotifications.where('actorId', '==', id));
-  await deleteDocuments(database.allPosts.where('authorUserId', '==', id));
 }
 
 /** Takes the user's photos off other owners' events, and makes them due for `deleteUnusedPhotos`. */
@@ -117,6 +115,8 @@ export async function removeUserData(dependencies: Dependencies, user: User): Pr
     auth.deleteUsers([user.id]),
     ...[
       database.getNotifications(user.id),
+      database.allNotifications.where('actorId', '==', user.id),
+      database.allPosts.where('authorUserId', '==', user.id),
       database.links.where('userId', '==', user.id),
       database.links.where('email', '==', user.email),
       database.deliveries.where('targetType', '==', 'notice').where('targetId', '==', user.id),
