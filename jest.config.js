@@ -18,7 +18,7 @@ function createNodeProject(displayName, testMatch) {
     transform: { '\\.(js|tsx?)$': ESBUILD_TRANSFORMER },
     // These packages are published as ES modules only.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@peculiar|asn1js|p-map|fontkit|brotli|dfa|unicode-properties|unicode-trie)/)',
+      '/node_modules/(?!(@peculiar|asn1js|p-limit|p-map|yocto-queue|fontkit|brotli|dfa|unicode-properties|unicode-trie)/)',
     ],
   };
 }

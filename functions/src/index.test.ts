@@ -47,7 +47,7 @@ describe('the production bundle', () => {
       { env },
     );
 
-    expect([...new Set(stdout.match(/\b(sharp|resvg|fontkit|nodemailer)\b/g))]).toEqual([
+    expect([...new Set(stdout.match(/\b(sharp|canvas|fontkit|nodemailer)\b/g))]).toEqual([
       'nodemailer',
     ]);
   });

@@ -2,6 +2,7 @@ import type { Photo } from '@/domain/photo';
 import type { MediaStore } from '@/functions/src/adapters/mediaStore';
 import type { Dependencies } from '@/functions/src/dependencies';
 import type { PhotoImage } from '@/functions/src/images/drawPhoto';
+import { limitImageWork } from '@/functions/src/images/limitImageWork';
 import { IMAGE_VARIANTS, type CardImageFile } from './imageVariants';
 import type { PersonalizedCard } from './personalizedCard';
 
@@ -24,9 +25,11 @@ export async function loadCardImage(
   // The import is lazy so that functions which draw nothing do not load sharp.
   const { renderCard } = await import('@/functions/src/images/renderCard');
   const { width, encode } = IMAGE_VARIANTS[file];
-  const photoImage = photo ? await loadPhotoImage(mediaStore, photo) : undefined;
-  const card = await renderCard({ design, text, photo: photoImage, width, assetDirectory });
-  const bytes = await encode(card).toBuffer();
+  const bytes = await limitImageWork(async () => {
+    const photoImage = photo ? await loadPhotoImage(mediaStore, photo) : undefined;
+    const card = await renderCard({ design, text, photo: photoImage, width, assetDirectory });
+    return encode(card).toBuffer();
+  });
   await database.firestore.runTransaction(async (transaction) => {
     // The event or card can have been deleted and purged during the render.
     if ((await transaction.get(itemReference)).exists)

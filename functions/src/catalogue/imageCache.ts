@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { DesignDocument } from '@/domain/design';
 import type { ImageFile } from '@/domain/designUrls';
+import { limitImageWork } from '@/functions/src/images/limitImageWork';
 
 type Image = Uint8Array<ArrayBuffer>;
 
@@ -42,7 +43,7 @@ export function createImageCache(assetDirectory: string): ImageCache {
     sizeCalculation: (image) => image.byteLength,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _staleImage, { context }) =>
-      new Uint8Array(await renderImage(context, assetDirectory)),
+      new Uint8Array(await limitImageWork(() => renderImage(context, assetDirectory))),
   });
   return {
     getImage: ({ design, file }) =>

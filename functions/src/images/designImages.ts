@@ -1,8 +1,9 @@
-import { CARD_SIZE, type DesignDefinition } from '@/domain/design';
+import sharp from 'sharp';
+import type { DesignDefinition } from '@/domain/design';
 import { translate } from '@/locales/i18n';
+import { createCardContext, toSharp } from './canvas';
 import { drawLayers, drawOverlay } from './drawLayers';
-import { drawLinkPreview, LINK_PREVIEW_CARD_BOX, LINK_PREVIEW_SIZE } from './drawLinkPreview';
-import { createPngUri, rasterizeSvg } from './rasterizeSvg';
+import { drawLinkPreviewBackground, LINK_PREVIEW_CARD_BOX } from './drawLinkPreview';
 import { renderCard } from './renderCard';
 
 /** About 2.8 pixels per point on a 171-point tile. */
@@ -29,17 +30,9 @@ export async function renderPortrait(
   { portraitLayer }: DesignDefinition,
   assetDirectory: string,
 ): Promise<Buffer> {
-  const { width } = CARD_SIZE;
-  const markup = await drawLayers(portraitLayer ? [portraitLayer] : [], {
-    assetDirectory,
-    scale: PORTRAIT_WIDTH / width,
-  });
-  const portrait = await rasterizeSvg(markup, {
-    viewBox: { width, height: width },
-    width: PORTRAIT_WIDTH,
-    isTransparent: true,
-  });
-  return portrait.webp(ART_ENCODING).toBuffer();
+  const context = createCardContext(PORTRAIT_WIDTH, PORTRAIT_WIDTH);
+  await drawLayers(context, portraitLayer ? [portraitLayer] : [], { assetDirectory });
+  return toSharp(context).webp(ART_ENCODING).toBuffer();
 }
 
 /** Returns a WebP of the design without text, and without the layers above its photo slot. */
@@ -60,13 +53,9 @@ export async function renderOverlay(
   design: DesignDefinition,
   assetDirectory: string,
 ): Promise<Buffer> {
-  const scale = ART_WIDTH / CARD_SIZE.width;
-  const overlay = await rasterizeSvg(await drawOverlay(design.layers, { assetDirectory, scale }), {
-    viewBox: CARD_SIZE,
-    width: ART_WIDTH,
-    isTransparent: true,
-  });
-  return overlay.webp(ART_ENCODING).toBuffer();
+  const context = createCardContext(ART_WIDTH);
+  await drawOverlay(context, design.layers, { assetDirectory });
+  return toSharp(context).webp(ART_ENCODING).toBuffer();
 }
 
 /** Returns the JPEG that messaging apps show for a link. It is public, so it has no name or photo. */
@@ -81,9 +70,9 @@ export async function renderLinkPreview(
     width: LINK_PREVIEW_CARD_BOX.width,
     assetDirectory,
   });
-  const preview = await rasterizeSvg(drawLinkPreview(await createPngUri(card), design.colors), {
-    viewBox: LINK_PREVIEW_SIZE,
-    width: LINK_PREVIEW_SIZE.width,
-  });
-  return preview.jpeg({ quality: 88, chromaSubsampling: '4:4:4' }).toBuffer();
+  const { x: left, y: top } = LINK_PREVIEW_CARD_BOX;
+  return sharp(Buffer.from(drawLinkPreviewBackground(design.colors)))
+    .composite([{ input: await card.png().toBuffer(), left, top }])
+    .jpeg({ quality: 88, chromaSubsampling: '4:4:4' })
+    .toBuffer();
 }

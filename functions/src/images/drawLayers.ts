@@ -1,108 +1,102 @@
 import { join } from 'node:path';
-import {
-  CARD_SIZE,
-  findPhotoLayer,
-  type BitmapLayer,
-  type Layer,
-  type ShapeLayer,
-} from '@/domain/design';
-import { drawPhoto, drawSlotSurround, type PhotoImage } from './drawPhoto';
-import { loadBitmapUri } from './layerBitmaps';
+import { Path2D, type Canvas } from '@napi-rs/canvas';
+import { findPhotoLayer, type BitmapLayer, type Layer, type ShapeLayer } from '@/domain/design';
+import { rotateAroundCenter, toPixels, type CardContext } from './canvas';
+import { drawPhoto, type PhotoImage } from './drawPhoto';
+import { loadBitmap } from './layerBitmaps';
 
 interface LayerOptions {
   assetDirectory: string;
-  /** Output pixels per canvas unit. */
-  scale: number;
   photo?: PhotoImage;
 }
 
-function isFullSize({ box, rotation }: BitmapLayer): boolean {
-  return (
-    !rotation &&
-    box.x === 0 &&
-    box.y === 0 &&
-    box.width === CARD_SIZE.width &&
-    box.height === CARD_SIZE.height
-  );
-}
+/** Covers the antialiased edge of a photo that is clipped only to the slot's box. */
+const SURROUND_MARGIN = 6;
 
-/** Defines `file` as a unit square around the origin, with the pixels that its largest use needs. */
-async function defineBitmap(
-  file: string,
-  layers: BitmapLayer[],
-  { assetDirectory, scale }: LayerOptions,
-): Promise<string> {
-  const uses = layers.filter((layer) => layer.file === file);
-  const uri = await loadBitmapUri({
-    path: join(assetDirectory, 'layers', file),
-    width: Math.round(Math.max(1, ...uses.map(({ box }) => box.width * scale))),
-    height: Math.round(Math.max(1, ...uses.map(({ box }) => box.height * scale))),
-  });
-  // Nearest-neighbour sampling is exact for a pixel-aligned bitmap, and twice as fast as bicubic.
-  const isPixelAligned = uses.every(isFullSize) && Number.isInteger(CARD_SIZE.height * scale);
-  const rendering = isPixelAligned ? 'optimizeSpeed' : 'optimizeQuality';
-  return `<image id="${file}" x="-0.5" y="-0.5" width="1" height="1" preserveAspectRatio="none" image-rendering="${rendering}" href="${uri}"/>`;
-}
-
-function drawBitmap(layer: BitmapLayer, index: number): string {
-  const { file, box, rotation = 0, isFlipped, clipPath } = layer;
-  const transforms = [
-    `translate(${box.x + box.width / 2} ${box.y + box.height / 2})`,
-    `rotate(${rotation})`,
-    `scale(${isFlipped ? -box.width : box.width} ${box.height})`,
-  ];
-  const bitmap = `<use href="#${file}" transform="${transforms.join(' ')}"/>`;
-  if (!clipPath) return bitmap;
-  return `<clipPath id="clip-${index}"><path d="${clipPath}"/></clipPath><g clip-path="url(#clip-${index})">${bitmap}</g>`;
-}
-
-function drawShape({ path, fill = 'none', stroke, opacity = 1 }: ShapeLayer): string {
-  const strokeAttributes = stroke
-    ? `stroke="${stroke.color}" stroke-width="${stroke.width}" stroke-dasharray="${stroke.dashArray ?? 'none'}" stroke-linecap="round"`
-    : '';
-  return `<path d="${path}" fill="${fill}" opacity="${opacity}" ${strokeAttributes}/>`;
-}
-
-/** Embeds every bitmap once. */
-async function defineBitmaps(layers: Layer[], options: LayerOptions): Promise<string> {
+/** Loads each file once, with the pixels that its largest use needs. */
+async function loadBitmaps(
+  context: CardContext,
+  layers: Layer[],
+  assetDirectory: string,
+): Promise<Map<string, Canvas>> {
   const bitmapLayers = layers.filter((layer) => layer.type === 'bitmap');
   const files = [...new Set(bitmapLayers.map((layer) => layer.file))];
-  const definitions = await Promise.all(
-    files.map((file) => defineBitmap(file, bitmapLayers, options)),
-  );
-  return `<defs>${definitions.join('')}</defs>`;
+  const entries = files.map(async (file) => {
+    const boxes = bitmapLayers.filter((layer) => layer.file === file).map(({ box }) => box);
+    const bitmap = await loadBitmap({
+      path: join(assetDirectory, 'layers', file),
+      width: toPixels(context, Math.max(...boxes.map(({ width }) => width))),
+      height: toPixels(context, Math.max(...boxes.map(({ height }) => height))),
+    });
+    return [file, bitmap] as const;
+  });
+  return new Map(await Promise.all(entries));
 }
 
-function drawEachLayer(layers: Layer[], { photo, scale }: LayerOptions): Promise<string[]> {
-  return Promise.all(
-    layers.map(async (layer, index) => {
-      switch (layer.type) {
-        case 'bitmap':
-          return drawBitmap(layer, index);
-        case 'shape':
-          return drawShape(layer);
-        case 'photo':
-          return photo ? drawPhoto(layer, photo, scale) : '';
-      }
-    }),
-  );
+function drawBitmap(context: CardContext, layer: BitmapLayer, bitmap: Canvas): void {
+  const { box, rotation = 0, isFlipped, clipPath } = layer;
+  if (clipPath) context.clip(new Path2D(clipPath));
+  rotateAroundCenter(context, box, rotation);
+  if (isFlipped) context.transform(-1, 0, 0, 1, 2 * box.x + box.width, 0);
+  context.drawImage(bitmap, box.x, box.y, box.width, box.height);
 }
 
-/** Returns SVG markup of all layers. */
-export async function drawLayers(layers: Layer[], options: LayerOptions): Promise<string> {
-  const elements = await drawEachLayer(layers, options);
-  return (await defineBitmaps(layers, options)) + elements.join('');
+function drawShape(context: CardContext, { path, fill, stroke, opacity = 1 }: ShapeLayer): void {
+  const outline = new Path2D(path);
+  context.globalAlpha = opacity;
+  if (fill) {
+    context.fillStyle = fill;
+    context.fill(outline);
+  }
+  if (stroke) {
+    context.strokeStyle = stroke.color;
+    context.lineWidth = stroke.width;
+    context.lineCap = 'round';
+    context.setLineDash(stroke.dashArray?.split(' ').map(Number) ?? []);
+    context.stroke(outline);
+  }
 }
 
-/** Returns SVG markup of what covers a photo that fills the slot's whole box. */
-export async function drawOverlay(layers: Layer[], options: LayerOptions): Promise<string> {
+export async function drawLayers(
+  context: CardContext,
+  layers: Layer[],
+  { assetDirectory, photo }: LayerOptions,
+): Promise<void> {
+  const bitmaps = await loadBitmaps(context, layers, assetDirectory);
+  for (const layer of layers) {
+    context.save();
+    if (layer.type === 'bitmap') drawBitmap(context, layer, bitmaps.get(layer.file) as Canvas);
+    else if (layer.type === 'shape') drawShape(context, layer);
+    else if (photo) await drawPhoto(context, layer, photo);
+    context.restore();
+  }
+}
+
+/** Draws what covers a photo that fills the slot's whole box. */
+export async function drawOverlay(
+  context: CardContext,
+  layers: Layer[],
+  options: LayerOptions,
+): Promise<void> {
   const slot = findPhotoLayer(layers);
-  if (!slot) return '';
+  if (!slot) return;
   const slotIndex = layers.indexOf(slot);
-  const elements = await drawEachLayer(layers, options);
-  return [
-    await defineBitmaps(layers, options),
-    drawSlotSurround(slot, elements.slice(0, slotIndex).join('')),
-    ...elements.slice(slotIndex + 1),
-  ].join('');
+  const { x, y, width, height } = slot.box;
+  await drawLayers(context, layers.slice(0, slotIndex), options);
+
+  // Of the layers below the photo, only the part between the box and the clip path stays.
+  context.save();
+  rotateAroundCenter(context, slot.box, slot.rotation);
+  context.globalCompositeOperation = 'destination-in';
+  context.fillRect(
+    x - SURROUND_MARGIN,
+    y - SURROUND_MARGIN,
+    width + 2 * SURROUND_MARGIN,
+    height + 2 * SURROUND_MARGIN,
+  );
+  context.globalCompositeOperation = 'destination-out';
+  context.fill(new Path2D(slot.clipPath));
+  context.restore();
+
+  await drawLayers(context, layers.slice(slotIndex + 1), options);
 }

@@ -24,10 +24,10 @@ function drawEnvelope({ envelope, liner, accent }: DesignColors): string {
     <path d="M1 249l152-134q22-16 44 0l152 134z" fill="${envelope}" stroke="#fff" stroke-opacity="0.13"/>`;
 }
 
-/** Returns SVG markup of a card on its tint, with its open envelope behind it. */
-export function drawLinkPreview(cardUri: string, colors: DesignColors): string {
+/** Returns an SVG document of a card's tint, its open envelope and its shadow. */
+export function drawLinkPreviewBackground(colors: DesignColors): string {
   const { x, y, width, height } = LINK_PREVIEW_CARD_BOX;
-  return `
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${LINK_PREVIEW_SIZE.width}" height="${LINK_PREVIEW_SIZE.height}">
     <radialGradient id="light" cx="0.25" cy="0" r="0.9">
       <stop stop-color="#fff" stop-opacity="0.6"/>
       <stop offset="1" stop-color="#fff" stop-opacity="0"/>
@@ -40,5 +40,6 @@ export function drawLinkPreview(cardUri: string, colors: DesignColors): string {
     <g filter="url(#shadow)">
       <g transform="translate(290 280) rotate(-12) scale(1.2)">${drawEnvelope(colors)}</g>
     </g>
-    <image x="${x}" y="${y}" width="${width}" height="${height}" filter="url(#shadow)" href="${cardUri}"/>`;
+    <rect x="${x}" y="${y}" width="${width}" height="${height}" filter="url(#shadow)"/>
+  </svg>`;
 }

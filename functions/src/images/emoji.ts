@@ -1,7 +1,7 @@
 const VARIATION_SELECTORS = /[\uFE0E\uFE0F]/g;
 
-/** Returns the Twemoji drawing of `grapheme` as an SVG data URI, or null if there is none. */
-export async function getEmojiUri(grapheme: string): Promise<string | null> {
+/** Returns the Twemoji drawing of `grapheme` as an SVG document, or null if there is none. */
+export async function getEmojiSvg(grapheme: string): Promise<string | null> {
   // The package parses 10 MB of JSON, so it loads with the first emoji.
   const { chars, icons } = await import('@iconify-json/twemoji');
   const codePoints = [...grapheme.replace(VARIATION_SELECTORS, '')].map((character) =>
@@ -12,6 +12,5 @@ export async function getEmojiUri(grapheme: string): Promise<string | null> {
   if (!icon) return null;
 
   const { body, width = icons.width, height = icons.height } = icon;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${body}</svg>`;
-  return `data:image/svg+xml;base64,${Buffer.from(svg).toString('base64')}`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${body}</svg>`;
 }

@@ -1,11 +1,10 @@
 import type { Sharp } from 'sharp';
 import type { CardText } from '@/domain/cardText';
 import { CARD_SIZE, type DesignDefinition } from '@/domain/design';
-import { layoutCardText } from '@/domain/textLayout';
+import { createCardContext, toSharp } from './canvas';
 import { drawLayers } from './drawLayers';
 import type { PhotoImage } from './drawPhoto';
 import { drawText } from './drawText';
-import { rasterizeSvg } from './rasterizeSvg';
 
 interface RenderCardOptions {
   design: Pick<DesignDefinition, 'layers' | 'textBlocks'>;
@@ -27,9 +26,10 @@ export async function renderCard({
   width,
   assetDirectory,
 }: RenderCardOptions): Promise<Sharp> {
-  const [artMarkup, textMarkup] = await Promise.all([
-    drawLayers(design.layers, { assetDirectory, scale: width / CARD_SIZE.width, photo }),
-    drawText(layoutCardText(design.textBlocks, text)),
-  ]);
-  return rasterizeSvg(artMarkup + textMarkup, { viewBox: CARD_SIZE, width });
+  const context = createCardContext(width);
+  context.fillStyle = '#ffffff';
+  context.fillRect(0, 0, CARD_SIZE.width, CARD_SIZE.height);
+  await drawLayers(context, design.layers, { assetDirectory, photo });
+  await drawText(context, design.textBlocks, text);
+  return toSharp(context).removeAlpha();
 }

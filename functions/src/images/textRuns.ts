@@ -5,11 +5,11 @@ import { CARD_FONT_IDS, type CardFontId } from '@/domain/cardFonts';
 import { getFontMetrics } from '@/domain/fontMetrics';
 import { isEmoji, splitGraphemes } from '@/domain/graphemes';
 import { CARD_FONT_PATHS } from './cardFontPaths';
-import { getEmojiUri } from './emoji';
+import { getEmojiSvg } from './emoji';
 import { iterateFallbackFonts } from './fallbackFonts';
 import { openFont } from './openFont';
 
-type RunContent = { type: 'text'; font: Font; text: string } | { type: 'emoji'; uri: string };
+type RunContent = { type: 'text'; font: Font; text: string } | { type: 'emoji'; svg: string };
 
 /** One emoji, or adjacent graphemes that share a font and a direction. */
 export type Run = RunContent & {
@@ -56,8 +56,8 @@ async function findContent(
   if (fontId && getFontMetrics(fontId).advancesEm.has(grapheme)) {
     return { type: 'text', font: cardFontCache.memo(fontId), text: grapheme };
   }
-  const uri = isEmoji(grapheme) ? await getEmojiUri(grapheme) : null;
-  return uri ? { type: 'emoji', uri } : findFallbackContent(grapheme, context);
+  const svg = isEmoji(grapheme) ? await getEmojiSvg(grapheme) : null;
+  return svg ? { type: 'emoji', svg } : findFallbackContent(grapheme, context);
 }
 
 /** Returns the runs of `line` from left to right, without the characters that no font has. */

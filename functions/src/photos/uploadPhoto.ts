@@ -2,6 +2,7 @@ import { RefusalError } from '@/domain/refusal';
 import type { PhotoRecord } from '@/functions/src/database/documents';
 import { queryDocuments } from '@/functions/src/database/readDocuments';
 import type { Dependencies } from '@/functions/src/dependencies';
+import { limitImageWork } from '@/functions/src/images/limitImageWork';
 import { logError } from '@/functions/src/logging/logError';
 import {
   checkRateLimits,
@@ -64,7 +65,7 @@ export async function uploadPhoto(dependencies: Dependencies, upload: Upload): P
 
   // The import is lazy so that functions which draw nothing do not load sharp.
   const { normalizePhoto } = await import('./normalizePhoto');
-  const bytes = await normalizePhoto(upload.bytes);
+  const bytes = await limitImageWork(() => normalizePhoto(upload.bytes));
   try {
     await mediaStore.put(upload.key, bytes);
   } catch (error) {

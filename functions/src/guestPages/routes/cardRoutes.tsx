@@ -9,6 +9,7 @@ import {
 import { readAddressedCard, type AddressedCard } from '@/functions/src/cards/readAddressedCard';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { CardPage } from '@/functions/src/guestPages/views/CardPage';
+import { limitImageWork } from '@/functions/src/images/limitImageWork';
 import { readLink } from '@/functions/src/links/links';
 import { createImageRoutes } from './imageRoutes';
 import type { LinkEnv } from './linkContext';
@@ -44,11 +45,14 @@ export function createCardRoutes(
     const { salutation, body } = getCardLetter(loaded.card, loaded.recipient);
     // The import is lazy so that functions which draw nothing do not load sharp.
     const { renderKeepsake } = await import('@/functions/src/images/renderKeepsake');
-    const image = await renderKeepsake(await imageCache.getImage(loaded, 'card.jpg'), {
-      colors: loaded.design.colors,
-      text: { recipient: salutation, footer: body, sender: loaded.card.senderName },
-      assetDirectory,
-    });
+    const front = await imageCache.getImage(loaded, 'card.jpg');
+    const image = await limitImageWork(() =>
+      renderKeepsake(front, {
+        colors: loaded.design.colors,
+        text: { recipient: salutation, footer: body, sender: loaded.card.senderName },
+        assetDirectory,
+      }),
+    );
     return context.body(new Uint8Array(image), 200, {
       'Content-Type': 'image/jpeg',
       'Content-Disposition': 'attachment; filename="card.jpg"',
