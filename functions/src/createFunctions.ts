@@ -92,7 +92,7 @@ export function createFunctions(createDependencies: () => Dependencies): Functio
       ({ params }) => runDeliveryJob(getDependencies(), params.jobId).catch(throwRedactedError),
     ),
     prepareEventImages: onDocumentDeleted(
-      { document: 'deliveryJobs/{jobId}', memory: '1GiB', concurrency: 4 },
+      { document: 'deliveryJobs/{jobId}', memory: '2GiB', concurrency: 4 },
       async ({ data }) => {
         const job = data?.data() as DeliveryJob | undefined;
         if (job?.eventId) await prepareEventImages(getDependencies(), job.eventId);

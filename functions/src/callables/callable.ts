@@ -85,7 +85,7 @@ export function requireUser<Request, Response>(
 /** Returns the wrapper that parses a callable's request and turns its refusals into errors. */
 export function createCallableFactory(getDependencies: () => Dependencies): DefineCallable {
   return (name, handler) =>
-    onCall(async (request: FirebaseRequest<unknown>) => {
+    onCall({ memory: '512MiB' }, async (request: FirebaseRequest<unknown>) => {
       try {
         return await handler(
           getDependencies(),
