@@ -12,7 +12,7 @@ const SETTLE_DELAY_MS = 450;
 
 /** Runs in the page. A lazy image outside the viewport never loads. */
 function areVisibleImagesLoaded(): boolean {
-  return [...document.images].every((image) => {
+  return Array.from(document.images).every((image) => {
     const { top, left, bottom, right } = image.getBoundingClientRect();
     return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
   });
