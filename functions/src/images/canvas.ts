@@ -44,5 +44,5 @@ export async function toCanvas(image: Sharp): Promise<Canvas> {
 export function toSharp(context: CardContext): Sharp {
   const { width, height } = context.canvas;
   const { data } = context.getImageData(0, 0, width, height);
-  return sharp(data, { raw: { width, height, channels: 4 } });
+  return sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } });
 }
