@@ -55,7 +55,7 @@ export function AllergyCard({
               {[guest.name, guest.note].filter(Boolean).join(' · ')}
             </Text>
           </Column>
-          <CallButton guest={guest} tone="error" />
+          <CallButton guest={guest} variant="error" />
         </Row>
       ))}
       {plan.unansweredCount > 0 && (

@@ -11,6 +11,8 @@ const ICON_COLORS = {
   hero: 'onHero',
   plain: 'textMuted',
   primary: 'onPrimary',
+  tint: 'primary',
+  error: 'error',
 } as const;
 
 interface IconButtonProps {
@@ -45,6 +47,8 @@ export function IconButton({
         },
         variant === 'hero' && { backgroundColor: colors.heroFill },
         variant === 'primary' && { backgroundColor: isDisabled ? colors.fill : colors.primary },
+        variant === 'tint' && { backgroundColor: colors.primaryTint },
+        variant === 'error' && { backgroundColor: colors.surface },
         style,
       ]}
     >
