@@ -75,6 +75,7 @@ describe('the whole input', () => {
     ['an .xlsx file', 'unreadable', 'PK\u0003\u0004\u0014\nann@example.com'],
     ['a vCard', 'unreadable', 'BEGIN:VCARD\nEMAIL:ann@example.com\nEND:VCARD'],
     ['a vCard after a blank line', 'unreadable', '\nBEGIN:VCARD\nEMAIL:ann@example.com'],
+    ['JSON', 'unreadable', '[\n  { "name": "Ann", "email": "ann@example.com" }\n]'],
     ['UTF-16', 'unreadable', Buffer.from('Ann,ann@example.com\nBo', 'utf16le').toString()],
   ])('rejects %s as %s', (_description, reason, text) => {
     expect(parseGuestList(text, 'US')).toEqual({

@@ -61,6 +61,7 @@ const UNREADABLE_SIGNATURES = [
   'ÿþ',
   'þÿ',
 ];
+const JSON_START = /^\s*(?:\[\s*)?\{\s*"/;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Removes the title and an unrecognised header from the rows before the first known header. */
@@ -155,6 +156,7 @@ export function parseGuestList(text: string, region: string | null): GuestImport
   if (text.length > LIMITS.importLength) return rejectInput('tooLong');
   if (
     text.includes('\0') ||
+    JSON_START.test(text) ||
     UNREADABLE_SIGNATURES.some((signature) => text.trimStart().startsWith(signature))
   ) {
     return rejectInput('unreadable');

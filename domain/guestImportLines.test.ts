@@ -30,6 +30,7 @@ describe('one person on a line', () => {
     '(202) 555-0143 - Bo Kim',
     'Bo Kim 202 555 0143 2 kids',
     'Bo Kim Ph: 202-555-0143',
+    'Bo Kim (C) 202-555-0143',
     'Bo Kim......202-555-0143',
     '~Bo Kim +1 202-555-0143',
     'Bo Kim https://wa.me/12025550143',
@@ -39,6 +40,7 @@ describe('one person on a line', () => {
   it.each([
     'Ann Lee <ann@example.com> 202-555-0143',
     'Ann Lee - email: ann@example.com, phone: 202-555-0143',
+    'Ann Lee (c) 202-555-0143 (e) ann@example.com',
     'Ann Lee 202-555-0143 or ann@example.com',
     'Ann Lee 202-555-0143 (evenings) ann@example.com',
     'ann@example.com Ann Lee 202-555-0143',
@@ -52,6 +54,16 @@ describe('one person on a line', () => {
       expectGuests(`${name}: ann@example.com`, [{ ...ANN, name }]);
     },
   );
+
+  it.each([
+    'Bo Kim (H) 202-555-0143 (C) 202-555-0144',
+    'Bo Kim 202-555-0143 (home), 202-555-0144 (cell)',
+  ])('reports the two labelled numbers in %j as ambiguous', (text) => {
+    expect(parseGuestList(text, 'US')).toEqual({
+      guests: [],
+      rejectedRows: [{ lineNumber: 1, text, reason: 'ambiguous' }],
+    });
+  });
 
   it('separates a number from an email that starts with digits', () => {
     expectGuests('Bo Kim 202-555-0143 88bo@example.com', [

@@ -19,7 +19,7 @@ const CHAT_PREFIXES = [
   `^([^:@\\t]{1,60}) [[(](?:(?:${DATE}),? )?${TIME}[\\])]:? `,
 ].map((source) => new RegExp(source, 'i'));
 const UNTIMED_MESSAGE = /^([^:]+): (.+)$/;
-const MAIL_FIELD = /^(?:to|cc|bcc|from): */i;
+export const MAIL_FIELD = /^(?:to|cc|bcc|from): */i;
 /** In `"a@example.com" <a@example.com>`, the display name repeats the address. */
 const REPEATED_ADDRESS = /(?<![^\s,;])["']?([^\s"'<>,;]+)["']? ?(?=<(?:mailto:)?\1>)/gi;
 const SELF_REFERENCE = /(?:^| )(?:my|our|mine|ours|me|us|it['’]?s|here)(?: is|['’]s| at| on)?$/i;

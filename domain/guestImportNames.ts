@@ -8,6 +8,7 @@ const QUOTED_NAME = /^["“'‘]([^"“”]*)["”'’]$/;
 const FORMULA_ESCAPE = /^'(?=[=+@-])/;
 const ADDRESS_LABEL =
   /(?:['’]s)?(?:(?:^|[\s,;|(<[]+)(?:e-?mail|mailto|address|i?phone|ph(?=:)|tel|mobile|mob|cell|number|whatsapp|(?:https:\/\/)?wa\.me\/|(?<![a-z] )(?:home|work|[a-z](?=:))))+(?: is)?[\s.:=)\]<-]*$/i;
+const PARENTHESIZED_LABEL = /\((?:[cehmw]|home|work|office|cell|mobile|e-?mail)\)/gi;
 const CONJUNCTION = /^(?:and|or|&)(?: |$)/;
 const LEADING_PUNCTUATION = /^[\s,;:|/<>)\].!=*~–—-]+/;
 const TRAILING_PUNCTUATION = /(?:[\s,;:|/<>([=*→–—-]|(?<!\p{L}|\.)['"])+$/u;
@@ -37,6 +38,7 @@ export function extractName(text: string): string {
   // The patterns are quadratic, and a name of this length is rejected in any case.
   if (compactText.length > 2 * LIMITS.recipientNameLength) return compactText;
   const name = compactText
+    .replace(PARENTHESIZED_LABEL, '')
     .replace(ADDRESS_LABEL, '')
     .replace(LEADING_PUNCTUATION, '')
     .replace(TRAILING_PUNCTUATION, '')

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { containsAddress, type GuestCandidate } from './guestImportAddresses';
+import { unwrapMailboxLists } from './guestImportWrapping';
 
 export interface Row {
   /** The 1-based line on which the row starts. */
@@ -64,11 +65,11 @@ function readRecord(lines: string[], startIndex: number, delimiter: string): str
 
 /** Returns the rows that have content. */
 export function splitRows(input: string): Row[] {
-  const lines = input
+  const normalizedInput = input
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(COMPATIBILITY_CHARACTERS, (character) => character.normalize('NFKC'))
-    .split(LINE_BREAK);
+    .replace(COMPATIBILITY_CHARACTERS, (character) => character.normalize('NFKC'));
+  const lines = unwrapMailboxLists(normalizedInput.split(LINE_BREAK));
   const declaredDelimiter = DELIMITER_DIRECTIVE.exec(lines[0] ?? '')?.[1];
   const delimiter = declaredDelimiter ?? detectDelimiter(lines);
   const rows: Row[] = [];
