@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { SIZES } from '@/constants/layout';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative. The control or the text beside it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = SIZES.icon,
@@ -25,4 +25,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MainNavigation } from '@/app/navigation/routes';
@@ -22,7 +22,11 @@ import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useFailureToast } from '@/hooks/useFailureToast';
 
 /** Each item loads its own recipients, so only the cards on screen have a listener. */
-export function SentCardItem({ card }: { card: SubmittedCard }): ReactElement {
+export const SentCardItem = memo(function SentCardItem({
+  card,
+}: {
+  card: SubmittedCard;
+}): ReactElement {
   const { t } = useTranslation('cards');
   const navigation = useNavigation<MainNavigation>();
   const { region, timeZone } = useDeviceLocale();
@@ -86,7 +90,7 @@ export function SentCardItem({ card }: { card: SubmittedCard }): ReactElement {
       {renderTrailing()}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingRight: SPACING.md },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { MainNavigation } from '@/app/navigation/routes';
 import { EventHero } from '@/components/events/EventHero';
 import { EventRow } from '@/components/events/EventRow';
@@ -16,8 +16,15 @@ interface PublishedEventItemProps {
   isNext: boolean;
 }
 
-/** Each item loads its own summary, so only the events on screen have a listener. */
-export function PublishedEventItem({ event, now, isNext }: PublishedEventItemProps): ReactElement {
+/**
+ * Each item loads its own summary, so only the events on screen have a listener. It is memoized
+ * because the list renders at every keystroke in a draft.
+ */
+export const PublishedEventItem = memo(function PublishedEventItem({
+  event,
+  now,
+  isNext,
+}: PublishedEventItemProps): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const template = useDesignTemplate(event.designId).data;
   const summary = useRsvpSummary(event.id).data;
@@ -35,4 +42,4 @@ export function PublishedEventItem({ event, now, isNext }: PublishedEventItemPro
       onPress={() => navigation.navigate('EventDashboard', { eventId: event.id })}
     />
   );
-}
+});
