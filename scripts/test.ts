@@ -14,15 +14,13 @@ const JEST = 'node --max-semi-space-size=64 node_modules/.bin/jest';
 /** The Firestore emulator otherwise spends half of its CPU time in Java's optimizing compiler. */
 const JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
-/**
- * The scheduler tests process every user's data, so they run before the other acceptance tests
- * add theirs. They use one core, and the browser tests use the rest.
- */
-const SCHEDULER_AND_BROWSER_TESTS = `(playwright test & ${JEST} --selectProjects acceptance-scheduler; code=$?; wait $! && exit $code)`;
+/** The scheduler tests process every user's data, so they run before other tests add theirs. */
+const ALL_JEST_TESTS = `${JEST} --selectProjects acceptance-scheduler && ${JEST} --ignoreProjects acceptance-scheduler`;
 
 const SUITES: Record<string, Suite> = {
+  // The browser tests use the core that the serial scheduler tests leave idle.
   all: {
-    command: `${SCHEDULER_AND_BROWSER_TESTS} && ${JEST} --ignoreProjects acceptance-scheduler --`,
+    command: `(playwright test --workers=1 & ${ALL_JEST_TESTS}; code=$?; wait $! && exit $code)`,
   },
   server: { command: `${JEST} --selectProjects server --`, emulators: ['auth', 'firestore'] },
   rules: { command: `${JEST} --selectProjects rules --`, emulators: ['firestore'] },
