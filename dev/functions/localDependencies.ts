@@ -15,7 +15,8 @@ export function createLocalDependencies(
   settings: Settings = createLocalSettings(getCurrentStack()),
   getNow = getCurrentInstant,
 ): Dependencies {
-  const assetDirectory = resolve(process.env.PROJECT_ROOT ?? '.', 'artwork/generated');
+  const projectRoot = process.env.PROJECT_ROOT as string | undefined;
+  const assetDirectory = resolve(projectRoot ?? '.', 'artwork/generated');
   const app = initializeApp({ projectId }, projectId);
   const dependencies = { ...createDependencies(app, settings, assetDirectory), getNow };
   return {

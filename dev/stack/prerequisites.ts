@@ -29,7 +29,7 @@ export async function assertPortsFree({ ports }: Stack): Promise<void> {
 
 export function findChromium(): string {
   const path =
-    process.env.CHROMIUM_PATH ??
+    (process.env.CHROMIUM_PATH as string | undefined) ??
     CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (!path) throw new SetupError('"chromium" is not on PATH. Install it or set CHROMIUM_PATH.');
   return path;
