@@ -1,11 +1,12 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { en } from './en';
+import type site from './en/site.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: typeof en & { site: typeof site };
   }
 }
 

@@ -26,7 +26,6 @@ import potluck from './potluck.json';
 import replies from './replies.json';
 import send from './send.json';
 import share from './share.json';
-import site from './site.json';
 import thankYous from './thankYous.json';
 import validation from './validation.json';
 
@@ -59,7 +58,6 @@ export const en = {
   replies,
   send,
   share,
-  site,
   thankYous,
   validation,
 };

@@ -6,6 +6,7 @@ import { BaseDocument } from '@/functions/src/guestPages/views/BaseDocument';
 import { Logo } from '@/functions/src/guestPages/views/Logo';
 import type { Settings } from '@/functions/src/settings';
 import { translate } from '@/locales/i18n';
+import { translateSiteText } from '@/locales/siteText';
 import { ARTICLE_STYLES } from './articleStyles';
 
 const EMOJI_LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
@@ -23,7 +24,7 @@ function Navigation({ currentPage }: { currentPage: SitePage }): JSX.Element {
     <nav>
       {SITE_PAGES.map((page) => (
         <a href={page} aria-current={page === currentPage ? 'page' : undefined}>
-          {translate(`site:pages.${page}.title`)}
+          {translateSiteText(`pages.${page}.title`)}
         </a>
       ))}
     </nav>
@@ -37,8 +38,8 @@ export function ArticlePage({ page, settings }: ArticlePageProps): JSX.Element {
     jurisdiction: settings.OPERATOR_JURISDICTION,
     supportEmail: settings.SUPPORT_EMAIL,
   };
-  const article = translate(`site:pages.${page}`, { ...operator, returnObjects: true });
-  const title = translate('site:documentTitle', { title: article.title });
+  const article = translateSiteText(`pages.${page}`, { ...operator, returnObjects: true });
+  const title = translateSiteText('documentTitle', { title: article.title });
 
   return (
     <BaseDocument title={title} theme={THEME} styles={ARTICLE_STYLES}>
@@ -63,8 +64,8 @@ export function ArticlePage({ page, settings }: ArticlePageProps): JSX.Element {
           ))}
         </article>
         <section class="contact">
-          <h2>{translate('site:contact.heading')}</h2>
-          <p>{translate('site:contact.body')}</p>
+          <h2>{translateSiteText('contact.heading')}</h2>
+          <p>{translateSiteText('contact.body')}</p>
           <a href={`mailto:${operator.supportEmail}`}>{operator.supportEmail}</a>
         </section>
       </main>
@@ -72,10 +73,10 @@ export function ArticlePage({ page, settings }: ArticlePageProps): JSX.Element {
         <small>
           <a href="delete-account">{translate('account:deletion.web.heading')}</a>
         </small>
-        <small>{translate('site:operator', operator)}</small>
+        <small>{translateSiteText('operator', operator)}</small>
         <small>
-          {translate('site:emojiCredit')}{' '}
-          <a href={EMOJI_LICENCE_URL}>{translate('site:emojiLicence')}</a>.
+          {translateSiteText('emojiCredit')}{' '}
+          <a href={EMOJI_LICENCE_URL}>{translateSiteText('emojiLicence')}</a>.
         </small>
       </footer>
     </BaseDocument>

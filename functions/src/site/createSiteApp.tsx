@@ -7,7 +7,7 @@ import { createSecurityHeaders } from '@/functions/src/guestPages/responseHeader
 import { renderError } from '@/functions/src/guestPages/routes/errorHandlers';
 import { MessagePage } from '@/functions/src/guestPages/views/MessagePage';
 import { compressResponse } from '@/functions/src/http/compressResponse';
-import { translate } from '@/locales/i18n';
+import { translateSiteText } from '@/locales/siteText';
 import { ArticlePage } from './ArticlePage';
 import { createDeletionRoutes } from './deletionRoutes';
 
@@ -29,8 +29,8 @@ export function createSiteApp(dependencies: Dependencies): Hono {
   app.notFound((context) => {
     context.status(404);
     return context.render(
-      <MessagePage heading={translate('site:notFound.heading')}>
-        <p class="description">{translate('site:notFound.body')}</p>
+      <MessagePage heading={translateSiteText('notFound.heading')}>
+        <p class="description">{translateSiteText('notFound.body')}</p>
       </MessagePage>,
     );
   });
