@@ -19,6 +19,12 @@ describe('a wrapped list of mailboxes', () => {
     expect(parseGuestList(text, 'US')).toEqual(parseGuestList(LIST, 'US'));
   });
 
+  it('joins a name that contains a number', () => {
+    const text = 'To: Ann Lee <ann@example.com>, Room 12\n Parent <room@example.com>';
+
+    expect(parseNames(text)).toEqual(['Ann Lee', 'Room 12 Parent']);
+  });
+
   it('keeps the line numbers of later rows', () => {
     const text = `${LIST.replace('Bo Kim', 'Bo\n Kim')}\nEd Fox <ed@example>`;
 

@@ -1,13 +1,16 @@
 // A mail client wraps a list of `Name <address>` mailboxes at any space, and after a "<".
+import { containsAddress } from './guestImportAddresses';
 import { MAIL_FIELD } from './guestImportLines';
 
 const QUOTE_MARKER = /^[>\s]+/;
-const UNFINISHED_MAILBOX = />[,;] [^<>@\d]*<?$/;
+const UNFINISHED_MAILBOX = />[,;] [^<>@]*<?$/;
 const MAILBOX_END = /@[^\s<>@]+>/;
 const MAILBOX_WITH_NOTE = /^[^<>@]+<[^<>]+>[^<>@]*$/;
 
 function isContinuation(previousLine: string, line: string): boolean {
-  return UNFINISHED_MAILBOX.test(previousLine) && MAILBOX_END.test(line) && !MAIL_FIELD.test(line);
+  const [mailboxStart] = UNFINISHED_MAILBOX.exec(previousLine) ?? [];
+  if (!mailboxStart || containsAddress(mailboxStart)) return false;
+  return MAILBOX_END.test(line) && !MAIL_FIELD.test(line);
 }
 
 /** False if each line can be one guest followed by a note, as in "Ann <a@example.com>, vegan". */
